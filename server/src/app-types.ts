@@ -1,0 +1,15 @@
+import type { IncomingMessage, Server, ServerResponse } from "node:http";
+import type { FastifyBaseLogger, FastifyInstance } from "fastify";
+import type { ZodTypeProvider } from "fastify-type-provider-zod";
+import type { ServerConfig } from "./config.ts";
+import type { Database } from "./database/connection.ts";
+
+export type App = FastifyInstance<Server, IncomingMessage, ServerResponse, FastifyBaseLogger, ZodTypeProvider>;
+
+/** What an entry point hands to `buildApp`. The entry point owns these resources and closes them. */
+export interface AppDependencies {
+  config: ServerConfig;
+  database: Database;
+  /** Defaults to standard output. */
+  logStream?: { write: (line: string) => void };
+}

@@ -1,0 +1,20 @@
+import Fastify from "fastify";
+import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from "fastify-type-provider-zod";
+import type { App, AppDependencies } from "./app-types.ts";
+import { registerHealthRoutes } from "./modules/health/routes.ts";
+import { registerErrorHandlers } from "./plugins/errors.ts";
+import { registerOpenApi } from "./plugins/openapi.ts";
+
+export async function buildApp(dependencies: AppDependencies): Promise<App> {
+  const { config, database, logStream } = dependencies;
+  const app = Fastify({ logger: { level: config.LOG_LEVEL, stream: logStream } }).withTypeProvider<ZodTypeProvider>();
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+
+  registerErrorHandlers(app);
+  await registerOpenApi(app);
+
+  registerHealthRoutes(app, database);
+
+  return app;
+}

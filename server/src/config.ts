@@ -1,0 +1,49 @@
+import path from "node:path";
+import { z } from "zod";
+import { OperatorError } from "./operator-error.ts";
+
+const DEVELOPMENT_DATABASE_URL = "mysql://root@127.0.0.1:3306/waytale";
+const DEFAULT_DATA_DIRECTORY = path.join(import.meta.dirname, "..", "data");
+const MIN_SECRET_LENGTH = 32;
+
+const databaseUrlSchema = z.url({ protocol: /^mysql$/, error: "must be mysql://USER:PASSWORD@HOST:PORT/DATABASE" });
+const secretSchema = z.string(`must be set to at least ${MIN_SECRET_LENGTH} random characters`).min(MIN_SECRET_LENGTH);
+
+const storageConfigSchema = z.object({
+  DATABASE_URL: databaseUrlSchema.default(DEVELOPMENT_DATABASE_URL),
+  DATA_DIRECTORY: z
+    .string()
+    .default(DEFAULT_DATA_DIRECTORY)
+    .transform((directory) => path.resolve(directory)),
+});
+
+const serverConfigSchema = storageConfigSchema.extend({
+  DATABASE_URL: databaseUrlSchema,
+  HOST: z.string().default("0.0.0.0"),
+  PORT: z.coerce.number("must be an integer between 0 and 65535").int().min(0).max(65_535).default(3000),
+  LOG_LEVEL: z.enum(["silent", "error", "warn", "info", "debug"]).default("info"),
+  JWT_SECRET: secretSchema,
+  MEDIA_URL_SECRET: secretSchema,
+});
+
+export type StorageConfig = z.infer<typeof storageConfigSchema>;
+export type ServerConfig = z.infer<typeof serverConfigSchema>;
+
+/** An empty variable counts as unset. The error omits values, since they can be secrets. */
+export function parseEnvironment<Config>(schema: z.ZodType<Config>, environment: NodeJS.ProcessEnv): Config {
+  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== ""));
+  const result = schema.safeParse(variables);
+  if (result.success) return result.data;
+
+  const problems = result.error.issues.map((issue) => `${issue.path.join(".")}: ${issue.message}`);
+  throw new OperatorError(`Invalid configuration. ${problems.join("; ")}`);
+}
+
+/** The subset that operator commands need: they run without the server's secrets. */
+export function parseStorageConfig(environment: NodeJS.ProcessEnv): StorageConfig {
+  return parseEnvironment(storageConfigSchema, environment);
+}
+
+export function parseServerConfig(environment: NodeJS.ProcessEnv): ServerConfig {
+  return parseEnvironment(serverConfigSchema, environment);
+}

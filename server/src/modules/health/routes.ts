@@ -1,0 +1,20 @@
+import { sql } from "kysely";
+import { z } from "zod";
+import type { App } from "../../app-types.ts";
+import type { Database } from "../../database/connection.ts";
+
+export function registerHealthRoutes(app: App, database: Database): void {
+  app.get(
+    "/health",
+    {
+      schema: {
+        summary: "Check the server and its database",
+        response: { 200: z.object({ status: z.literal("ok") }) },
+      },
+    },
+    async () => {
+      await sql`SELECT 1`.execute(database);
+      return { status: "ok" as const };
+    },
+  );
+}

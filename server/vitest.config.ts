@@ -1,0 +1,11 @@
+import { defineConfig } from "vitest/config";
+
+export default defineConfig({
+  test: {
+    include: ["test/**/*.test.ts"],
+    exclude: ["test/real-data/**"],
+    sequence: { shuffle: { tests: true } },
+    testTimeout: 60_000,
+    hookTimeout: 120_000,
+  },
+});

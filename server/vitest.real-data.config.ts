@@ -1,0 +1,5 @@
+import { defineConfig } from "vitest/config";
+
+export default defineConfig({
+  test: { include: ["test/real-data/**/*.test.ts"], testTimeout: 300_000, hookTimeout: 300_000 },
+});
