@@ -2,6 +2,7 @@ import Fastify from "fastify";
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from "fastify-type-provider-zod";
 import type { App, AppDependencies } from "./app-types.ts";
 import { registerHealthRoutes } from "./modules/health/routes.ts";
+import { registerAuthentication } from "./plugins/authentication.ts";
 import { registerErrorHandlers } from "./plugins/errors.ts";
 import { registerOpenApi } from "./plugins/openapi.ts";
 
@@ -13,6 +14,7 @@ export async function buildApp(dependencies: AppDependencies): Promise<App> {
 
   registerErrorHandlers(app);
   await registerOpenApi(app);
+  await registerAuthentication(app, dependencies);
 
   registerHealthRoutes(app, database);
 

@@ -1,2 +1,5 @@
+import type { AccountTables } from "../modules/account/tables.ts";
+import type { EntitlementTables } from "../modules/entitlements/tables.ts";
+
 /** The intersection of each module's table types. */
-export type Tables = Record<never, never>;
+export type Tables = AccountTables & EntitlementTables;

@@ -7,6 +7,7 @@ export function registerHealthRoutes(app: App, database: Database): void {
   app.get(
     "/health",
     {
+      config: { authentication: "public" },
       schema: {
         summary: "Check the server and its database",
         response: { 200: z.object({ status: z.literal("ok") }) },

@@ -1,0 +1,13 @@
+import type { EntitlementGrant } from "./tables.ts";
+
+const DAY_MS = 86_400_000;
+
+/** Each membership grant starts at its `grantedAt` or at the previous expiry, whichever is later. `grants` is oldest first. */
+export function computeMembershipExpiry(grants: Pick<EntitlementGrant, "durationDays" | "grantedAt">[]): Date | null {
+  let expiresAtMs: number | null = null;
+  for (const { durationDays, grantedAt } of grants) {
+    if (durationDays === null) continue;
+    expiresAtMs = Math.max(expiresAtMs ?? 0, grantedAt.getTime()) + durationDays * DAY_MS;
+  }
+  return expiresAtMs === null ? null : new Date(expiresAtMs);
+}
