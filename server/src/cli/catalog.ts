@@ -1,6 +1,9 @@
 import { Command } from "commander";
 import { runEntryPoint } from "../operator-error.ts";
+import { registerSynthesizeNarrationCommand } from "./commands/synthesize-narration.ts";
 
 const program = new Command("catalog").description("Author, validate and publish Waytale's catalog.");
+
+registerSynthesizeNarrationCommand(program);
 
 await runEntryPoint(() => program.parseAsync());
