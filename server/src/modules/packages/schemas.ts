@@ -15,3 +15,6 @@ export const packageManifestSchema = z
       .describe("area.json (an Area), tracks.json (TrackPlayback[]), and media/... for each media URL in those two."),
   })
   .meta({ id: "PackageManifest" });
+
+export type PackageAccess = z.infer<typeof packageAccessSchema>;
+export type PackageManifest = z.infer<typeof packageManifestSchema>;

@@ -1,0 +1,90 @@
+// A column named `...Json` is JSON text, because MySQL and MariaDB return their JSON types differently.
+import type { GeneratedAlways } from "kysely";
+import type { Bounds } from "../../geo/bounds.ts";
+import type { FacilityRecord, PlanRecord } from "../../publishing/catalog-records.ts";
+import type { PlaceKind } from "../nearby/schemas.ts";
+import type { PackageAccess } from "../packages/schemas.ts";
+
+interface PositionColumns {
+  lat: number;
+  lng: number;
+  /** `FLOOR(lat * 100)`. */
+  latBucket: GeneratedAlways<number>;
+}
+
+interface AreaTable extends Bounds {
+  id: string;
+  cityId: string;
+  /** An AreaListing. */
+  listingJson: string;
+  /** An AreaRecord. */
+  recordJson: string;
+  recordHash: string;
+  /** Covers what the packages hold. `updatedAt` changes only with it. */
+  contentHash: string;
+  updatedAt: Date;
+}
+
+interface RecordingTable {
+  id: string;
+  /** `area.<id>`, `city.<id>` or `story.<id>`. */
+  ownerId: string;
+  /** A PublishedTrack or a PublishedVideo. */
+  recordJson: string;
+}
+
+interface PlaceTable extends PositionColumns {
+  /** A catalog id, or an OSM id such as `node/123`. */
+  id: string;
+  source: "catalog" | "osm";
+  /** The catalog file or the OSM extract that supplied the place. */
+  collectionId: string | null;
+  kind: PlaceKind;
+  /** A LocalizedText. */
+  nameJson: string;
+  cuisine: string | null;
+  stars: number | null;
+  openingHours: string | null;
+  /** A LocalizedText. */
+  noteJson: string | null;
+  credit: string | null;
+  /** Null for an OSM place. */
+  recordHash: string | null;
+}
+
+interface OsmFacilityTable extends PositionColumns {
+  /** An OSM id such as `node/123`. */
+  id: string;
+  /** The OSM extract that supplied the facility. */
+  collectionId: string | null;
+  kind: FacilityRecord["kind"];
+  /** A LocalizedText. */
+  nameJson: string | null;
+  isCustomersOnly: 0 | 1;
+}
+
+interface PlanTable extends Omit<PlanRecord, "name" | "description"> {
+  /** A LocalizedText. */
+  nameJson: string;
+  /** A LocalizedText. */
+  descriptionJson: string;
+  sortOrder: number;
+}
+
+export interface CatalogTables {
+  /** One row. `version` is a UUID that every publication with a change replaces. */
+  catalogVersion: { version: string };
+  cities: { id: string; listingJson: string; recordHash: string };
+  areas: AreaTable;
+  /** The response body of `GET /areas/:id`. */
+  areaDocuments: { areaId: string; language: string; body: Buffer };
+  areaPackages: { areaId: string; language: string; access: PackageAccess; fileName: string; manifestJson: string };
+  driveStories: { id: string; collectionId: string; listingJson: string; recordHash: string };
+  tracks: RecordingTable;
+  videos: RecordingTable;
+  /** The audio and video files that each owner offers for free. */
+  publicRecordings: { ownerId: string; fileName: string };
+  places: PlaceTable;
+  osmFacilities: OsmFacilityTable;
+  plans: PlanTable;
+}

@@ -1,0 +1,50 @@
+import { existsSync } from "node:fs";
+import fs from "node:fs/promises";
+import path from "node:path";
+import { writeContentAddressedFile, type FileContent } from "../../content-addressed-file.ts";
+
+/** A private file is served only with a signature. */
+type MediaVisibility = "public" | "private";
+
+/** Audio and video start private. Publishing makes the free recordings public. */
+const VISIBILITY_BY_EXTENSION = {
+  jpg: "public",
+  png: "public",
+  webp: "public",
+  json: "public",
+  m4a: "private",
+  mp3: "private",
+  mp4: "private",
+} as const;
+
+export function getMediaDirectory(dataDirectory: string, visibility: MediaVisibility): string {
+  return path.join(dataDirectory, "media", visibility);
+}
+
+/** The URL is relative to the API, and is also the file's path relative to the data directory. */
+export function getMediaUrl(fileName: string, visibility: MediaVisibility = "public"): string {
+  return `/media/${visibility}/${fileName}`;
+}
+
+/** Returns the content-addressed file name that catalog records refer to. */
+export function storeMediaFile(
+  dataDirectory: string,
+  content: FileContent,
+  extension: keyof typeof VISIBILITY_BY_EXTENSION,
+): Promise<string> {
+  const directory = getMediaDirectory(dataDirectory, VISIBILITY_BY_EXTENSION[extension]);
+  return writeContentAddressedFile(directory, content, extension);
+}
+
+export async function addPublicRecording(dataDirectory: string, fileName: string): Promise<void> {
+  const publicDirectory = getMediaDirectory(dataDirectory, "public");
+  const publicPath = path.join(publicDirectory, fileName);
+  if (existsSync(publicPath)) return;
+
+  await fs.mkdir(publicDirectory, { recursive: true });
+  await fs.link(path.join(getMediaDirectory(dataDirectory, "private"), fileName), publicPath);
+}
+
+export async function removePublicRecording(dataDirectory: string, fileName: string): Promise<void> {
+  await fs.rm(path.join(getMediaDirectory(dataDirectory, "public"), fileName), { force: true });
+}
