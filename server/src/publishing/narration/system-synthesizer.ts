@@ -5,6 +5,7 @@ import path from "node:path";
 import { promisify } from "node:util";
 import { parseFile } from "music-metadata";
 import { OperatorError } from "../../operator-error.ts";
+import { formatFestivalScript, type Utterance } from "./festival-script.ts";
 import type { Speech } from "./synthesize-narration.ts";
 import type { Cue } from "./webvtt.ts";
 
@@ -24,11 +25,6 @@ const AAC_ARGUMENTS = [
   "-bitexact",
 ];
 
-interface Utterance {
-  text: string;
-  waveName: string;
-}
-
 type Voice = (utterances: Utterance[], workDirectory: string) => Promise<void>;
 
 async function runProgram(program: string, programArguments: string[], workDirectory: string): Promise<void> {
@@ -40,25 +36,8 @@ async function runProgram(program: string, programArguments: string[], workDirec
   }
 }
 
-/** Festival reads ASCII only, and its script is Scheme: the result is a string literal with no quote or backslash. */
-export function formatFestivalString(text: string): string {
-  const asciiText = text
-    .normalize("NFKD")
-    .replaceAll(/\p{Mark}/gu, "")
-    .replaceAll(/œ/gi, "oe")
-    .replaceAll(/[‘’]/g, "'")
-    .replaceAll(/(?<=\d)–(?=\d)/g, " to ")
-    .replaceAll(/\s*[–—]\s*/g, ", ")
-    .replaceAll(/["\\]|[^ -~]/g, " ");
-  return `"${asciiText}"`;
-}
-
 async function speakEnglish(utterances: Utterance[], workDirectory: string): Promise<void> {
-  const commands = utterances.map(
-    ({ text, waveName }) => `(utt.save.wave (SynthText ${formatFestivalString(text)}) "${waveName}" 'riff)`,
-  );
-  const script = ["(voice_cmu_us_slt_arctic_hts)", ...commands].join("\n");
-  await fs.writeFile(path.join(workDirectory, "speech.scm"), script);
+  await fs.writeFile(path.join(workDirectory, "speech.scm"), formatFestivalScript(utterances));
   await runProgram("festival", ["--batch", "speech.scm"], workDirectory);
 }
 
