@@ -1,0 +1,37 @@
+import { getDistanceM } from "../../geo/distance.ts";
+import { getDistanceToPathM, listSegments, projectOntoSegment } from "../../geo/segments.ts";
+import type { Position } from "../../schemas/position.ts";
+import { roundPosition } from "./coordinates.ts";
+import type { PathNetwork } from "./path-network.ts";
+
+export const MAX_SNAP_DISTANCE_M = 60;
+
+interface SnapTarget extends Position {
+  maxOffsetM: number;
+}
+
+/** Returns Infinity for an empty network. */
+export function getDistanceToNetworkM(network: PathNetwork, position: Position): number {
+  let distanceM = Infinity;
+  for (const way of network) distanceM = Math.min(distanceM, getDistanceToPathM(position, way.nodes));
+  return distanceM;
+}
+
+function findSnapNodes(start: Position, end: Position, targets: SnapTarget[]): Position[] {
+  const nodes: Position[] = [];
+  for (const target of targets) {
+    const node = roundPosition(projectOntoSegment(target, { start, end }));
+    if (getDistanceM(target, node) > target.maxOffsetM) continue;
+    if ([start, end, ...nodes].every((otherNode) => getDistanceM(node, otherNode) > 0)) nodes.push(node);
+  }
+  return nodes.sort((first, second) => getDistanceM(start, first) - getDistanceM(start, second));
+}
+
+/** Returns a copy of `network` in which every edge within range of a target has a node at its nearest point. */
+export function insertSnapNodes(network: PathNetwork, targets: SnapTarget[]): PathNetwork {
+  return network.map((way) => {
+    const nodes = way.nodes.slice(0, 1);
+    for (const { start, end } of listSegments(way.nodes)) nodes.push(...findSnapNodes(start, end, targets), end);
+    return { ...way, nodes };
+  });
+}
