@@ -35,6 +35,13 @@ export async function up(database: Kysely<unknown>): Promise<void> {
   `.execute(database);
 
   await sql`
+    CREATE TABLE pending_apple_revocations (
+      user_id CHAR(36) PRIMARY KEY,
+      encrypted_apple_token TEXT NOT NULL
+    ) ${TABLE_OPTIONS}
+  `.execute(database);
+
+  await sql`
     CREATE TABLE entitlement_grants (
       source VARCHAR(64) NOT NULL,
       transaction_id VARCHAR(255) NOT NULL,

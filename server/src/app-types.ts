@@ -3,6 +3,9 @@ import type { FastifyBaseLogger, FastifyInstance } from "fastify";
 import type { ZodTypeProvider } from "fastify-type-provider-zod";
 import type { ServerConfig } from "./config.ts";
 import type { Database } from "./database/connection.ts";
+import type { AppleClient } from "./modules/auth/apple-client.ts";
+import type { Mailer } from "./modules/auth/mailer.ts";
+import type { PaymentVerifier } from "./modules/purchases/payment-verifier.ts";
 
 export type App = FastifyInstance<Server, IncomingMessage, ServerResponse, FastifyBaseLogger, ZodTypeProvider>;
 
@@ -10,6 +13,11 @@ export type App = FastifyInstance<Server, IncomingMessage, ServerResponse, Fasti
 export interface AppDependencies {
   config: ServerConfig;
   database: Database;
+  mailer: Mailer;
+  /** Without it, Sign in with Apple is unavailable. */
+  appleClient?: AppleClient;
+  /** Without it, plans are listed but not purchasable. */
+  paymentVerifier?: PaymentVerifier;
   /** Defaults to standard output. */
   logStream?: { write: (line: string) => void };
 }

@@ -7,7 +7,9 @@ const DEFAULT_DATA_DIRECTORY = path.join(import.meta.dirname, "..", "data");
 const MIN_SECRET_LENGTH = 32;
 
 const databaseUrlSchema = z.url({ protocol: /^mysql$/, error: "must be mysql://USER:PASSWORD@HOST:PORT/DATABASE" });
-const secretSchema = z.string(`must be set to at least ${MIN_SECRET_LENGTH} random characters`).min(MIN_SECRET_LENGTH);
+export const secretSchema = z
+  .string(`must be set to at least ${MIN_SECRET_LENGTH} random characters`)
+  .min(MIN_SECRET_LENGTH);
 
 const storageConfigSchema = z.object({
   DATABASE_URL: databaseUrlSchema.default(DEVELOPMENT_DATABASE_URL),
@@ -24,6 +26,11 @@ const serverConfigSchema = storageConfigSchema.extend({
   LOG_LEVEL: z.enum(["silent", "error", "warn", "info", "debug"]).default("info"),
   JWT_SECRET: secretSchema,
   MEDIA_URL_SECRET: secretSchema,
+});
+
+const productionConfigSchema = serverConfigSchema.extend({
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: "must be smtps://USER:PASSWORD@HOST:PORT or smtp://..." }),
+  MAIL_FROM: z.string("must be a sender such as Waytale <hello@example.com>").includes("@"),
 });
 
 export type StorageConfig = z.infer<typeof storageConfigSchema>;
@@ -46,4 +53,8 @@ export function parseStorageConfig(environment: NodeJS.ProcessEnv): StorageConfi
 
 export function parseServerConfig(environment: NodeJS.ProcessEnv): ServerConfig {
   return parseEnvironment(serverConfigSchema, environment);
+}
+
+export function parseProductionConfig(environment: NodeJS.ProcessEnv): z.infer<typeof productionConfigSchema> {
+  return parseEnvironment(productionConfigSchema, environment);
 }

@@ -2,7 +2,7 @@ import jwt from "@fastify/jwt";
 import type { FastifyRequest } from "fastify";
 import { ApiError } from "../api-error.ts";
 import type { App, AppDependencies } from "../app-types.ts";
-import { findUser } from "../modules/account/repository.ts";
+import { getUser } from "../modules/account/service.ts";
 import { verifyToken } from "../modules/auth/tokens.ts";
 
 /**
@@ -49,8 +49,9 @@ export async function registerAuthentication(app: App, { config, database }: App
     if (mode === "optional" && authorization === undefined) return;
 
     const userId = verifyToken(app.jwt, authorization?.match(/^Bearer (.+)$/i)?.[1]);
-    const user = userId === null ? undefined : await findUser(database, userId);
-    if (!user) throw new ApiError("unauthorized", "The bearer token is missing, invalid, expired or revoked");
+    if (userId === null) throw new ApiError("unauthorized", "The bearer token is missing, invalid or expired");
+
+    const user = await getUser(database, userId);
     if (mode === "account" && user.provider === "guest") {
       throw new ApiError("account_required", "This route does not accept a guest token");
     }

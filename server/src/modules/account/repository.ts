@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { ApiError } from "../../api-error.ts";
 import type { Database } from "../../database/connection.ts";
 import type { User } from "./schemas.ts";
+import type { PendingAppleRevocation } from "./tables.ts";
 
 const USER_COLUMNS = ["id", "provider", "email"] as const;
 
@@ -67,4 +68,16 @@ export function runUserTransaction<Result>(
     if (!user) throw new ApiError("unauthorized", "The user was deleted during the request");
     return callback(transaction);
   });
+}
+
+export async function insertPendingRevocation(database: Database, revocation: PendingAppleRevocation): Promise<void> {
+  await database.insertInto("pendingAppleRevocations").values(revocation).execute();
+}
+
+export function listPendingRevocations(database: Database): Promise<PendingAppleRevocation[]> {
+  return database.selectFrom("pendingAppleRevocations").selectAll().execute();
+}
+
+export async function deletePendingRevocation(database: Database, userId: string): Promise<void> {
+  await database.deleteFrom("pendingAppleRevocations").where("userId", "=", userId).execute();
 }

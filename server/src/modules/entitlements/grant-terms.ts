@@ -1,0 +1,23 @@
+import { ApiError } from "../../api-error.ts";
+import type { Database } from "../../database/connection.ts";
+import { FALLBACK_LANGUAGE } from "../../localized-text.ts";
+import { listPlans } from "../plans/repository.ts";
+import { isAreaPublished } from "./repository.ts";
+import type { EntitlementGrant } from "./tables.ts";
+
+type GrantTerms = Pick<EntitlementGrant, "planId" | "areaId" | "durationDays">;
+
+/** Validates `planId` and `areaId` against the catalog. A membership plan ignores `areaId`. */
+export async function resolveGrantTerms(database: Database, planId: string, areaId?: string): Promise<GrantTerms> {
+  const plans = await listPlans(database, FALLBACK_LANGUAGE);
+  const plan = plans.find(({ id }) => id === planId);
+  if (!plan) {
+    const planIds = plans.map(({ id }) => id).join(", ");
+    throw new ApiError("not_found", `The plan id must be one of [${planIds}], received "${planId}"`);
+  }
+  if (plan.kind === "member") return { planId, areaId: null, durationDays: plan.durationDays };
+
+  if (areaId === undefined) throw new ApiError("invalid_request", `Plan "${planId}" requires an area id`);
+  if (!(await isAreaPublished(database, areaId))) throw new ApiError("not_found", `No area has the id "${areaId}"`);
+  return { planId, areaId, durationDays: null };
+}

@@ -1,0 +1,13 @@
+import type { App } from "../../app-types.ts";
+import type { Database } from "../../database/connection.ts";
+import { getUserId } from "../../plugins/authentication.ts";
+import { entitlementSchema } from "./schemas.ts";
+import { getEntitlement } from "./service.ts";
+
+export function registerEntitlementRoutes(app: App, database: Database): void {
+  app.get(
+    "/entitlement",
+    { schema: { summary: "Get the user's membership and area unlocks", response: { 200: entitlementSchema } } },
+    (request) => getEntitlement(database, getUserId(request)),
+  );
+}

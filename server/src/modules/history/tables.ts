@@ -1,0 +1,9 @@
+export interface HistoryTables {
+  historyEntries: {
+    userId: string;
+    id: string;
+    revision: number;
+    /** A HistoryEntry as JSON. */
+    document: string;
+  };
+}

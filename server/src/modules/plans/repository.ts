@@ -1,0 +1,17 @@
+import type { Database } from "../../database/connection.ts";
+import { type LocalizedText, localizeText } from "../../localized-text.ts";
+import type { Plan } from "./schemas.ts";
+
+export async function listPlans(database: Database, language: string): Promise<Plan[]> {
+  const rows = await database
+    .selectFrom("plans")
+    .select(["id", "kind", "nameJson", "descriptionJson", "durationDays", "price", "currency"])
+    .orderBy("sortOrder")
+    .execute();
+
+  return rows.map(({ nameJson, descriptionJson, ...plan }) => ({
+    ...plan,
+    name: localizeText(JSON.parse(nameJson) as LocalizedText, language),
+    description: localizeText(JSON.parse(descriptionJson) as LocalizedText, language),
+  }));
+}
