@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { getDistanceToPathM, interpolatePosition, listSegments } from "../../src/geo/segments.ts";
 import { getDistanceToNetworkM } from "../../src/publishing/path-network/edge-snapping.ts";

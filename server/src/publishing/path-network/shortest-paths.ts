@@ -1,7 +1,7 @@
 import TinyQueue from "tinyqueue";
 import { getDistanceM } from "../../geo/distance.ts";
+import { listSegments } from "../../geo/segments.ts";
 import type { Position } from "../../schemas/position.ts";
-import { getSegments } from "./line-geometry.ts";
 import type { PathNetwork, PathWay } from "./path-network.ts";
 
 /** The outgoing edges of every node. */
@@ -18,7 +18,7 @@ export interface PathLabel {
 export function buildPathGraph(network: PathNetwork, getCostPerM: (way: PathWay) => number = () => 1): PathGraph {
   const graph: PathGraph = new Map(network.flatMap((way) => way.nodes).map((node) => [node, []]));
   for (const way of network) {
-    for (const [start, end] of getSegments(way.nodes)) {
+    for (const { start, end } of listSegments(way.nodes)) {
       const cost = getDistanceM(start, end) * getCostPerM(way);
       graph.get(start)?.push({ target: end, cost, way });
       if (!way.isOneWay) graph.get(end)?.push({ target: start, cost, way });
