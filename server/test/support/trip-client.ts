@@ -1,0 +1,20 @@
+import type { App } from "../../src/app-types.ts";
+import type { Database } from "../../src/database/connection.ts";
+import type { Trip } from "../../src/modules/trips/schemas.ts";
+import { createTestUser } from "./test-users.ts";
+
+/** The trip requests of a new account. */
+export async function createTripClient(app: App, database: Database) {
+  const { id: userId, headers } = await createTestUser(app, database);
+
+  return {
+    userId,
+    putTrip: (trip: Trip, instance = app) =>
+      instance.inject({ method: "PUT", url: `/trips/${trip.id}`, headers, body: trip }),
+    deleteTrip: (tripId: string, updatedAt: string) =>
+      app.inject({ method: "DELETE", url: `/trips/${tripId}`, headers, query: { updatedAt } }),
+    getTrip: (tripId: string) => app.inject({ url: `/trips/${tripId}`, headers }),
+    listChanges: async (cursor?: string) =>
+      (await app.inject({ url: "/trips", headers, query: cursor ? { cursor } : {} })).json(),
+  };
+}
