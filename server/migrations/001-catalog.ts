@@ -43,6 +43,7 @@ const TABLE_DEFINITIONS = [
     area_id VARCHAR(100) NOT NULL,
     language VARCHAR(16) NOT NULL,
     access ENUM('free', 'full') NOT NULL,
+    is_free BOOLEAN NOT NULL,
     file_name VARCHAR(64) NOT NULL,
     manifest_json MEDIUMTEXT NOT NULL,
     PRIMARY KEY (area_id, language, access),

@@ -14,7 +14,7 @@ const APP_TYPES_HEADER = "// Generated from server/openapi.json by `npm run gene
 async function generateOpenApiDocument(): Promise<string> {
   const config = parseDevelopmentConfig({ LOG_LEVEL: "silent" });
   await using database = createDatabaseClient(config.DATABASE_URL);
-  await using app = await buildApp({ config, database });
+  await using app = await buildApp({ config, database, mailer: { sendMail: () => Promise.resolve() } });
   await app.ready();
   return `${JSON.stringify(app.swagger(), null, 2)}\n`;
 }

@@ -11,6 +11,19 @@ export const secretSchema = z
   .string(`must be set to at least ${MIN_SECRET_LENGTH} random characters`)
   .min(MIN_SECRET_LENGTH);
 
+const proxyAddressSchema = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  "must be an IP address or a CIDR range",
+);
+
+function createListSchema(itemSchema: z.ZodType<string, string>): z.ZodType<string[]> {
+  return z
+    .string()
+    .transform((list) => list.split(",").map((item) => item.trim()))
+    .pipe(z.array(itemSchema))
+    .default([]);
+}
+
 const storageConfigSchema = z.object({
   DATABASE_URL: databaseUrlSchema.default(DEVELOPMENT_DATABASE_URL),
   DATA_DIRECTORY: z
@@ -26,6 +39,16 @@ const serverConfigSchema = storageConfigSchema.extend({
   LOG_LEVEL: z.enum(["silent", "error", "warn", "info", "debug"]).default("info"),
   JWT_SECRET: secretSchema,
   MEDIA_URL_SECRET: secretSchema,
+  /** X-Forwarded-For is believed only when it comes from one of these addresses. */
+  TRUSTED_PROXIES: createListSchema(proxyAddressSchema),
+  /** The phone app sends no Origin and needs none. `*` allows every origin. */
+  CORS_ORIGINS: createListSchema(z.string().regex(/^(\*|https?:\/\/[^/]+)$/, "must be * or an origin without a path")),
+  /** Per client address and instance. The default gives each of 60 people on one Wi-Fi network 100 requests. */
+  RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(1).default(6000),
+  /** Above this mean delay, requests are refused with 503. 0 disables the check. */
+  MAX_EVENT_LOOP_DELAY_MS: z.coerce.number().int().min(0).default(1000),
+  /** The longest time for which an instance serves the previous catalog after an import. */
+  CATALOG_REFRESH_INTERVAL_MS: z.coerce.number().int().min(0).default(1000),
 });
 
 const productionConfigSchema = serverConfigSchema.extend({

@@ -3,6 +3,9 @@ export type LocalizedText = Record<string, string>;
 
 export const FALLBACK_LANGUAGE = "en";
 
+/** The languages of the app's interface. */
+export const INTERFACE_LANGUAGES = ["en", "zh"];
+
 /** Returns the entry for `language`, otherwise for `defaultLanguage`, otherwise the first one. */
 export function selectTranslation<Value>(
   translations: Record<string, Value>,
@@ -18,4 +21,8 @@ export function selectTranslation<Value>(
 
 export function localizeText(text: LocalizedText, language: string, defaultLanguage = FALLBACK_LANGUAGE): string {
   return text[language] ?? selectTranslation(text, language, defaultLanguage).value;
+}
+
+export function parseLocalizedText(json: string): LocalizedText {
+  return JSON.parse(json) as LocalizedText;
 }

@@ -1,7 +1,11 @@
 import { z } from "zod";
 import { positionSchema } from "../../schemas/position.ts";
+import { completePositionCheck, languageQuerySchema, positionQuerySchema } from "../../schemas/query-parameters.ts";
+import { createPageQuerySchema } from "../catalog/pagination.ts";
 import { audioTrackSchema } from "../tracks/schemas.ts";
 import { videoSchema } from "../videos/schemas.ts";
+
+export const DEFAULT_AREA_LIMIT = 20;
 
 export const areaTypeSchema = z.enum(["scenic", "museum", "city_guide"]);
 export const facilityKindSchema = z.enum(["toilet", "ticket", "entrance", "exit", "other"]);
@@ -99,9 +103,24 @@ export const areaPageSchema = z
   .object({ areas: z.array(areaSummarySchema), nextCursor: z.string().nullable() })
   .meta({ id: "AreaPage" });
 
+export const areaQuerySchema = z
+  .object({
+    ...languageQuerySchema.shape,
+    ...createPageQuerySchema({ defaultLimit: DEFAULT_AREA_LIMIT, maxLimit: 100 }).shape,
+    ...positionQuerySchema.partial().shape,
+    cityId: z.string().min(1).max(100).optional(),
+    type: areaTypeSchema.optional(),
+  })
+  .check(completePositionCheck);
+
 export const pathNetworkSchema = z
   .object({
     nodes: z.array(z.tuple([z.number(), z.number()])).describe("[lat, lng] pairs."),
     ways: z.array(z.object({ nodeIndexes: z.array(z.int()), hasSteps: z.boolean(), isOneWay: z.boolean() })),
   })
   .meta({ id: "PathNetwork" });
+
+export type AreaSummary = z.infer<typeof areaSummarySchema>;
+export type Area = z.infer<typeof areaSchema>;
+export type AreaPage = z.infer<typeof areaPageSchema>;
+export type AreaQuery = z.infer<typeof areaQuerySchema>;

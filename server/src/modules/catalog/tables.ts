@@ -25,6 +25,16 @@ interface AreaTable extends Bounds {
   updatedAt: Date;
 }
 
+interface AreaPackageTable {
+  areaId: string;
+  language: string;
+  access: PackageAccess;
+  isFree: 0 | 1;
+  fileName: string;
+  /** A PackageManifest. */
+  manifestJson: string;
+}
+
 interface RecordingTable {
   id: string;
   /** `area.<id>`, `city.<id>` or `story.<id>`. */
@@ -78,7 +88,7 @@ export interface CatalogTables {
   areas: AreaTable;
   /** The response body of `GET /areas/:id`. */
   areaDocuments: { areaId: string; language: string; body: Buffer };
-  areaPackages: { areaId: string; language: string; access: PackageAccess; fileName: string; manifestJson: string };
+  areaPackages: AreaPackageTable;
   driveStories: { id: string; collectionId: string; listingJson: string; recordHash: string };
   tracks: RecordingTable;
   videos: RecordingTable;

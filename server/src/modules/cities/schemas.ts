@@ -34,3 +34,6 @@ export const citySchema = citySummarySchema
 export const cityPageSchema = z
   .object({ cities: z.array(citySummarySchema), nextCursor: z.string().nullable() })
   .meta({ id: "CityPage" });
+
+export type CitySummary = z.infer<typeof citySummarySchema>;
+export type City = z.infer<typeof citySchema>;

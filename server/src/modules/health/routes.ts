@@ -3,18 +3,20 @@ import { z } from "zod";
 import type { App } from "../../app-types.ts";
 import type { Database } from "../../database/connection.ts";
 
+const QUERY_TIMEOUT_MS = 5000;
+
 export function registerHealthRoutes(app: App, database: Database): void {
   app.get(
     "/health",
     {
-      config: { authentication: "public" },
+      config: { authentication: "public", rateLimit: false },
       schema: {
         summary: "Check the server and its database",
         response: { 200: z.object({ status: z.literal("ok") }) },
       },
     },
     async () => {
-      await sql`SELECT 1`.execute(database);
+      await sql`SELECT 1`.execute(database, { signal: AbortSignal.timeout(QUERY_TIMEOUT_MS) });
       return { status: "ok" as const };
     },
   );

@@ -36,13 +36,15 @@ export function storeMediaFile(
   return writeContentAddressedFile(directory, content, extension);
 }
 
-export async function addPublicRecording(dataDirectory: string, fileName: string): Promise<void> {
+/** Hard-links a private file into the public directory. Returns false if it is already public. */
+export async function addPublicRecording(dataDirectory: string, fileName: string): Promise<boolean> {
   const publicDirectory = getMediaDirectory(dataDirectory, "public");
   const publicPath = path.join(publicDirectory, fileName);
-  if (existsSync(publicPath)) return;
+  if (existsSync(publicPath)) return false;
 
   await fs.mkdir(publicDirectory, { recursive: true });
   await fs.link(path.join(getMediaDirectory(dataDirectory, "private"), fileName), publicPath);
+  return true;
 }
 
 export async function removePublicRecording(dataDirectory: string, fileName: string): Promise<void> {

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { positionSchema } from "../../schemas/position.ts";
+import { createNumberParameter, languageQuerySchema, positionQuerySchema } from "../../schemas/query-parameters.ts";
 
 export const placeKindSchema = z.enum(["food", "hotel"]);
 
@@ -24,5 +25,13 @@ export const nearbyPlacesSchema = z
   .object({ places: z.array(placeSchema) })
   .meta({ id: "NearbyPlaces", description: "Nearest first, up to 50 km away." });
 
+export const nearbyQuerySchema = z.object({
+  ...languageQuerySchema.shape,
+  ...positionQuerySchema.shape,
+  kind: placeKindSchema,
+  limit: createNumberParameter(z.int().min(1).max(100)).default(20),
+});
+
+export type NearbyQuery = z.infer<typeof nearbyQuerySchema>;
 export type PlaceKind = z.infer<typeof placeKindSchema>;
 export type Place = z.infer<typeof placeSchema>;

@@ -25,3 +25,6 @@ export const trackPlaybackSchema = z
     cues: z.array(transcriptCueSchema).describe("Empty when the transcript has no timing."),
   })
   .meta({ id: "TrackPlayback" });
+
+export type AudioTrack = z.infer<typeof audioTrackSchema>;
+export type TrackPlayback = z.infer<typeof trackPlaybackSchema>;

@@ -7,3 +7,6 @@ export const videoSchema = z
 export const videoPlaybackSchema = z
   .object({ video: videoSchema, mediaUrl: z.string(), expiresAt: z.iso.datetime().nullable() })
   .meta({ id: "VideoPlayback" });
+
+export type Video = z.infer<typeof videoSchema>;
+export type VideoPlayback = z.infer<typeof videoPlaybackSchema>;

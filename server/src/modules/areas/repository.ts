@@ -1,0 +1,16 @@
+import type { Database } from "../../database/connection.ts";
+
+/** Returns an Area as JSON, validated and serialized when it was published. */
+export async function findAreaDocument(
+  database: Database,
+  areaId: string,
+  language: string,
+): Promise<Buffer | undefined> {
+  const row = await database
+    .selectFrom("areaDocuments")
+    .select("body")
+    .where("areaId", "=", areaId)
+    .where("language", "=", language)
+    .executeTakeFirst();
+  return row?.body;
+}

@@ -1,0 +1,44 @@
+import type { FastifyReply } from "fastify";
+import type { App } from "../../app-types.ts";
+import type { Database } from "../../database/connection.ts";
+import { idParamsSchema, languageQuerySchema } from "../../schemas/query-parameters.ts";
+import type { CatalogCache } from "../catalog/catalog-cache.ts";
+import { areaPageSchema, areaQuerySchema, areaSchema } from "./schemas.ts";
+import { getAreaDocument, listAreas } from "./service.ts";
+
+function sendSerializedJson(reply: FastifyReply, json: Buffer): FastifyReply {
+  return reply.type("application/json; charset=utf-8").send(json);
+}
+
+export function registerAreaRoutes(app: App, database: Database, catalog: CatalogCache): void {
+  app.get(
+    "/areas",
+    {
+      config: { authentication: "public" },
+      schema: {
+        summary: "List areas, nearest first with a position and otherwise most popular first",
+        querystring: areaQuerySchema,
+        response: { 200: areaPageSchema },
+      },
+    },
+    async ({ query }) => listAreas(await catalog.getSnapshot(), query),
+  );
+
+  app.get(
+    "/areas/:id",
+    {
+      config: { authentication: "public" },
+      schema: {
+        summary: "Get an area with its spots, facilities, routes and tracks",
+        params: idParamsSchema,
+        querystring: languageQuerySchema,
+        response: { 200: areaSchema },
+      },
+    },
+    async ({ params, query }, reply) => {
+      const snapshot = await catalog.getSnapshot();
+      const document = await getAreaDocument(database, snapshot, { areaId: params.id, language: query.language });
+      return sendSerializedJson(reply, document);
+    },
+  );
+}

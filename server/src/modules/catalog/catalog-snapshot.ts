@@ -1,0 +1,54 @@
+import { getDistanceM } from "../../geo/distance.ts";
+import { SpatialIndex } from "../../geo/spatial-index.ts";
+import { NameIndex } from "../search/name-index.ts";
+import type { AreaListing, CatalogListings, CityListing, DriveStoryListing } from "./listings.ts";
+
+/** Bounds the search box of every route segment, which grows with the largest radius in the index. */
+const MAX_AREA_RADIUS_M = 20_000;
+
+/** The indexed listings of one catalog version. Lists of areas and cities have the most popular first. */
+export interface CatalogSnapshot {
+  version: string;
+  areas: AreaListing[];
+  areasById: Map<string, AreaListing>;
+  areasByCityId: Map<string, AreaListing[]>;
+  areaPositionIndex: SpatialIndex<AreaListing>;
+  areaNameIndex: NameIndex<AreaListing>;
+  cities: CityListing[];
+  citiesById: Map<string, CityListing>;
+  cityNameIndex: NameIndex<CityListing>;
+  driveStories: DriveStoryListing[];
+  /** By upper-case region code. */
+  driveStoriesByRegion: Map<string | undefined, DriveStoryListing[]>;
+  driveStoryPositionIndex: SpatialIndex<DriveStoryListing>;
+}
+
+function sortByPopularity<Listing extends { popularity: number }>(listings: Listing[]): Listing[] {
+  return listings.toSorted((first, second) => second.popularity - first.popularity);
+}
+
+function getAreaRadiusM({ bounds }: AreaListing): number {
+  const diagonalM = getDistanceM({ lat: bounds.swLat, lng: bounds.swLng }, { lat: bounds.neLat, lng: bounds.neLng });
+  return Math.min(diagonalM / 2, MAX_AREA_RADIUS_M);
+}
+
+export function buildCatalogSnapshot(listings: CatalogListings): CatalogSnapshot {
+  const { version, driveStories } = listings;
+  const areas = sortByPopularity(listings.areas);
+  const cities = sortByPopularity(listings.cities);
+
+  return {
+    version,
+    areas,
+    areasById: new Map(areas.map((area) => [area.id, area])),
+    areasByCityId: Map.groupBy(areas, (area) => area.cityId),
+    areaPositionIndex: new SpatialIndex(areas, (area) => ({ center: area.center, radiusM: getAreaRadiusM(area) })),
+    areaNameIndex: new NameIndex(areas),
+    cities,
+    citiesById: new Map(cities.map((city) => [city.id, city])),
+    cityNameIndex: new NameIndex(cities),
+    driveStories,
+    driveStoriesByRegion: Map.groupBy(driveStories, (story) => story.regionCode?.toUpperCase()),
+    driveStoryPositionIndex: new SpatialIndex(driveStories, ({ anchor, radiusM }) => ({ center: anchor, radiusM })),
+  };
+}

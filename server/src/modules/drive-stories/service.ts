@@ -1,0 +1,45 @@
+import { getQueryPosition } from "../../schemas/query-parameters.ts";
+import type { CatalogSnapshot } from "../catalog/catalog-snapshot.ts";
+import type { DriveStoryListing } from "../catalog/listings.ts";
+import { getPage } from "../catalog/pagination.ts";
+import { getImageUrls } from "../media/responses.ts";
+import { toAudioTrack } from "../tracks/responses.ts";
+import type { DriveStory, DriveStoryPage, DriveStoryQuery } from "./schemas.ts";
+
+/** A client simplifies a long route to fit it in a URL, which moves the line by up to this distance. */
+const ROUTE_SIMPLIFICATION_MARGIN_M = 500;
+
+function toDriveStory(story: DriveStoryListing, language: string): DriveStory {
+  const track = toAudioTrack(story.track, language);
+  return {
+    id: story.id,
+    category: story.category,
+    title: track.title,
+    audioId: track.id,
+    track,
+    anchor: story.anchor,
+    radiusM: story.radiusM,
+    regionCode: story.regionCode,
+    ...getImageUrls(story.image),
+  };
+}
+
+function findDriveStories(snapshot: CatalogSnapshot, query: DriveStoryQuery, maxCount: number): DriveStoryListing[] {
+  const { driveStories, driveStoriesByRegion, driveStoryPositionIndex: positionIndex } = snapshot;
+  const position = getQueryPosition(query);
+  const region = query.region?.toUpperCase();
+  const isMatch = (story: DriveStoryListing): boolean =>
+    (query.category === undefined || story.category === query.category) &&
+    (region === undefined || story.regionCode?.toUpperCase() === region);
+
+  if (query.route) return positionIndex.findAlongPath(query.route, ROUTE_SIMPLIFICATION_MARGIN_M).filter(isMatch);
+  if (position) return positionIndex.findNearest(position, { maxCount, maxDistanceM: query.radiusM, isMatch });
+
+  const candidates = region === undefined ? driveStories : (driveStoriesByRegion.get(region) ?? []);
+  return candidates.values().filter(isMatch).take(maxCount).toArray();
+}
+
+export function listDriveStories(snapshot: CatalogSnapshot, query: DriveStoryQuery): DriveStoryPage {
+  const { items, nextCursor } = getPage(query, (maxCount) => findDriveStories(snapshot, query, maxCount));
+  return { stories: items.map((story) => toDriveStory(story, query.language)), nextCursor };
+}

@@ -1,0 +1,51 @@
+import { z } from "zod";
+import { ApiError } from "../../api-error.ts";
+import type { App } from "../../app-types.ts";
+import type { ServerConfig } from "../../config.ts";
+import { createFileResponses } from "../../schemas/file-responses.ts";
+import { getMediaDirectory, getMediaUrl } from "./media-store.ts";
+import { isSignatureValid } from "./signed-urls.ts";
+
+const fileParamsSchema = z.object({
+  fileName: z.string().regex(/^[0-9a-f]{32}\.[a-z0-9]{3,4}$/, "must be a content hash and an extension"),
+});
+
+export function registerMediaRoutes(app: App, config: ServerConfig): void {
+  const publicDirectory = getMediaDirectory(config.DATA_DIRECTORY, "public");
+  const privateDirectory = getMediaDirectory(config.DATA_DIRECTORY, "private");
+
+  app.get(
+    "/media/public/:fileName",
+    {
+      // A CDN requests these files for every user from a few addresses.
+      config: { authentication: "public", rateLimit: false },
+      schema: {
+        summary: "Get an image, a path network or a free recording",
+        params: fileParamsSchema,
+        response: createFileResponses("*/*"),
+      },
+    },
+    async ({ params }, reply) => reply.sendFile(params.fileName, publicDirectory, { immutable: true, maxAge: "365d" }),
+  );
+
+  app.get(
+    "/media/private/:fileName",
+    {
+      config: { authentication: "public" },
+      schema: {
+        summary: "Get a paid recording with the signed URL from its playback endpoint",
+        params: fileParamsSchema,
+        querystring: z.object({ expires: z.string().optional(), signature: z.string().optional() }),
+        response: createFileResponses("*/*"),
+      },
+    },
+    async ({ params, query }, reply) => {
+      if (!isSignatureValid(config.MEDIA_URL_SECRET, getMediaUrl(params.fileName, "private"), query)) {
+        throw new ApiError("media_url_invalid", "signature is missing, incorrect or expired");
+      }
+      return reply
+        .header("cache-control", "private, no-store")
+        .sendFile(params.fileName, privateDirectory, { cacheControl: false });
+    },
+  );
+}

@@ -1,0 +1,19 @@
+import type { App } from "../../app-types.ts";
+import type { Database } from "../../database/connection.ts";
+import { nearbyPlacesSchema, nearbyQuerySchema } from "./schemas.ts";
+import { listNearbyPlaces } from "./service.ts";
+
+export function registerNearbyRoutes(app: App, database: Database): void {
+  app.get(
+    "/nearby",
+    {
+      config: { authentication: "public" },
+      schema: {
+        summary: "List the restaurants or hotels nearest to a position",
+        querystring: nearbyQuerySchema,
+        response: { 200: nearbyPlacesSchema },
+      },
+    },
+    async ({ query }) => ({ places: await listNearbyPlaces(database, query) }),
+  );
+}

@@ -1,0 +1,59 @@
+import type { App, AppDependencies } from "../../app-types.ts";
+import { createFileResponses } from "../../schemas/file-responses.ts";
+import { idParamsSchema, languageQuerySchema } from "../../schemas/query-parameters.ts";
+import type { CatalogCache } from "../catalog/catalog-cache.ts";
+import { getPackageDirectory } from "./package-store.ts";
+import { packageAccessSchema, packageManifestSchema } from "./schemas.ts";
+import { getPackage } from "./service.ts";
+
+const packageQuerySchema = languageQuerySchema.extend({ access: packageAccessSchema.default("free") });
+
+export function registerPackageRoutes(app: App, { config, database }: AppDependencies, catalog: CatalogCache): void {
+  app.get(
+    "/areas/:id/package/manifest",
+    {
+      config: { authentication: "optional" },
+      schema: {
+        summary: "Get the offset, size and SHA-256 of each entry of an offline package",
+        params: idParamsSchema,
+        querystring: packageQuerySchema,
+        response: { 200: packageManifestSchema },
+      },
+    },
+    async ({ params, query, userId }) => {
+      const { manifest } = await getPackage(database, await catalog.getSnapshot(), userId, {
+        ...query,
+        areaId: params.id,
+      });
+      return manifest;
+    },
+  );
+
+  app.get(
+    "/areas/:id/package",
+    {
+      // A download is many range requests, so they are counted apart from the other routes.
+      config: { authentication: "optional", rateLimit: { max: config.RATE_LIMIT_PER_MINUTE } },
+      schema: {
+        summary: "Get an offline package, an uncompressed tar archive",
+        params: idParamsSchema,
+        querystring: packageQuerySchema,
+        response: createFileResponses("application/x-tar"),
+      },
+    },
+    async ({ params, query, userId, headers }, reply) => {
+      const snapshot = await catalog.getSnapshot();
+      const { fileName, manifest } = await getPackage(database, snapshot, userId, { ...query, areaId: params.id });
+
+      // `sendFile` can compare If-Range only with its own weak ETag, so the condition is resolved here.
+      const isRangeStale = headers["if-range"] !== undefined && headers["if-range"] !== manifest.etag;
+      if (isRangeStale) delete headers.range;
+      delete headers["if-range"];
+
+      const directory = getPackageDirectory(config.DATA_DIRECTORY, manifest.areaId);
+      return reply
+        .headers({ etag: manifest.etag, "cache-control": "private, no-store" })
+        .sendFile(fileName, directory, { etag: false, lastModified: false, cacheControl: false });
+    },
+  );
+}

@@ -1,0 +1,21 @@
+import { ApiError } from "../../api-error.ts";
+import type { Database } from "../../database/connection.ts";
+import { resolveAreaLanguage } from "../areas/responses.ts";
+import type { CatalogSnapshot } from "../catalog/catalog-snapshot.ts";
+import { assertContentAccess } from "../entitlements/service.ts";
+import { findPackage, type AreaPackage, type PackageKey } from "./repository.ts";
+
+export async function getPackage(
+  database: Database,
+  snapshot: CatalogSnapshot,
+  userId: string | null,
+  key: PackageKey,
+): Promise<AreaPackage> {
+  const area = snapshot.areasById.get(key.areaId);
+  const areaPackage =
+    area && (await findPackage(database, { ...key, language: resolveAreaLanguage(area, key.language) }));
+  if (!areaPackage) throw new ApiError("not_found", `No area has id "${key.areaId}"`);
+
+  await assertContentAccess(database, userId, { isFree: areaPackage.isFree, areaId: key.areaId });
+  return areaPackage;
+}
