@@ -6,6 +6,7 @@ import type { Database } from "./database/connection.ts";
 import type { AppleClient } from "./modules/auth/apple-client.ts";
 import type { Mailer } from "./modules/auth/mailer.ts";
 import type { PaymentVerifier } from "./modules/purchases/payment-verifier.ts";
+import type { RoutingEngine } from "./modules/routing/routing-engine.ts";
 
 export type App = FastifyInstance<Server, IncomingMessage, ServerResponse, FastifyBaseLogger, ZodTypeProvider>;
 
@@ -18,6 +19,8 @@ export interface AppDependencies {
   appleClient?: AppleClient;
   /** Without it, plans are listed but not purchasable. */
   paymentVerifier?: PaymentVerifier;
+  /** Defaults to Valhalla, on the tiles in `DATA_DIRECTORY`. */
+  routingEngine?: RoutingEngine;
   /** Defaults to standard output. */
   logStream?: { write: (line: string) => void };
 }

@@ -11,6 +11,8 @@ import { registerHealthRoutes } from "./modules/health/routes.ts";
 import { registerHistoryRoutes } from "./modules/history/routes.ts";
 import { registerPlanRoutes } from "./modules/plans/routes.ts";
 import { registerPurchaseRoutes } from "./modules/purchases/routes.ts";
+import { registerRoutingRoutes } from "./modules/routing/routes.ts";
+import { createValhallaEngine } from "./modules/routing/valhalla-engine.ts";
 import { registerTripRoutes } from "./modules/trips/routes.ts";
 import { registerAuthentication } from "./plugins/authentication.ts";
 import { registerErrorHandlers, sendErrorResponse } from "./plugins/errors.ts";
@@ -41,6 +43,8 @@ export async function buildApp(dependencies: AppDependencies): Promise<App> {
 
   const catalog = createCatalogCache(database, config.CATALOG_REFRESH_INTERVAL_MS);
   await registerCatalogRoutes(app, dependencies, catalog);
+  const routingEngine = dependencies.routingEngine ?? createValhallaEngine(database, config.DATA_DIRECTORY);
+  registerRoutingRoutes(app, routingEngine, catalog);
 
   registerAuthRoutes(app, dependencies);
   registerAccountRoutes(app, dependencies);

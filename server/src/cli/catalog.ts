@@ -1,11 +1,15 @@
 import { Command } from "commander";
 import { runEntryPoint } from "../operator-error.ts";
+import { registerValidateCatalogCommand } from "./commands/validate-catalog.ts";
 import { registerRenderMapCommand } from "./commands/render-map.ts";
+import { registerImportOsmCommand } from "./commands/import-osm.ts";
 import { registerSynthesizeNarrationCommand } from "./commands/synthesize-narration.ts";
 
 const program = new Command("catalog").description("Author, validate and publish Waytale's catalog.");
 
 registerRenderMapCommand(program);
+registerImportOsmCommand(program);
 registerSynthesizeNarrationCommand(program);
+registerValidateCatalogCommand(program);
 
 await runEntryPoint(() => program.parseAsync());
