@@ -18,11 +18,11 @@ export class ProblemReport {
   }
 
   addError(filePath: string, problem: string): void {
-    this.#errors.add(`error: ${this.formatPath(filePath)}: ${problem}`);
+    this.#errors.add(`${this.formatPath(filePath)}: ${problem}`);
   }
 
   addWarning(filePath: string, problem: string): void {
-    this.#warnings.add(`warning: ${this.formatPath(filePath)}: ${problem}`);
+    this.#warnings.add(`${this.formatPath(filePath)}: ${problem}`);
   }
 
   /** Returns the result of `read`, or records its `CatalogFileError` and returns undefined. */
@@ -36,13 +36,23 @@ export class ProblemReport {
     }
   }
 
+  getErrors(): string[] {
+    return [...this.#errors];
+  }
+
   getWarnings(): string[] {
     return [...this.#warnings];
   }
 
+  formatProblems(): string {
+    return [
+      ...this.getWarnings().map((warning) => `warning: ${warning}`),
+      ...this.getErrors().map((error) => `error: ${error}`),
+      `Errors: ${this.#errors.size}. Warnings: ${this.#warnings.size}.`,
+    ].join("\n");
+  }
+
   assertNoErrors(): void {
-    if (this.#errors.size === 0) return;
-    const summary = `Errors: ${this.#errors.size}. Warnings: ${this.#warnings.size}.`;
-    throw new OperatorError([...this.#warnings, ...this.#errors, summary].join("\n"));
+    if (this.#errors.size > 0) throw new OperatorError(this.formatProblems());
   }
 }

@@ -9,6 +9,8 @@ const MAX_TRANSCRIPT_SIZE_MB = 0.2;
 /** Includes formats that the importer refuses, so that it names them and the synthesizer treats them as recordings. */
 const AUDIO_EXTENSIONS = ".m4a .mp3 .aac .aif .aiff .amr .caf .flac .ogg .opus .wav .webm .wma".split(" ");
 
+export const NARRATION_EXTENSIONS = [".txt", ".vtt", ...AUDIO_EXTENSIONS];
+
 /** The files of one track in one language. */
 export interface NarrationFiles {
   audioPath: string | undefined;

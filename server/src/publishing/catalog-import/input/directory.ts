@@ -6,6 +6,7 @@ import { CatalogFileError } from "./catalog-file-error.ts";
 const IGNORED_NAME_PATTERN = /^(\.|~\$|__macosx$|thumbs\.db$|desktop\.ini$)|~$/i;
 
 export const YAML_EXTENSIONS = [".yaml", ".yml"];
+export const GEOJSON_EXTENSIONS = [".geojson", ".json"];
 
 /** `stem` and `extension` are trimmed and in lower case, so `Cover.JPG` matches on every file system. */
 export interface DirectoryEntry {
@@ -19,13 +20,17 @@ function isDirectory(entryPath: string): boolean {
   return fs.statSync(entryPath, { throwIfNoEntry: false })?.isDirectory() ?? false;
 }
 
+export function getFileStem(filePath: string): string {
+  return path.parse(filePath).name.trim().toLowerCase().normalize("NFC");
+}
+
 export function listDirectory(directory: string): DirectoryEntry[] {
   if (!isDirectory(directory)) throw new CatalogFileError(directory, "no such directory");
   const names = fs.readdirSync(directory).filter((name) => !IGNORED_NAME_PATTERN.test(name));
   return names.toSorted().map((name) => {
     const entryPath = path.join(directory, name);
-    const { name: stem, ext: extension } = path.parse(name.trim().toLowerCase());
-    return { path: entryPath, stem: stem.trim(), extension, isDirectory: isDirectory(entryPath) };
+    const extension = path.extname(name).trim().toLowerCase();
+    return { path: entryPath, stem: getFileStem(name), extension, isDirectory: isDirectory(entryPath) };
   });
 }
 
@@ -46,4 +51,11 @@ export function findFile(entries: DirectoryEntry[], stem: string, extensions: st
     throw new CatalogFileError(file.path, `conflicts with ${path.basename(duplicate.path)}; keep one of the two files`);
   }
   return file?.path;
+}
+
+/** Finds the file that has the stem of `expectedPath` and any of `extensions`. */
+export function findRequiredFile(entries: DirectoryEntry[], expectedPath: string, extensions: string[]): string {
+  const filePath = findFile(entries, path.parse(expectedPath).name, extensions);
+  if (!filePath) throw new CatalogFileError(expectedPath, "file is missing");
+  return filePath;
 }

@@ -6,6 +6,8 @@ const DECIMAL_PATTERN = /^[+-]?(\d+([.,]\d*)?|\.\d+)(e[+-]?\d+)?$/i;
 const AMBIGUOUS_DECIMAL_PATTERN = /^[+-]?[1-9]\d{0,2},\d{3}$/;
 const AMBIGUOUS_INTEGER_PATTERN = /^[+-]?[1-9]\d{0,2}[.,]\d{3}$/;
 
+type PartialOutput<Shape extends z.ZodRawShape> = Partial<z.output<z.ZodObject<Shape>>>;
+
 export function isMapping(value: unknown): value is Record<string, unknown> {
   return typeof value === "object" && value !== null && !Array.isArray(value);
 }
@@ -44,6 +46,17 @@ export function createMappingSchema<Shape extends z.ZodRawShape>(
     }
     return Object.fromEntries(values);
   }, mappingSchema);
+}
+
+/** Keeps the valid fields of a mapping, so that checks across fields and files also run on a file that has errors. */
+export function createPartialSchema<Shape extends z.ZodRawShape>(shape: Shape): z.ZodType<PartialOutput<Shape>> {
+  const knownKeys = Object.keys(shape);
+  return z.unknown().transform((input) => {
+    const inputEntries = Object.entries(isMapping(input) ? input : {}).filter(([, value]) => !isBlank(value));
+    const values = new Map(inputEntries.map(([key, value]) => [matchKeyword(key, knownKeys), value]));
+    const fields = Object.entries(shape).map(([key, schema]) => [key, z.safeParse(schema, values.get(key)).data]);
+    return Object.fromEntries(fields) as PartialOutput<Shape>;
+  });
 }
 
 export function createKeywordSchema<const Keyword extends string>(keywords: readonly Keyword[]): z.ZodType<Keyword> {
@@ -89,18 +102,3 @@ export function createTextSchema(maxLength: number): z.ZodType<string> {
     .overwrite((text) => text.trim().replaceAll(/[^\S\n]+/g, " "))
     .max(maxLength, `must have at most ${maxLength} characters`);
 }
-
-export const idSchema = z
-  .string()
-  .trim()
-  .toLowerCase()
-  .max(MAX_ID_LENGTH, `must have at most ${MAX_ID_LENGTH} characters`)
-  .regex(/^[a-z0-9]+(-[a-z0-9]+)*$/, "must be ASCII letters and digits joined by hyphens");
-
-export const flagSchema = z
-  .string("must be true or false")
-  .trim()
-  .pipe(z.stringbool({ error: "must be true or false" }))
-  .default(false);
-
-export const positionShape = { lat: createDecimalSchema(-90, 90), lng: createDecimalSchema(-180, 180) };

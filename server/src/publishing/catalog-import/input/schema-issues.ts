@@ -28,7 +28,11 @@ function formatIssue(issue: z.core.$ZodIssue): string[] {
 }
 
 /** Throws one error that lists every invalid field as `FIELD CONSTRAINT, received VALUE`. */
-export function parseFileContent<Content>(filePath: string, schema: z.ZodType<Content>, content: unknown): Content {
+export function parseFileContent<Schema extends z.ZodType>(
+  filePath: string,
+  schema: Schema,
+  content: unknown,
+): z.output<Schema> {
   const result = schema.safeParse(content, {
     reportInput: true,
     error: (issue) =>

@@ -1,4 +1,4 @@
-import { LineCounter, parseDocument, type ErrorCode } from "yaml";
+import { LineCounter, parseDocument, visit, type Document, type ErrorCode } from "yaml";
 import type { z } from "zod";
 import { CatalogFileError } from "./catalog-file-error.ts";
 import { parseFileContent } from "./schema-issues.ts";
@@ -15,6 +15,19 @@ const YAML_ERROR_MESSAGES: Partial<Record<ErrorCode, string>> = {
   TAB_AS_INDENT: "indentation must use spaces, received a tab",
 };
 
+/** YAML reads `name: Gate #3` as "Gate" and a comment, which would silently shorten the name. */
+function findTruncatedValues(document: Document, lineCounter: LineCounter): string[] {
+  const problems: string[] = [];
+  visit(document, {
+    Scalar(_, { type, comment, range }) {
+      if (type !== "PLAIN" || !range || !comment || !/^\d/.test(comment)) return;
+      const { line } = lineCounter.linePos(range[1]);
+      problems.push(`line ${line}: "#${comment}" is ambiguous; quote the value, or put a space after # for a comment`);
+    },
+  });
+  return problems;
+}
+
 function parseYaml(filePath: string, text: string): unknown {
   const lineCounter = new LineCounter();
   // The failsafe schema keeps scalars as strings, so the field decides the type: `exhibitNumber: 1.10` stays "1.10".
@@ -29,6 +42,7 @@ function parseYaml(filePath: string, text: string): unknown {
   const problems = document.errors.map(
     (error) => `line ${lineCounter.linePos(error.pos[0]).line}: ${YAML_ERROR_MESSAGES[error.code] ?? error.message}`,
   );
+  if (problems.length === 0) problems.push(...findTruncatedValues(document, lineCounter));
   if (problems.length > 0) throw new CatalogFileError(filePath, [...new Set(problems)]);
 
   try {

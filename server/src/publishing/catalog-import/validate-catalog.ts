@@ -1,0 +1,10 @@
+import { assertImageDecodes } from "./media/image-conversion.ts";
+import { ProblemReport } from "./problem-report.ts";
+import { readCatalogSource } from "./sources/catalog-source.ts";
+
+/** Runs the checks of an import without a database, and writes nothing. */
+export async function validateCatalog(directory: string): Promise<ProblemReport> {
+  const report = new ProblemReport(directory);
+  await readCatalogSource(directory, { report, validateImage: assertImageDecodes, publishedCityIds: undefined });
+  return report;
+}
