@@ -1,5 +1,6 @@
 import { Command } from "commander";
 import { runEntryPoint } from "../operator-error.ts";
+import { registerImportCatalogCommand } from "./commands/import-catalog.ts";
 import { registerValidateCatalogCommand } from "./commands/validate-catalog.ts";
 import { registerRenderMapCommand } from "./commands/render-map.ts";
 import { registerImportOsmCommand } from "./commands/import-osm.ts";
@@ -11,5 +12,6 @@ registerRenderMapCommand(program);
 registerImportOsmCommand(program);
 registerSynthesizeNarrationCommand(program);
 registerValidateCatalogCommand(program);
+registerImportCatalogCommand(program);
 
 await runEntryPoint(() => program.parseAsync());

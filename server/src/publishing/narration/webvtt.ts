@@ -30,10 +30,13 @@ function formatTimestamp(timeSec: number): string {
   return new Date(Math.round(timeSec * 1000)).toISOString().slice(11, 23);
 }
 
+/** An identifier precedes a timing line. Unless it is a number, it also follows an empty line. */
 function isCueIdentifier(lines: string[], index: number): boolean {
   const [line = "", nextLine = "", lineAfterNext = ""] = lines.slice(index, index + 3);
-  if (/^\d+$/.test(line) && lines[index - 1] === "") return TIMING_PATTERN.test(nextLine || lineAfterNext);
-  return (lines[index - 1] === "" || /^\d+$/.test(line)) && TIMING_PATTERN.test(nextLine);
+  const isNumber = /^\d+$/.test(line);
+  const followsEmptyLine = lines[index - 1] === "";
+  if (nextLine === "") return isNumber && followsEmptyLine && TIMING_PATTERN.test(lineAfterNext);
+  return (isNumber || followsEmptyLine) && TIMING_PATTERN.test(nextLine);
 }
 
 /** A cue starts at its timing line, not at an empty line: a strict parser drops the text after a stray empty line. */
@@ -42,13 +45,16 @@ function splitCueBlocks(text: string): CueBlock[] {
   const blocks: CueBlock[] = [];
   let isInComment = false;
   for (const [index, line] of lines.entries()) {
-    if (INTENDED_TIMING_PATTERN.test(line)) {
+    const textLines = blocks.at(-1)?.textLines ?? [];
+    if (line === "") {
+      isInComment = false;
+    } else if (INTENDED_TIMING_PATTERN.test(line)) {
       blocks.push({ lineNumber: index + 1, timingLine: line, textLines: [] });
       isInComment = false;
-    } else if (line === "" || COMMENT_PATTERN.test(line)) {
-      isInComment = line !== "";
-    } else if (!isInComment && !isCueIdentifier(lines, index)) {
-      blocks.at(-1)?.textLines.push(line);
+    } else if (isInComment || (lines[index - 1] === "" && COMMENT_PATTERN.test(line))) {
+      isInComment = true;
+    } else if (textLines.length === 0 || !isCueIdentifier(lines, index)) {
+      textLines.push(line);
     }
   }
   return blocks;

@@ -1,0 +1,24 @@
+import type { Command } from "commander";
+import { parseStorageConfig } from "../../config.ts";
+
+export function registerImportCatalogCommand(program: Command): void {
+  program
+    .command("import-catalog")
+    .description("Validate catalog files, then publish them. A running server needs no restart.")
+    .argument("<directory>", "a catalog, or one area, city or drive story directory")
+    .action(async (directory: string) => {
+      const { connectDatabase } = await import("../../database/connection.ts");
+      const { importCatalog } = await import("../../publishing/catalog-import/import-catalog.ts");
+      const config = parseStorageConfig(process.env);
+      await using database = await connectDatabase(config.DATABASE_URL);
+
+      const storage = { database, dataDirectory: config.DATA_DIRECTORY };
+      const { changes, tileStatus, warnings } = await importCatalog(storage, directory, console.log);
+
+      for (const warning of warnings) console.log(`warning: ${warning}`);
+      console.log(
+        `Changed areas: ${changes.areaCount}, cities: ${changes.cityCount}, drive stories: ${changes.driveStoryCount}, ` +
+          `places: ${changes.placeCount}, plans: ${changes.planCount}. Routing tiles: ${tileStatus}.`,
+      );
+    });
+}

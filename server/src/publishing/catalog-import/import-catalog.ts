@@ -1,0 +1,64 @@
+import type { Database } from "../../database/connection.ts";
+import { publishCatalog } from "../catalog-store/publish-catalog.ts";
+import { updateCatalogTiles } from "../routing-tiles/catalog-tiles.ts";
+import { getDefinition } from "./definitions/definition-file.ts";
+import { getFileStem } from "./input/directory.ts";
+import { assertImageDecodes } from "./media/image-conversion.ts";
+import { isImageConverted } from "./media/image-store.ts";
+import { ProblemReport } from "./problem-report.ts";
+import { buildCatalogRecords } from "./records/build-catalog-records.ts";
+import { readCatalogSource, type CatalogSource } from "./sources/catalog-source.ts";
+
+interface Storage {
+  database: Database;
+  dataDirectory: string;
+}
+
+interface ImportResult {
+  changes: Awaited<ReturnType<typeof publishCatalog>>;
+  tileStatus: Awaited<ReturnType<typeof updateCatalogTiles>>;
+  warnings: string[];
+}
+
+function listTileSources({ areas, roads }: CatalogSource): Parameters<typeof updateCatalogTiles>[2] {
+  const pathSources = areas.map(({ file, map }) => ({
+    id: `areas/${getDefinition(file).id}`,
+    kind: "paths" as const,
+    lines: map.paths?.lines ?? [],
+  }));
+  const roadSources = roads.map(({ path, lines }) => ({
+    id: `roads/${getFileStem(path)}`,
+    kind: "roads" as const,
+    lines,
+  }));
+  return [...pathSources, ...roadSources];
+}
+
+/** Throws an `OperatorError` that lists every problem before it writes anything. */
+export async function importCatalog(
+  storage: Storage,
+  directory: string,
+  reportProgress: (message: string) => void = () => undefined,
+): Promise<ImportResult> {
+  const { database, dataDirectory } = storage;
+
+  async function validateImage(imagePath: string): Promise<void> {
+    if (!(await isImageConverted(dataDirectory, imagePath))) await assertImageDecodes(imagePath);
+  }
+
+  reportProgress(`Validating ${directory}`);
+  const report = new ProblemReport(directory);
+  const publishedCities = await database.selectFrom("cities").select("id").execute();
+  const publishedCityIds = publishedCities.map((city) => city.id);
+  const source = await readCatalogSource(directory, { report, validateImage, publishedCityIds });
+  report.assertNoErrors();
+
+  const records = await buildCatalogRecords(source, dataDirectory, reportProgress);
+
+  reportProgress("Publishing");
+  const changes = await publishCatalog(storage, records);
+
+  reportProgress("Updating routing tiles");
+  const tileStatus = await updateCatalogTiles(database, dataDirectory, listTileSources(source));
+  return { changes, tileStatus, warnings: report.getWarnings() };
+}
