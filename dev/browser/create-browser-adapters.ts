@@ -1,0 +1,23 @@
+import type { Adapters } from "@/adapters/adapters";
+import { readNativeAppInfo } from "@/adapters/app-info/native-app-info";
+import { nativeAppState } from "@/adapters/app-state/native-app-state";
+import { systemClock } from "@/adapters/clock";
+import { openNativeSqlConnection } from "@/adapters/database/native-sql-connection";
+import { createSimulatedNetwork } from "../simulation/simulated-network";
+import type { Simulation } from "../simulation/simulation";
+
+/** End-to-end tests store the URL of their own server. */
+function getApiUrl(): string {
+  return localStorage.getItem("apiUrl") ?? `http://${location.hostname}:${process.env.EXPO_PUBLIC_API_PORT ?? 3000}`;
+}
+
+export function createBrowserAdapters(simulation: Simulation): Adapters {
+  return {
+    appInfo: readNativeAppInfo(getApiUrl()),
+    appState: nativeAppState,
+    clock: systemClock,
+    crashReporter: { captureError: console.error },
+    network: createSimulatedNetwork(simulation),
+    openSqlConnection: openNativeSqlConnection,
+  };
+}

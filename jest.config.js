@@ -1,0 +1,51 @@
+const UNCOMPILED_PACKAGES = [
+  "@?react-native",
+  "@?expo",
+  "@react-navigation",
+  "standard-navigation",
+  "@sentry/react-native",
+  "@gorhom",
+  "@miblanchard",
+  "@notifee",
+  "jotai",
+  "supercluster",
+  "kdbush",
+];
+
+/** Native adapters, and the whole app on them. These run once for each platform. */
+const NATIVE_TESTS = "<rootDir>/src/{adapters,app/__tests__/native}/**/*.test.{ts,tsx}";
+
+const sharedOptions = {
+  roots: ["<rootDir>/src", "<rootDir>/dev", "<rootDir>/plugins", "<rootDir>/scripts"],
+  clearMocks: true,
+  restoreMocks: true,
+  moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${UNCOMPILED_PACKAGES.join("|")})`,
+    "/node_modules/(@react-native/babel-preset|react-native-(reanimated|worklets)/plugin)/",
+  ],
+};
+
+function createPlatformProject(platform, testMatch) {
+  const caller = { name: "metro", bundler: "jest", platform, supportsReactCompiler: true };
+  return {
+    ...sharedOptions,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch,
+    transform: { "\\.[jt]sx?$": ["babel-jest", { caller }] },
+    resolver: "react-native-reanimated/jest/resolver",
+    setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/src/test/mock-ui-libraries.ts"],
+  };
+}
+
+module.exports = {
+  randomize: true,
+  testTimeout: 120_000,
+  projects: [
+    // Rules, services and repositories import nothing from React Native, so they run on plain Node.
+    { ...sharedOptions, displayName: "node", testMatch: ["**/__tests__/**/*.test.ts", `!${NATIVE_TESTS}`] },
+    createPlatformProject("ios", ["**/__tests__/**/*.test.tsx", NATIVE_TESTS]),
+    createPlatformProject("android", [NATIVE_TESTS]),
+  ],
+};

@@ -1,0 +1,20 @@
+import Constants from "expo-constants";
+import { getLocales } from "expo-localization";
+import type { AppInfo } from "./app-info";
+
+export function readApiUrl(): string {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+  if (!apiUrl?.startsWith("https://")) {
+    throw new Error(`EXPO_PUBLIC_API_URL must be an https URL, received ${String(apiUrl)}`);
+  }
+  return apiUrl.replace(/\/+$/, "");
+}
+
+export function readNativeAppInfo(apiUrl: string): AppInfo {
+  const [{ languageCode, measurementSystem }] = getLocales();
+  return {
+    apiUrl,
+    version: Constants.expoConfig?.version ?? null,
+    locale: { languageCode, usesMiles: measurementSystem === "us" || measurementSystem === "uk" },
+  };
+}

@@ -1,0 +1,60 @@
+import { buildErrorResponse, createFakeNetwork } from "@/test/fakes/fake-network";
+import { fetchArea } from "../areas";
+import { createApiClient } from "../client";
+import { NetworkError } from "../errors";
+
+function createTestClient() {
+  const network = createFakeNetwork();
+  const onReachabilityChange = jest.fn();
+  const api = createApiClient({ apiUrl: "https://api.waytale.test", network, onReachabilityChange });
+  return { api, network, onReachabilityChange };
+}
+
+afterEach(() => jest.useRealTimers());
+
+it("returns the response body", async () => {
+  const { api, network } = createTestClient();
+  network.addRoute("GET", "/areas/:id", ({ params, query }) => ({ id: params.id, language: query.language }));
+
+  await expect(fetchArea(api, "le-rocher", "zh")).resolves.toEqual({ id: "le-rocher", language: "zh" });
+});
+
+it("rejects with the server's error code", async () => {
+  const { api, network } = createTestClient();
+  network.addRoute("GET", "/areas/:id", () => buildErrorResponse(503, "service_unavailable"));
+
+  await expect(fetchArea(api, "le-rocher", "en")).rejects.toMatchObject({ status: 503, code: "service_unavailable" });
+});
+
+it.each(["offline", "captive-portal"])("rejects with a NetworkError when the network is %s", async (condition) => {
+  const { api, network } = createTestClient();
+  network.setCondition(condition);
+
+  await expect(fetchArea(api, "le-rocher", "en")).rejects.toBeInstanceOf(NetworkError);
+});
+
+it("times out after 10 s without a response", async () => {
+  jest.useFakeTimers();
+  const { api, network } = createTestClient();
+  network.setCondition("unresponsive");
+
+  const result = fetchArea(api, "le-rocher", "en").catch((error) => error);
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(await result).toBeInstanceOf(NetworkError);
+});
+
+it("reports the API as reachable when it refuses a request", async () => {
+  const { api, onReachabilityChange } = createTestClient();
+
+  await fetchArea(api, "unknown", "en").catch(() => undefined);
+
+  expect(onReachabilityChange.mock.calls).toEqual([[true]]);
+});
+
+it.each([
+  ["/media/cover.jpg", "https://api.waytale.test/media/cover.jpg"],
+  ["file:///downloads/cover.jpg", "file:///downloads/cover.jpg"],
+])("resolves the media URL %s to %s", (url, expectedUrl) => {
+  expect(createTestClient().api.resolveMediaUrl(url)).toBe(expectedUrl);
+});

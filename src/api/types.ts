@@ -1,0 +1,11 @@
+import type { components } from "./schema";
+
+export type Schemas = components["schemas"];
+
+export type Area = Schemas["Area"];
+export type AreaSummary = Schemas["AreaSummary"];
+export type AudioTrack = Schemas["AudioTrack"];
+export type Facility = Schemas["Facility"];
+export type Route = Schemas["Route"];
+export type Spot = Schemas["Spot"];
+export type TrackPlayback = Schemas["TrackPlayback"];

@@ -1,0 +1,43 @@
+import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
+import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
+import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
+import { reloadAppAsync } from "expo";
+import { useFonts } from "expo-font";
+import { hide as hideSplashScreen } from "expo-splash-screen";
+import { useEffect, useState, type ReactNode } from "react";
+import { FatalError } from "@/components/status/fatal-error";
+import type { Services } from "@/services/services";
+import { App } from "./app";
+import { UiProviders } from "./ui-providers";
+
+type Startup = { status: "pending" } | { status: "failed" } | { status: "ready"; services: Services };
+
+interface Props {
+  servicesPromise: Promise<Services>;
+}
+
+/** Keeps the splash screen until the services and the fonts are ready. */
+export function AppLoader({ servicesPromise }: Props): ReactNode {
+  const [startup, setStartup] = useState<Startup>({ status: "pending" });
+  const [areFontsLoaded, fontError] = useFonts({ Inter_400Regular, Inter_600SemiBold, Inter_700Bold });
+  const isLoading = startup.status === "pending" || (!areFontsLoaded && !fontError);
+
+  useEffect(() => {
+    servicesPromise.then(
+      (services) => setStartup({ status: "ready", services }),
+      () => setStartup({ status: "failed" }),
+    );
+  }, [servicesPromise]);
+
+  useEffect(() => {
+    if (!isLoading) hideSplashScreen();
+  }, [isLoading]);
+
+  if (isLoading) return null;
+  if (startup.status === "ready") return <App services={startup.services} />;
+  return (
+    <UiProviders>
+      <FatalError onRetry={() => void reloadAppAsync()} />
+    </UiProviders>
+  );
+}

@@ -1,0 +1,4 @@
+import { atom } from "jotai";
+import { getDefaultSettings } from "@/domain/settings";
+
+export const settingsAtom = atom(getDefaultSettings({ languageCode: null, usesMiles: false }));

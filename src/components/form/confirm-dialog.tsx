@@ -1,0 +1,38 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { AppText } from "../layout/app-text";
+import { ModalSheet } from "../layout/modal-sheet";
+import { Button } from "./button";
+import { ButtonRow } from "./button-row";
+
+interface Props {
+  isVisible: boolean;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  onConfirm: () => void;
+  onCancel: () => void;
+  isPending?: boolean;
+}
+
+/** Asks before a destructive action. */
+export function ConfirmDialog({
+  isVisible,
+  title,
+  message,
+  confirmLabel,
+  onConfirm,
+  onCancel,
+  isPending,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ModalSheet isVisible={isVisible} title={title} onDismiss={onCancel}>
+      <AppText color="onSurfaceVariant">{message}</AppText>
+      <ButtonRow>
+        <Button variant="outlined" label={t("common.cancel")} onPress={onCancel} />
+        <Button variant="destructive" label={confirmLabel} onPress={onConfirm} isLoading={isPending} />
+      </ButtonRow>
+    </ModalSheet>
+  );
+}

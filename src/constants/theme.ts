@@ -1,0 +1,48 @@
+import { DefaultTheme, type Theme as NavigationTheme } from "@react-navigation/native";
+import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
+import { DARK_COLORS, LIGHT_COLORS, type ThemeColors } from "./colors";
+import { BORDER_RADIUS } from "./layout";
+import { FONT_FAMILIES } from "./typography";
+
+export type AppTheme = MD3Theme & { colors: ThemeColors };
+
+function createTheme(baseTheme: MD3Theme, colors: ThemeColors): AppTheme {
+  const { surface } = colors;
+  const elevation = {
+    level0: "transparent",
+    level1: surface,
+    level2: surface,
+    level3: surface,
+    level4: surface,
+    level5: surface,
+  };
+  return {
+    ...baseTheme,
+    roundness: BORDER_RADIUS,
+    fonts: configureFonts({ config: { fontFamily: FONT_FAMILIES.regular, letterSpacing: 0 } }),
+    colors: { ...baseTheme.colors, ...colors, elevation },
+  };
+}
+
+export const LIGHT_THEME = createTheme(MD3LightTheme, LIGHT_COLORS);
+export const DARK_THEME = createTheme(MD3DarkTheme, DARK_COLORS);
+
+export function createNavigationTheme({ dark, colors }: AppTheme): NavigationTheme {
+  return {
+    dark,
+    colors: {
+      ...DefaultTheme.colors,
+      primary: colors.primary,
+      background: colors.background,
+      card: colors.surface,
+      text: colors.onSurface,
+      border: colors.outlineVariant,
+    },
+    fonts: {
+      regular: { fontFamily: FONT_FAMILIES.regular, fontWeight: "normal" },
+      medium: { fontFamily: FONT_FAMILIES.semiBold, fontWeight: "normal" },
+      bold: { fontFamily: FONT_FAMILIES.bold, fontWeight: "normal" },
+      heavy: { fontFamily: FONT_FAMILIES.bold, fontWeight: "normal" },
+    },
+  };
+}

@@ -1,0 +1,30 @@
+import type { SqlConnection } from "@/adapters/database/sql-connection";
+
+/** Stores one JSON value under a key, for state that is always read and written whole. */
+export interface DocumentRepository<Document> {
+  /** Null means that nothing is stored. A failed read rejects, since a default could overwrite real data. */
+  readDocument: () => Promise<Document | null>;
+  writeDocument: (document: Document) => Promise<void>;
+  deleteDocument: () => Promise<void>;
+}
+
+export function createDocumentRepository<Document>(
+  connection: SqlConnection,
+  key: string,
+): DocumentRepository<Document> {
+  return {
+    async readDocument() {
+      const row = await connection.getFirstAsync<{ json: string }>("SELECT json FROM documents WHERE key = ?", [key]);
+      return row && (JSON.parse(row.json) as Document);
+    },
+    async writeDocument(document) {
+      await connection.runAsync("INSERT OR REPLACE INTO documents (key, json) VALUES (?, ?)", [
+        key,
+        JSON.stringify(document),
+      ]);
+    },
+    async deleteDocument() {
+      await connection.runAsync("DELETE FROM documents WHERE key = ?", [key]);
+    },
+  };
+}

@@ -1,0 +1,29 @@
+import { LANGUAGES, type Language } from "@/constants/languages";
+import type { DistanceUnit } from "@/utils/format";
+
+export interface Settings {
+  autoPlay: boolean;
+  /** Multiplies each spot's trigger radius. From 0.5 to 2. */
+  radiusScale: number;
+  /** The language of both the narration and the interface. */
+  language: Language;
+  backgroundLocation: boolean;
+  appearance: "system" | "light" | "dark";
+  distanceUnit: DistanceUnit;
+}
+
+export interface DeviceLocale {
+  languageCode: string | null;
+  usesMiles: boolean;
+}
+
+export function getDefaultSettings({ languageCode, usesMiles }: DeviceLocale): Settings {
+  return {
+    autoPlay: true,
+    radiusScale: 1,
+    language: LANGUAGES.find((language) => language === languageCode) ?? "en",
+    backgroundLocation: true,
+    appearance: "system",
+    distanceUnit: usesMiles ? "miles" : "kilometers",
+  };
+}

@@ -1,0 +1,20 @@
+import { useTranslation } from "react-i18next";
+import { NetworkError } from "@/api/errors";
+import { useServices } from "./useServices";
+import { useSnackbar } from "./useSnackbar";
+
+/** For event handlers: a failure of `action` is shown to the user and reported. */
+export function useRunAction(): (action: Promise<unknown>) => void {
+  const { t } = useTranslation();
+  const { reportError } = useServices();
+  const showSnackbar = useSnackbar();
+
+  return (action) => {
+    action.catch((error: unknown) => {
+      reportError(error);
+      showSnackbar({
+        text: t(error instanceof NetworkError ? "common.needsConnectionMessage" : "common.errorMessage"),
+      });
+    });
+  };
+}

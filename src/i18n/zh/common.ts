@@ -1,0 +1,25 @@
+import type { Translation } from "../translation";
+
+export const common: Translation<"common"> = {
+  back: "返回",
+  close: "关闭",
+  cancel: "取消",
+  dismiss: "收起",
+  save: "保存",
+  done: "完成",
+  delete: "删除",
+  undo: "撤销",
+  retry: "重试",
+  seeAll: "查看全部",
+  loading: "加载中",
+  clearSearch: "清除搜索内容",
+  needsConnection: "需要网络连接",
+  needsConnectionMessage: "暂时连不上 Waytale，请检查网络后重试。",
+  errorTitle: "出了点问题",
+  errorMessage: "操作没有成功，请重试。",
+  offline: "当前没有网络。",
+  notFoundTitle: "找不到这个页面",
+  notFoundMessage: "链接可能已失效，或该导览已下架。",
+  goHome: "回到首页",
+  tabs: { Home: "首页", Drive: "自驾", Trips: "行程", Me: "我的" },
+};

@@ -1,0 +1,9 @@
+export function createFakeCrashReporter() {
+  const capturedErrors: unknown[] = [];
+  return {
+    capturedErrors,
+    captureError(error: unknown) {
+      capturedErrors.push(error);
+    },
+  };
+}

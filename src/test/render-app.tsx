@@ -1,0 +1,26 @@
+import { getStateFromPath } from "@react-navigation/native";
+import { notifyManager } from "@tanstack/react-query";
+import { configure, render, userEvent } from "@testing-library/react-native";
+import { App } from "@/app/app";
+import { LINKING } from "@/navigation/linking";
+import type { Services } from "@/services/services";
+
+configure({ asyncUtilTimeout: 10_000 });
+// React Query's default scheduler uses a timer, whose callback would run outside act().
+notifyManager.setScheduler(queueMicrotask);
+
+/** Garbage collection timers would keep Jest's process alive. */
+function disableQueryGarbageCollection({ queryClient }: Services) {
+  const { queries, mutations } = queryClient.getDefaultOptions();
+  queryClient.setDefaultOptions({
+    queries: { ...queries, gcTime: Infinity },
+    mutations: { ...mutations, gcTime: Infinity },
+  });
+}
+
+/** Renders the whole app on the screen that the link `path` opens, and returns a `userEvent` instance. */
+export async function renderApp(services: Services, path = "/") {
+  disableQueryGarbageCollection(services);
+  await render(<App services={services} initialNavigationState={getStateFromPath(path, LINKING.config)} />);
+  return userEvent.setup();
+}
