@@ -22,6 +22,7 @@ interface SmtpInboxOptions {
 interface SmtpInbox {
   /** The production SMTP mailer, addressed to this inbox. */
   mailer: Mailer;
+  smtpUrl: string;
   /** Serves `GET /messages/latest?to=ADDRESS`. */
   httpUrl: string;
   close: () => Promise<void>;
@@ -55,11 +56,12 @@ export async function startSmtpInbox({ httpPort = 0, onMessage }: SmtpInboxOptio
   });
   await once(smtpServer.listen(0, LOOPBACK_HOST), "listening");
   const { port: smtpPort } = smtpServer.server.address() as AddressInfo;
+  const smtpUrl = `smtp://${LOOPBACK_HOST}:${smtpPort}`;
 
   async function close(): Promise<void> {
     await httpServer.close();
     await new Promise<void>((resolve) => smtpServer.close(resolve));
   }
 
-  return { mailer: createSmtpMailer(`smtp://${LOOPBACK_HOST}:${smtpPort}`, SENDER), httpUrl, close };
+  return { mailer: createSmtpMailer(smtpUrl, SENDER), smtpUrl, httpUrl, close };
 }

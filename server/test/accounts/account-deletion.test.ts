@@ -3,8 +3,8 @@ import { createAccountFixture } from "../support/account-fixture.ts";
 import { createTestUser } from "../support/test-users.ts";
 import { buildHistoryEntry, buildTrip } from "../support/user-data-builders.ts";
 
-const { app, database, signIn, destroyFixture } = await createAccountFixture();
-afterAll(destroyFixture);
+const { app, database, signIn, destroyApp } = await createAccountFixture();
+afterAll(destroyApp);
 
 function createTrip(headers: Record<string, string>) {
   const trip = buildTrip();

@@ -5,15 +5,17 @@ import { runAccountMaintenance } from "../../src/modules/account/maintenance.ts"
 import { findEncryptedAppleToken } from "../../src/modules/account/repository.ts";
 import { createAppleClient } from "../../src/modules/auth/apple-client.ts";
 import { parseAppleConfig } from "../../src/modules/auth/apple-config.ts";
-import { advanceClock, createAccountFixture, MINUTE_MS } from "../support/account-fixture.ts";
+import { createAccountFixture } from "../support/account-fixture.ts";
 import { startFakeAppleServer } from "../support/fake-apple-server.ts";
+import { advanceClock, MINUTE_MS } from "../support/test-clock.ts";
 import { buildBearerHeaders, generateEmail } from "../support/test-users.ts";
 
 const apple = await startFakeAppleServer();
-const fixture = await createAccountFixture({ appleClient: createAppleClient(apple.config, apple.url) });
+const appleClient = createAppleClient(apple.config, apple.url);
+const fixture = await createAccountFixture({ appleClient });
 const { app, database } = fixture;
 afterAll(apple.close);
-afterAll(fixture.destroyFixture);
+afterAll(fixture.destroyApp);
 afterEach(() => {
   apple.state.isAvailable = true;
 });
@@ -164,8 +166,8 @@ describe("account deletion", () => {
     await deleteAccount(token);
     apple.state.isAvailable = true;
 
-    await runAccountMaintenance(fixture.dependencies, app.log);
-    await runAccountMaintenance(fixture.dependencies, app.log);
+    await runAccountMaintenance({ database, appleClient }, app.log);
+    await runAccountMaintenance({ database, appleClient }, app.log);
 
     expect(apple.state.revokedTokens.filter((revokedToken) => revokedToken === "refresh-retried-user")).toHaveLength(1);
   });

@@ -1,11 +1,12 @@
 import { afterAll, describe, expect, it } from "vitest";
 import { ApiError } from "../../src/api-error.ts";
-import { advanceClock, createAccountFixture, MINUTE_MS, setClock } from "../support/account-fixture.ts";
+import { createAccountFixture } from "../support/account-fixture.ts";
 import { runConcurrently } from "../support/run-concurrently.ts";
+import { advanceClock, MINUTE_MS, setClock } from "../support/test-clock.ts";
 import { generateEmail } from "../support/test-users.ts";
 
-const { app, requestCode, verifyCode, signIn, startInstance, destroyFixture } = await createAccountFixture();
-afterAll(destroyFixture);
+const { app, requestCode, verifyCode, signIn, startInstance, destroyApp } = await createAccountFixture();
+afterAll(destroyApp);
 
 function postCodeRequest(email: string, instance = app) {
   return instance.inject({ method: "POST", url: "/auth/code/request", body: { email } });

@@ -1,12 +1,13 @@
 import { afterAll, describe, expect, it } from "vitest";
 import { runAccountMaintenance } from "../../src/modules/account/maintenance.ts";
-import { advanceClock, createAccountFixture, MINUTE_MS } from "../support/account-fixture.ts";
+import { createAccountFixture } from "../support/account-fixture.ts";
 import { runConcurrently } from "../support/run-concurrently.ts";
+import { advanceClock, MINUTE_MS } from "../support/test-clock.ts";
 import { generateEmail } from "../support/test-users.ts";
 
 const fixture = await createAccountFixture();
 const { app, database, requestCode, verifyCode, startInstance } = fixture;
-afterAll(fixture.destroyFixture);
+afterAll(fixture.destroyApp);
 
 function getIncorrectCode(code: string) {
   return code === "000000" ? "000001" : "000000";
@@ -146,7 +147,7 @@ describe("code storage", () => {
       await requestCode(generateEmail());
       advanceClock(elapsedMin * MINUTE_MS);
 
-      await runAccountMaintenance(fixture.dependencies, app.log);
+      await runAccountMaintenance({ database }, app.log);
 
       expect(await listStoredCodes()).toHaveLength(expectedRowCount);
     },

@@ -4,9 +4,9 @@ import { createAccountFixture } from "../support/account-fixture.ts";
 import { generateEmail } from "../support/test-users.ts";
 
 const inbox = await startSmtpInbox();
-const { app, verifyCode, startInstance, destroyFixture } = await createAccountFixture({ mailer: inbox.mailer });
+const { app, verifyCode, startInstance, destroyApp } = await createAccountFixture({ mailer: inbox.mailer });
 afterAll(inbox.close);
-afterAll(destroyFixture);
+afterAll(destroyApp);
 
 function fetchLatestMessage(email: string) {
   return fetch(`${inbox.httpUrl}/messages/latest?to=${encodeURIComponent(email)}`);

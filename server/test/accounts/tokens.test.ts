@@ -1,10 +1,11 @@
 import { SignJWT, UnsecuredJWT } from "jose";
 import { afterAll, expect, it } from "vitest";
-import { advanceClock, createAccountFixture, DAY_MS } from "../support/account-fixture.ts";
+import { createTestApp } from "../support/test-app.ts";
+import { advanceClock, DAY_MS } from "../support/test-clock.ts";
 import { buildBearerHeaders, createTestGuest, createTestUser } from "../support/test-users.ts";
 
-const { app, database, destroyFixture } = await createAccountFixture();
-afterAll(destroyFixture);
+const { app, database, destroyApp } = await createTestApp();
+afterAll(destroyApp);
 
 function getEntitlement(token: string) {
   return app.inject({ url: "/entitlement", headers: buildBearerHeaders(token) });

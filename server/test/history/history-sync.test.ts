@@ -1,11 +1,11 @@
 import { afterAll, expect, it } from "vitest";
 import type { HistoryEntry } from "../../src/modules/history/schemas.ts";
-import { createAccountFixture } from "../support/account-fixture.ts";
+import { createTestApp } from "../support/test-app.ts";
 import { createTestUser } from "../support/test-users.ts";
 import { buildHistoryEntry } from "../support/user-data-builders.ts";
 
-const { app, database, destroyFixture } = await createAccountFixture();
-afterAll(destroyFixture);
+const { app, database, destroyApp } = await createTestApp();
+afterAll(destroyApp);
 
 const earlierEntry = buildHistoryEntry({ positionSec: 60, updatedAt: "2027-01-01T10:00:00.001Z" });
 const laterEntry = { ...earlierEntry, positionSec: 20, updatedAt: "2027-01-01T10:00:00.002Z" };

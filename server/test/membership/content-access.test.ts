@@ -2,11 +2,12 @@ import * as fc from "fast-check";
 import { afterAll, describe, expect, it } from "vitest";
 import { computeMembershipExpiry } from "../../src/modules/entitlements/membership-expiry.ts";
 import { assertContentAccess } from "../../src/modules/entitlements/service.ts";
-import { advanceClock, createAccountFixture, DAY_MS } from "../support/account-fixture.ts";
+import { createTestApp } from "../support/test-app.ts";
+import { advanceClock, DAY_MS } from "../support/test-clock.ts";
 import { createTestUser } from "../support/test-users.ts";
 
-const { app, database, destroyFixture } = await createAccountFixture();
-afterAll(destroyFixture);
+const { app, database, destroyApp } = await createTestApp();
+afterAll(destroyApp);
 
 describe("assertContentAccess", () => {
   it("allows free content without a user", async () => {

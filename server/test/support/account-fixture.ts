@@ -1,47 +1,23 @@
-import { onTestFinished, vi } from "vitest";
-import { parseDevelopmentConfig } from "../../dev/development-config.ts";
 import { fakePaymentVerifier } from "../../dev/fake-payment-verifier.ts";
-import type { App, AppDependencies } from "../../src/app-types.ts";
-import { buildApp } from "../../src/app.ts";
+import type { AppDependencies } from "../../src/app-types.ts";
 import type { MailMessage } from "../../src/modules/auth/mailer.ts";
-import { createTestStorage } from "./test-storage.ts";
+import { createTestApp } from "./test-app.ts";
 import { buildBearerHeaders } from "./test-users.ts";
 
-export const MINUTE_MS = 60_000;
-export const DAY_MS = 86_400_000;
-
-/** Freezes `Date` at `time` until the test ends. Timers keep running. */
-export function setClock(time: string | number) {
-  vi.setSystemTime(time);
-  onTestFinished(() => void vi.useRealTimers());
-}
-
-export function advanceClock(durationMs: number) {
-  setClock(Date.now() + durationMs);
-}
-
-/** An app on an empty database, with a mailer that records messages. `startInstance` adds an app on the same database. */
-export async function createAccountFixture(defaultOverrides: Partial<AppDependencies> = {}) {
-  const storage = await createTestStorage();
+/** A test app that accepts fake receipts and records its mail, with helpers that sign in through the API. */
+export async function createAccountFixture(overrides: Parameters<typeof createTestApp>[0] = {}) {
   const sentMessages: MailMessage[] = [];
-  const logLines: string[] = [];
-  const apps: App[] = [];
-  const dependencies: AppDependencies = {
-    config: parseDevelopmentConfig({ DATA_DIRECTORY: storage.dataDirectory, LOG_LEVEL: "debug" }),
-    database: storage.database,
-    mailer: { sendMail: async (message) => void sentMessages.push(message) },
+  const fakes = {
+    mailer: { sendMail: async (message: MailMessage) => void sentMessages.push(message) },
     paymentVerifier: fakePaymentVerifier,
-    logStream: { write: (line) => logLines.push(line) },
-    ...defaultOverrides,
+    ...overrides,
   };
+  const testApp = await createTestApp(fakes);
+  const { app } = testApp;
 
-  async function startInstance(overrides: Partial<AppDependencies> = {}) {
-    const instance = await buildApp({ ...dependencies, ...overrides });
-    apps.push(instance);
-    return instance;
+  function startInstance(instanceOverrides: Partial<AppDependencies> = {}) {
+    return testApp.startInstance({ ...fakes, ...instanceOverrides });
   }
-
-  const app = await startInstance();
 
   /** Returns the code that was mailed. */
   async function requestCode(email: string) {
@@ -60,10 +36,5 @@ export async function createAccountFixture(defaultOverrides: Partial<AppDependen
     return { id: user.id, token, headers: buildBearerHeaders(token) };
   }
 
-  async function destroyFixture() {
-    await Promise.all(apps.map((instance) => instance.close()));
-    await storage.destroyStorage();
-  }
-
-  return { ...storage, app, dependencies, logLines, startInstance, requestCode, verifyCode, signIn, destroyFixture };
+  return { ...testApp, startInstance, requestCode, verifyCode, signIn };
 }

@@ -1,13 +1,14 @@
 import { afterAll, describe, expect, it } from "vitest";
-import { createAccountFixture, DAY_MS } from "../support/account-fixture.ts";
+import { createTestApp } from "../support/test-app.ts";
+import { DAY_MS } from "../support/test-clock.ts";
 import { createTripClient } from "../support/trip-client.ts";
 import { buildTrip } from "../support/user-data-builders.ts";
 
 const EARLIER = "2027-01-01T10:00:00.001Z";
 const LATER = "2027-01-01T10:00:00.002Z";
 
-const { app, database, startInstance, destroyFixture } = await createAccountFixture();
-afterAll(destroyFixture);
+const { app, database, startInstance, destroyApp } = await createTestApp();
+afterAll(destroyApp);
 
 describe("conflicts", () => {
   it("accepts an edit that is 1 ms later than the stored version", async () => {

@@ -1,10 +1,10 @@
 import { afterAll, describe, expect, it } from "vitest";
-import { createAccountFixture } from "../support/account-fixture.ts";
+import { createTestApp } from "../support/test-app.ts";
 import { createTripClient } from "../support/trip-client.ts";
 import { buildTrip, buildTripStop, buildTripStops } from "../support/user-data-builders.ts";
 
-const { app, database, destroyFixture } = await createAccountFixture();
-afterAll(destroyFixture);
+const { app, database, destroyApp } = await createTestApp();
+afterAll(destroyApp);
 
 const maximumStops = Array.from({ length: 30 }, (_, dayIndex) =>
   buildTripStops(20, { dayIndex, name: "🏨".repeat(255), note: "🚗".repeat(200) }),

@@ -17,6 +17,8 @@ import {
 import type { User } from "./schemas.ts";
 import type { PendingAppleRevocation } from "./tables.ts";
 
+export type AccountDependencies = Pick<AppDependencies, "database" | "appleClient">;
+
 export function createGuest(database: Database): Promise<User> {
   return upsertUser(database, { provider: "guest", subject: randomUUID() });
 }
@@ -41,7 +43,7 @@ export async function mergeGuestIntoAccount(database: Database, guestId: string,
 
 /** A failure is logged and leaves `revocation` pending for the maintenance task. */
 export async function attemptAppleRevocation(
-  { database, appleClient }: AppDependencies,
+  { database, appleClient }: AccountDependencies,
   revocation: PendingAppleRevocation,
   logger: FastifyBaseLogger,
 ): Promise<void> {
@@ -55,7 +57,7 @@ export async function attemptAppleRevocation(
 }
 
 export async function deleteAccount(
-  dependencies: AppDependencies,
+  dependencies: AccountDependencies,
   userId: string,
   logger: FastifyBaseLogger,
 ): Promise<void> {

@@ -33,6 +33,13 @@ export interface AppleClient {
   revokeToken: (encryptedToken: string) => Promise<void>;
 }
 
+/** The reason is in `code`, because logs omit error messages. Only a 400 response has an OAuth error body. */
+async function readResponseError(response: Response): Promise<Error & { code: string }> {
+  const code =
+    response.status === 400 ? ((await response.json()) as { error: string }).error : `http_${response.status}`;
+  return Object.assign(new Error(code), { code });
+}
+
 export function createAppleClient(config: AppleConfig, baseUrl = APPLE_ISSUER): AppleClient {
   const keySet = createRemoteJWKSet(new URL("/auth/keys", baseUrl), { timeoutDuration: REQUEST_TIMEOUT_MS });
   const privateKey = createPrivateKey(config.APPLE_PRIVATE_KEY);
@@ -68,11 +75,10 @@ export function createAppleClient(config: AppleConfig, baseUrl = APPLE_ISSUER): 
       throw new ApiError("apple_unavailable", `Apple's ${path} is unreachable`, { cause: error });
     });
     if (response.ok) return response;
-    if (response.status !== 400) throw new ApiError("apple_unavailable", `Apple's ${path} returned ${response.status}`);
 
-    const { error } = (await response.json()) as { error: string };
-    const errorCode = error === "invalid_grant" ? "apple_token_invalid" : "apple_unavailable";
-    throw new ApiError(errorCode, `Apple's ${path} returned ${error}`);
+    const cause = await readResponseError(response);
+    const errorCode = cause.code === "invalid_grant" ? "apple_token_invalid" : "apple_unavailable";
+    throw new ApiError(errorCode, `Apple's ${path} returned ${cause.code}`, { cause });
   }
 
   async function verifyIdentityToken(identityToken: string): Promise<AppleIdentity> {

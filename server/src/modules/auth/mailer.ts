@@ -27,9 +27,7 @@ export function createSmtpMailer(smtpUrl: string, sender: string): Mailer {
     try {
       await transport.sendMail({ ...message, from: sender });
     } catch (error) {
-      // SMTP replies quote the recipient's address, so the logged error keeps only the codes.
-      const { code = "unknown", responseCode = "none" } = error as { code?: string; responseCode?: number };
-      throw new ApiError("mail_unavailable", `SMTP delivery failed (error code ${code}, reply code ${responseCode})`);
+      throw new ApiError("mail_unavailable", "The SMTP server did not accept the message", { cause: error });
     }
   }
 

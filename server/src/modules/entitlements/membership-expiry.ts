@@ -2,7 +2,7 @@ import type { EntitlementGrant } from "./tables.ts";
 
 const DAY_MS = 86_400_000;
 
-/** Each membership grant starts at its `grantedAt` or at the previous expiry, whichever is later. `grants` is oldest first. */
+/** A membership grant starts at the later of its `grantedAt` and the previous expiry. `grants` is oldest first. */
 export function computeMembershipExpiry(grants: Pick<EntitlementGrant, "durationDays" | "grantedAt">[]): Date | null {
   let expiresAtMs: number | null = null;
   for (const { durationDays, grantedAt } of grants) {

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { ApiError } from "../../api-error.ts";
 import type { Database } from "../../database/connection.ts";
 import { listUsersByEmail, runUserTransaction, upsertUser } from "../account/repository.ts";
 import type { User } from "../account/schemas.ts";
@@ -20,6 +21,9 @@ export async function grantPlanByEmail(
   { email, planId, areaId }: OperatorGrantOptions,
 ): Promise<{ user: User; isNewAccount: boolean }> {
   const terms = await resolveGrantTerms(database, planId, areaId);
+  if (areaId !== undefined && terms.areaId === null) {
+    throw new ApiError("invalid_request", `Plan "${planId}" covers every area and takes no area id`);
+  }
 
   const candidates = await listUsersByEmail(database, email);
   const existingUser = candidates.find(({ provider }) => provider === "email") ?? candidates[0];
