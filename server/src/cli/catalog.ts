@@ -2,6 +2,7 @@ import { Command } from "commander";
 import { runEntryPoint } from "../operator-error.ts";
 import { registerImportCatalogCommand } from "./commands/import-catalog.ts";
 import { registerValidateCatalogCommand } from "./commands/validate-catalog.ts";
+import { registerRemoveAreaCommand } from "./commands/remove-area.ts";
 import { registerRenderMapCommand } from "./commands/render-map.ts";
 import { registerImportOsmCommand } from "./commands/import-osm.ts";
 import { registerSynthesizeNarrationCommand } from "./commands/synthesize-narration.ts";
@@ -13,5 +14,6 @@ registerImportOsmCommand(program);
 registerSynthesizeNarrationCommand(program);
 registerValidateCatalogCommand(program);
 registerImportCatalogCommand(program);
+registerRemoveAreaCommand(program);
 
 await runEntryPoint(() => program.parseAsync());
