@@ -1,5 +1,6 @@
 import { Command } from "commander";
 import { runEntryPoint } from "../operator-error.ts";
+import { registerDraftAreaCommand } from "./commands/draft-area.ts";
 import { registerImportCatalogCommand } from "./commands/import-catalog.ts";
 import { registerValidateCatalogCommand } from "./commands/validate-catalog.ts";
 import { registerRemoveAreaCommand } from "./commands/remove-area.ts";
@@ -11,6 +12,7 @@ const program = new Command("catalog").description("Author, validate and publish
 
 registerRenderMapCommand(program);
 registerImportOsmCommand(program);
+registerDraftAreaCommand(program);
 registerSynthesizeNarrationCommand(program);
 registerValidateCatalogCommand(program);
 registerImportCatalogCommand(program);

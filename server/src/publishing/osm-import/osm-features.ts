@@ -46,3 +46,15 @@ export function getGeometryPosition(geometry: OsmFeature["geometry"] | Polygon):
       return getGeometryPosition(getLargestPolygon(geometry));
   }
 }
+
+/** Returns a polygon's rings, a line, or a point as a line of zero length. */
+export function getOutlines({ geometry }: OsmFeature): Position[][] {
+  switch (geometry.type) {
+    case "Point":
+      return [[geometry.coordinates, geometry.coordinates].map(convertToPosition)];
+    case "LineString":
+      return [geometry.coordinates.map(convertToPosition)];
+    case "MultiPolygon":
+      return geometry.coordinates.flat().map((ring) => ring.map(convertToPosition));
+  }
+}

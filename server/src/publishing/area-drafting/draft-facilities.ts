@@ -1,0 +1,124 @@
+import { minBy, uniqWith } from "es-toolkit";
+import { getDistanceM } from "../../geo/distance.ts";
+import { getDistanceToPathM } from "../../geo/segments.ts";
+import type { LocalizedText } from "../../localized-text.ts";
+import type { Position } from "../../schemas/position.ts";
+import { getGeometryPosition, getOsmNames } from "../osm-import/osm-features.ts";
+import type { OsmFeature } from "../osm-import/osmium.ts";
+import {
+  getAmenityKind,
+  getGateKind,
+  isBuildingWithDoors,
+  isCustomersOnly,
+  isGatehouse,
+} from "../osm-import/tag-rules.ts";
+import { convertToPosition, getPositionKey } from "../path-network/coordinates.ts";
+import { getDistanceToNetworkM } from "../path-network/edge-snapping.ts";
+import type { PathNetwork } from "../path-network/path-network.ts";
+import { createIdGenerator } from "./area-identity.ts";
+import type { AreaBoundary } from "./draft-input.ts";
+import { isInArea } from "./draft-spots.ts";
+import { getPositionKeys } from "./walkable-paths.ts";
+
+export const MAX_GATE_PATH_DISTANCE_M = 10;
+const MAX_GATE_BOUNDARY_DISTANCE_M = 30;
+const MAX_GATEHOUSE_DISTANCE_M = 60;
+const MAX_TICKET_OFFICE_DISTANCE_M = 100;
+const MERGE_DISTANCE_M = 30;
+
+interface FacilityCandidate extends Position {
+  kind: "entrance" | "exit" | "toilet" | "ticket";
+  name: LocalizedText | null;
+  isCustomersOnly: boolean;
+  /** Null for a point where a path crosses the boundary at no mapped gate. */
+  feature: OsmFeature | null;
+}
+
+export interface DraftFacility extends FacilityCandidate {
+  id: string;
+}
+
+interface AreaLayout {
+  boundary: AreaBoundary;
+  network: PathNetwork;
+  boundaryCrossings: Position[];
+}
+
+export function isGate({ kind }: FacilityCandidate): boolean {
+  return kind === "entrance" || kind === "exit";
+}
+
+function getBoundaryDistanceM(position: Position, { geometry }: AreaBoundary): number {
+  const [outerRing = []] = geometry.coordinates;
+  return getDistanceToPathM(position, outerRing.map(convertToPosition));
+}
+
+function buildCandidate(feature: OsmFeature, kind: FacilityCandidate["kind"]): FacilityCandidate {
+  const { geometry, properties: tags } = feature;
+  const details = { name: getOsmNames(tags), isCustomersOnly: kind === "toilet" && isCustomersOnly(tags) };
+  return { kind, ...getGeometryPosition(geometry), ...details, feature };
+}
+
+function findTaggedGates(features: OsmFeature[], { boundary, network }: AreaLayout): FacilityCandidate[] {
+  const buildings = features.filter(({ id, properties }) => id !== boundary.id && isBuildingWithDoors(properties));
+  const doorKeys = getPositionKeys(buildings);
+  const gates: FacilityCandidate[] = [];
+  for (const feature of features) {
+    const kind = feature.geometry.type === "Point" && getGateKind(feature.properties);
+    if (!kind) continue;
+    const gate = buildCandidate(feature, kind);
+    if (doorKeys.has(getPositionKey(gate)) || getBoundaryDistanceM(gate, boundary) > MAX_GATE_BOUNDARY_DISTANCE_M)
+      continue;
+    if (network.length === 0 || getDistanceToNetworkM(network, gate) <= MAX_GATE_PATH_DISTANCE_M) gates.push(gate);
+  }
+  // The first gate of a cluster represents it.
+  return gates.sort((first, second) => Number(second.name !== null) - Number(first.name !== null));
+}
+
+function findGates(features: OsmFeature[], area: AreaLayout): FacilityCandidate[] {
+  const taggedGates = findTaggedGates(features, area);
+  const untaggedGates = area.boundaryCrossings
+    .filter((crossing) => taggedGates.every((gate) => getDistanceM(gate, crossing) > MERGE_DISTANCE_M))
+    .map((crossing): FacilityCandidate => ({
+      kind: "entrance",
+      ...crossing,
+      name: null,
+      isCustomersOnly: false,
+      feature: null,
+    }));
+  const gatehouses = features
+    .filter(({ geometry, properties }) => geometry.type !== "LineString" && isGatehouse(properties))
+    .map((feature) => buildCandidate(feature, "entrance"));
+
+  return [...taggedGates, ...untaggedGates].map((gate) => {
+    const gatehouse = minBy(gatehouses, (candidate) => getDistanceM(gate, candidate));
+    if (!gatehouse || getDistanceM(gate, gatehouse) > MAX_GATEHOUSE_DISTANCE_M) return gate;
+    return { ...gate, name: gate.name ?? gatehouse.name, feature: gate.feature ?? gatehouse.feature };
+  });
+}
+
+function findAmenities(features: OsmFeature[], boundary: AreaBoundary): FacilityCandidate[] {
+  const amenities: FacilityCandidate[] = [];
+  for (const feature of features) {
+    const kind = feature.geometry.type !== "LineString" && getAmenityKind(feature.properties);
+    if (!kind) continue;
+    const amenity = buildCandidate(feature, kind);
+    const isNearbyTicketOffice =
+      kind === "ticket" && getBoundaryDistanceM(amenity, boundary) <= MAX_TICKET_OFFICE_DISTANCE_M;
+    if (isNearbyTicketOffice || isInArea(amenity, boundary)) amenities.push(amenity);
+  }
+  return amenities.sort((first, second) => first.kind.localeCompare(second.kind));
+}
+
+/** Tagged gates come first, then the points where paths cross the boundary, then ticket offices and toilets. */
+export function findFacilities(features: OsmFeature[], area: AreaLayout): DraftFacility[] {
+  const gates = uniqWith(
+    findGates(features, area),
+    (first, second) => first.kind === second.kind && getDistanceM(first, second) <= MERGE_DISTANCE_M,
+  );
+  const generateId = createIdGenerator();
+  return [...gates, ...findAmenities(features, area.boundary)].map((candidate) => ({
+    ...candidate,
+    id: generateId(undefined, candidate.kind),
+  }));
+}

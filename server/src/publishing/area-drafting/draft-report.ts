@@ -1,0 +1,64 @@
+import { localizeText } from "../../localized-text.ts";
+import type { AreaDraft } from "./area-draft.ts";
+import type { DraftRoute } from "./draft-routes.ts";
+import type { DraftSpot } from "./draft-spots.ts";
+
+const MAX_LISTED_SIGHT_COUNT = 10;
+
+function formatSpotIds(spots: DraftSpot[]): string {
+  return spots.map((spot) => spot.id).join(", ");
+}
+
+export function describeRoute(route: DraftRoute, { spots, steppedSpots }: AreaDraft): string {
+  const sentences = [`${route.spots.length} spots, about ${(route.distanceM / 1000).toFixed(1)} km.`];
+  if (route.audience === "family") sentences.push(route.isPastToilet ? "Passes toilets." : "Passes no mapped toilets.");
+  if (route.audience === "senior") {
+    const skippedSpots = spots.filter((spot) => !route.spots.includes(spot) && !steppedSpots.includes(spot));
+    sentences.push("No mapped steps.");
+    if (steppedSpots.length > 0) sentences.push(`Omits for steps or unpaved paths: ${formatSpotIds(steppedSpots)}.`);
+    if (skippedSpots.length > 0) sentences.push(`Omits for length: ${formatSpotIds(skippedSpots)}.`);
+  }
+  return sentences.join(" ");
+}
+
+function describeMissingRoutes({ spots, routes, steppedSpots }: AreaDraft): string[] {
+  if (spots.length === 0) return ["No named sight is mapped beside a path. Add spots and routes to area.yaml."];
+  if (routes.length === 0) return ["No routes: no mapped path leads from an entrance past a spot to an exit."];
+  if (routes.some((route) => route.audience === "senior")) return [];
+  const share = `${steppedSpots.length} of ${spots.length} spots`;
+  return [`No senior route: ${share} need steps or unpaved paths: ${formatSpotIds(steppedSpots)}.`];
+}
+
+function listReviewItems(draft: AreaDraft): string[] {
+  const items = [...describeMissingRoutes(draft), `cityId "${draft.cityId}" must be a city of the catalog.`];
+  const crossingCount = draft.facilities.filter(({ kind, feature }) => kind === "entrance" && !feature).length;
+  if (crossingCount > 0) items.push(`Entrances that are only a path across the boundary: ${crossingCount}.`);
+
+  const { omittedPartCount } = draft.boundary;
+  if (omittedPartCount > 0) items.push(`The boundary is the largest of ${omittedPartCount + 1} separate parts.`);
+  for (const { name, feature } of draft.unreachableSights.slice(0, MAX_LISTED_SIGHT_COUNT)) {
+    items.push(`No connected path comes near ${localizeText(name, "en")} (${feature.id}).`);
+  }
+  return items;
+}
+
+function formatSection(title: string, lines: string[]): string[] {
+  return lines.length === 0 ? [] : ["", `${title}:`, ...lines.map((line) => `  ${line}`)];
+}
+
+/** Tells the author what the draft holds and what it still needs. */
+export function formatDraftReport(draft: AreaDraft): string {
+  const { name, spots, facilities, routes } = draft;
+  const routeLines = routes.map((route) => `${route.id}: ${describeRoute(route, draft)}`);
+  const narrationLines = [{ id: "intro", name }, ...spots].map(
+    (item) => `narration/en/${item.id}.txt (${localizeText(item.name, "en")})`,
+  );
+  const imageLines = ["cover", ...spots.map((spot) => spot.id)].map((id) => `images/${id}.jpg`);
+  return [
+    `${localizeText(name, "en")}: ${spots.length} spots, ${facilities.length} facilities, ${routes.length} routes.`,
+    ...formatSection("Routes", routeLines),
+    ...formatSection("To review", listReviewItems(draft)),
+    ...formatSection("Narration to supply, each with a recording or from synthesize-narration", narrationLines),
+    ...formatSection("Images to supply (until then a detail of the map is shown)", imageLines),
+  ].join("\n");
+}

@@ -1,0 +1,115 @@
+import { area as getAreaM2 } from "@turf/area";
+import { booleanPointInPolygon } from "@turf/boolean-point-in-polygon";
+import { minBy } from "es-toolkit";
+import { getDistanceM } from "../../geo/distance.ts";
+import { getDistanceToPathM, interpolatePosition, listSegments, projectOntoSegment } from "../../geo/segments.ts";
+import type { LocalizedText } from "../../localized-text.ts";
+import type { Position } from "../../schemas/position.ts";
+import { getGeometryPosition, getOsmNames, getOutlines } from "../osm-import/osm-features.ts";
+import type { OsmFeature } from "../osm-import/osmium.ts";
+import { convertToCoordinate, roundPosition } from "../path-network/coordinates.ts";
+import { MAX_SNAP_DISTANCE_M } from "../path-network/edge-snapping.ts";
+import type { PathNetwork } from "../path-network/path-network.ts";
+import { TRIGGER_RADIUS_SHARE } from "../path-network/route-line.ts";
+import { createIdGenerator } from "./area-identity.ts";
+import type { AreaBoundary } from "./draft-input.ts";
+
+const MIN_TRIGGER_RADIUS_M = 20;
+const MAX_TRIGGER_RADIUS_M = 30;
+const MAX_PATH_OFFSET_M = Math.floor(MIN_TRIGGER_RADIUS_M * TRIGGER_RADIUS_SHARE);
+/** A feature that covers more of the area than this is another outline of the area itself. */
+const MAX_AREA_SHARE = 0.6;
+
+export interface Sight extends Position {
+  feature: OsmFeature;
+  name: LocalizedText;
+  prominence: number;
+}
+
+export interface DraftSpot extends Sight {
+  id: string;
+  triggerRadiusM: number;
+}
+
+interface SpotSelection {
+  /** The most prominent first. */
+  spots: DraftSpot[];
+  /** Sights that rank high enough, but that no connected path comes near. */
+  unreachableSights: Sight[];
+}
+
+/** Returns the named sights inside the boundary, the most prominent first. */
+export function rankSights(features: OsmFeature[], boundary: AreaBoundary): Sight[] {
+  const maxAreaM2 = getAreaM2(boundary) * MAX_AREA_SHARE;
+  const polygonIds = new Set(features.filter(({ geometry }) => geometry.type === "MultiPolygon").map(({ id }) => id));
+  const sights: Sight[] = [];
+  for (const feature of features) {
+    const name = getOsmNames(feature.properties);
+    const isPolygonOutline = feature.geometry.type === "LineString" && polygonIds.has(feature.id);
+    if (!name || isPolygonOutline) continue;
+
+    const prominence = getProminence(feature);
+    const isAreaItself = (feature.properties.name ?? "") === boundary.properties.name || getAreaM2(feature) > maxAreaM2;
+    if (prominence === 0 || isAreaItself) continue;
+
+    const position = getGeometryPosition(feature.geometry);
+    if (isInArea(position, boundary)) sights.push({ ...position, feature, name, prominence });
+  }
+  return sights.sort((first, second) => second.prominence - first.prominence);
+}
+
+export function isInArea(position: Position, boundary: AreaBoundary): boolean {
+  return booleanPointInPolygon(convertToCoordinate(position), boundary);
+}
+
+function isNearFeature(position: Position, feature: OsmFeature): boolean {
+  const { geometry } = feature;
+  if (geometry.type === "MultiPolygon" && booleanPointInPolygon(convertToCoordinate(position), geometry)) return true;
+  return getOutlines(feature).some((outline) => getDistanceToPathM(position, outline) <= MAX_SNAP_DISTANCE_M);
+}
+
+/** Moves the sight's centre towards the nearest path, until a walker on that path would trigger it. */
+function findSpotPosition(sight: Sight, network: PathNetwork): Position | null {
+  const pathPoints = network
+    .flatMap((way) => listSegments(way.nodes))
+    .map((segment) => projectOntoSegment(sight, segment));
+  const pathPoint = minBy(pathPoints, (point) => getDistanceM(sight, point)) ?? sight;
+  if (!isNearFeature(pathPoint, sight.feature)) return null;
+
+  const fraction = Math.min(1, MAX_PATH_OFFSET_M / getDistanceM(pathPoint, sight));
+  return roundPosition(interpolatePosition({ start: pathPoint, end: sight }, fraction));
+}
+
+function hasConflict(sight: Sight, other: Sight): boolean {
+  return sight.name.en === other.name.en || getDistanceM(sight, other) < 2 * MIN_TRIGGER_RADIUS_M;
+}
+
+/** Half the distance to the nearest other spot at most, so that no two radii overlap. */
+function getTriggerRadiusM(sight: Sight, sights: Sight[]): number {
+  const distancesM = sights.filter((other) => other !== sight).map((other) => getDistanceM(sight, other));
+  return Math.min(MAX_TRIGGER_RADIUS_M, Math.floor(Math.min(...distancesM) / 2));
+}
+
+export function selectSpots(
+  sights: Sight[],
+  area: { boundary: AreaBoundary; mainNetwork: PathNetwork },
+  maxSpotCount: number,
+): SpotSelection {
+  const selectedSights: Sight[] = [];
+  const unreachableSights: Sight[] = [];
+  for (const sight of sights) {
+    if (selectedSights.length >= maxSpotCount) break;
+    const position = findSpotPosition(sight, area.mainNetwork);
+    const movedSight = { ...sight, ...position };
+    if (!position || !isInArea(position, area.boundary)) unreachableSights.push(sight);
+    else if (!selectedSights.some((other) => hasConflict(movedSight, other))) selectedSights.push(movedSight);
+  }
+
+  const generateId = createIdGenerator(["intro", "cover"]);
+  const spots = selectedSights.map((sight) => ({
+    ...sight,
+    id: generateId(sight.name.en, sight.feature.id.replace(/\W+/g, "-")),
+    triggerRadiusM: getTriggerRadiusM(sight, selectedSights),
+  }));
+  return { spots, unreachableSights };
+}
