@@ -1,7 +1,7 @@
 import { bboxClip } from "@turf/bbox-clip";
 import { booleanClockwise } from "@turf/boolean-clockwise";
 import type { Position } from "geojson";
-import { getLineParts } from "./geometry-parts.ts";
+import { createContainmentTest, getLineParts } from "./geojson-geometry.ts";
 import type { TaggedFeature } from "./map-features.ts";
 
 export type Box = [west: number, south: number, east: number, north: number];
@@ -94,8 +94,19 @@ function createPolygonFeature(kind: "sea" | "land", ring: Position[]): TaggedFea
   return { type: "Feature", properties: { kind }, geometry: { type: "Polygon", coordinates: [ring] } };
 }
 
+function createRingTest(ring: Position[]): (position: Position) => boolean {
+  return createContainmentTest({ type: "Polygon", coordinates: [ring] });
+}
+
+/** A fragment of coastline can close on the wrong side, which puts most of the known land in the sea. */
+function removeInvertedSeas(seas: Position[][], islands: Position[][], landPositions: Position[]): Position[][] {
+  const islandTests = islands.map(createRingTest);
+  const mainland = landPositions.filter((position) => !islandTests.some((isOnIsland) => isOnIsland(position)));
+  return seas.filter((ring) => mainland.filter(createRingTest(ring)).length <= landPositions.length / 2);
+}
+
 /** Converts OpenStreetMap coastline ways, which have the land on their left, into the sea and islands within `box`. */
-export function convertCoastlines(coastlines: Position[][], box: Box): TaggedFeature[] {
+export function convertCoastlines(coastlines: Position[][], box: Box, landPositions: Position[]): TaggedFeature[] {
   const clipped = bboxClip({ type: "MultiLineString", coordinates: coastlines }, box);
   const lines = joinLines(getLineParts(clipped.geometry));
   const crossings = lines
@@ -106,7 +117,7 @@ export function convertCoastlines(coastlines: Position[][], box: Box): TaggedFea
   const seas = [...traceSeaRings(crossings, box), ...closedRings.filter((ring) => booleanClockwise(ring))];
   if (seas.length === 0 && islands.length > 0) seas.push([...getCorners(box), ...getCorners(box).slice(0, 1)]);
   return [
-    ...seas.map((ring) => createPolygonFeature("sea", ring)),
+    ...removeInvertedSeas(seas, islands, landPositions).map((ring) => createPolygonFeature("sea", ring)),
     ...islands.map((ring) => createPolygonFeature("land", ring)),
   ];
 }

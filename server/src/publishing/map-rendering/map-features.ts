@@ -14,6 +14,7 @@ export const POLYGON_KINDS = [
   "sand",
   "rock",
   "plaza",
+  "terrace",
   "building",
   "landmark",
 ] as const;
@@ -29,7 +30,7 @@ export const LINE_KINDS = [
   "ridge",
   "tree-row",
 ] as const;
-export const POINT_KINDS = ["tree", "peak", "fountain"] as const;
+export const POINT_KINDS = ["tree", "peak", "fountain", "tower"] as const;
 export const ROOF_COLOR_NAMES = ["gold", "green", "blue", "gray"] as const;
 
 export type PolygonKind = (typeof POLYGON_KINDS)[number];

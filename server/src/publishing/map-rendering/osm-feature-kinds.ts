@@ -1,9 +1,5 @@
-import { colord, extend } from "colord";
-import namesPlugin from "colord/plugins/names";
-import type { LineKind, PointKind, PolygonKind, RoofColorName, Tags } from "./map-features.ts";
+import type { LineKind, PointKind, PolygonKind, Tags } from "./map-features.ts";
 import { getWayClass } from "./way-classes.ts";
-
-extend([namesPlugin]);
 
 /** A lower summit is a mound or an outcrop, which a mountain symbol would exaggerate. */
 const MIN_PEAK_ELEVATION_M = 200;
@@ -53,6 +49,7 @@ const POINT_RULES: TagRule<PointKind>[] = [
   ["tree", "natural", ["tree"]],
   ["peak", "natural", ["peak", "volcano"]],
   ["fountain", "amenity", ["fountain"]],
+  ["tower", "tower:type", ["defensive", "watchtower"]],
 ];
 
 /** `osmium tags-filter` expressions for every object that can become a map feature. */
@@ -85,23 +82,4 @@ export function getLineKind(tags: Tags): LineKind | undefined {
 export function getPointKind(tags: Tags): PointKind | undefined {
   const kind = matchRules(POINT_RULES, tags);
   return kind === "peak" && Number.parseFloat(tags.ele ?? "") < MIN_PEAK_ELEVATION_M ? undefined : kind;
-}
-
-/** Outside the boundary only a well-known attraction is a landmark, so that the area's own sights stand out. */
-export function isLandmark(tags: Tags, isInsideBoundary: boolean): boolean {
-  const isAttraction = tags.tourism === "attraction" || tags.tourism === "museum";
-  const isNotable = tags.wikidata !== undefined || tags.wikipedia !== undefined;
-  if (!isInsideBoundary) return isAttraction && isNotable;
-  return isAttraction || isNotable || tags.historic !== undefined || tags.amenity === "place_of_worship";
-}
-
-/** Returns undefined for red, brown and unrecognized colors, which keep the default terracotta. */
-export function getRoofColorName(tags: Tags): RoofColorName | undefined {
-  const color = colord(tags["roof:colour"] ?? "");
-  if (!color.isValid()) return undefined;
-  const { h: hue, s: saturation } = color.toHsl();
-  if (saturation < 15) return "gray";
-  if (hue >= 25 && hue < 70 && saturation > 60) return "gold";
-  if (hue >= 70 && hue < 185) return "green";
-  return hue >= 185 && hue < 260 ? "blue" : undefined;
 }

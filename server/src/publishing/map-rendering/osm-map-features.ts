@@ -2,16 +2,20 @@ import { bbox } from "@turf/bbox";
 import { bboxClip } from "@turf/bbox-clip";
 import { booleanPointInPolygon } from "@turf/boolean-point-in-polygon";
 import { truncate } from "@turf/truncate";
-import type { FeatureCollection, Geometry, Polygon } from "geojson";
+import type { FeatureCollection, Geometry, Polygon, Position } from "geojson";
+import { getDistanceM } from "../../geo/distance.ts";
 import { type Box, convertCoastlines } from "./coastline.ts";
-import { getLineParts, getPointParts, getPolygonParts } from "./geometry-parts.ts";
+import { getLineParts, getPolygonParts } from "./geojson-geometry.ts";
 import type { TaggedFeature, Tags } from "./map-features.ts";
-import { getLineKind, getPointKind, getPolygonKind, getRoofColorName, isLandmark } from "./osm-feature-kinds.ts";
+import { convertBuildings, type OsmBuilding } from "./osm-buildings.ts";
+import { getLineKind, getPointKind, getPolygonKind } from "./osm-feature-kinds.ts";
 import { getOverlayBounds } from "./overlay-bounds.ts";
-import { isUnderground } from "./way-classes.ts";
+import { isOpenAirPath, isUnderground } from "./way-classes.ts";
 
 /** Features are cut beyond the overlay's edge, where the cut does not show as a shore or a facade. */
-const CLIP_MARGIN_RATIO = 0.05;
+const CLIP_MARGIN_RATIO = 0.025;
+/** Peaks beyond the overlay are kept, since they tell the renderer that the area lies in a mountain range. */
+const MAX_PEAK_DISTANCE_M = 1500;
 
 function getClipBox(boundary: Polygon): Box {
   const { swLat, swLng, neLat, neLng } = getOverlayBounds(boundary);
@@ -20,36 +24,21 @@ function getClipBox(boundary: Polygon): Box {
   return [swLng - lngMargin, swLat - latMargin, neLng + lngMargin, neLat + latMargin];
 }
 
-function getBuildingProperties(footprint: Polygon, tags: Tags, boundary: Polygon): Tags {
-  const [west, south, east, north] = bbox(footprint);
-  const isInsideBoundary = booleanPointInPolygon([(west + east) / 2, (south + north) / 2], boundary);
-  const kind = isLandmark(tags, isInsideBoundary) ? "landmark" : "building";
-  const roof = isInsideBoundary ? getRoofColorName(tags) : undefined;
-  return roof === undefined ? { kind } : { kind, roof };
-}
-
-function convertPolygons(
-  { id, geometry, properties: tags }: TaggedFeature,
-  box: Box,
-  boundary: Polygon,
-): TaggedFeature[] {
-  const kind = getPolygonKind(tags, String(id).startsWith("relation/"));
-  if (kind === undefined) return [];
-  return getPolygonParts(geometry).flatMap((coordinates) => {
-    const polygon = bboxClip({ type: "Polygon", coordinates }, box).geometry;
-    if (polygon.type !== "Polygon" || polygon.coordinates.length === 0) return [];
-    const properties = kind === "building" ? getBuildingProperties(polygon, tags, boundary) : { kind };
-    return { type: "Feature", properties, geometry: polygon };
-  });
+function clipPolygons(geometry: Geometry, box: Box): Polygon[] {
+  return getPolygonParts(geometry)
+    .flatMap((coordinates) => getPolygonParts(bboxClip({ type: "Polygon", coordinates }, box).geometry))
+    .filter((rings) => rings.length > 0)
+    .map((coordinates) => ({ type: "Polygon", coordinates }));
 }
 
 function convertLines({ geometry, properties: tags }: TaggedFeature, box: Box): TaggedFeature[] {
+  if (geometry.type !== "LineString") return [];
   const kind = getLineKind(tags);
   if (kind === undefined) return [];
   // paths.geojson repeats the walkable steps, and treads drawn twice would interfere.
   const highway = tags.highway === "steps" ? "footway" : tags.highway;
   const properties = kind === "road" ? { kind, highway } : { kind };
-  const clipped = bboxClip({ type: "MultiLineString", coordinates: getLineParts(geometry) }, box);
+  const clipped = bboxClip(geometry, box);
   return getLineParts(clipped.geometry).map((coordinates) => ({
     type: "Feature",
     properties,
@@ -57,21 +46,18 @@ function convertLines({ geometry, properties: tags }: TaggedFeature, box: Box): 
   }));
 }
 
-function convertPoints(
-  { geometry, properties: tags }: TaggedFeature,
-  [west, south, east, north]: Box,
-): TaggedFeature[] {
-  const kind = getPointKind(tags);
-  if (kind === undefined) return [];
-  return getPointParts(geometry)
-    .filter(([lng = 0, lat = 0]) => lng >= west && lng <= east && lat >= south && lat <= north)
-    .map((coordinates) => ({ type: "Feature", properties: { kind }, geometry: { type: "Point", coordinates } }));
+function getDistanceToBoxM([lng = 0, lat = 0]: Position, [west, south, east, north]: Box): number {
+  const nearest = { lat: Math.min(Math.max(lat, south), north), lng: Math.min(Math.max(lng, west), east) };
+  return getDistanceM({ lat, lng }, nearest);
 }
 
-function convertFeature(feature: TaggedFeature, box: Box, boundary: Polygon): TaggedFeature[] {
-  if (isUnderground(feature.properties) || feature.properties.indoor === "yes") return [];
-  if (feature.geometry.type.endsWith("Polygon")) return convertPolygons(feature, box, boundary);
-  return feature.geometry.type.endsWith("LineString") ? convertLines(feature, box) : convertPoints(feature, box);
+function convertPoint({ geometry, properties: tags }: TaggedFeature, box: Box, boundary: Polygon): TaggedFeature[] {
+  const kind = getPointKind(tags);
+  if (geometry.type !== "Point" || kind === undefined) return [];
+  if (getDistanceToBoxM(geometry.coordinates, box) > (kind === "peak" ? MAX_PEAK_DISTANCE_M : 0)) return [];
+  // Street trees are mapped in patches, which would draw the eye away from the area.
+  if (kind === "tree" && !booleanPointInPolygon(geometry, boundary)) return [];
+  return [{ type: "Feature", properties: { kind }, geometry }];
 }
 
 /** Converts features of `osmium export`, with ids such as `way/123`, into the content of map-features.geojson. */
@@ -80,13 +66,31 @@ export function convertOsmFeatures(
   boundary: Polygon,
 ): FeatureCollection<Geometry, Tags> {
   const box = getClipBox(boundary);
-  const sourceFeatures = [...osmFeatures];
-  const coastlines = sourceFeatures
-    .filter(({ properties }) => properties.natural === "coastline")
-    .flatMap(({ geometry }) => getLineParts(geometry));
+  const coastlines: Position[][] = [];
+  const buildings: OsmBuilding[] = [];
+  const pathVertices: Position[] = [];
+  const otherFeatures: TaggedFeature[] = [];
+
+  for (const feature of osmFeatures) {
+    const { id, geometry, properties: tags } = feature;
+    if (tags.natural === "coastline") coastlines.push(...getLineParts(geometry));
+    if (isUnderground(tags) || tags.indoor === "yes") continue;
+    if (isOpenAirPath(tags)) pathVertices.push(...getLineParts(geometry).flat());
+    otherFeatures.push(...convertLines(feature, box), ...convertPoint(feature, box, boundary));
+
+    const kind = getPolygonKind(tags, String(id).startsWith("relation/"));
+    if (kind === undefined) continue;
+    for (const polygon of clipPolygons(geometry, box)) {
+      if (kind === "building") buildings.push({ footprint: polygon, tags });
+      else otherFeatures.push({ type: "Feature", properties: { kind }, geometry: polygon });
+    }
+  }
+
+  const landPositions = buildings.flatMap(({ footprint }) => footprint.coordinates.flat().slice(0, 1));
   const features = [
-    ...convertCoastlines(coastlines, box),
-    ...sourceFeatures.flatMap((feature) => convertFeature(feature, box, boundary)),
+    ...convertCoastlines(coastlines, box, landPositions),
+    ...otherFeatures,
+    ...convertBuildings(buildings, pathVertices, boundary),
   ];
   return truncate({ type: "FeatureCollection", features });
 }

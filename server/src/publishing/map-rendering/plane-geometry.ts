@@ -10,7 +10,7 @@ export interface Segment {
   normal: Vector;
 }
 
-export interface LineSample {
+interface LineSample {
   point: Vector;
   normal: Vector;
 }
@@ -40,7 +40,7 @@ export function getSegments(points: Vector[]): Segment[] {
 export function getSignedArea(ring: Vector[]): number {
   let area = 0;
   for (const [index, start] of ring.entries()) {
-    const end = ring[index + 1] ?? start;
+    const end = ring[(index + 1) % ring.length] ?? start;
     area += (start[0] * end[1] - end[0] * start[1]) / 2;
   }
   return area;

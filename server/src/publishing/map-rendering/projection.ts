@@ -1,9 +1,10 @@
 import type { Position } from "geojson";
-import { getLongitudeScale, type OverlayBounds } from "./overlay-bounds.ts";
+import type { Bounds } from "../../geo/bounds.ts";
+import { METERS_PER_DEGREE, RADIANS_PER_DEGREE } from "../../geo/distance.ts";
+import { getLongitudeScale } from "./overlay-bounds.ts";
 import type { Vector } from "./plane-geometry.ts";
 
 const LONGER_SIDE_PX = 2048;
-const METERS_PER_DEGREE = 111_195;
 /** Symbols grow more slowly than the map scale, so that they stay legible in a park and modest in a museum. */
 const SYMBOL_SCALE_EXPONENT = 0.6;
 const MIN_PIXELS_PER_UNIT = 0.55;
@@ -14,16 +15,15 @@ export interface Projection {
   widthPx: number;
   heightPx: number;
   pixelsPerUnit: number;
-  unitsPerM: number;
   projectPosition: (position: Position) => Vector;
 }
 
 /** The Web Mercator northing, in degrees of longitude. */
 function getMercatorY(lat: number): number {
-  return (Math.atanh(Math.sin((lat * Math.PI) / 180)) * 180) / Math.PI;
+  return Math.atanh(Math.sin(lat * RADIANS_PER_DEGREE)) / RADIANS_PER_DEGREE;
 }
 
-export function createProjection(bounds: OverlayBounds): Projection {
+export function createProjection(bounds: Bounds): Projection {
   const northY = getMercatorY(bounds.neLat);
   const spanX = bounds.neLng - bounds.swLng;
   const spanY = northY - getMercatorY(bounds.swLat);
@@ -39,7 +39,6 @@ export function createProjection(bounds: OverlayBounds): Projection {
     widthPx,
     heightPx,
     pixelsPerUnit,
-    unitsPerM: pixelsPerM / pixelsPerUnit,
     projectPosition: ([lng = 0, lat = 0]) => [
       (((lng - bounds.swLng) / spanX) * widthPx) / pixelsPerUnit,
       (((northY - getMercatorY(lat)) / spanY) * heightPx) / pixelsPerUnit,

@@ -1,17 +1,19 @@
 import { createCanvas } from "@napi-rs/canvas";
 import type { Polygon } from "geojson";
 import sharp from "sharp";
+import type { Bounds } from "../../geo/bounds.ts";
 import type { DrawingContext } from "./drawing.ts";
 import { drawCliffs, drawGround } from "./layers/ground.ts";
 import { drawCableways, drawWalls, drawWays } from "./layers/lines.ts";
-import { createMountains, drawMountains } from "./layers/mountains.ts";
-import { drawFountains, drawInlandWater, drawSea } from "./layers/water.ts";
+import { createMountains, drawMountainBases, drawMountains } from "./layers/mountains.ts";
+import { createWaterBodies, drawFountains, drawWater } from "./layers/water.ts";
 import type { TaggedFeature } from "./map-features.ts";
-import { getOverlayBounds, type OverlayBounds } from "./overlay-bounds.ts";
+import { getOverlayBounds } from "./overlay-bounds.ts";
 import { COLORS } from "./palette.ts";
 import { createProjection } from "./projection.ts";
 import { createScene, type Scene } from "./scene.ts";
 import { createBuildingSymbols } from "./symbols/buildings.ts";
+import { createTowerSymbols } from "./symbols/towers.ts";
 import { createTreeSymbols } from "./symbols/trees.ts";
 
 /** Chroma subsampling would blur the thin, colored lines. */
@@ -25,15 +27,20 @@ interface MapSource {
 
 function drawScene(context: DrawingContext, scene: Scene): void {
   const mountains = createMountains(scene);
-  const symbols = [...createBuildingSymbols(scene), ...createTreeSymbols(scene, mountains)];
+  const waterBodies = createWaterBodies(scene);
+  const symbols = [
+    ...createBuildingSymbols(scene),
+    ...createTreeSymbols(scene, mountains, waterBodies),
+    ...createTowerSymbols(scene),
+  ];
 
   context.fillStyle = COLORS.land;
   context.fillRect(0, 0, scene.width, scene.height);
-  drawSea(context, scene);
+  drawMountainBases(context, mountains);
   drawGround(context, scene);
   drawMountains(context, mountains);
+  drawWater(context, scene, waterBodies);
   drawCliffs(context, scene);
-  drawInlandWater(context, scene);
   drawWays(context, scene);
   drawWalls(context, scene);
   drawFountains(context, scene);
@@ -41,7 +48,7 @@ function drawScene(context: DrawingContext, scene: Scene): void {
   drawCableways(context, scene);
 }
 
-export async function renderMapImage(source: MapSource): Promise<{ jpeg: Buffer; bounds: OverlayBounds }> {
+export async function renderMapImage(source: MapSource): Promise<{ jpeg: Buffer; bounds: Bounds }> {
   const bounds = getOverlayBounds(source.boundary);
   const projection = createProjection(bounds);
   const { widthPx: width, heightPx: height, pixelsPerUnit } = projection;

@@ -16,7 +16,9 @@ export function hashPoint([x, y]: Vector, seed: number): number {
   return ((hash ^ (hash >>> 16)) >>> 0) / 2 ** 32;
 }
 
-export function selectVariant<Variant>(variants: readonly [Variant, ...Variant[]], point: Vector): Variant {
+export type Variants<Variant> = [Variant, ...Variant[]];
+
+export function selectVariant<Variant>(variants: Variants<Variant>, point: Vector): Variant {
   return variants[Math.floor(hashPoint(point, 0) * variants.length)] ?? variants[0];
 }
 

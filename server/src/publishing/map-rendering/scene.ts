@@ -1,6 +1,6 @@
 import { booleanPointInPolygon } from "@turf/boolean-point-in-polygon";
 import type { Polygon, Position } from "geojson";
-import { getLineParts, getPointParts, getPolygonParts } from "./geometry-parts.ts";
+import { getLineParts, getPointParts, getPolygonParts } from "./geojson-geometry.ts";
 import { LINE_KINDS, POINT_KINDS, POLYGON_KINDS, ROOF_COLOR_NAMES } from "./map-features.ts";
 import type { LineKind, PointKind, PolygonKind, RoofColorName, TaggedFeature } from "./map-features.ts";
 import { getSignedArea, type Vector } from "./plane-geometry.ts";
@@ -24,7 +24,6 @@ export interface ScenePolygon {
 export interface Scene {
   width: number;
   height: number;
-  unitsPerM: number;
   polygons: ScenePolygon[];
   lines: { kind: SceneLineKind; points: Vector[] }[];
   points: { kind: PointKind; point: Vector }[];
@@ -67,7 +66,6 @@ export function createScene(features: TaggedFeature[], boundary: Polygon, projec
   return {
     width: projection.widthPx / projection.pixelsPerUnit,
     height: projection.heightPx / projection.pixelsPerUnit,
-    unitsPerM: projection.unitsPerM,
     polygons: features.flatMap((feature) => projectPolygons(feature, boundary, projection)),
     lines: features.flatMap((feature) => projectLines(feature, projection)),
     points: features.flatMap((feature) => projectPoints(feature, projection)),

@@ -12,7 +12,7 @@ const HIGHWAY_PATTERNS: [WayClass, RegExp][] = [
 
 export function isUnderground(tags: Tags): boolean {
   const isTunnel = tags.tunnel !== undefined && tags.tunnel !== "no" && tags.tunnel !== "building_passage";
-  return isTunnel || tags.location === "underground";
+  return isTunnel || tags.location === "underground" || tags.parking === "underground";
 }
 
 /** Returns undefined for a way that the map omits: a tunnel, a plaza's outline, or a sidewalk of a drawn street. */
@@ -20,4 +20,10 @@ export function getWayClass(tags: Tags): WayClass | undefined {
   const isPartOfStreet = ["sidewalk", "crossing", "traffic_island"].includes(tags.footway ?? "");
   if (isUnderground(tags) || isPartOfStreet || tags.area === "yes") return undefined;
   return HIGHWAY_PATTERNS.find(([, pattern]) => pattern.test(tags.highway ?? "road"))?.[0];
+}
+
+export function isOpenAirPath(tags: Tags): boolean {
+  const wayClass = getWayClass(tags);
+  const isCovered = tags.covered === "yes" || tags.tunnel === "building_passage" || tags.highway === "corridor";
+  return (wayClass === "path" || wayClass === "steps") && !isCovered;
 }

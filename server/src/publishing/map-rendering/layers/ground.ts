@@ -1,20 +1,31 @@
-import { type DrawingContext, fillPolygon, strokeLines } from "../drawing.ts";
+import { type DrawingContext, fillPolygon, type Stroke, strokeLines } from "../drawing.ts";
 import type { PolygonKind } from "../map-features.ts";
 import { COLORS, GROUND_COLORS } from "../palette.ts";
 import { sampleLine, translatePoint, type Vector } from "../plane-geometry.ts";
 import { hashPoint } from "../scatter.ts";
-import { type Scene, selectLines, selectPolygons } from "../scene.ts";
+import { type Scene, type ScenePolygon, selectLines, selectPolygons } from "../scene.ts";
 
-export const GROUND_KINDS: PolygonKind[] = ["park", "garden", "forest", "grass", "pitch", "sand", "rock", "plaza"];
+const GROUND_KINDS: PolygonKind[] = ["park", "garden", "forest", "grass", "pitch", "sand", "rock", "plaza"];
+
+const TERRACE_EDGE_STROKES: Stroke[] = [
+  { color: COLORS.shadow, width: 2, offset: [1, 2] },
+  { color: COLORS.wayCasing, width: 2, offset: [0, 1.2] },
+];
 
 const HACHURE_SPACING = 4.2;
 const HACHURE_HALF_WIDTH = 1.3;
 const HACHURE_LENGTH = 7;
 
+/** In painting order. A terrace is raised, so it covers all other ground. */
+export function selectGroundPolygons(scene: Scene): ScenePolygon[] {
+  return [...selectPolygons(scene, GROUND_KINDS), ...selectPolygons(scene, ["terrace"])];
+}
+
 export function drawGround(context: DrawingContext, scene: Scene): void {
-  for (const { kind, rings } of selectPolygons(scene, GROUND_KINDS)) {
+  for (const { kind, rings } of selectGroundPolygons(scene)) {
     const colors = GROUND_COLORS[kind];
     if (colors === undefined) continue;
+    if (kind === "terrace") strokeLines(context, rings, TERRACE_EDGE_STROKES);
     fillPolygon(context, rings, colors.fill);
     strokeLines(context, rings, [{ color: colors.outline, width: 1 }]);
   }

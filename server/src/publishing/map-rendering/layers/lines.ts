@@ -1,12 +1,13 @@
 import { type DrawingContext, type Stroke, strokeLines } from "../drawing.ts";
 import { COLORS } from "../palette.ts";
 import { type Scene, type SceneLineKind, selectLines } from "../scene.ts";
+import { RIVER_WIDTH } from "./water.ts";
 
 const CASING_WIDTH = 0.9;
 const STEPS_WIDTH = 3.8;
 const RAILWAY_WIDTH = 3;
 const WALL_WIDTH = 1.8;
-const CITY_WALL_WIDTH = 10;
+const CITY_WALL_WIDTH = 12;
 
 const WAY_WIDTHS: [SceneLineKind, number][] = [
   ["path", 3],
@@ -20,7 +21,7 @@ const WAY_WIDTHS: [SceneLineKind, number][] = [
 /** The drawn width of every line that trees must not cover. */
 export const OBSTACLE_WIDTHS: [SceneLineKind, number][] = [
   ...WAY_WIDTHS,
-  ["river", 5],
+  ["river", RIVER_WIDTH],
   ["cliff", 2],
   ["railway", RAILWAY_WIDTH],
   ["wall", WALL_WIDTH],
@@ -43,8 +44,8 @@ const CITY_WALL_STROKES: Stroke[] = [
   { color: COLORS.shadow, width: CITY_WALL_WIDTH, offset: [3, 6] },
   { color: COLORS.stoneShade, width: CITY_WALL_WIDTH - 2, offset: [0, 4.5] },
   { color: COLORS.parapet, width: CITY_WALL_WIDTH - 2.4 },
-  { color: COLORS.parapet, width: CITY_WALL_WIDTH + 0.6, dash: [2.8, 2.8] },
-  { color: COLORS.way, width: CITY_WALL_WIDTH - 5.6 },
+  { color: COLORS.parapet, width: CITY_WALL_WIDTH + 1, dash: [3.2, 3.2] },
+  { color: COLORS.way, width: CITY_WALL_WIDTH - 6.4 },
 ];
 
 const CABLEWAY_STROKES: Stroke[] = [

@@ -1,18 +1,16 @@
 import { type DrawingContext, fillCircle, fillPolygon, strokeLines } from "../drawing.ts";
-import { MOUNTAIN_COLORS, PEAK_COLORS } from "../palette.ts";
+import { COLORS, MOUNTAIN_COLORS, type MountainColors, PEAK_COLORS } from "../palette.ts";
 import { sampleLine, type Vector } from "../plane-geometry.ts";
 import { createDensityMask, getDensityColor, hashPoint, scatterPoints, selectVariant } from "../scatter.ts";
 import { type Scene, selectLines, selectPoints, selectPolygons } from "../scene.ts";
 
-const PEAK_HEIGHT = 130;
-const HILL_HEIGHT = 84;
-const HILL_SPACING: Vector = [150, 72];
+const PEAK_HEIGHT = 160;
+const HILL_HEIGHT = 104;
+const HILL_SPACING: Vector = [176, 84];
 const RIDGE_SPACING = 110;
-/** Hills fill the undeveloped ground within this distance of a summit. */
-const FOOTHILL_RANGE_M = 1500;
-/** Fewer summits are isolated hills, such as a mound in a city park, and get no foothills. */
+/** Fewer summits are isolated hills. With this many, foothills fill all undeveloped ground. */
 const MIN_RANGE_SUMMIT_COUNT = 3;
-const VALLEY_CLEARANCE = 58;
+const VALLEY_CLEARANCE = 62;
 
 // Offsets from the summit, in multiples of the height.
 const WEST_SLOPE: Vector[] = [
@@ -41,10 +39,10 @@ export interface Mountain {
   height: number;
   outline: Vector[];
   shadedFace: Vector[];
-  colors: { lit: string; shaded: string };
+  colors: MountainColors;
 }
 
-function createMountain(summit: Vector, baseHeight: number, colors: Mountain["colors"]): Mountain {
+function createMountain(summit: Vector, baseHeight: number, colors: MountainColors): Mountain {
   const height = baseHeight * (0.75 + 0.5 * hashPoint(summit, 1));
   const projectOffset = ([offsetX, offsetY]: Vector): Vector => {
     const point: Vector = [summit[0] + offsetX * height, summit[1] + offsetY * height];
@@ -67,9 +65,19 @@ function scatterFoothills(scene: Scene, summits: Vector[]): Vector[] {
   if (summits.length < MIN_RANGE_SUMMIT_COUNT) return [];
   const getDensity = createDensityMask(scene, (mask) => {
     const clearance = { color: getDensityColor(0), width: 2 * VALLEY_CLEARANCE };
-    for (const summit of summits) fillCircle(mask, summit, FOOTHILL_RANGE_M * scene.unitsPerM, getDensityColor(0.92));
+    mask.fillStyle = getDensityColor(0.95);
+    mask.fillRect(0, 0, scene.width, scene.height);
     for (const [x, y] of summits) fillCircle(mask, [x, y + HILL_HEIGHT], HILL_HEIGHT, clearance.color);
-    for (const { rings } of selectPolygons(scene, ["sea", "water", "grass", "plaza", "building"])) {
+    for (const { rings } of selectPolygons(scene, [
+      "sea",
+      "water",
+      "park",
+      "garden",
+      "grass",
+      "plaza",
+      "building",
+      "landmark",
+    ])) {
       fillPolygon(mask, rings, clearance.color);
       strokeLines(mask, rings, [clearance]);
     }
@@ -97,6 +105,20 @@ function drawFace(context: DrawingContext, { summit, height }: Mountain, face: V
   gradient.addColorStop(0.4, color);
   gradient.addColorStop(1, `${color}00`);
   fillPolygon(context, [face], gradient);
+}
+
+/** Tints the ground around a mountain, so that a range reads as one mass of green. */
+function drawBase(context: DrawingContext, { summit, height }: Mountain): void {
+  const center: Vector = [summit[0], summit[1] + 0.6 * height];
+  const radius = 1.6 * height;
+  const gradient = context.createRadialGradient(...center, 0.5 * radius, ...center, radius);
+  gradient.addColorStop(0, COLORS.foothill);
+  gradient.addColorStop(1, `${COLORS.foothill}00`);
+  fillCircle(context, center, radius, gradient);
+}
+
+export function drawMountainBases(context: DrawingContext, mountains: Mountain[]): void {
+  for (const mountain of mountains) drawBase(context, mountain);
 }
 
 export function drawMountains(context: DrawingContext, mountains: Mountain[]): void {

@@ -1,6 +1,12 @@
 import { type DrawingContext, fillPolygon, type MapSymbol, strokeLines, tracePath } from "../drawing.ts";
-import { type BuildingColors, COLORS, INNER_BUILDING_COLORS, LANDMARK_COLORS } from "../palette.ts";
-import { NAMED_ROOF_COLORS, OUTER_BUILDING_COLORS } from "../palette.ts";
+import {
+  type BuildingColors,
+  COLORS,
+  INNER_BUILDING_COLORS,
+  LANDMARK_COLORS,
+  NAMED_ROOF_COLORS,
+  OUTER_BUILDING_COLORS,
+} from "../palette.ts";
 import { getDotProduct, getSegments, type Segment, translatePoint, type Vector } from "../plane-geometry.ts";
 import { selectVariant } from "../scatter.ts";
 import { type Scene, type ScenePolygon, selectPolygons } from "../scene.ts";
@@ -12,16 +18,17 @@ const LIGHT_DIRECTION: Vector = [0.53, 0.85];
 const SHADOW_DIRECTION: Vector = [0.85, 0.53];
 const BUILDING_HEIGHT = 3;
 const LANDMARK_HEIGHT = 5.5;
-const MAX_ROOF_DEPTH_M = 20;
+const MAX_ROOF_DEPTH = 26;
 /** A smaller building covers too few pixels to show the slopes of a roof. */
 const MIN_PITCHED_ROOF_AREA = 40;
-const MIN_OUTER_PITCHED_ROOF_AREA = 130;
+const MIN_OUTER_PITCHED_ROOF_AREA = 320;
+const MIN_OUTER_FACADE_AREA = 90;
 
 function getBuildingColors({ kind, roof, isInsideBoundary, rings }: ScenePolygon): BuildingColors {
   if (roof) return NAMED_ROOF_COLORS[roof][kind === "landmark" ? "landmark" : "building"];
   if (kind === "landmark") return LANDMARK_COLORS;
   const variants = isInsideBoundary ? INNER_BUILDING_COLORS : OUTER_BUILDING_COLORS;
-  return selectVariant<BuildingColors>(variants, rings[0]?.[0] ?? [0, 0]);
+  return selectVariant(variants, rings[0]?.[0] ?? [0, 0]);
 }
 
 /** `illumination` runs from -1, in full shade, to 1, in full light. */
@@ -55,7 +62,8 @@ function raiseRings(rings: Vector[][], height: number): Vector[][] {
 
 function drawFlatBuilding(context: DrawingContext, building: ScenePolygon): void {
   const colors = getBuildingColors(building);
-  fillPolygon(context, building.rings, colors.wall);
+  if (building.isInsideBoundary || building.area > MIN_OUTER_FACADE_AREA)
+    fillPolygon(context, building.rings, colors.wall);
   fillPolygon(context, raiseRings(building.rings, BUILDING_HEIGHT / 2), colors.roof);
 }
 
@@ -72,7 +80,7 @@ function drawFacades(context: DrawingContext, building: ScenePolygon, height: nu
   ]);
 }
 
-function drawBuilding(context: DrawingContext, building: ScenePolygon, maxRoofDepth: number): void {
+function drawBuilding(context: DrawingContext, building: ScenePolygon): void {
   const isLandmark = building.kind === "landmark";
   const isProminent = isLandmark || building.isInsideBoundary;
   if (building.area < (isProminent ? MIN_PITCHED_ROOF_AREA : MIN_OUTER_PITCHED_ROOF_AREA)) {
@@ -85,7 +93,7 @@ function drawBuilding(context: DrawingContext, building: ScenePolygon, maxRoofDe
   const roofRings = raiseRings(building.rings, height);
   drawFacades(context, building, height);
   fillPolygon(context, roofRings, getBuildingColors(building).roof);
-  for (const { outline, uphill } of createRoofFacets(roofRings, maxRoofDepth)) {
+  for (const { outline, uphill } of createRoofFacets(roofRings, MAX_ROOF_DEPTH)) {
     fillPolygon(context, [outline], getLightingColor(contrast * getDotProduct(uphill, LIGHT_DIRECTION)));
   }
   strokeLines(context, roofRings, [{ color: getLightingColor(-1.4 * contrast), width: 0.5 }]);
@@ -95,6 +103,6 @@ function drawBuilding(context: DrawingContext, building: ScenePolygon, maxRoofDe
 export function createBuildingSymbols(scene: Scene): MapSymbol[] {
   return selectPolygons(scene, ["building", "landmark"]).map((building) => ({
     sortY: Math.min(...building.rings.flat().map(([, y]) => y)),
-    draw: (context) => drawBuilding(context, building, MAX_ROOF_DEPTH_M * scene.unitsPerM),
+    draw: (context) => drawBuilding(context, building),
   }));
 }

@@ -1,10 +1,10 @@
 import { getSegments, type Segment, translatePoint, type Vector } from "../plane-geometry.ts";
 
-const MIN_SAMPLE_SPACING = 1.5;
+const MIN_SAMPLE_SPACING = 2.2;
 /** The work for one roof is quadratic in its sample count. */
 const TARGET_SAMPLE_COUNT = 500;
 
-export interface RoofFacet {
+interface RoofFacet {
   outline: Vector[];
   /** The horizontal direction in which the facet rises. */
   uphill: Vector;
