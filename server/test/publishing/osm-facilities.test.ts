@@ -1,0 +1,106 @@
+import { randomUUID } from "node:crypto";
+import { afterAll, beforeEach, describe, expect, it } from "vitest";
+import { republishAreas } from "../../src/publishing/catalog-store/publish-catalog.ts";
+import { buildArea, buildFacility, offsetPosition, publishRecords } from "../support/record-builders.ts";
+import { createTestApp } from "../support/test-app.ts";
+
+const testApp = await createTestApp();
+const { app, database, getJson } = testApp;
+afterAll(testApp.destroyApp);
+
+// The boundary is 200 m from the origin on each side, and the catalog's toilet is at the origin.
+beforeEach(async () => {
+  await database.deleteFrom("osmFacilities").execute();
+  await publishRecords(testApp, {
+    areas: [buildArea({ id: "park", facilities: [buildFacility({ kind: "toilet" })] })],
+  });
+});
+
+function insertOsmFacility(kind, offset, overrides = {}) {
+  const row = { id: randomUUID(), kind, ...offsetPosition(offset), isCustomersOnly: 0, ...overrides };
+  return database.insertInto("osmFacilities").values(row).execute();
+}
+
+async function listOsmFacilities(areaId = "park") {
+  return (await getJson(`/areas/${areaId}`)).facilities.filter((facility) => facility.source === "osm");
+}
+
+describe("merging OSM facilities", () => {
+  it("adds a facility with its name and its customers-only label", async () => {
+    await insertOsmFacility(
+      "toilet",
+      { eastM: 100 },
+      { id: "node/1", nameJson: '{"en":"Café WC"}', isCustomersOnly: 1 },
+    );
+
+    await republishAreas(testApp);
+
+    expect(await listOsmFacilities()).toMatchObject([{ id: "park.node/1", name: "Café WC", isCustomersOnly: true }]);
+  });
+
+  it.each([
+    ["a toilet 26 m from the catalog's", "toilet", 26],
+    ["another kind beside the catalog's toilet", "ticket", 1],
+    ["an entrance just inside the boundary", "entrance", 190],
+    ["an exit 1 m outside the boundary", "exit", 201],
+  ])("adds %s", async (_, kind, eastM) => {
+    await insertOsmFacility(kind, { eastM });
+
+    await republishAreas(testApp);
+
+    expect(await listOsmFacilities()).toHaveLength(1);
+  });
+
+  it.each([
+    ["a toilet 24 m from the catalog's", "toilet", 24],
+    ["a toilet outside the boundary", "toilet", 203],
+    ["the door of a building inside the area", "entrance", 100],
+    ["a door across the street", "entrance", 206],
+  ])("omits %s", async (_, kind, eastM) => {
+    await insertOsmFacility(kind, { eastM });
+
+    await republishAreas(testApp);
+
+    expect(await listOsmFacilities()).toEqual([]);
+  });
+
+  it("merges the doors of one gate", async () => {
+    await insertOsmFacility("entrance", { eastM: 200, northM: 0 });
+    await insertOsmFacility("entrance", { eastM: 200, northM: 6 });
+
+    await republishAreas(testApp);
+
+    expect(await listOsmFacilities()).toHaveLength(1);
+  });
+
+  it("fills an area that is published after the facilities", async () => {
+    await insertOsmFacility("toilet", { eastM: 5000 });
+
+    await publishRecords(testApp, { areas: [buildArea({ id: "beach", center: offsetPosition({ eastM: 5000 }) })] });
+
+    expect(await listOsmFacilities("beach")).toHaveLength(1);
+  });
+
+  it("puts the facility in the offline package", async () => {
+    await insertOsmFacility("toilet", { eastM: 100 }, { id: "node/2" });
+
+    await republishAreas(testApp);
+
+    expect((await app.inject("/areas/park/package")).body).toContain("park.node/2");
+  });
+
+  it("changes no area when the facilities are unchanged", async () => {
+    await insertOsmFacility("toilet", { eastM: 100 });
+    await republishAreas(testApp);
+
+    expect(await republishAreas(testApp)).toBe(0);
+  });
+
+  it("skips the areas outside the given bounds", async () => {
+    await insertOsmFacility("toilet", { eastM: 100 });
+
+    await republishAreas(testApp, { swLat: 42, swLng: 1, neLat: 44, neLng: 2 });
+
+    expect(await listOsmFacilities()).toEqual([]);
+  });
+});
