@@ -52,16 +52,6 @@ const POINT_RULES: TagRule<PointKind>[] = [
   ["tower", "tower:type", ["defensive", "watchtower"]],
 ];
 
-/** `osmium tags-filter` expressions for every object that can become a map feature. */
-export const MAP_FEATURE_TAG_FILTERS: string[] = [
-  "wr/building",
-  "wr/highway",
-  "w/natural=coastline",
-  ...POLYGON_RULES.map(([, key, values]) => `wr/${key}=${values.join(",")}`),
-  ...LINE_RULES.map(([, key, values]) => `w/${key}=${values.join(",")}`),
-  ...POINT_RULES.map(([, key, values]) => `n/${key}=${values.join(",")}`),
-];
-
 function matchRules<Kind>(rules: TagRule<Kind>[], tags: Tags): Kind | undefined {
   return rules.find(([, key, values]) => values.includes(tags[key] ?? ""))?.[0];
 }

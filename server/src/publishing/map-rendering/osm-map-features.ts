@@ -1,4 +1,3 @@
-import { bbox } from "@turf/bbox";
 import { bboxClip } from "@turf/bbox-clip";
 import { booleanPointInPolygon } from "@turf/boolean-point-in-polygon";
 import { truncate } from "@turf/truncate";
