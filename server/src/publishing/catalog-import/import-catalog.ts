@@ -1,6 +1,7 @@
-import type { Database } from "../../database/connection.ts";
-import { publishCatalog } from "../catalog-store/publish-catalog.ts";
+import type { CatalogStorage } from "../catalog-store/publication.ts";
+import { publishCatalog, type CatalogChanges } from "../catalog-store/publish-catalog.ts";
 import { updateCatalogTiles } from "../routing-tiles/catalog-tiles.ts";
+import type { TileStatus } from "../routing-tiles/tile-builder.ts";
 import { getDefinition } from "./definitions/definition-file.ts";
 import { getFileStem } from "./input/directory.ts";
 import { assertImageDecodes } from "./media/image-conversion.ts";
@@ -9,14 +10,9 @@ import { ProblemReport } from "./problem-report.ts";
 import { buildCatalogRecords } from "./records/build-catalog-records.ts";
 import { readCatalogSource, type CatalogSource } from "./sources/catalog-source.ts";
 
-interface Storage {
-  database: Database;
-  dataDirectory: string;
-}
-
 interface ImportResult {
-  changes: Awaited<ReturnType<typeof publishCatalog>>;
-  tileStatus: Awaited<ReturnType<typeof updateCatalogTiles>>;
+  changes: CatalogChanges;
+  tileStatus: TileStatus;
   warnings: string[];
 }
 
@@ -36,7 +32,7 @@ function listTileSources({ areas, roads }: CatalogSource): Parameters<typeof upd
 
 /** Throws an `OperatorError` that lists every problem before it writes anything. */
 export async function importCatalog(
-  storage: Storage,
+  storage: CatalogStorage,
   directory: string,
   reportProgress: (message: string) => void = () => undefined,
 ): Promise<ImportResult> {

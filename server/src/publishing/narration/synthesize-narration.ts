@@ -52,14 +52,13 @@ async function readPendingText({ audioPath, plainTextPath, webVttPath }: Narrati
     return computeDigest(text) === note.textDigest ? undefined : text;
   }
 
-  if (webVttPath && !note) {
-    throw new CatalogFileError(
-      webVttPath,
-      "times a recording that is missing; add it, or save the text as .txt instead",
-    );
-  }
   if (plainTextPath) return readPlainTranscript(plainTextPath);
   return timedTranscript && joinLines(timedTranscript.cues.map((cue) => cue.text));
+}
+
+async function backUpAuthoredCues(webVttPath: string): Promise<void> {
+  const { note } = await readTimedTranscript(webVttPath);
+  if (!note) await fs.copyFile(webVttPath, `${webVttPath}.bak`);
 }
 
 /** Returns whether it wrote audio. */
@@ -74,6 +73,8 @@ async function synthesizeTrack(directory: DirectoryEntry, id: string, options: S
   if (sentences.length === 0) throw new CatalogFileError(audioPath, "cannot be synthesized: the text has no words");
   const speech = await options.synthesizeSpeech(sentences, language);
   if (!speech) throw new CatalogFileError(audioPath, `cannot be synthesized: language "${language}" has no voice`);
+
+  if (files.webVttPath) await backUpAuthoredCues(files.webVttPath);
 
   // Cues first: after an interruption, audio without its note would pass for a recording.
   await fs.rm(audioPath, { force: true });

@@ -3,7 +3,7 @@ import path from "node:path";
 import { CatalogFileError } from "./catalog-file-error.ts";
 
 /** Hidden files, editor backups, and what Finder, Explorer and Office leave behind. */
-const IGNORED_NAME_PATTERN = /^(\.|~\$|__macosx$|thumbs\.db$|desktop\.ini$)|~$/i;
+const IGNORED_NAME_PATTERN = /^(\.|~\$|__macosx$|thumbs\.db$|desktop\.ini$)|(~|\.bak)$/i;
 
 export const YAML_EXTENSIONS = [".yaml", ".yml"];
 export const GEOJSON_EXTENSIONS = [".geojson", ".json"];

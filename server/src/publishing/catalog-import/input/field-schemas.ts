@@ -1,6 +1,5 @@
 import { z } from "zod";
 
-const MAX_ID_LENGTH = 60;
 const DECIMAL_PATTERN = /^[+-]?(\d+([.,]\d*)?|\.\d+)(e[+-]?\d+)?$/i;
 /** "2,000" is 2000 or 2, depending on the writer's locale. In an integer field, so is "2.000". */
 const AMBIGUOUS_DECIMAL_PATTERN = /^[+-]?[1-9]\d{0,2},\d{3}$/;
@@ -17,10 +16,13 @@ export function isBlank(value: unknown): boolean {
 }
 
 function foldKeyword(keyword: string): string {
-  return keyword.toLowerCase().replaceAll(/[\s_-]/g, "");
+  return keyword
+    .normalize("NFKC")
+    .toLowerCase()
+    .replaceAll(/[\s._-]/g, "");
 }
 
-/** Returns the keyword that differs from `text` only in letter case and separators, or else `text`. */
+/** Returns the keyword that differs from `text` only in letter case, width and separators, or else `text`. */
 export function matchKeyword(text: string, keywords: readonly string[]): string {
   if (keywords.includes(text)) return text;
   return keywords.find((keyword) => foldKeyword(keyword) === foldKeyword(text)) ?? text;

@@ -1,11 +1,13 @@
 import type { Feature, LineString, MultiLineString, MultiPoint, MultiPolygon, Point, Polygon } from "geojson";
 import { z } from "zod";
+import { isWalkable } from "../../path-network/way-rules.ts";
 import { CatalogFileError } from "./catalog-file-error.ts";
 import { createDecimalSchema, isBlank, isMapping, matchKeyword } from "./field-schemas.ts";
 import { readJsonFile } from "./structured-file.ts";
 
 const GEOMETRY_TYPES = ["Point", "MultiPoint", "LineString", "MultiLineString", "Polygon", "MultiPolygon"];
 const OBJECT_TYPES = ["FeatureCollection", "Feature", ...GEOMETRY_TYPES];
+const ONEWAY_VALUES = ["yes", "no", "-1"];
 
 type Tags = Record<string, string>;
 type CatalogGeometry = Point | MultiPoint | LineString | MultiLineString | Polygon | MultiPolygon;
@@ -24,17 +26,38 @@ function convertToCollection(input: unknown): unknown {
   return { features: [root.type === "Feature" ? root : { geometry: root }] };
 }
 
+function normalizeTagValue(key: string, value: string): string {
+  const text = value.trim().replaceAll(/\s+/g, " ");
+  if (key.startsWith("name")) return text;
+  const keyword = text.normalize("NFKC").toLowerCase();
+  if (keyword === "true") return "yes";
+  return keyword === "false" ? "no" : keyword;
+}
+
 function convertToTags(properties: Record<string, unknown> | null | undefined): Tags {
   const tags = new Map<string, string>();
   for (const [inputKey, value] of Object.entries(properties ?? {})) {
     const key = inputKey.trim().toLowerCase();
-    if (typeof value === "boolean") tags.set(key, value ? "yes" : "no");
-    if (typeof value === "number") tags.set(key, String(value));
-    if (typeof value === "string" && !isBlank(value)) {
-      tags.set(key, key.startsWith("name") ? value.trim() : value.trim().toLowerCase());
-    }
+    const isScalar = typeof value === "string" || typeof value === "number" || typeof value === "boolean";
+    if (isScalar && !isBlank(value)) tags.set(key, normalizeTagValue(key, String(value)));
   }
   return Object.fromEntries(tags);
+}
+
+/** An unknown value must not pass: `highway: stairs` would put steps on a senior route. */
+function findLineTagProblems({ highway, oneway }: Tags): string[] {
+  const problems: string[] = [];
+  // `foot=yes` makes every known kind of highway walkable.
+  const isKnownHighway = isWalkable({ highway, foot: "yes" });
+  if (highway === undefined) {
+    problems.push("highway is required");
+  } else if (!isKnownHighway) {
+    problems.push(`highway must be an OpenStreetMap value such as footway, steps or primary, received "${highway}"`);
+  }
+  if (oneway !== undefined && !ONEWAY_VALUES.includes(oneway)) {
+    problems.push(`oneway must be one of ${ONEWAY_VALUES.join(", ")}, received "${oneway}"`);
+  }
+  return problems;
 }
 
 function closeRing(ring: number[][]): number[][] {
@@ -99,7 +122,8 @@ export async function readLineFile(filePath: string): Promise<Feature<LineString
       problems.push(`features[${index}].geometry.type must be LineString, received "${geometry.type}"`);
       continue;
     }
-    if (feature.properties.highway === undefined) problems.push(`features[${index}].properties.highway is required`);
+    for (const problem of findLineTagProblems(feature.properties))
+      problems.push(`features[${index}].properties.${problem}`);
     const parts = geometry.type === "LineString" ? [geometry.coordinates] : geometry.coordinates;
     for (const coordinates of parts) lines.push({ ...feature, geometry: { type: "LineString", coordinates } });
   }

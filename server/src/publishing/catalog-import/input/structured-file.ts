@@ -1,4 +1,4 @@
-import { LineCounter, parseDocument, visit, type Document, type ErrorCode } from "yaml";
+import { isScalar, LineCounter, parseDocument, visit, type Document, type ErrorCode } from "yaml";
 import type { z } from "zod";
 import { CatalogFileError } from "./catalog-file-error.ts";
 import { parseFileContent } from "./schema-issues.ts";
@@ -15,10 +15,30 @@ const YAML_ERROR_MESSAGES: Partial<Record<ErrorCode, string>> = {
   TAB_AS_INDENT: "indentation must use spaces, received a tab",
 };
 
-/** YAML reads `name: Gate #3` as "Gate" and a comment, which would silently shorten the name. */
-function findTruncatedValues(document: Document, lineCounter: LineCounter): string[] {
+/** Keeps the first error of each line, since the others follow from it. */
+function findSyntaxErrors(document: Document, lineCounter: LineCounter): string[] {
+  const messagesByLine = new Map<number, string>();
+  for (const { pos, code, message } of document.errors) {
+    const { line } = lineCounter.linePos(pos[0]);
+    if (!messagesByLine.has(line)) messagesByLine.set(line, `line ${line}: ${YAML_ERROR_MESSAGES[code] ?? message}`);
+  }
+  return [...messagesByLine.values()];
+}
+
+function findAmbiguities(document: Document, lineCounter: LineCounter): string[] {
   const problems: string[] = [];
   visit(document, {
+    // Replaces the parser's `uniqueKeys`, which takes quadratic time.
+    Map(_, mapping) {
+      const keys = new Set<unknown>();
+      for (const { key } of mapping.items) {
+        if (!isScalar(key) || !key.range) continue;
+        const { line } = lineCounter.linePos(key.range[0]);
+        if (keys.has(key.value)) problems.push(`line ${line}: ${String(key.value)} is defined twice`);
+        keys.add(key.value);
+      }
+    },
+    // YAML reads `name: Gate #3` as "Gate" and a comment, which would silently shorten the name.
     Scalar(_, { type, comment, range }) {
       if (type !== "PLAIN" || !range || !comment || !/^\d/.test(comment)) return;
       const { line } = lineCounter.linePos(range[1]);
@@ -36,14 +56,13 @@ function parseYaml(filePath: string, text: string): unknown {
     customTags: ["null"],
     merge: true,
     stringKeys: true,
+    uniqueKeys: false,
     prettyErrors: false,
     lineCounter,
   });
-  const problems = document.errors.map(
-    (error) => `line ${lineCounter.linePos(error.pos[0]).line}: ${YAML_ERROR_MESSAGES[error.code] ?? error.message}`,
-  );
-  if (problems.length === 0) problems.push(...findTruncatedValues(document, lineCounter));
-  if (problems.length > 0) throw new CatalogFileError(filePath, [...new Set(problems)]);
+  const findProblems = document.errors.length > 0 ? findSyntaxErrors : findAmbiguities;
+  const problems = findProblems(document, lineCounter);
+  if (problems.length > 0) throw new CatalogFileError(filePath, problems);
 
   try {
     return document.toJS({ maxAliasCount: MAX_YAML_ALIAS_COUNT });

@@ -1,5 +1,5 @@
 import fs from "node:fs/promises";
-import { parseBuffer, type IFormat } from "music-metadata";
+import { parseBuffer, type IAudioMetadata, type IFormat } from "music-metadata";
 import { computeDigest } from "../../narration/synthesis-note.ts";
 import { CatalogFileError } from "../input/catalog-file-error.ts";
 import { assertFileSize } from "../input/text-file.ts";
@@ -19,12 +19,12 @@ export interface SourceRecording {
   durationSec: number;
 }
 
-async function readRecording(filePath: string, maxSizeMb: number): Promise<{ content: Buffer; format: IFormat }> {
+async function readRecording(filePath: string, maxSizeMb: number): Promise<IAudioMetadata & { content: Buffer }> {
   assertFileSize(filePath, maxSizeMb);
   const content = await fs.readFile(filePath);
   try {
-    const { format } = await parseBuffer(content, undefined, { duration: true, skipCovers: true });
-    return { content, format };
+    const metadata = await parseBuffer(content, undefined, { duration: true, skipCovers: true });
+    return { ...metadata, content };
   } catch (error) {
     throw new CatalogFileError(filePath, `is truncated or is not a media file (${(error as Error).message})`);
   }
@@ -47,8 +47,8 @@ export async function readAudioFile(filePath: string): Promise<SourceRecording &
 }
 
 export async function readVideoFile(filePath: string): Promise<SourceRecording> {
-  const { content, format } = await readRecording(filePath, MAX_VIDEO_SIZE_MB);
-  const videoTrack = format.trackInfo.find((track) => track.video);
+  const { content, format, tracks } = await readRecording(filePath, MAX_VIDEO_SIZE_MB);
+  const videoTrack = tracks.find((track) => track.video);
   if (videoTrack?.codecId !== "avc1") {
     throw new CatalogFileError(filePath, `video must be H.264 in MP4, received ${videoTrack?.codecName ?? "no video"}`);
   }

@@ -48,13 +48,16 @@ async function readTranscript(
   const cueText = joinLines(cues.map((cue) => cue.text));
   if (!note) return { text: cueText, cues, isSynthesized: false };
 
-  // A recording has replaced the synthesized audio, so the generated cue times no longer apply.
-  if (note.audioDigest !== audioDigest) return { text: plainText ?? cueText, cues: [], isSynthesized: false };
+  if (note.audioDigest !== audioDigest) {
+    const problem = "cues are ignored because a recording replaced their audio; delete the file or its NOTE line";
+    if (audioDigest) report.addWarning(webVttPath, problem);
+    return { text: plainText ?? cueText, cues: [], isSynthesized: false };
+  }
 
   if (plainTextPath && plainText && computeDigest(plainText) !== note.textDigest) {
     report.addError(plainTextPath, "text changed after its audio was synthesized; run synthesize-narration");
   }
-  return { text: plainText ?? cueText, cues, isSynthesized: true };
+  return { text: cueText, cues, isSynthesized: true };
 }
 
 async function readNarration(
