@@ -3,8 +3,10 @@ import { readNativeAppInfo } from "@/adapters/app-info/native-app-info";
 import { nativeAppState } from "@/adapters/app-state/native-app-state";
 import { systemClock } from "@/adapters/clock";
 import { openNativeSqlConnection } from "@/adapters/database/native-sql-connection";
+import { createFakeBilling } from "../fakeBilling";
 import { createSimulatedNetwork } from "../simulation/simulated-network";
 import type { Simulation } from "../simulation/simulation";
+import { browserTokenStore } from "./browser-token-store";
 
 /** End-to-end tests store the URL of their own server. */
 function getApiUrl(): string {
@@ -14,10 +16,13 @@ function getApiUrl(): string {
 export function createBrowserAdapters(simulation: Simulation): Adapters {
   return {
     appInfo: readNativeAppInfo(getApiUrl()),
+    appleSignIn: null,
     appState: nativeAppState,
     clock: systemClock,
     crashReporter: { captureError: console.error },
+    createBilling: () => createFakeBilling(simulation),
     network: createSimulatedNetwork(simulation),
     openSqlConnection: openNativeSqlConnection,
+    tokenStore: browserTokenStore,
   };
 }

@@ -1,16 +1,24 @@
+import type { ApiClient } from "@/api/client";
 import type { AppInfo } from "./app-info/app-info";
 import type { AppStateAdapter } from "./app-state/app-state-adapter";
+import type { AppleSignInAdapter } from "./apple-sign-in/apple-sign-in-adapter";
+import type { Billing } from "./billing/billing";
 import type { Clock } from "./clock";
 import type { CrashReporter } from "./crash-reporter/crash-reporter";
 import type { SqlConnection } from "./database/sql-connection";
 import type { NetworkAdapter } from "./network/network-adapter";
+import type { TokenStore } from "./token-store/token-store";
 
 /** Every device capability that the app uses. An entry point supplies them. */
 export interface Adapters {
   appInfo: AppInfo;
+  /** Null where Sign in with Apple does not exist. */
+  appleSignIn: AppleSignInAdapter | null;
   appState: AppStateAdapter;
   clock: Clock;
   crashReporter: CrashReporter;
+  createBilling: (api: ApiClient) => Billing;
   network: NetworkAdapter;
   openSqlConnection: () => Promise<SqlConnection>;
+  tokenStore: TokenStore;
 }

@@ -1,6 +1,7 @@
 import createClient, { type Client } from "openapi-fetch";
 import type { NetworkAdapter } from "@/adapters/network/network-adapter";
-import { ApiError, NetworkError, type ErrorResponse } from "./errors";
+import { createEmitter, type Unsubscribe } from "@/utils/subscription";
+import { ApiError, hasErrorCode, NetworkError, type ErrorResponse } from "./errors";
 import type { paths } from "./schema";
 
 const REQUEST_TIMEOUT_MS = 10_000;
@@ -23,6 +24,11 @@ export interface ApiClient {
   ) => Promise<Body>;
   /** Makes an API-relative media URL absolute. A local file URI is returned unchanged. */
   resolveMediaUrl: (url: string) => string;
+  getToken: () => string | null;
+  setToken: (token: string | null) => void;
+  /** Returns a client that keeps the current token, whatever is set later. */
+  bindToken: () => ApiClient;
+  subscribeToTokenRejection: (listener: (token: string) => void) => Unsubscribe;
 }
 
 async function readJsonText(response: Response): Promise<string> {
@@ -38,8 +44,12 @@ async function bufferJsonResponse(response: Response): Promise<Response> {
   return new Response(body, { status: response.status });
 }
 
-export function createApiClient({ apiUrl, network, onReachabilityChange }: ApiClientOptions): ApiClient {
-  const sendRequest: ApiClient["sendRequest"] = async (request, readResponse, timeoutMs = REQUEST_TIMEOUT_MS) => {
+export function createApiClient(options: ApiClientOptions): ApiClient {
+  const { apiUrl, network, onReachabilityChange } = options;
+  const tokenRejections = createEmitter<string>();
+  let currentToken: string | null = null;
+
+  const sendOnce: ApiClient["sendRequest"] = async (request, readResponse, timeoutMs = REQUEST_TIMEOUT_MS) => {
     const abortController = new AbortController();
     const timer = setTimeout(() => abortController.abort(), timeoutMs);
     try {
@@ -56,6 +66,26 @@ export function createApiClient({ apiUrl, network, onReachabilityChange }: ApiCl
     }
   };
 
+  const sendRequest: ApiClient["sendRequest"] = async (request, readResponse, timeoutMs) => {
+    const token = currentToken;
+    // Media URLs are public or signed, and shared caches skip a request that has a token.
+    const acceptsToken = request.url.startsWith(`${apiUrl}/`) && !request.url.startsWith(`${apiUrl}/media/`);
+    if (token === null || !acceptsToken) return sendOnce(request, readResponse, timeoutMs);
+
+    request.headers.set("Authorization", `Bearer ${token}`);
+    try {
+      return await sendOnce(request, readResponse, timeoutMs);
+    } catch (error) {
+      if (!hasErrorCode(error, "unauthorized")) throw error;
+      tokenRejections.emit(token);
+      if (request.method !== "GET") throw error;
+
+      // The catalog and free tracks need no token.
+      request.headers.delete("Authorization");
+      return sendOnce(request, readResponse, timeoutMs);
+    }
+  };
+
   const http = createClient<paths>({ baseUrl: apiUrl, fetch: (request) => sendRequest(request, bufferJsonResponse) });
 
   return {
@@ -66,5 +96,16 @@ export function createApiClient({ apiUrl, network, onReachabilityChange }: ApiCl
     },
     sendRequest,
     resolveMediaUrl: (url) => (url.startsWith("/") ? apiUrl + url : url),
+    getToken: () => currentToken,
+    setToken(token) {
+      currentToken = token;
+    },
+    bindToken() {
+      const boundClient = createApiClient(options);
+      boundClient.setToken(currentToken);
+      boundClient.subscribeToTokenRejection(tokenRejections.emit);
+      return boundClient;
+    },
+    subscribeToTokenRejection: tokenRejections.subscribe,
   };
 }

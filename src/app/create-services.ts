@@ -1,6 +1,10 @@
 import type { Adapters } from "@/adapters/adapters";
+import { createAuthService } from "@/services/account/auth-service";
+import { createSessionService } from "@/services/account/session-service";
 import { createCatalogService } from "@/services/catalog/catalog-service";
 import { createConnectivityService } from "@/services/connectivity/connectivity-service";
+import { createEntitlementService } from "@/services/membership/entitlement-service";
+import { createPurchaseService } from "@/services/membership/purchase-service";
 import type { Services } from "@/services/services";
 import { createSettingsService } from "@/services/settings/settings-service";
 import { createServiceContext } from "./create-service-context";
@@ -9,7 +13,11 @@ export async function createServices(adapters: Adapters): Promise<Services> {
   const context = await createServiceContext(adapters);
   const settings = await createSettingsService(context);
   const connectivity = createConnectivityService(context);
+  const session = await createSessionService(context, { connectivity });
+  const entitlement = await createEntitlementService(context, { session });
+  const auth = createAuthService(context, { entitlement, session });
+  const purchases = createPurchaseService(context, { auth, entitlement, session });
   const catalog = createCatalogService(context);
 
-  return { ...context, catalog, connectivity, settings };
+  return { ...context, auth, catalog, connectivity, entitlement, purchases, session, settings };
 }

@@ -1,8 +1,10 @@
 import type { Adapters } from "@/adapters/adapters";
+import { createServerBilling } from "@/adapters/billing/server-billing";
 import { createFakeAppState } from "./fakes/fake-app-state";
 import { createFakeClock } from "./fakes/fake-clock";
 import { createFakeCrashReporter } from "./fakes/fake-crash-reporter";
 import { createFakeNetwork } from "./fakes/fake-network";
+import { createFakeTokenStore } from "./fakes/fake-token-store";
 import { createNodeSqlConnection } from "./fakes/node-sql-connection";
 
 /**
@@ -14,10 +16,13 @@ export function createFakeAdapters() {
   const clock = createFakeClock();
   return {
     appInfo: { apiUrl: "https://api.waytale.test", version: "1.0.0", locale: { languageCode: "en", usesMiles: false } },
+    appleSignIn: null,
     appState: createFakeAppState(),
     clock,
     crashReporter: createFakeCrashReporter(),
+    createBilling: createServerBilling,
     network: createFakeNetwork(),
     openSqlConnection: async () => sqlConnection,
+    tokenStore: createFakeTokenStore(),
   } satisfies Adapters;
 }

@@ -1,2 +1,3 @@
 export { common } from "./common";
+export { membership } from "./membership";
 export { units } from "./units";

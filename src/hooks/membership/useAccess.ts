@@ -1,0 +1,15 @@
+import { useAtomValue } from "jotai";
+import { entitlementAtom } from "@/atoms/entitlement-atom";
+import { getAccess, type Access, type Content } from "@/domain/access/access";
+import { useServices } from "../app/useServices";
+
+/** For a list. The returned function changes whenever the entitlement does. */
+export function useGetAccess(): (content: Content) => Access {
+  const { adapters } = useServices();
+  const entitlement = useAtomValue(entitlementAtom);
+  return (content) => getAccess(content, entitlement, adapters.clock.getNowMs());
+}
+
+export function useAccess(content: Content): Access {
+  return useGetAccess()(content);
+}
