@@ -1,9 +1,9 @@
-import { minBy, uniqWith } from "es-toolkit";
+import { maxBy, uniqWith } from "es-toolkit";
 import { getDistanceM } from "../../geo/distance.ts";
 import { getDistanceToPathM } from "../../geo/segments.ts";
 import type { LocalizedText } from "../../localized-text.ts";
 import type { Position } from "../../schemas/position.ts";
-import { getGeometryPosition, getOsmNames } from "../osm-import/osm-features.ts";
+import { getGeometryPosition, getOsmNames, getOutlineDistanceM } from "../osm-import/osm-features.ts";
 import type { OsmFeature } from "../osm-import/osmium.ts";
 import {
   getAmenityKind,
@@ -18,11 +18,12 @@ import type { PathNetwork } from "../path-network/path-network.ts";
 import { createIdGenerator } from "./area-identity.ts";
 import type { AreaBoundary } from "./draft-input.ts";
 import { isInArea } from "./draft-spots.ts";
+import { getProminence } from "./prominence.ts";
 import { getPositionKeys } from "./walkable-paths.ts";
 
 export const MAX_GATE_PATH_DISTANCE_M = 10;
 const MAX_GATE_BOUNDARY_DISTANCE_M = 30;
-const MAX_GATEHOUSE_DISTANCE_M = 60;
+const MAX_GATEHOUSE_DISTANCE_M = 50;
 const MAX_TICKET_OFFICE_DISTANCE_M = 100;
 const MERGE_DISTANCE_M = 30;
 
@@ -86,14 +87,15 @@ function findGates(features: OsmFeature[], area: AreaLayout): FacilityCandidate[
       isCustomersOnly: false,
       feature: null,
     }));
-  const gatehouses = features
-    .filter(({ geometry, properties }) => geometry.type !== "LineString" && isGatehouse(properties))
-    .map((feature) => buildCandidate(feature, "entrance"));
+  const gatehouses = features.filter((feature) => isGatehouse(feature.properties));
 
   return [...taggedGates, ...untaggedGates].map((gate) => {
-    const gatehouse = minBy(gatehouses, (candidate) => getDistanceM(gate, candidate));
-    if (!gatehouse || getDistanceM(gate, gatehouse) > MAX_GATEHOUSE_DISTANCE_M) return gate;
-    return { ...gate, name: gate.name ?? gatehouse.name, feature: gate.feature ?? gatehouse.feature };
+    const nearGatehouses = gatehouses.filter(
+      (feature) => getOutlineDistanceM(gate, feature) <= MAX_GATEHOUSE_DISTANCE_M,
+    );
+    const gatehouse = maxBy(nearGatehouses, getProminence);
+    if (!gatehouse || gate.name) return gate;
+    return { ...gate, name: getOsmNames(gatehouse.properties), feature: gatehouse };
   });
 }
 

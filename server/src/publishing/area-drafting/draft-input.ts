@@ -14,6 +14,8 @@ import { isSettlement } from "./area-identity.ts";
 const OSM_ID_PATTERN = /^(?:https?:\/\/[^/]+\/)?(w|way|r|relation)[\s/:]*(\d+)(?:[/?#].*)?$/;
 /** `osmium extract` takes seconds and gigabytes even on a small file, which is quicker to read whole. */
 const MIN_CROPPED_FILE_BYTES = 15_000_000;
+/** Takes in the peaks around the area, from which the map gets its mountain scenery. */
+const CROP_MARGIN_DEG = 0.03;
 
 export interface AreaBoundary extends Feature<Polygon, OsmTags> {
   /** The other parts of a multipolygon, since an area has one outline. */
@@ -52,23 +54,25 @@ async function cropExtract(filePath: string, bounds: Bounds, workDirectory: stri
   if ((await fs.stat(filePath)).size < MIN_CROPPED_FILE_BYTES) return filePath;
 
   const croppedPath = path.join(workDirectory, "cropped.osm.pbf");
-  const box = [bounds.swLng, bounds.swLat, bounds.neLng, bounds.neLat].join();
+  const southWest = [bounds.swLng, bounds.swLat].map((degrees) => Math.max(-180, degrees - CROP_MARGIN_DEG));
+  const northEast = [bounds.neLng, bounds.neLat].map((degrees) => Math.min(180, degrees + CROP_MARGIN_DEG));
+  const box = [...southWest, ...northEast].map((degrees) => degrees.toFixed(6)).join();
   await runOsmium("extract", filePath, [`--bbox=${box}`, "--strategy", "smart", "--output", croppedPath]);
   return croppedPath;
 }
 
-/** Returns the features whose box overlaps `bounds`, and the cities and towns that the area may belong to. */
+/** Returns the features whose box overlaps `bounds`, and the settlements and peaks beyond it. */
 export async function readFeatures(filePath: string, bounds: Bounds, workDirectory: string): Promise<OsmFeature[]> {
   const features: OsmFeature[] = [];
-  const settlements: OsmFeature[] = [];
+  const distantFeatures: OsmFeature[] = [];
   for await (const feature of streamOsmFeatures(await cropExtract(filePath, bounds, workDirectory))) {
     const [west, south, east, north] = getBox(feature);
     const isInBounds = west <= bounds.neLng && east >= bounds.swLng && south <= bounds.neLat && north >= bounds.swLat;
     if (isInBounds) features.push(feature);
-    else if (isSettlement(feature)) settlements.push(feature);
+    else if (isSettlement(feature) || feature.properties.natural === "peak") distantFeatures.push(feature);
   }
   if (features.length === 0) {
     throw new OperatorError(`${filePath} has no data at the boundary. GeoJSON coordinates are [lng, lat].`);
   }
-  return [...features, ...settlements];
+  return [...features, ...distantFeatures];
 }

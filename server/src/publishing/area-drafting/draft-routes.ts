@@ -1,63 +1,22 @@
-import { maxBy, sortBy, sumBy } from "es-toolkit";
+import { clamp, maxBy, sortBy, sumBy, uniq } from "es-toolkit";
 import { getDistanceToPathM } from "../../geo/segments.ts";
 import type { LocalizedText } from "../../localized-text.ts";
 import type { PathNetwork } from "../path-network/path-network.ts";
 import type { RouteAudience } from "../path-network/route-line.ts";
 import { isGate, type DraftFacility } from "./draft-facilities.ts";
 import type { DraftSpot } from "./draft-spots.ts";
+import { ROUTE_PROFILES, type RouteProfile } from "./route-profiles.ts";
 import { getTourLengthM, getTourPath, insertStop, shortenTour, type Tour } from "./tour-ordering.ts";
-import { findStops, type Stop } from "./walk-matrix.ts";
+import { findStops, snapArea, type Stop } from "./walk-matrix.ts";
 
-/** A route has this many spots even if that exceeds its length limit. */
-const MIN_STOP_COUNT = 3;
+const MIN_STOP_LIMIT = 2;
+const MAX_SEED_COUNT = 8;
+/** A walk that must omit more than two thirds of the spots is not a tour of the area. */
+const MIN_SENIOR_SPOT_SHARE = 1 / 3;
 const MAX_TOILET_DISTANCE_M = 50;
 /** How many metres of a family's walk one point of prominence is worth. */
 const FAMILY_METERS_PER_POINT = 50;
 const DURATION_STEP_MIN = 5;
-
-interface RouteProfile {
-  id: string;
-  name: LocalizedText;
-  maxStopCount: number;
-  maxLengthM: number;
-  speedMPerMin: number;
-  stopDurationMin: number;
-}
-
-const ROUTE_PROFILES: Record<RouteAudience, RouteProfile> = {
-  general: {
-    id: "highlights",
-    name: { en: "Highlights", zh: "精华路线" },
-    maxStopCount: 8,
-    maxLengthM: 5000,
-    speedMPerMin: 70,
-    stopDurationMin: 6,
-  },
-  family: {
-    id: "family",
-    name: { en: "Short family walk", zh: "亲子短线" },
-    maxStopCount: 5,
-    maxLengthM: 2000,
-    speedMPerMin: 55,
-    stopDurationMin: 6,
-  },
-  senior: {
-    id: "senior",
-    name: { en: "Easy pace, no mapped steps", zh: "慢行路线（地图未标台阶）" },
-    maxStopCount: 6,
-    maxLengthM: 3000,
-    speedMPerMin: 45,
-    stopDurationMin: 8,
-  },
-  friends: {
-    id: "friends",
-    name: { en: "The long way round", zh: "深度漫游" },
-    maxStopCount: Infinity,
-    maxLengthM: 10_000,
-    speedMPerMin: 70,
-    stopDurationMin: 5,
-  },
-};
 
 export interface DraftRoute {
   id: string;
@@ -78,19 +37,25 @@ interface RoutePlan {
 }
 
 /** Takes `stops` in order, and skips each one that would exceed the profile's limits. */
-function planTour(stops: Stop[], { maxStopCount, maxLengthM }: RouteProfile): Tour {
+function fillTour(stops: Stop[], { maxStopCount, maxSpotShare, maxLengthM }: RouteProfile): Tour {
+  const stopLimit = clamp(Math.floor(stops.length * maxSpotShare), MIN_STOP_LIMIT, maxStopCount);
   let tour: Tour = [];
   for (const stop of stops) {
-    if (tour.length >= maxStopCount) break;
+    if (tour.length >= stopLimit) break;
     const extendedTour = insertStop(tour, stop);
-    if (tour.length < MIN_STOP_COUNT || getTourLengthM(extendedTour) <= maxLengthM) tour = extendedTour;
+    if (tour.length === 0 || getTourLengthM(extendedTour) <= maxLengthM) tour = extendedTour;
   }
-  return shortenTour(tour);
+  return tour;
 }
 
-/** In an area with few spots the routes still differ in length. */
-function limitStopCount(profile: RouteProfile, stopCount: number): RouteProfile {
-  return { ...profile, maxStopCount: Math.min(profile.maxStopCount, Math.max(MIN_STOP_COUNT, Math.floor(stopCount))) };
+function getTourProminence(tour: Tour): number {
+  return sumBy(tour, (stop) => stop.spot.prominence);
+}
+
+/** Starts from each of the leading stops in turn, since a remote one can use up the whole length. */
+function planTour(stops: Stop[], profile: RouteProfile): Tour {
+  const tours = stops.slice(0, MAX_SEED_COUNT).map((seed) => fillTour(uniq([seed, ...stops]), profile));
+  return shortenTour(maxBy(tours, getTourProminence) ?? []);
 }
 
 function isPastToilet(tour: Tour, toilets: DraftFacility[]): boolean {
@@ -100,11 +65,10 @@ function isPastToilet(tour: Tour, toilets: DraftFacility[]): boolean {
 
 /** Compares the clusters around each stop, and prefers those whose walk passes a toilet. */
 function planFamilyTour(stops: Stop[], toilets: DraftFacility[]): Tour {
-  const profile = limitStopCount(ROUTE_PROFILES.family, stops.length / 2);
-  const tours = stops.map((center) => planTour(sortBy(stops, [(stop) => center.legs.get(stop.spot)?.cost]), profile));
+  const clusters = stops.map((center) => sortBy(stops, [(stop) => center.legs.get(stop.spot)?.cost]));
+  const tours = clusters.map((cluster) => shortenTour(fillTour(cluster, ROUTE_PROFILES.family)));
   const toursPastToilet = tours.filter((tour) => isPastToilet(tour, toilets));
-  const getScore = (tour: Tour): number =>
-    sumBy(tour, (stop) => stop.spot.prominence) - getTourLengthM(tour) / FAMILY_METERS_PER_POINT;
+  const getScore = (tour: Tour): number => getTourProminence(tour) - getTourLengthM(tour) / FAMILY_METERS_PER_POINT;
   return maxBy(toursPastToilet, getScore) ?? maxBy(tours, getScore) ?? [];
 }
 
@@ -136,14 +100,14 @@ function buildRoute(audience: RouteAudience, tour: Tour, toilets: DraftFacility[
 
 /** `spots` are in order of prominence. A route that the paths do not allow is omitted. */
 export function planRoutes(network: PathNetwork, spots: DraftSpot[], facilities: DraftFacility[]): RoutePlan {
-  const area = { network, spots, gates: facilities.filter(isGate) };
+  const area = snapArea(network, spots, facilities.filter(isGate));
   const toilets = facilities.filter((facility) => facility.kind === "toilet");
   const stops = findStops(area, () => true);
   const stepFreeStops = findStops(area, (way) => !way.hasSteps && way.isPaved);
-  const hasSeniorRoute = stepFreeStops.length >= Math.min(MIN_STOP_COUNT, stops.length / 2);
+  const hasSeniorRoute = stepFreeStops.length >= stops.length * MIN_SENIOR_SPOT_SHARE;
 
   const routes = [
-    buildRoute("general", planTour(stops, limitStopCount(ROUTE_PROFILES.general, stops.length * 0.75)), toilets),
+    buildRoute("general", planTour(stops, ROUTE_PROFILES.general), toilets),
     buildRoute("family", planFamilyTour(stops, toilets), toilets),
     hasSeniorRoute ? buildRoute("senior", planTour(stepFreeStops, ROUTE_PROFILES.senior), toilets) : null,
     buildRoute("friends", planTour(stops, ROUTE_PROFILES.friends), toilets),

@@ -2,10 +2,10 @@ import { area as getAreaM2 } from "@turf/area";
 import { booleanPointInPolygon } from "@turf/boolean-point-in-polygon";
 import { minBy } from "es-toolkit";
 import { getDistanceM } from "../../geo/distance.ts";
-import { getDistanceToPathM, interpolatePosition, listSegments, projectOntoSegment } from "../../geo/segments.ts";
-import type { LocalizedText } from "../../localized-text.ts";
+import { interpolatePosition, listSegments, projectOntoSegment } from "../../geo/segments.ts";
+import { localizeText, type LocalizedText } from "../../localized-text.ts";
 import type { Position } from "../../schemas/position.ts";
-import { getGeometryPosition, getOsmNames, getOutlines } from "../osm-import/osm-features.ts";
+import { getGeometryPosition, getOsmNames, getOutlineDistanceM } from "../osm-import/osm-features.ts";
 import type { OsmFeature } from "../osm-import/osmium.ts";
 import { convertToCoordinate, roundPosition } from "../path-network/coordinates.ts";
 import { MAX_SNAP_DISTANCE_M } from "../path-network/edge-snapping.ts";
@@ -13,6 +13,7 @@ import type { PathNetwork } from "../path-network/path-network.ts";
 import { TRIGGER_RADIUS_SHARE } from "../path-network/route-line.ts";
 import { createIdGenerator } from "./area-identity.ts";
 import type { AreaBoundary } from "./draft-input.ts";
+import { getProminence } from "./prominence.ts";
 
 const MIN_TRIGGER_RADIUS_M = 20;
 const MAX_TRIGGER_RADIUS_M = 30;
@@ -42,6 +43,7 @@ interface SpotSelection {
 export function rankSights(features: OsmFeature[], boundary: AreaBoundary): Sight[] {
   const maxAreaM2 = getAreaM2(boundary) * MAX_AREA_SHARE;
   const polygonIds = new Set(features.filter(({ geometry }) => geometry.type === "MultiPolygon").map(({ id }) => id));
+  const areaNames = new Set(Object.values(getOsmNames(boundary.properties) ?? {}));
   const sights: Sight[] = [];
   for (const feature of features) {
     const name = getOsmNames(feature.properties);
@@ -49,7 +51,7 @@ export function rankSights(features: OsmFeature[], boundary: AreaBoundary): Sigh
     if (!name || isPolygonOutline) continue;
 
     const prominence = getProminence(feature);
-    const isAreaItself = (feature.properties.name ?? "") === boundary.properties.name || getAreaM2(feature) > maxAreaM2;
+    const isAreaItself = areaNames.has(localizeText(name, "en")) || getAreaM2(feature) > maxAreaM2;
     if (prominence === 0 || isAreaItself) continue;
 
     const position = getGeometryPosition(feature.geometry);
@@ -65,7 +67,7 @@ export function isInArea(position: Position, boundary: AreaBoundary): boolean {
 function isNearFeature(position: Position, feature: OsmFeature): boolean {
   const { geometry } = feature;
   if (geometry.type === "MultiPolygon" && booleanPointInPolygon(convertToCoordinate(position), geometry)) return true;
-  return getOutlines(feature).some((outline) => getDistanceToPathM(position, outline) <= MAX_SNAP_DISTANCE_M);
+  return getOutlineDistanceM(position, feature) <= MAX_SNAP_DISTANCE_M;
 }
 
 /** Moves the sight's centre towards the nearest path, until a walker on that path would trigger it. */

@@ -5,6 +5,8 @@ import { isClosedAccess, type OsmTags } from "../path-network/way-rules.ts";
 type TagRule = [key: string, valuePattern: RegExp];
 
 const ANY_VALUE = /^(?!no$)/;
+const MAJOR_CATEGORY_SCORE = 4;
+const PLAIN_BUILDING_SCORE = 0.5;
 
 /** What the feature is. The best match counts. */
 const CATEGORY_SCORES: [...TagRule, score: number][] = [
@@ -25,7 +27,7 @@ const CATEGORY_SCORES: [...TagRule, score: number][] = [
   ["historic", /^memorial$/, 1],
   ["natural", /^(tree|wood|bare_rock)$/, 1],
   ["leisure", /^(park|nature_reserve|bandstand)$/, 1],
-  ["building", ANY_VALUE, 0.5],
+  ["building", ANY_VALUE, PLAIN_BUILDING_SCORE],
 ];
 
 /** Evidence that others found the feature notable. Every match counts. */
@@ -52,7 +54,6 @@ const SERVICE_RULES: TagRule[] = [
   ["tower:type", /^(communication|lighting)$/],
 ];
 
-const MAJOR_CATEGORY_SCORE = 4;
 const TRANSLATION_KEY_PATTERN = /^name:[a-z]{2,3}$/;
 const MAX_SIZE_SCORE = 2;
 
@@ -70,6 +71,9 @@ export function getProminence(feature: OsmFeature): number {
 
   let notabilityScore = 0;
   for (const [key, score] of NOTABILITY_SCORES) notabilityScore += key in tags ? score : 0;
+  const hasAddress = "addr:street" in tags || "addr:housenumber" in tags;
+  if (categoryScore === PLAIN_BUILDING_SCORE && hasAddress && notabilityScore === 0) return 0;
+
   const translationCount = Object.keys(tags).filter((key) => TRANSLATION_KEY_PATTERN.test(key)).length;
   const sizeScore = Math.min(MAX_SIZE_SCORE, Math.log10(1 + getAreaM2(feature)) / 2);
   return categoryScore + notabilityScore + Math.log2(1 + translationCount) + sizeScore;

@@ -1,7 +1,7 @@
 import { minBy, sumBy } from "es-toolkit";
 import type { Position } from "../../schemas/position.ts";
 import { tracePath, type PathLabel } from "../path-network/shortest-paths.ts";
-import type { Stop } from "./walk-matrix.ts";
+import { getGatePenaltyM, type Stop } from "./walk-matrix.ts";
 
 const MIN_IMPROVEMENT_M = 1;
 
@@ -18,6 +18,11 @@ export function getTourLengthM(tour: Tour): number {
   return sumBy(listWalks(tour), (label) => label?.cost ?? Infinity);
 }
 
+/** Of two equal walks, such as a tour and its reverse, the one that starts at the better gate costs less. */
+function getTourCost(tour: Tour): number {
+  return getTourLengthM(tour) + (tour[0] ? getGatePenaltyM(tour[0].entry.gate) : 0);
+}
+
 export function getTourPath(tour: Tour): Position[] {
   return listWalks(tour)
     .flatMap(tracePath)
@@ -27,7 +32,7 @@ export function getTourPath(tour: Tour): Position[] {
 /** Cheapest insertion. */
 export function insertStop(tour: Tour, stop: Stop): Tour {
   const candidates = [...tour, stop].map((_, index) => tour.toSpliced(index, 0, stop));
-  return minBy(candidates, getTourLengthM) ?? tour;
+  return minBy(candidates, getTourCost) ?? tour;
 }
 
 /** Returns the tours that differ by one relocated stop or one reversed section (2-opt). */
@@ -43,7 +48,7 @@ function listNeighborTours(tour: Tour): Tour[] {
 
 /** Reorders the stops by local search. The result is short, but not always the shortest. */
 export function shortenTour(tour: Tour): Tour {
-  const neighbor = minBy(listNeighborTours(tour), getTourLengthM);
-  const isShorter = neighbor && getTourLengthM(neighbor) < getTourLengthM(tour) - MIN_IMPROVEMENT_M;
+  const neighbor = minBy(listNeighborTours(tour), getTourCost);
+  const isShorter = neighbor && getTourCost(neighbor) < getTourCost(tour) - MIN_IMPROVEMENT_M;
   return isShorter ? shortenTour(neighbor) : tour;
 }

@@ -1,5 +1,5 @@
-import { maxBy, minBy, sumBy } from "es-toolkit";
-import { getDistanceM } from "../../geo/distance.ts";
+import { maxBy, minBy, sumBy, uniq } from "es-toolkit";
+import { SpatialIndex } from "../../geo/spatial-index.ts";
 import type { Position } from "../../schemas/position.ts";
 import { insertSnapNodes } from "../path-network/edge-snapping.ts";
 import type { PathNetwork, PathWay } from "../path-network/path-network.ts";
@@ -8,9 +8,11 @@ import { buildPathGraph, findShortestPaths, type PathGraph, type PathLabel } fro
 import { MAX_GATE_PATH_DISTANCE_M, type DraftFacility } from "./draft-facilities.ts";
 import type { DraftSpot } from "./draft-spots.ts";
 import { findComponents } from "./graph-components.ts";
+import { getProminence } from "./prominence.ts";
 
-/** A path that merely crosses the boundary may be no entrance, so a mapped gate wins unless it is this much farther. */
-const UNTAGGED_GATE_PENALTY_M = 500;
+/** The detour worth making for a better gate: an unnamed one may be for staff, and an untagged one may not exist. */
+const GATE_PENALTY_M = { named: 200, unnamed: 400, untagged: 500 };
+const GATE_METERS_PER_POINT = 10;
 
 interface GateWalk {
   gate: DraftFacility;
@@ -25,6 +27,13 @@ export interface Stop {
   exit: GateWalk;
 }
 
+/** A network with the nodes at which a walker passes each spot, the nearest first, and each gate. */
+interface SnappedArea {
+  network: PathNetwork;
+  nodesBySpot: Map<DraftSpot, Position[]>;
+  gateNodes: Map<DraftFacility, Position>;
+}
+
 function canExitThrough(gate: DraftFacility): boolean {
   return gate.feature?.properties.entrance !== "entrance";
 }
@@ -33,15 +42,10 @@ function getReachM(spot: DraftSpot): number {
   return spot.triggerRadiusM * TRIGGER_RADIUS_SHARE;
 }
 
-/** Returns the nodes within `radiusM` of `position`, the nearest first. */
-function findNodesNear(nodes: Position[], position: Position, radiusM: number): Position[] {
-  return nodes
-    .filter((node) => getDistanceM(position, node) <= radiusM)
-    .sort((first, second) => getDistanceM(position, first) - getDistanceM(position, second));
-}
-
-function getGatePenaltyM(gate: DraftFacility): number {
-  return gate.feature ? 0 : UNTAGGED_GATE_PENALTY_M;
+export function getGatePenaltyM(gate: DraftFacility): number {
+  if (!gate.feature) return GATE_PENALTY_M.untagged;
+  if (!gate.name && gate.feature.properties.entrance !== "main") return GATE_PENALTY_M.unnamed;
+  return Math.max(0, GATE_PENALTY_M.named - getProminence(gate.feature) * GATE_METERS_PER_POINT);
 }
 
 function findSourceLabel(label: PathLabel): PathLabel {
@@ -81,36 +85,37 @@ function buildStops(
   return stops;
 }
 
-/** Returns the most prominent set of spots that usable ways connect to each other, to an entrance and to an exit. */
-export function findStops(
-  area: { network: PathNetwork; spots: DraftSpot[]; gates: DraftFacility[] },
-  isWayUsable: (way: PathWay) => boolean,
-): Stop[] {
-  const { spots, gates } = area;
-  const network = insertSnapNodes(area.network, [
-    ...spots.map((spot) => ({ ...spot, maxOffsetM: getReachM(spot) })),
-    ...gates.map((gate) => ({ ...gate, maxOffsetM: MAX_GATE_PATH_DISTANCE_M })),
+export function snapArea(inputNetwork: PathNetwork, spots: DraftSpot[], gates: DraftFacility[]): SnappedArea {
+  const network = insertSnapNodes(inputNetwork, [
+    ...spots.map((spot) => ({ lat: spot.lat, lng: spot.lng, maxOffsetM: getReachM(spot) })),
+    ...gates.map((gate) => ({ lat: gate.lat, lng: gate.lng, maxOffsetM: MAX_GATE_PATH_DISTANCE_M })),
   ]);
-  const nodes = network.flatMap((way) => way.nodes);
-  const nodesNearSpots = spots.map((spot) => ({ spot, nearNodes: findNodesNear(nodes, spot, getReachM(spot)) }));
+  const nodeIndex = new SpatialIndex(uniq(network.flatMap((way) => way.nodes)), (center) => ({ center, radiusM: 0 }));
+  const findNodes = (position: Position, maxDistanceM: number): Position[] =>
+    nodeIndex.findNearest(position, { maxCount: Infinity, maxDistanceM, isMatch: () => true });
+  const nodesBySpot = new Map(spots.map((spot) => [spot, findNodes(spot, getReachM(spot))]));
 
   // A gate snaps to the whole network, so that one with steps behind it does not count as free of steps.
   const gateNodes = new Map<DraftFacility, Position>();
   for (const gate of gates) {
-    const [node] = findNodesNear(nodes, gate, MAX_GATE_PATH_DISTANCE_M);
+    const [node] = findNodes(gate, MAX_GATE_PATH_DISTANCE_M);
     if (node) gateNodes.set(gate, node);
   }
+  return { network, nodesBySpot, gateNodes };
+}
 
-  const usableWays = network.filter(isWayUsable);
+/** Returns the most prominent set of spots that usable ways connect to each other, to an entrance and to an exit. */
+export function findStops(area: SnappedArea, isWayUsable: (way: PathWay) => boolean): Stop[] {
+  const usableWays = area.network.filter(isWayUsable);
   const graph = buildPathGraph(usableWays);
   const stopSets: Stop[][] = [];
   for (const component of findComponents(usableWays)) {
     const spotNodes = new Map<DraftSpot, Position>();
-    for (const { spot, nearNodes } of nodesNearSpots) {
-      const node = nearNodes.find((nearNode) => component.has(nearNode));
+    for (const [spot, nodes] of area.nodesBySpot) {
+      const node = nodes.find((candidate) => component.has(candidate));
       if (node) spotNodes.set(spot, node);
     }
-    if (spotNodes.size > 0) stopSets.push(buildStops(graph, spotNodes, gateNodes));
+    if (spotNodes.size > 0) stopSets.push(buildStops(graph, spotNodes, area.gateNodes));
   }
   return maxBy(stopSets, (stops) => sumBy(stops, (stop) => stop.spot.prominence)) ?? [];
 }

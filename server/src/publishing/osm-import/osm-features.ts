@@ -1,6 +1,7 @@
 import { area as getAreaM2 } from "@turf/area";
 import type { MultiPolygon, Polygon } from "geojson";
 import findInteriorPoint from "polylabel";
+import { getDistanceToPathM } from "../../geo/segments.ts";
 import type { LocalizedText } from "../../localized-text.ts";
 import type { Position } from "../../schemas/position.ts";
 import { convertToPosition } from "../path-network/coordinates.ts";
@@ -57,4 +58,8 @@ export function getOutlines({ geometry }: OsmFeature): Position[][] {
     case "MultiPolygon":
       return geometry.coordinates.flat().map((ring) => ring.map(convertToPosition));
   }
+}
+
+export function getOutlineDistanceM(position: Position, feature: OsmFeature): number {
+  return Math.min(...getOutlines(feature).map((outline) => getDistanceToPathM(position, outline)));
 }

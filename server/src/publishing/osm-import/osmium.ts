@@ -7,6 +7,7 @@ import { OperatorError } from "../../operator-error.ts";
 import type { OsmTags } from "../path-network/way-rules.ts";
 
 const GEOJSON_OPTIONS = ["-f", "geojsonseq", "-x", "print_record_separator=false", "--add-unique-id", "type_id"];
+const TRUNCATION_PATTERN = /unexpected EOF|blob contains no data|no element found|unclosed token/;
 
 export interface OsmFeature extends Feature<Point | LineString | MultiPolygon, OsmTags> {
   /** Such as `way/123`. */
@@ -27,6 +28,9 @@ export async function* streamOsmiumLines(command: string, filePath: string, opti
     // node:readline would also split at U+2028, which occurs in tag values.
     yield* child.stdout.pipe(splitLines());
     const [errorOutput] = await completion;
+    if (TRUNCATION_PATTERN.test(errorOutput)) {
+      throw new OperatorError(`${filePath} is truncated (${errorOutput.trim()}). Download it again.`);
+    }
     const isIdNotFound = command === "getid" && child.exitCode === 1 && errorOutput === "";
     if (child.exitCode !== 0 && !isIdNotFound) {
       throw new OperatorError(`osmium ${command} failed on ${filePath}: ${child.signalCode ?? errorOutput.trim()}`);

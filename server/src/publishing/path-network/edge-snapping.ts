@@ -1,4 +1,4 @@
-import { getDistanceM } from "../../geo/distance.ts";
+import { getDistanceM, METERS_PER_DEGREE } from "../../geo/distance.ts";
 import { getDistanceToPathM, listSegments, projectOntoSegment } from "../../geo/segments.ts";
 import type { Position } from "../../schemas/position.ts";
 import { roundPosition } from "./coordinates.ts";
@@ -20,6 +20,10 @@ export function getDistanceToNetworkM(network: PathNetwork, position: Position):
 function findSnapNodes(start: Position, end: Position, targets: SnapTarget[]): Position[] {
   const nodes: Position[] = [];
   for (const target of targets) {
+    // The latitude alone rules out nearly every pair, at a fraction of the cost of a projection.
+    const latGap = Math.max(Math.min(start.lat, end.lat) - target.lat, target.lat - Math.max(start.lat, end.lat));
+    if (latGap * METERS_PER_DEGREE > target.maxOffsetM) continue;
+
     const node = roundPosition(projectOntoSegment(target, { start, end }));
     if (getDistanceM(target, node) > target.maxOffsetM) continue;
     if ([start, end, ...nodes].every((otherNode) => getDistanceM(node, otherNode) > 0)) nodes.push(node);
