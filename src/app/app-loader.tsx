@@ -5,6 +5,7 @@ import { reloadAppAsync } from "expo";
 import { useFonts } from "expo-font";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { useEffect, useState, type ReactNode } from "react";
+import type { PlatformComponents } from "@/adapters/platform-components";
 import { FatalError } from "@/components/status/fatal-error";
 import type { Services } from "@/services/services";
 import { App } from "./app";
@@ -14,10 +15,11 @@ type Startup = { status: "pending" } | { status: "failed" } | { status: "ready";
 
 interface Props {
   servicesPromise: Promise<Services>;
+  platformComponents: PlatformComponents;
 }
 
 /** Keeps the splash screen until the services and the fonts are ready. */
-export function AppLoader({ servicesPromise }: Props): ReactNode {
+export function AppLoader({ servicesPromise, platformComponents }: Props): ReactNode {
   const [startup, setStartup] = useState<Startup>({ status: "pending" });
   const [areFontsLoaded, fontError] = useFonts({ Inter_400Regular, Inter_600SemiBold, Inter_700Bold });
   const isLoading = startup.status === "pending" || (!areFontsLoaded && !fontError);
@@ -34,7 +36,7 @@ export function AppLoader({ servicesPromise }: Props): ReactNode {
   }, [isLoading]);
 
   if (isLoading) return null;
-  if (startup.status === "ready") return <App services={startup.services} />;
+  if (startup.status === "ready") return <App services={startup.services} platformComponents={platformComponents} />;
   return (
     <UiProviders>
       <FatalError onRetry={() => void reloadAppAsync()} />

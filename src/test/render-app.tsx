@@ -4,6 +4,7 @@ import { configure, render, userEvent } from "@testing-library/react-native";
 import { App } from "@/app/app";
 import { LINKING } from "@/navigation/linking";
 import type { Services } from "@/services/services";
+import { fakePlatformComponents } from "./fake-platform-components";
 
 configure({ asyncUtilTimeout: 10_000 });
 // React Query's default scheduler uses a timer, whose callback would run outside act().
@@ -19,8 +20,14 @@ function disableQueryGarbageCollection({ queryClient }: Services) {
 }
 
 /** Renders the whole app on the screen that the link `path` opens, and returns a `userEvent` instance. */
-export async function renderApp(services: Services, path = "/") {
+export async function renderApp(services: Services, path = "/", platformComponents = fakePlatformComponents) {
   disableQueryGarbageCollection(services);
-  await render(<App services={services} initialNavigationState={getStateFromPath(path, LINKING.config)} />);
+  await render(
+    <App
+      services={services}
+      platformComponents={platformComponents}
+      initialNavigationState={getStateFromPath(path, LINKING.config)}
+    />,
+  );
   return userEvent.setup();
 }

@@ -1,3 +1,4 @@
 export { common } from "./common";
+export { map } from "./map";
 export { membership } from "./membership";
 export { units } from "./units";

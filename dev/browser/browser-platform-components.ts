@@ -1,0 +1,6 @@
+import type { PlatformComponents } from "@/adapters/platform-components";
+import { LeafletMap } from "./map/leaflet-map";
+
+export const browserPlatformComponents: PlatformComponents = {
+  MapView: LeafletMap,
+};

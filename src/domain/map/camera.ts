@@ -1,0 +1,109 @@
+import type { Position } from "../geo/position";
+
+/** The width of the world at zoom 0, in points. */
+export const WORLD_SIZE = 256;
+export const MAX_ZOOM = 21;
+/** Keeps a single position, or several close ones, at street level. */
+const DEFAULT_MAX_FIT_ZOOM = 16;
+/** Room for a pin at the edge of a fitted view, in points. */
+const FIT_MARGIN = 40;
+const RADIANS_PER_DEGREE = Math.PI / 180;
+
+export interface MapBounds {
+  swLat: number;
+  swLng: number;
+  neLat: number;
+  neLng: number;
+}
+
+export interface MapCamera {
+  center: Position;
+  zoom: number;
+}
+
+export interface ViewportSize {
+  width: number;
+  height: number;
+}
+
+export type MapFocus =
+  /** Without `zoom`, the map keeps its current one. */
+  | { type: "center"; position: Position; zoom?: number }
+  /** Shows all of `positions`. */
+  | { type: "fit"; positions: Position[]; maxZoom?: number }
+  /** Shows nothing outside `bounds`. */
+  | { type: "cover"; bounds: MapBounds };
+
+interface Point {
+  x: number;
+  y: number;
+}
+
+/** Web Mercator coordinates in points. */
+export function projectPosition({ lat, lng }: Position, zoom = 0): Point {
+  const scale = (WORLD_SIZE * 2 ** zoom) / (2 * Math.PI);
+  return { x: lng * RADIANS_PER_DEGREE * scale, y: Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE)) * scale };
+}
+
+function unprojectPoint({ x, y }: Point): Position {
+  const scale = WORLD_SIZE / (2 * Math.PI);
+  return { lat: Math.atan(Math.sinh(y / scale)) / RADIANS_PER_DEGREE, lng: x / scale / RADIANS_PER_DEGREE };
+}
+
+export function getCorners({ swLat, swLng, neLat, neLng }: MapBounds): Position[] {
+  return [
+    { lat: swLat, lng: swLng },
+    { lat: neLat, lng: neLng },
+  ];
+}
+
+/** The bounding box of `positions`, with its size in points at zoom 0. */
+export function measureExtent(positions: Position[]): ViewportSize & { center: Position } {
+  const min = { x: Infinity, y: Infinity };
+  const max = { x: -Infinity, y: -Infinity };
+  for (const position of positions) {
+    const { x, y } = projectPosition(position);
+    min.x = Math.min(min.x, x);
+    min.y = Math.min(min.y, y);
+    max.x = Math.max(max.x, x);
+    max.y = Math.max(max.y, y);
+  }
+  const center = unprojectPoint({ x: (min.x + max.x) / 2, y: (min.y + max.y) / 2 });
+  return { center, width: max.x - min.x, height: max.y - min.y };
+}
+
+function fitPositions(positions: Position[], viewport: ViewportSize, maxZoom = DEFAULT_MAX_FIT_ZOOM): MapCamera {
+  if (positions.length === 0) return { center: { lat: 0, lng: 0 }, zoom: 1 };
+  const { center, width, height } = measureExtent(positions);
+  const innerWidth = Math.max(viewport.width - 2 * FIT_MARGIN, FIT_MARGIN);
+  const innerHeight = Math.max(viewport.height - 2 * FIT_MARGIN, FIT_MARGIN);
+  return { center, zoom: Math.min(maxZoom, Math.log2(Math.min(innerWidth / width, innerHeight / height))) };
+}
+
+function coverBounds(bounds: MapBounds, viewport: ViewportSize): MapCamera {
+  const { center, width, height } = measureExtent(getCorners(bounds));
+  return { center, zoom: Math.min(MAX_ZOOM, Math.log2(Math.max(viewport.width / width, viewport.height / height))) };
+}
+
+/** The edges of the map that other views hide, in points. A camera centers on the part between them. */
+export interface MapPadding {
+  top: number;
+  bottom: number;
+}
+
+export function getFocusCamera(
+  focus: MapFocus,
+  { width, height }: ViewportSize,
+  padding: MapPadding,
+): { center: Position; zoom?: number } {
+  const visibleHeight = height - padding.top - padding.bottom;
+  switch (focus.type) {
+    case "center":
+      return { center: focus.position, zoom: focus.zoom };
+    case "fit":
+      return fitPositions(focus.positions, { width, height: visibleHeight }, focus.maxZoom);
+    case "cover":
+      // The map shows between the controls at its top, so the bounds must reach that edge too.
+      return coverBounds(focus.bounds, { width, height: visibleHeight + 2 * padding.top });
+  }
+}

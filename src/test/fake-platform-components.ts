@@ -1,0 +1,6 @@
+import type { PlatformComponents } from "@/adapters/platform-components";
+import { FakeMap } from "./fakes/fake-map";
+
+export const fakePlatformComponents: PlatformComponents = {
+  MapView: FakeMap,
+};

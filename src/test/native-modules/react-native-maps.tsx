@@ -1,0 +1,18 @@
+import { createElement, useImperativeHandle, type Ref } from "react";
+
+/** The commands that the app sent to a map. */
+export const mapCommands = { animateCamera: jest.fn(), setCamera: jest.fn() };
+
+/**
+ * Use as `jest.mock("react-native-maps", () => jest.requireActual("@/test/native-modules/react-native-maps"))`.
+ * Each component is a host element that keeps its props, with the component's name as its test id.
+ */
+export default function MapView({ ref, ...props }: { ref: Ref<typeof mapCommands> }) {
+  useImperativeHandle(ref, () => mapCommands);
+  return createElement("MapView", { ...props, testID: "MapView" });
+}
+
+export const Circle = (props: object) => createElement("Circle", { ...props, testID: "Circle" });
+export const Marker = jest.fn((props: object) => createElement("Marker", { ...props, testID: "Marker" }));
+export const Overlay = (props: object) => createElement("Overlay", { ...props, testID: "Overlay" });
+export const Polyline = (props: object) => createElement("Polyline", { ...props, testID: "Polyline" });
