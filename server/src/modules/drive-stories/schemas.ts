@@ -20,7 +20,7 @@ const ENCODED_POLYLINE_PATTERN = /^(([_-~]{0,5}[?-^]){2}){2,}$/;
 
 export const storyCategorySchema = z.enum(["story", "food", "geography"]);
 
-export const driveStorySchema = z
+const driveStorySchema = z
   .object({
     id: z.string(),
     category: storyCategorySchema,
