@@ -1,7 +1,7 @@
 import { bbox } from "@turf/bbox";
 import { describe, expect, it } from "vitest";
 import { convertOsmFeatures } from "../../src/publishing/map-rendering/osm-map-features.ts";
-import { buildBoundary, buildLine, buildPoint, buildPolygon, buildRing } from "./builders.ts";
+import { buildBoundary, buildLine, buildPoint, buildPolygon, buildPosition, buildRing } from "./builders.ts";
 
 const INSIDE_RING = buildRing(100, 100, 200, 200);
 const OUTSIDE_RING = buildRing(-200, 100, -100, 200);
@@ -88,6 +88,14 @@ describe("buildings", () => {
     [{ tourism: "museum", wikidata: "Q1" }, ["landmark"]],
   ])("converts a building outside the boundary tagged %j to %j", (tags, kinds) => {
     expect(listKinds(convertFeatures(buildPolygon({ building: "yes", ...tags }, OUTSIDE_RING)))).toEqual(kinds);
+  });
+
+  it("removes detail smaller than a pixel from a building outside the boundary", () => {
+    const ring = OUTSIDE_RING.toSpliced(1, 0, buildPosition(-150, 100.3));
+
+    const [building] = convertFeatures(buildPolygon({ building: "yes" }, ring));
+
+    expect(building.geometry.coordinates[0]).toHaveLength(5);
   });
 
   it("converts a small watchtower to a symbol", () => {

@@ -2,10 +2,13 @@ import { bbox } from "@turf/bbox";
 import { colord, extend } from "colord";
 import namesPlugin from "colord/plugins/names";
 import type { Polygon, Position } from "geojson";
+import simplify from "simplify-js";
 import { getDistanceM } from "../../geo/distance.ts";
 import { createContainmentTest } from "./geojson-geometry.ts";
 import { ROOF_COLOR_NAMES, type RoofColorName, type TaggedFeature, type Tags } from "./map-features.ts";
 import { getPointKind } from "./osm-feature-kinds.ts";
+import { getOverlayBounds } from "./overlay-bounds.ts";
+import { createProjection } from "./projection.ts";
 
 extend([namesPlugin]);
 
@@ -15,6 +18,8 @@ const MIN_TOWER_DIAGONAL_M = 30;
 const PREVALENT_ROOF_RATIO = 0.25;
 /** Fewer path vertices inside a building are a passage or a mapping inaccuracy. */
 const MIN_TERRACE_VERTEX_COUNT = 10;
+const SIMPLIFICATION_TOLERANCE_PX = 0.9;
+const QUADRILATERAL_POSITION_COUNT = 5;
 
 export interface OsmBuilding {
   footprint: Polygon;
@@ -68,6 +73,22 @@ function findPrevalentRoof(buildings: OsmBuilding[]): RoofColorName | undefined 
   );
 }
 
+function getPixelSizeDeg(boundary: Polygon): number {
+  const bounds = getOverlayBounds(boundary);
+  return (bounds.neLat - bounds.swLat) / createProjection(bounds).heightPx;
+}
+
+/** The surrounding buildings hold most of a city map's vertices, many of them for detail smaller than a pixel. */
+function simplifyFootprint({ footprint, isInsideBoundary }: LocatedBuilding, toleranceDeg: number): Polygon {
+  if (isInsideBoundary) return footprint;
+  const coordinates = footprint.coordinates.map((ring) => {
+    const points = ring.map(([x = 0, y = 0]) => ({ x, y }));
+    const simplifiedRing = simplify(points, toleranceDeg, true).map(({ x, y }) => [x, y]);
+    return simplifiedRing.length >= QUADRILATERAL_POSITION_COUNT ? simplifiedRing : ring;
+  });
+  return { type: "Polygon", coordinates };
+}
+
 export function convertBuildings(
   osmBuildings: OsmBuilding[],
   pathVertices: Position[],
@@ -80,6 +101,7 @@ export function convertBuildings(
     innerBuildings.filter(isLandmark).flatMap(({ footprint }) => footprint.coordinates.flat().map(String)),
   );
   const innerPathVertices = pathVertices.filter(isInBoundary);
+  const toleranceDeg = SIMPLIFICATION_TOLERANCE_PX * getPixelSizeDeg(boundary);
   const prevalentRoof = findPrevalentRoof(innerBuildings);
 
   function getProperties(building: LocatedBuilding): Tags {
@@ -92,6 +114,6 @@ export function convertBuildings(
   return buildings.map((building) =>
     getPointKind(building.tags) === "tower" && building.diagonalM < MIN_TOWER_DIAGONAL_M
       ? { type: "Feature", properties: { kind: "tower" }, geometry: { type: "Point", coordinates: building.center } }
-      : { type: "Feature", properties: getProperties(building), geometry: building.footprint },
+      : { type: "Feature", properties: getProperties(building), geometry: simplifyFootprint(building, toleranceDeg) },
   );
 }

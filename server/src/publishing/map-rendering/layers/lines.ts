@@ -1,5 +1,6 @@
 import { type DrawingContext, type Stroke, strokeLines } from "../drawing.ts";
 import { COLORS } from "../palette.ts";
+import { getSegments } from "../plane-geometry.ts";
 import { type Scene, type SceneLineKind, selectLines } from "../scene.ts";
 import { RIVER_WIDTH } from "./water.ts";
 
@@ -8,6 +9,8 @@ const STEPS_WIDTH = 3.8;
 const RAILWAY_WIDTH = 3;
 const WALL_WIDTH = 1.8;
 const CITY_WALL_WIDTH = 12;
+/** The crenellated line would overlap itself on a shorter remnant, which is drawn as a plain wall. */
+const MIN_CITY_WALL_LENGTH = 240;
 
 const WAY_WIDTHS: [SceneLineKind, number][] = [
   ["path", 3],
@@ -68,7 +71,10 @@ export function drawWays(context: DrawingContext, scene: Scene): void {
 
 export function drawWalls(context: DrawingContext, scene: Scene): void {
   strokeLines(context, selectLines(scene, ["wall"]), WALL_STROKES);
-  strokeLines(context, selectLines(scene, ["city-wall"]), CITY_WALL_STROKES);
+  const cityWalls = selectLines(scene, ["city-wall"]);
+  let totalLength = 0;
+  for (const segment of cityWalls.flatMap(getSegments)) totalLength += segment.length;
+  strokeLines(context, cityWalls, totalLength < MIN_CITY_WALL_LENGTH ? WALL_STROKES : CITY_WALL_STROKES);
 }
 
 export function drawCableways(context: DrawingContext, scene: Scene): void {
