@@ -1,0 +1,39 @@
+export const location = {
+  disclosure: {
+    title: "Listen with your phone in your pocket",
+    message:
+      "Waytale uses your location to start narration as you reach each place on a walk or a drive, even when the app is closed or not in use.",
+    duration: "Only while a walk or a drive is running.",
+    privacy: "We keep no record of the way you take, and show no ads.",
+    nextStep: "On the next screen, allow location all the time.",
+    nextStepIos: "Choose “Always” to keep listening with the screen off.",
+    accept: "Continue",
+    decline: "Not now",
+  },
+  foregroundOnly: {
+    message: "Background location is off, so stories start only while Waytale is open.",
+    action: "Allow",
+  },
+  issues: {
+    "permission-needed": {
+      title: "Waytale can’t see where you are",
+      message: "Allow location and stories start as you arrive.",
+      action: "Enable location",
+    },
+    "permission-blocked": {
+      title: "Location isn’t allowed",
+      message: "Allow location for Waytale in Settings and stories start as you arrive.",
+      action: "Open Settings",
+    },
+    "location-off": {
+      title: "Location is off",
+      message: "Location is off on this phone, so stories can’t start by themselves.",
+      action: "Turn on",
+    },
+    approximate: {
+      title: "Your location is approximate",
+      message: "An approximate location can’t start stories. Turn on precise location.",
+      action: "Open Settings",
+    },
+  },
+} as const;
