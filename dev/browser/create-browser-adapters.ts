@@ -6,6 +6,7 @@ import { openNativeSqlConnection } from "@/adapters/database/native-sql-connecti
 import { createFakeBilling } from "../fakeBilling";
 import { createSimulatedNetwork } from "../simulation/simulated-network";
 import type { Simulation } from "../simulation/simulation";
+import { createBrowserScreenReader } from "./browser-screen-reader";
 import { browserTokenStore } from "./browser-token-store";
 
 /** End-to-end tests store the URL of their own server. */
@@ -21,8 +22,10 @@ export function createBrowserAdapters(simulation: Simulation): Adapters {
     clock: systemClock,
     crashReporter: { captureError: console.error },
     createBilling: () => createFakeBilling(simulation),
+    keepAwake: { setEnabled: () => Promise.resolve() },
     network: createSimulatedNetwork(simulation),
     openSqlConnection: openNativeSqlConnection,
+    screenReader: createBrowserScreenReader(),
     tokenStore: browserTokenStore,
   };
 }

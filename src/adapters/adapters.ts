@@ -6,7 +6,9 @@ import type { Billing } from "./billing/billing";
 import type { Clock } from "./clock";
 import type { CrashReporter } from "./crash-reporter/crash-reporter";
 import type { SqlConnection } from "./database/sql-connection";
+import type { KeepAwakeAdapter } from "./keep-awake/keep-awake-adapter";
 import type { NetworkAdapter } from "./network/network-adapter";
+import type { ScreenReaderAdapter } from "./screen-reader/screen-reader-adapter";
 import type { TokenStore } from "./token-store/token-store";
 
 /** Every device capability that the app uses. An entry point supplies them. */
@@ -18,7 +20,9 @@ export interface Adapters {
   clock: Clock;
   crashReporter: CrashReporter;
   createBilling: (api: ApiClient) => Billing;
+  keepAwake: KeepAwakeAdapter;
   network: NetworkAdapter;
   openSqlConnection: () => Promise<SqlConnection>;
+  screenReader: ScreenReaderAdapter;
   tokenStore: TokenStore;
 }

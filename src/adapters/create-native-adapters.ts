@@ -6,7 +6,9 @@ import { createServerBilling } from "./billing/server-billing";
 import { systemClock } from "./clock";
 import { createSentryCrashReporter } from "./crash-reporter/sentry-crash-reporter";
 import { openNativeSqlConnection } from "./database/native-sql-connection";
+import { nativeKeepAwake } from "./keep-awake/native-keep-awake";
 import { nativeNetwork } from "./network/native-network";
+import { nativeScreenReader } from "./screen-reader/native-screen-reader";
 import { nativeTokenStore } from "./token-store/native-token-store";
 
 export function createNativeAdapters(apiUrl = readApiUrl()): Adapters {
@@ -17,8 +19,10 @@ export function createNativeAdapters(apiUrl = readApiUrl()): Adapters {
     clock: systemClock,
     crashReporter: createSentryCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
     createBilling: createServerBilling,
+    keepAwake: nativeKeepAwake,
     network: nativeNetwork,
     openSqlConnection: openNativeSqlConnection,
+    screenReader: nativeScreenReader,
     tokenStore: nativeTokenStore,
   };
 }

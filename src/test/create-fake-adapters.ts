@@ -3,7 +3,9 @@ import { createServerBilling } from "@/adapters/billing/server-billing";
 import { createFakeAppState } from "./fakes/fake-app-state";
 import { createFakeClock } from "./fakes/fake-clock";
 import { createFakeCrashReporter } from "./fakes/fake-crash-reporter";
+import { createFakeKeepAwake } from "./fakes/fake-keep-awake";
 import { createFakeNetwork } from "./fakes/fake-network";
+import { createFakeScreenReader } from "./fakes/fake-screen-reader";
 import { createFakeTokenStore } from "./fakes/fake-token-store";
 import { createNodeSqlConnection } from "./fakes/node-sql-connection";
 
@@ -21,8 +23,10 @@ export function createFakeAdapters() {
     clock,
     crashReporter: createFakeCrashReporter(),
     createBilling: createServerBilling,
+    keepAwake: createFakeKeepAwake(),
     network: createFakeNetwork(),
     openSqlConnection: async () => sqlConnection,
+    screenReader: createFakeScreenReader(),
     tokenStore: createFakeTokenStore(),
   } satisfies Adapters;
 }

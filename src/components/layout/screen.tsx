@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SCREEN_PADDING, SPACING } from "@/constants/layout";
 import { useColors } from "@/hooks/app/useColors";
+import { MiniPlayer } from "../player/mini-player";
 import { SnackbarHost } from "../status/snackbar-host";
 
 interface Props {
@@ -13,10 +14,12 @@ interface Props {
   footer?: ReactNode;
   /** Lets the content start under the status bar. */
   isFullBleed?: boolean;
+  /** Pass false where the screen has playback controls of its own, or must not distract. */
+  hasMiniPlayer?: boolean;
 }
 
-/** Stacks header, content and footer without overlap, inside the safe area. */
-export function Screen({ children, header, footer, isFullBleed = false }: Props): ReactNode {
+/** Stacks header, content, mini player and footer without overlap, inside the safe area. */
+export function Screen({ children, header, footer, isFullBleed = false, hasMiniPlayer = true }: Props): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = use(TabBarLayoutContext) !== undefined;
@@ -32,6 +35,7 @@ export function Screen({ children, header, footer, isFullBleed = false }: Props)
         {children}
         <SnackbarHost />
       </View>
+      {hasMiniPlayer && <MiniPlayer />}
       {footer ? <View style={[styles.footer, footerStyle]}>{footer}</View> : null}
       {!isAboveTabBar && (
         <View style={{ height: insets.bottom, backgroundColor: footer ? colors.surface : undefined }} />

@@ -4,6 +4,7 @@ import { useEffect, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { snackbarAtom } from "@/atoms/snackbar-atom";
 import { BORDER_RADIUS, FLOATING_SHADOW, SPACING } from "@/constants/layout";
+import { useAnnouncement } from "@/hooks/app/useAnnouncement";
 import { Banner } from "./banner";
 
 const SNACKBAR_DURATION_MS = 7000;
@@ -12,6 +13,7 @@ const SNACKBAR_DURATION_MS = 7000;
 export function SnackbarHost(): ReactNode {
   const [message, setMessage] = useAtom(snackbarAtom);
   const isFocused = useIsFocused();
+  useAnnouncement(message && isFocused ? message.text : null);
 
   useEffect(() => {
     if (!message || !isFocused) return;

@@ -1,0 +1,9 @@
+export function createFakeKeepAwake() {
+  let isEnabled = false;
+  return {
+    isEnabled: () => isEnabled,
+    async setEnabled(value: boolean) {
+      isEnabled = value;
+    },
+  };
+}
