@@ -2,4 +2,10 @@ import type { Language } from "./languages";
 
 export const QUERY_KEYS = {
   area: (areaId: string, language: Language) => ["area", areaId, language] as const,
+  areaList: (filter: object, language: Language) => ["area-list", filter, language] as const,
+  homeAreas: (position: object | null, language: Language) => ["home-areas", position, language] as const,
+  city: (cityId: string, language: Language) => ["city", cityId, language] as const,
+  cityList: (language: Language) => ["city-list", language] as const,
+  search: (query: string, language: Language) => ["search", query, language] as const,
+  videoPlayback: (videoId: string, language: Language) => ["video-playback", videoId, language] as const,
 };

@@ -10,6 +10,7 @@ export const common = {
   retry: "Try again",
   seeAll: "See all",
   loading: "Loading",
+  loadMoreFailed: "We couldn’t load more.",
   clearSearch: "Clear search",
   needsConnection: "Needs connection",
   needsConnectionMessage: "We can’t reach Waytale right now. Check your connection and try again.",

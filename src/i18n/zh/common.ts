@@ -12,6 +12,7 @@ export const common: Translation<"common"> = {
   retry: "重试",
   seeAll: "查看全部",
   loading: "加载中",
+  loadMoreFailed: "没能加载更多内容。",
   clearSearch: "清除搜索内容",
   needsConnection: "需要网络连接",
   needsConnectionMessage: "暂时连不上 Waytale，请检查网络后重试。",

@@ -1,6 +1,13 @@
+export { area } from "./area";
+export { city } from "./city";
 export { common } from "./common";
+export { home } from "./home";
 export { location } from "./location";
 export { map } from "./map";
 export { membership } from "./membership";
+export { museum } from "./museum";
 export { player } from "./player";
+export { route } from "./route";
+export { search } from "./search";
 export { units } from "./units";
+export { video } from "./video";

@@ -1,0 +1,59 @@
+import type { UseInfiniteQueryResult } from "@tanstack/react-query";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator, FlatList, StyleSheet } from "react-native";
+import { SCREEN_PADDING, SPACING } from "@/constants/layout";
+import { useColors } from "@/hooks/app/useColors";
+import { Banner } from "../status/banner";
+import { QueryContent } from "../status/query-content";
+
+interface Props<Item> {
+  query: UseInfiniteQueryResult<Item[]>;
+  renderItem: (item: Item) => ReactElement;
+  skeleton: ReactNode;
+  emptyState: ReactNode;
+}
+
+/** A virtualized list that loads the next page as its end comes near. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  renderItem,
+  skeleton,
+  emptyState,
+}: Props<Item>): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { data, hasNextPage, isFetching, isFetchNextPageError, fetchNextPage } = query;
+  const hasPageFailed = isFetchNextPageError && !isFetching;
+
+  function loadNextPage(): void {
+    void fetchNextPage({ cancelRefetch: false });
+  }
+
+  const footer = hasPageFailed ? (
+    <Banner message={t("common.loadMoreFailed")} action={{ label: t("common.retry"), onPress: loadNextPage }} />
+  ) : (
+    <ActivityIndicator aria-label={t("common.loading")} color={colors.primary} />
+  );
+
+  return (
+    <FlatList
+      testID="paged-list"
+      data={data}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item }) => renderItem(item)}
+      onEndReached={hasNextPage && !isFetching && !hasPageFailed ? loadNextPage : undefined}
+      ListEmptyComponent={
+        <QueryContent query={query} skeleton={skeleton}>
+          {() => emptyState}
+        </QueryContent>
+      }
+      ListFooterComponent={hasNextPage ? footer : undefined}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.xl },
+});

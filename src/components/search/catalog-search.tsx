@@ -1,0 +1,34 @@
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { SPACING } from "@/constants/layout";
+import { SearchField } from "../form/search-field";
+import { OfflineBanner } from "../status/offline-banner";
+import type { SearchResult } from "./search-result";
+import { SearchResults } from "./search-results";
+
+export type { SearchResult };
+
+interface Props {
+  onSelect: (result: SearchResult) => void;
+  /** Shown while the query is blank. */
+  idleContent?: ReactNode;
+}
+
+/** A search field with its results, for picking an area or a city. Place it in a scrolling parent. */
+export function CatalogSearch({ onSelect, idleContent }: Props): ReactNode {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState("");
+  return (
+    <View style={styles.search}>
+      <SearchField query={query} onQueryChange={setQuery} placeholder={t("search.placeholder")} />
+      <OfflineBanner message={t("search.offline")} />
+      <SearchResults query={query} onSelect={onSelect} idleContent={idleContent} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The minimum height keeps a sheet from resizing with each keystroke.
+  search: { minHeight: 340, gap: SPACING.md },
+});

@@ -1,0 +1,3 @@
+import type { AreaSummary, CitySummary } from "@/api/types";
+
+export type SearchResult = { kind: "area"; area: AreaSummary } | { kind: "city"; city: CitySummary };

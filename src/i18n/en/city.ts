@@ -1,0 +1,10 @@
+export const city = {
+  listTitle: "City guides",
+  listen: "Listen",
+  areas: "Places to visit",
+  audioGuide: "Audio guide",
+  emptyListTitle: "No city guides yet",
+  emptyTitle: "No guides here yet",
+  emptyMessage: "New guides will appear here as they are published.",
+  browseAreas: "Browse other places",
+} as const;

@@ -1,0 +1,16 @@
+export const home = {
+  title: "Waytale",
+  nearMe: "Near me",
+  popular: "Popular places",
+  downloads: "Your downloads",
+  youAreHere: "You’re here",
+  start: "Start",
+  startArea: "Start {{areaName}}",
+  openCity: "{{cityName}} city guide",
+  visitInProgress: "Visit in progress",
+  continueVisit: "Continue",
+  locationTitle: "Find the stories around you",
+  offline: "You’re offline. Your downloads still work.",
+  offlineTitle: "You’re offline",
+  offlineMessage: "Connect to find a place. Download it, and it will work with no signal next time.",
+} as const;

@@ -1,0 +1,27 @@
+import type { Translation } from "../translation";
+
+export const museum: Translation<"museum"> = {
+  progress: "已听 {{playedCount}} / {{exhibitCount}}",
+  remaining: "还剩约 {{duration}}",
+  complete: "全部听完了",
+  playInOrder: "顺序播放",
+  pause: "暂停",
+  resume: "继续播放",
+  unlockRest: "解锁其余展品",
+  restart: "重新开始",
+  restartTitle: "重新开始这次参观？",
+  restartMessage: "所有展品都将标记为未听。",
+  otherExhibits: "其他展品",
+  exhibitNumber: "{{number}} 号",
+  markPlayed: "已听{{name}}",
+  markedPlayed: "已标记为听过：{{name}}",
+  keypad: {
+    open: "输入展品编号",
+    title: "展品编号",
+    hint: "请输入展品说明牌上的编号。",
+    incomplete: "请继续输入…",
+    noMatch: "这里没有编号为 {{digits}} 的展品。",
+    deleteDigit: "删除一位",
+    play: "播放",
+  },
+};

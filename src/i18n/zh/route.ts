@@ -1,0 +1,13 @@
+import type { Translation } from "../translation";
+
+export const route: Translation<"route"> = {
+  audiences: { general: "适合所有人", family: "亲子", senior: "轻松慢行", friends: "朋友同游" },
+  hasSteps: "有台阶",
+  noSteps: "地图未标注台阶",
+  stops: "站点",
+  audio: "讲解",
+  stopsTitle: "沿途讲解",
+  omittedTitle: "本路线不经过",
+  start: "走这条路线",
+  stopNumber: "第 {{number}} 站",
+};
