@@ -1,6 +1,9 @@
+import { NativeAppleButton } from "./apple-sign-in/native-apple-button";
+import { nativeAppleSignIn } from "./apple-sign-in/native-apple-sign-in";
 import { NativeMap } from "./map/native-map";
 import type { PlatformComponents } from "./platform-components";
 
 export const nativePlatformComponents: PlatformComponents = {
+  AppleButton: nativeAppleSignIn ? NativeAppleButton : null,
   MapView: NativeMap,
 };

@@ -1,7 +1,10 @@
 import type { ComponentType } from "react";
+import type { AppleButtonProps } from "./apple-sign-in/apple-sign-in-adapter";
 import type { MapAdapterProps } from "./map/map-adapter";
 
 /** Every view that needs native code of its own. An entry point supplies them. */
 export interface PlatformComponents {
+  /** Null where Sign in with Apple does not exist. */
+  AppleButton: ComponentType<AppleButtonProps> | null;
   MapView: ComponentType<MapAdapterProps>;
 }

@@ -6,4 +6,6 @@ export interface AppInfo {
   apiUrl: string;
   version: string | null;
   locale: DeviceLocale;
+  termsUrl?: string;
+  privacyUrl?: string;
 }

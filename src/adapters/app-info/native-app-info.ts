@@ -16,5 +16,7 @@ export function readNativeAppInfo(apiUrl: string): AppInfo {
     apiUrl,
     version: Constants.expoConfig?.version ?? null,
     locale: { languageCode, usesMiles: measurementSystem === "us" || measurementSystem === "uk" },
+    termsUrl: process.env.EXPO_PUBLIC_TERMS_URL,
+    privacyUrl: process.env.EXPO_PUBLIC_PRIVACY_URL,
   };
 }

@@ -1,8 +1,37 @@
-import { captureException, init } from "@sentry/react-native";
+import { captureException, init, type ErrorEvent } from "@sentry/react-native";
 import type { CrashReporter } from "./crash-reporter";
+import { redactText } from "./redact-text";
+
+function redactEvent(event: ErrorEvent): ErrorEvent {
+  // The SDK merges native breadcrumbs into an event whatever `maxBreadcrumbs` is.
+  delete event.breadcrumbs;
+  // Holds the properties of a thrown value that is not an Error.
+  delete event.extra;
+  delete event.request;
+  delete event.user;
+
+  event.message &&= redactText(event.message);
+  for (const exception of event.exception?.values ?? []) exception.value &&= redactText(exception.value);
+  return event;
+}
 
 /** Reports nothing when `dsn` is unset. */
 export function createSentryCrashReporter(dsn: string | undefined): CrashReporter {
-  if (dsn) init({ dsn, enableNetworkBreadcrumbs: false, maxBreadcrumbs: 0 });
+  if (!dsn) return { captureError: () => undefined };
+
+  init({
+    dsn,
+    beforeSend: redactEvent,
+    sendDefaultPii: false,
+    // A native crash skips `beforeSend`, so request URLs must never be recorded as breadcrumbs.
+    maxBreadcrumbs: 0,
+    enableNetworkBreadcrumbs: false,
+    // Only crashes and caught errors are sent.
+    enableAutoSessionTracking: false,
+    enableAutoPerformanceTracing: false,
+    sendClientReports: false,
+    // The native SDKs send each event from a disk cache, so 1 is the minimum. A newer event replaces an unsent one.
+    maxCacheItems: 1,
+  });
   return { captureError: (error) => captureException(error) };
 }

@@ -7,7 +7,7 @@ const SCRIM_COLORS = ["rgba(6, 24, 29, 0)", "rgba(6, 24, 29, 0.55)", "rgba(6, 24
 const SCRIM_LOCATIONS = [0.35, 0.7, 1] as const;
 
 interface Props extends ViewProps {
-  url: string;
+  url: string | number;
 }
 
 /** An image with its children at the bottom, over a gradient that keeps `onImage` text legible on any photograph. */

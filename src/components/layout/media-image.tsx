@@ -5,8 +5,8 @@ import { useColors } from "@/hooks/app/useColors";
 import { useServices } from "@/hooks/app/useServices";
 
 interface Props {
-  /** A media URL from the API, or the URI of a downloaded file. */
-  url: string;
+  /** A media URL from the API, the URI of a downloaded file, or an imported asset. */
+  url: string | number;
   style: StyleProp<ImageStyle>;
 }
 
@@ -16,8 +16,8 @@ export function MediaImage({ url, style }: Props): ReactNode {
   return (
     <Image
       alt=""
-      source={{ uri: api.resolveMediaUrl(url) }}
-      recyclingKey={url}
+      source={typeof url === "string" ? { uri: api.resolveMediaUrl(url) } : url}
+      recyclingKey={String(url)}
       style={[{ backgroundColor: colors.surfaceVariant }, style]}
     />
   );

@@ -1,6 +1,9 @@
+export { about } from "./about";
+export { account } from "./account";
 export { area } from "./area";
 export { city } from "./city";
 export { common } from "./common";
+export { history } from "./history";
 export { home } from "./home";
 export { location } from "./location";
 export { map } from "./map";
@@ -9,5 +12,6 @@ export { museum } from "./museum";
 export { player } from "./player";
 export { route } from "./route";
 export { search } from "./search";
+export { settings } from "./settings";
 export { units } from "./units";
 export { video } from "./video";

@@ -26,8 +26,8 @@ export interface AuthService {
   registerUserData: (userData: UserData) => void;
   requestCode: (email: string) => Promise<CodeRequestResult>;
   signInWithCode: (email: string, code: string) => Promise<void>;
-  /** Leaves the session as it is when the user cancels. */
-  signInWithApple: () => Promise<void>;
+  /** Resolves to false when the user cancels. */
+  signInWithApple: () => Promise<boolean>;
   hasUnsyncedChanges: () => Promise<boolean>;
   /** The account's rows stay on the device, hidden, so that unsynced changes are sent at its next sign-in. */
   signOut: () => Promise<void>;
@@ -60,10 +60,11 @@ export function createAuthService(
       if (!adapters.appleSignIn) throw new Error("signInWithApple needs the appleSignIn adapter, which is iOS only");
       const { nonce } = await requestAppleNonce(api);
       const credential = await adapters.appleSignIn.requestCredential(nonce);
-      if (!credential) return;
+      if (!credential) return false;
 
       const guestToken = await session.getGuestToken();
       await completeSignIn(await verifyAppleCredential(api, { ...credential, guestToken }));
+      return true;
     },
     async hasUnsyncedChanges() {
       const userId = store.get(ownerIdAtom);

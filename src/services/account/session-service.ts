@@ -121,8 +121,10 @@ export async function createSessionService(
         const { token, user } = await createGuest(api);
         await saveSession({ status: "guest", userId: user.id }, token);
       }),
-    startSession: ({ token, user }, updateRows) =>
-      enqueueTask(() => saveSession({ status: "signed-in", userId: user.id, email: user.email }, token, updateRows)),
+    startSession({ token, user }, updateRows) {
+      const account = { userId: user.id, email: user.email, isAppleAccount: user.provider === "apple" };
+      return enqueueTask(() => saveSession({ status: "signed-in", ...account }, token, updateRows));
+    },
     endSession: (updateRows) => enqueueTask(() => saveSession(ANONYMOUS_SESSION, null, updateRows)),
     subscribeToSync: syncEvents.subscribe,
   };

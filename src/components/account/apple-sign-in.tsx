@@ -1,0 +1,42 @@
+import { useMutation } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator } from "react-native";
+import { useTheme } from "react-native-paper";
+import { getSignInErrorMessage } from "@/hooks/account/sign-in-error";
+import { usePlatformComponents } from "@/hooks/app/usePlatformComponents";
+import { useServices } from "@/hooks/app/useServices";
+import { AppText } from "../layout/app-text";
+
+interface Props {
+  onSignedIn: () => void;
+}
+
+export function AppleSignIn({ onSignedIn }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { dark, colors } = useTheme();
+  const { auth } = useServices();
+  const { AppleButton } = usePlatformComponents();
+  const signIn = useMutation({ mutationFn: auth.signInWithApple });
+  if (!AppleButton) return null;
+
+  function handleResult(isSignedIn: boolean): void {
+    if (isSignedIn) onSignedIn();
+  }
+
+  function startSignIn(): void {
+    if (!signIn.isPending) signIn.mutate(undefined, { onSuccess: handleResult });
+  }
+
+  return (
+    <>
+      <AppleButton isDark={dark} onPress={startSignIn} />
+      {signIn.isPending && <ActivityIndicator aria-label={t("common.loading")} color={colors.primary} />}
+      {signIn.error && (
+        <AppText variant="caption" color="error" role="alert">
+          {getSignInErrorMessage(t, signIn.error)}
+        </AppText>
+      )}
+    </>
+  );
+}

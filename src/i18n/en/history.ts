@@ -1,0 +1,14 @@
+export const history = {
+  title: "Listening history",
+  today: "Today",
+  yesterday: "Yesterday",
+  date: "{{date, datetime(year: numeric; month: long; day: numeric)}}",
+  remaining: "{{time}} left",
+  resume: "Resume {{title}}",
+  replay: "Play {{title}} again",
+  pause: "Pause {{title}}",
+  unlock: "Unlock {{title}}",
+  emptyTitle: "No stories yet",
+  emptyMessage: "Everything you listen to appears here, so you can pick it up again.",
+  findGuide: "Find a guide",
+} as const;

@@ -1,0 +1,16 @@
+export const settings = {
+  title: "Settings",
+  autoPlay: "Auto-play",
+  autoPlayCaption: "Start each story as you reach its spot",
+  radius: "Auto-play distance",
+  radiusOptions: { closest: "Closest", close: "Close", normal: "Normal", far: "Far", farthest: "Farthest" },
+  radiusCaption: "{{scale, number}}× · about {{distance}} from most spots",
+  language: "Narration language",
+  languageNote: "The app’s text changes too. A guide that isn’t in your language plays in its own.",
+  backgroundLocation: "Play with the screen off",
+  backgroundLocationCaption: "Uses background location on a walk or drive",
+  appearance: "Appearance",
+  appearanceOptions: { system: "Automatic", light: "Light", dark: "Dark" },
+  distanceUnit: "Distances",
+  distanceUnitOptions: { kilometers: "Kilometres", miles: "Miles" },
+} as const;
