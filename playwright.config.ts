@@ -1,12 +1,12 @@
 import { defineConfig } from "@playwright/test";
-import { API_URL, findChromium, isDevServerReused, PREVIEW_URL } from "./e2e/support/environment";
+import { API_URL, findChromium, INBOX_URL, isDevServerReused, PREVIEW_URL } from "./e2e/support/environment";
 
 const STARTUP_TIMEOUT_MS = 600_000;
 
 const TEST_SERVERS = [
   {
     command: "node server/dev/temporary-server.ts",
-    env: { PORT: new URL(API_URL).port, HOST: "127.0.0.1", LOG_LEVEL: "error" },
+    env: { PORT: new URL(API_URL).port, INBOX_PORT: new URL(INBOX_URL).port, HOST: "127.0.0.1", LOG_LEVEL: "error" },
     url: `${API_URL}/health`,
     timeout: STARTUP_TIMEOUT_MS,
     gracefulShutdown: { signal: "SIGTERM" as const, timeout: 20_000 },

@@ -4,6 +4,7 @@ import which from "which";
 export const isDevServerReused = process.env.REUSE_DEV_SERVER === "1";
 
 export const API_URL = `http://127.0.0.1:${isDevServerReused ? 3000 : 3100}`;
+export const INBOX_URL = `http://127.0.0.1:${isDevServerReused ? 3025 : 3125}`;
 export const PREVIEW_URL = `http://127.0.0.1:${isDevServerReused ? 8082 : 8182}`;
 
 export function findChromium(): string {
