@@ -10,6 +10,8 @@ const UNCOMPILED_PACKAGES = [
   "jotai",
   "supercluster",
   "kdbush",
+  "geokdbush",
+  "tinyqueue",
 ];
 
 /** Native adapters, and the whole app on them. These run once for each platform. */

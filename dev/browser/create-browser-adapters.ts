@@ -1,11 +1,14 @@
 import type { Adapters } from "@/adapters/adapters";
 import { readNativeAppInfo } from "@/adapters/app-info/native-app-info";
 import { nativeAppState } from "@/adapters/app-state/native-app-state";
+import { createNativeAudio } from "@/adapters/audio/native-audio";
 import { systemClock } from "@/adapters/clock";
 import { openNativeSqlConnection } from "@/adapters/database/native-sql-connection";
 import { createFakeBilling } from "../fakeBilling";
+import { createSimulatedLocation } from "../simulation/simulated-location";
 import { createSimulatedNetwork } from "../simulation/simulated-network";
 import type { Simulation } from "../simulation/simulation";
+import { browserNotification } from "./browser-notification";
 import { createBrowserScreenReader } from "./browser-screen-reader";
 import { browserTokenStore } from "./browser-token-store";
 
@@ -19,11 +22,16 @@ export function createBrowserAdapters(simulation: Simulation): Adapters {
     appInfo: readNativeAppInfo(getApiUrl()),
     appleSignIn: null,
     appState: nativeAppState,
+    // In a browser, expo-audio keeps the pitch only at the high quality.
+    audio: createNativeAudio(console.error, "high"),
     clock: systemClock,
     crashReporter: { captureError: console.error },
     createBilling: () => createFakeBilling(simulation),
+    haptics: { signalArrival: () => Promise.resolve() },
     keepAwake: { setEnabled: () => Promise.resolve() },
+    location: createSimulatedLocation(simulation),
     network: createSimulatedNetwork(simulation),
+    notification: browserNotification,
     openSqlConnection: openNativeSqlConnection,
     screenReader: createBrowserScreenReader(),
     tokenStore: browserTokenStore,

@@ -2,25 +2,34 @@ import type { Adapters } from "./adapters";
 import { readApiUrl, readNativeAppInfo } from "./app-info/native-app-info";
 import { nativeAppState } from "./app-state/native-app-state";
 import { nativeAppleSignIn } from "./apple-sign-in/native-apple-sign-in";
+import { createNativeAudio } from "./audio/native-audio";
 import { createServerBilling } from "./billing/server-billing";
 import { systemClock } from "./clock";
 import { createSentryCrashReporter } from "./crash-reporter/sentry-crash-reporter";
 import { openNativeSqlConnection } from "./database/native-sql-connection";
+import { nativeHaptics } from "./haptics/native-haptics";
 import { nativeKeepAwake } from "./keep-awake/native-keep-awake";
+import { nativeLocation } from "./location/native-location";
 import { nativeNetwork } from "./network/native-network";
+import { nativeNotification } from "./notification/native-notification";
 import { nativeScreenReader } from "./screen-reader/native-screen-reader";
 import { nativeTokenStore } from "./token-store/native-token-store";
 
 export function createNativeAdapters(apiUrl = readApiUrl()): Adapters {
+  const crashReporter = createSentryCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN);
   return {
     appInfo: readNativeAppInfo(apiUrl),
     appleSignIn: nativeAppleSignIn,
     appState: nativeAppState,
+    audio: createNativeAudio(crashReporter.captureError),
     clock: systemClock,
-    crashReporter: createSentryCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
+    crashReporter,
     createBilling: createServerBilling,
+    haptics: nativeHaptics,
     keepAwake: nativeKeepAwake,
+    location: nativeLocation,
     network: nativeNetwork,
+    notification: nativeNotification,
     openSqlConnection: openNativeSqlConnection,
     screenReader: nativeScreenReader,
     tokenStore: nativeTokenStore,

@@ -7,6 +7,7 @@ import { createEntitlementService } from "@/services/membership/entitlement-serv
 import { createPurchaseService } from "@/services/membership/purchase-service";
 import type { Services } from "@/services/services";
 import { createSettingsService } from "@/services/settings/settings-service";
+import { createGuideServices } from "./create-guide-services";
 import { createServiceContext } from "./create-service-context";
 
 export async function createServices(adapters: Adapters): Promise<Services> {
@@ -18,6 +19,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
   const auth = createAuthService(context, { entitlement, session });
   const purchases = createPurchaseService(context, { auth, entitlement, session });
   const catalog = createCatalogService(context);
+  const guideServices = await createGuideServices(context, { catalog, entitlement, settings });
 
-  return { ...context, auth, catalog, connectivity, entitlement, purchases, session, settings };
+  return { ...context, ...guideServices, auth, catalog, connectivity, entitlement, purchases, session, settings };
 }

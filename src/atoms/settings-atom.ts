@@ -2,3 +2,5 @@ import { atom } from "jotai";
 import { getDefaultSettings } from "@/domain/settings";
 
 export const settingsAtom = atom(getDefaultSettings({ languageCode: null, usesMiles: false }));
+
+export const languageAtom = atom((get) => get(settingsAtom).language);

@@ -10,4 +10,5 @@ export const QUERY_KEYS = {
   videoPlayback: (videoId: string, language: Language) => ["video-playback", videoId, language] as const,
   history: (ownerId: string) => ["history", ownerId] as const,
   plans: (language: Language) => ["plans", language] as const,
+  currentPosition: (isLocationAvailable: boolean) => ["current-position", isLocationAvailable] as const,
 };

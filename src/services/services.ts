@@ -1,13 +1,31 @@
 import type { AuthService } from "./account/auth-service";
 import type { SessionService } from "./account/session-service";
+import type { AutoPlayService } from "./auto-play/auto-play-service";
+import type { VisitService } from "./auto-play/visit-service";
 import type { CatalogService } from "./catalog/catalog-service";
 import type { ConnectivityService } from "./connectivity/connectivity-service";
+import type { DriveService } from "./drive/drive-service";
+import type { DriveStoryService } from "./drive/drive-story-service";
+import type { LocationService } from "./location/location-service";
 import type { EntitlementService } from "./membership/entitlement-service";
 import type { PurchaseService } from "./membership/purchase-service";
+import type { HistoryRecorder } from "./playback/history-recorder";
+import type { PlaybackService } from "./playback/playback-service";
 import type { ServiceContext } from "./service-context";
 import type { SettingsService } from "./settings/settings-service";
 
-export interface Services extends ServiceContext {
+/** The services between a location fix and sound. */
+export interface GuideServices {
+  autoPlay: AutoPlayService;
+  drive: DriveService;
+  driveStories: DriveStoryService;
+  historyRecorder: HistoryRecorder;
+  location: LocationService;
+  playback: PlaybackService;
+  visits: VisitService;
+}
+
+export interface Services extends ServiceContext, GuideServices {
   auth: AuthService;
   catalog: CatalogService;
   connectivity: ConnectivityService;

@@ -1,10 +1,14 @@
 import type { Adapters } from "@/adapters/adapters";
 import { createServerBilling } from "@/adapters/billing/server-billing";
 import { createFakeAppState } from "./fakes/fake-app-state";
+import { createFakeAudio } from "./fakes/fake-audio";
 import { createFakeClock } from "./fakes/fake-clock";
 import { createFakeCrashReporter } from "./fakes/fake-crash-reporter";
+import { createFakeHaptics } from "./fakes/fake-haptics";
 import { createFakeKeepAwake } from "./fakes/fake-keep-awake";
+import { createFakeLocation } from "./fakes/fake-location";
 import { createFakeNetwork } from "./fakes/fake-network";
+import { createFakeNotification } from "./fakes/fake-notification";
 import { createFakeScreenReader } from "./fakes/fake-screen-reader";
 import { createFakeTokenStore } from "./fakes/fake-token-store";
 import { createNodeSqlConnection } from "./fakes/node-sql-connection";
@@ -15,16 +19,21 @@ import { createNodeSqlConnection } from "./fakes/node-sql-connection";
  */
 export function createFakeAdapters() {
   const sqlConnection = createNodeSqlConnection();
+  const appState = createFakeAppState();
   const clock = createFakeClock();
   return {
     appInfo: { apiUrl: "https://api.waytale.test", version: "1.0.0", locale: { languageCode: "en", usesMiles: false } },
     appleSignIn: null,
-    appState: createFakeAppState(),
+    appState,
+    audio: createFakeAudio(clock),
     clock,
     crashReporter: createFakeCrashReporter(),
     createBilling: createServerBilling,
+    haptics: createFakeHaptics(),
     keepAwake: createFakeKeepAwake(),
+    location: createFakeLocation(clock, appState),
     network: createFakeNetwork(),
+    notification: createFakeNotification(),
     openSqlConnection: async () => sqlConnection,
     screenReader: createFakeScreenReader(),
     tokenStore: createFakeTokenStore(),

@@ -2,7 +2,8 @@ import { atom, useAtomValue } from "jotai";
 import { useMemo } from "react";
 import { resumePositionsAtom } from "@/atoms/playback-atoms";
 
-/** In seconds. Null unless the track is unfinished. */
+/** The position in seconds at which the track was left unfinished, or null. */
 export function useResumePosition(trackId: string): number | null {
-  return useAtomValue(useMemo(() => atom((get) => get(resumePositionsAtom)[trackId] ?? null), [trackId]));
+  const positionAtom = useMemo(() => atom((get) => get(resumePositionsAtom)[trackId] ?? null), [trackId]);
+  return useAtomValue(positionAtom);
 }

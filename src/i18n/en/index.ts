@@ -9,6 +9,7 @@ export { location } from "./location";
 export { map } from "./map";
 export { membership } from "./membership";
 export { museum } from "./museum";
+export { notification } from "./notification";
 export { player } from "./player";
 export { route } from "./route";
 export { search } from "./search";

@@ -1,0 +1,162 @@
+import { createAudioPlayer, type AudioPlayer, type AudioStatus, type PitchCorrectionQuality } from "expo-audio";
+import { Platform } from "react-native";
+import type { AudioAdapter, AudioCue, AudioEvent, LockScreenMetadata } from "./audio-adapter";
+import { createAudioSession } from "./audio-session";
+import { createCuePlayer } from "./cue-player";
+import { createInterruptionWatch } from "./interruption-watch";
+
+const LOCK_SCREEN_OPTIONS = {
+  showSeekBackward: true,
+  showSeekForward: true,
+  seekBackwardIntervalSeconds: 15,
+  seekForwardIntervalSeconds: 15,
+};
+
+interface CurrentSource {
+  listener: (event: AudioEvent) => void;
+  phase: "loading" | "seeking" | "ready";
+  startPositionSec: number;
+  isChimePending: boolean;
+  shouldPlay: boolean;
+}
+
+/** Reads the player itself, because a status event can be from before a pause or from the previous source. */
+function readProgressEvent(player: AudioPlayer): AudioEvent {
+  const { currentTime: positionSec, playing, isBuffering } = player.currentStatus;
+  if (playing && !isBuffering) return { type: "playing", positionSec };
+  // While buffering, Android reports both `paused` and `playing`, and iOS neither.
+  return { type: player.paused && !playing ? "paused" : "buffering", positionSec };
+}
+
+/** The default `pitchCorrectionQuality` selects iOS's algorithm for speech. */
+export function createNativeAudio(
+  onError: (error: unknown) => void,
+  pitchCorrectionQuality: PitchCorrectionQuality = "medium",
+): AudioAdapter {
+  let current: CurrentSource | null = null;
+  let speed = 1;
+  let isLockScreenActive = false;
+
+  const player = createAudioPlayer(null);
+  const session = createAudioSession(onError);
+  const cuePlayer = createCuePlayer(() => session.recordRelease(current === null));
+  const interruptionWatch = createInterruptionWatch(player, resumeSource);
+
+  function releaseFocus(): void {
+    interruptionWatch.stopWatch();
+    cuePlayer.stopCue();
+    player.pause();
+    session.recordRelease(current === null);
+  }
+
+  function isPlayRequested(source: CurrentSource): boolean {
+    return source === current && source.shouldPlay;
+  }
+
+  function failSource(source: CurrentSource): void {
+    if (source === current) source.listener({ type: "failed" });
+  }
+
+  async function startSource(source: CurrentSource): Promise<void> {
+    await session.activateSession();
+    if (isPlayRequested(source) && source.isChimePending) {
+      source.isChimePending = false;
+      await cuePlayer.playCue("chime");
+    }
+    if (isPlayRequested(source)) {
+      player.volume = 1;
+      player.setPlaybackRate(speed, pitchCorrectionQuality);
+      player.play();
+    } else if (!current?.shouldPlay) {
+      releaseFocus();
+    }
+  }
+
+  /** Runs once the source has loaded, so that a slow network does not hold the user's music in silence. */
+  async function prepareSource(source: CurrentSource): Promise<void> {
+    source.phase = "seeking";
+    if (source.startPositionSec > 0) await player.seekTo(source.startPositionSec, 0, 0);
+    source.phase = "ready";
+    if (isPlayRequested(source)) await startSource(source);
+  }
+
+  function handleStatus({ didJustFinish, error }: AudioStatus): void {
+    const source = current;
+    if (!source) return;
+
+    if (error) {
+      failSource(source);
+    } else if (source.phase === "loading" && player.isLoaded) {
+      prepareSource(source).catch(() => failSource(source));
+    } else if (source.phase === "ready") {
+      const event: AudioEvent = didJustFinish ? { type: "finished" } : readProgressEvent(player);
+      if (event.type === "paused" && source.shouldPlay) interruptionWatch.startWatch();
+      source.listener(event);
+    }
+  }
+
+  function resumeSource(): void {
+    const source = current;
+    if (!source) return;
+    source.shouldPlay = true;
+    if (source.phase === "ready") startSource(source).catch(() => failSource(source));
+  }
+
+  function unloadSource(): void {
+    if (!current) return;
+    current = null;
+    // Without the pause, Android would start the next source by itself, with no audio focus.
+    releaseFocus();
+    player.replace(null);
+  }
+
+  function setLockScreen(metadata: LockScreenMetadata | null): void {
+    if (!metadata) player.clearLockScreenControls();
+    else if (isLockScreenActive) player.updateLockScreenMetadata(metadata);
+    else player.setActiveForLockScreen(true, metadata, LOCK_SCREEN_OPTIONS);
+    isLockScreenActive = metadata !== null;
+  }
+
+  function playCue(cue: AudioCue): void {
+    session
+      .activateSession()
+      .then(() => (current ? undefined : cuePlayer.playCue(cue)))
+      .catch(onError);
+  }
+
+  player.addListener("playbackStatusUpdate", handleStatus);
+
+  return {
+    playSource({ uri, metadata, startPositionSec, hasChime }, listener) {
+      unloadSource();
+      current = { listener, phase: "loading", startPositionSec, isChimePending: hasChime, shouldPlay: true };
+      player.replace({ uri });
+      setLockScreen(metadata);
+    },
+    pauseSource() {
+      if (!current) return;
+      current.shouldPlay = false;
+      releaseFocus();
+    },
+    resumeSource,
+    unloadSource,
+    seekTo(positionSec) {
+      if (current?.phase === "loading") current.startPositionSec = positionSec;
+      // iOS seeks with unlimited tolerance by default.
+      else if (current) player.seekTo(positionSec, 0, 0).catch(onError);
+    },
+    setSpeed(value) {
+      speed = value;
+      player.setPlaybackRate(speed, pitchCorrectionQuality);
+    },
+    playCue,
+    prepareBackgroundPlayback(metadata) {
+      // On Android this starts the media foreground service, which cannot be started from the background.
+      if (!isLockScreenActive) setLockScreen(metadata);
+      // iOS can refuse a background start to an app that has played nothing in the foreground.
+      if (Platform.OS === "ios" && !current) playCue("chime");
+    },
+    setLockScreen,
+    restoreAudioMode: session.restoreMode,
+  };
+}

@@ -1,0 +1,4 @@
+export interface HapticsAdapter {
+  /** A short vibration that precedes a narration which starts by itself. */
+  signalArrival: () => Promise<void>;
+}

@@ -1,0 +1,44 @@
+import type { Position } from "../geo/position";
+import type { DriveStory } from "./drive-story";
+
+export interface DriveDestination extends Position {
+  name: string;
+  /** The planned route. Without it, the route from the car's position is requested. */
+  path?: Position[];
+}
+
+export interface DriveSession {
+  id: string;
+  startedAtMs: number;
+  endedAtMs: number | null;
+  lastActiveAtMs: number;
+  lastStoryEndedAtMs: number | null;
+  destination: DriveDestination | null;
+}
+
+/**
+ * `missed` was left behind while pending, and triggers again if the car returns.
+ * `aborted` failed or was skipped before its audio started, and does not trigger again.
+ */
+export type StoryState = "pending" | "starting" | "played" | "missed" | "aborted" | "locked";
+
+export interface StoryRecord {
+  story: DriveStory;
+  state: StoryState;
+}
+
+/** The stories that a drive has reached, by story id, in the order of their last change. */
+export type StoryRecords = ReadonlyMap<string, StoryRecord>;
+
+export function listStoriesInStates(records: StoryRecords, states: StoryState[]): DriveStory[] {
+  const stories: DriveStory[] = [];
+  for (const { story, state } of records.values()) {
+    if (states.includes(state)) stories.push(story);
+  }
+  return stories;
+}
+
+export function canStoryTrigger(records: StoryRecords, storyId: string): boolean {
+  const state = records.get(storyId)?.state;
+  return state !== "starting" && state !== "played" && state !== "aborted";
+}

@@ -1,0 +1,42 @@
+import { around } from "geokdbush";
+import KDBush from "kdbush";
+import { getDistanceM } from "../geo/distance";
+import type { Position } from "../geo/position";
+import type { DriveStory } from "./drive-story";
+
+const NEARBY_DISTANCE_KM = 30;
+
+export interface StoryIndex {
+  /** The stories whose radius contains `position`. */
+  findInRange: (position: Position) => DriveStory[];
+  /** Up to `maxCount` matching stories within 30 km, nearest first. */
+  findNearest: (position: Position, maxCount: number, isMatch: (story: DriveStory) => boolean) => DriveStory[];
+}
+
+export function createStoryIndex(stories: DriveStory[]): StoryIndex {
+  const tree = new KDBush(stories.length);
+  let maxRadiusKm = 0;
+  for (const { anchor, radiusM } of stories) {
+    tree.add(anchor.lng, anchor.lat);
+    maxRadiusKm = Math.max(maxRadiusKm, radiusM / 1000);
+  }
+  tree.finish();
+
+  function getStories(indexes: number[]): DriveStory[] {
+    return indexes.flatMap((index) => stories[index] ?? []);
+  }
+
+  return {
+    findInRange(position) {
+      const candidates = getStories(around(tree, position.lng, position.lat, Infinity, maxRadiusKm));
+      return candidates.filter((story) => getDistanceM(position, story.anchor) <= story.radiusM);
+    },
+    findNearest(position, maxCount, isMatch) {
+      function isMatchAt(index: number): boolean {
+        const story = stories[index];
+        return story !== undefined && isMatch(story);
+      }
+      return getStories(around(tree, position.lng, position.lat, maxCount, NEARBY_DISTANCE_KM, isMatchAt));
+    },
+  };
+}

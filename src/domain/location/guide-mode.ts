@@ -1,0 +1,2 @@
+/** `walk` is auto-play in an area, and `drive` is the Drive Companion. */
+export type GuideMode = "walk" | "drive";

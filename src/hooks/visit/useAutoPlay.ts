@@ -1,0 +1,11 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect } from "react";
+import type { Area } from "@/api/types";
+import { useServices } from "../app/useServices";
+
+/** Lets auto-play start for `area` while the screen has focus, and keeps `autoPlayStatusAtom` on that area. */
+export function useAutoPlay(area: Area, routeId: string | null): void {
+  const { autoPlay } = useServices();
+  const isFocused = useIsFocused();
+  useEffect(() => (isFocused ? autoPlay.openArea(area, routeId) : undefined), [autoPlay, area, routeId, isFocused]);
+}

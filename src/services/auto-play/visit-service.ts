@@ -1,0 +1,91 @@
+import uuid from "react-native-uuid";
+import { currentTrackAtom } from "@/atoms/playback-atoms";
+import { visitsAtom } from "@/atoms/visit-atoms";
+import { createDocumentRepository } from "@/db/document-repository";
+import {
+  createVisit,
+  hasVisitEnded,
+  isSpotConsumed,
+  setSpotState,
+  type SpotState,
+  type Visit,
+} from "@/domain/auto-play/visit";
+import type { PlaybackEvent } from "../playback/playback-events";
+import type { PlaybackService } from "../playback/playback-service";
+import type { ServiceContext } from "../service-context";
+
+export interface VisitService {
+  /** The area's visit in progress, or a new one that is not stored yet. */
+  getVisit: (areaId: string) => Visit;
+  hasVisit: (areaId: string) => boolean;
+  saveVisit: (areaId: string, visit: Visit) => void;
+  removeEndedVisits: () => void;
+  setSpotPlayed: (areaId: string, spotId: string, isPlayed: boolean) => void;
+  /** Replaces the visit with an empty one, and stops the area's narration. */
+  clearVisit: (areaId: string) => void;
+}
+
+/** The state that `event` gives to its spot, if any. */
+function getSpotState(event: PlaybackEvent): SpotState | null {
+  if (event.type === "started") return "played";
+  if (event.hasStarted) return null;
+  if (event.outcome === "skipped") return "skipped";
+  return event.outcome === "failed" || event.item.trigger === "proximity" ? "missed" : null;
+}
+
+export async function createVisitService(
+  { adapters: { appState, clock }, database, store, reportError }: ServiceContext,
+  { playback }: { playback: PlaybackService },
+): Promise<VisitService> {
+  const repository = createDocumentRepository<Record<string, Visit>>(database, "visits");
+
+  function saveVisits(visits: Record<string, Visit>): void {
+    store.set(visitsAtom, visits);
+    repository.writeDocument(visits).catch(reportError);
+  }
+
+  function saveVisit(areaId: string, visit: Visit): void {
+    const visits = store.get(visitsAtom);
+    if (visits[areaId] !== visit) saveVisits({ ...visits, [areaId]: visit });
+  }
+
+  function removeEndedVisits(): void {
+    const entries = Object.entries(store.get(visitsAtom));
+    const openEntries = entries.filter(([, visit]) => !hasVisitEnded(visit, clock.getNowMs()));
+    if (openEntries.length < entries.length) saveVisits(Object.fromEntries(openEntries));
+  }
+
+  function getVisit(areaId: string): Visit {
+    const visit = store.get(visitsAtom)[areaId];
+    return visit && !hasVisitEnded(visit, clock.getNowMs()) ? visit : createVisit(uuid.v4(), clock.getNowMs());
+  }
+
+  function saveSpotState(areaId: string, spotId: string, state: SpotState | undefined): void {
+    saveVisit(areaId, setSpotState(getVisit(areaId), spotId, state, clock.getNowMs()));
+  }
+
+  function handlePlaybackEvent(event: PlaybackEvent): void {
+    const { areaId, subject } = event.item;
+    const state = getSpotState(event);
+    if (areaId === null || subject.kind !== "spot" || state === null) return;
+    if (state !== "played" && isSpotConsumed(getVisit(areaId).spotStates, subject.spotId)) return;
+    saveSpotState(areaId, subject.spotId, state);
+  }
+
+  store.set(visitsAtom, (await repository.readDocument()) ?? {});
+  removeEndedVisits();
+  appState.subscribe(removeEndedVisits);
+  playback.subscribe(handlePlaybackEvent);
+
+  return {
+    getVisit,
+    hasVisit: (areaId) => areaId in store.get(visitsAtom),
+    saveVisit,
+    removeEndedVisits,
+    setSpotPlayed: (areaId, spotId, isPlayed) => saveSpotState(areaId, spotId, isPlayed ? "played" : undefined),
+    clearVisit(areaId) {
+      if (store.get(currentTrackAtom)?.areaId === areaId) playback.stopPlayback();
+      saveVisit(areaId, createVisit(uuid.v4(), clock.getNowMs()));
+    },
+  };
+}

@@ -1,0 +1,111 @@
+import uuid from "react-native-uuid";
+import { currentStoryAtom, driveSummaryAtom, nextStoryAtom, storyRecordsAtom } from "@/atoms/drive-atoms";
+import { locationIssueAtom } from "@/atoms/location-atoms";
+import { playbackStatusAtom } from "@/atoms/playback-atoms";
+import { listStoriesInStates, type DriveDestination } from "@/domain/drive/drive-session";
+import { STATIONARY_TIMEOUT_MS } from "@/domain/location/movement";
+import type { LocationService } from "../location/location-service";
+import { toStoryTrack } from "../playback/playable-tracks";
+import type { PlaybackEvent } from "../playback/playback-events";
+import type { ServiceContext } from "../service-context";
+import { createDriveGuide, type DriveGuide, type DriveGuideDependencies } from "./drive-guide";
+import { createDriveSessionStore } from "./drive-session-store";
+import { DRIVE_OWNER_KEY } from "./story-feed";
+
+export interface DriveService {
+  /** During a drive, only changes the destination. It starts even without location, and the status says why. */
+  startDrive: (destination: DriveDestination | null) => Promise<void>;
+  setDestination: (destination: DriveDestination | null) => void;
+  stopDrive: () => void;
+  replayLastStory: () => void;
+  dismissSummary: () => void;
+}
+
+export async function createDriveService(
+  context: ServiceContext,
+  dependencies: DriveGuideDependencies & { location: LocationService },
+): Promise<DriveService> {
+  const { adapters, store, reportError } = context;
+  const { clock } = adapters;
+  const { driveStories, guideSession, location, playback } = dependencies;
+  const sessionStore = await createDriveSessionStore(context);
+  let guide: DriveGuide | null = null;
+
+  function endSession(endedAtMs: number): void {
+    guide?.closeGuide();
+    guide = null;
+    const unplayedStories = listStoriesInStates(store.get(storyRecordsAtom), ["pending", "starting"]);
+    sessionStore.saveStoryRecords(unplayedStories.map((story) => ({ story, state: "missed" })));
+    sessionStore.updateSession({ endedAtMs });
+    store.set(nextStoryAtom, null);
+    driveStories.releaseStories(DRIVE_OWNER_KEY).catch(reportError);
+  }
+
+  function startGuide(): void {
+    guide = createDriveGuide(context, dependencies, sessionStore);
+    guideSession.startSession({
+      mode: "drive",
+      handleFix: guide.handleFix,
+      handleTick: guide.updateStatus,
+      handleStop: () => endSession(clock.getNowMs()),
+    });
+    guide.updateStatus();
+  }
+
+  function startSession(destination: DriveDestination | null): void {
+    // A paused track would keep every story from starting.
+    if (store.get(playbackStatusAtom) !== "playing") playback.stopPlayback();
+    const nowMs = clock.getNowMs();
+    const times = { startedAtMs: nowMs, lastActiveAtMs: nowMs, endedAtMs: null, lastStoryEndedAtMs: null };
+    sessionStore.replaceSession({ id: uuid.v4(), destination, ...times });
+    startGuide();
+  }
+
+  function restoreSession(): void {
+    const session = sessionStore.getActiveSession();
+    if (!session) return;
+    if (clock.getNowMs() - session.lastActiveAtMs < STATIONARY_TIMEOUT_MS) startGuide();
+    else endSession(session.lastActiveAtMs);
+  }
+
+  function handlePlaybackEvent(event: PlaybackEvent): void {
+    const { subject } = event.item;
+    if (!guide || subject.kind !== "story") return;
+    const { story } = subject;
+
+    if (event.type === "started" || event.hasStarted) {
+      sessionStore.saveStoryRecords([{ story, state: "played" }]);
+      // Also set at the start, so that a cooldown follows a story during which the process died.
+      sessionStore.updateSession({ lastStoryEndedAtMs: clock.getNowMs() });
+    } else if (store.get(storyRecordsAtom).get(story.id)?.state === "starting") {
+      sessionStore.saveStoryRecords([{ story, state: "aborted" }]);
+    }
+  }
+
+  restoreSession();
+  playback.subscribe(handlePlaybackEvent);
+  store.sub(playbackStatusAtom, () => guide?.updateStatus());
+  store.sub(locationIssueAtom, () => guide?.updateStatus());
+
+  return {
+    async startDrive(destination) {
+      if (guide) sessionStore.updateSession({ destination });
+      else startSession(destination);
+      if (store.get(locationIssueAtom) === "permission-needed") await location.resolveLocationIssue();
+    },
+    setDestination: (destination) => sessionStore.updateSession({ destination }),
+    stopDrive() {
+      if (!guide) return;
+      if (store.get(currentStoryAtom)) playback.stopPlayback();
+      guideSession.stopSession();
+      endSession(clock.getNowMs());
+    },
+    replayLastStory() {
+      const story = store.get(driveSummaryAtom).playedStories.at(-1);
+      if (story) playback.playTrack(toStoryTrack(story));
+    },
+    dismissSummary() {
+      if (!guide) sessionStore.replaceSession(null);
+    },
+  };
+}

@@ -1,0 +1,75 @@
+import type { LockScreenMetadata } from "@/adapters/audio/audio-adapter";
+import { hasErrorCode, NetworkError } from "@/api/errors";
+import type { AudioTrack } from "@/api/types";
+import { settingsAtom } from "@/atoms/settings-atom";
+import type { Access } from "@/domain/access/access";
+import type { PlayableTrack, PlaybackFailure } from "@/domain/playback/playable-track";
+import type { Transcript } from "@/domain/playback/transcript";
+import type { CatalogService } from "../catalog/catalog-service";
+import type { EntitlementService } from "../membership/entitlement-service";
+import type { ServiceContext } from "../service-context";
+
+export interface TrackMedia {
+  track: AudioTrack;
+  transcript: Transcript;
+  uri: string;
+  metadata: LockScreenMetadata;
+  /** When the signature of `uri` expires. Infinity for a free or a downloaded track. */
+  expiresAtMs: number;
+}
+
+type LoadResult = { status: "loaded"; media: TrackMedia } | { status: "failed"; failure: PlaybackFailure };
+
+export interface TrackLoader {
+  getTrackAccess: (playable: PlayableTrack) => Access;
+  /** Finds the audio and the transcript in the narration language. Never rejects. */
+  loadMedia: (playable: PlayableTrack) => Promise<LoadResult>;
+}
+
+function toFailure(error: unknown): PlaybackFailure {
+  if (error instanceof NetworkError) return "offline";
+  return hasErrorCode(error, "content_locked") ? "locked" : "audio";
+}
+
+export function createTrackLoader(
+  { api, store, reportError }: ServiceContext,
+  { catalog, entitlement }: { catalog: CatalogService; entitlement: EntitlementService },
+): TrackLoader {
+  function getTrackAccess({ track, areaId }: PlayableTrack): Access {
+    return entitlement.getAccess({ isFree: track.isFree, areaId });
+  }
+
+  async function fetchMedia(playable: PlayableTrack): Promise<TrackMedia> {
+    const { language } = store.get(settingsAtom);
+    const { track, mediaUrl, expiresAt, transcript, cues } = await catalog.getTrackPlayback(
+      playable.track.id,
+      language,
+    );
+    return {
+      track,
+      transcript: { text: transcript, cues },
+      uri: api.resolveMediaUrl(mediaUrl),
+      metadata: {
+        title: track.language === playable.track.language ? playable.title : track.title,
+        artist: playable.subtitle ?? undefined,
+        artworkUrl: playable.imageUrl === null ? undefined : api.resolveMediaUrl(playable.imageUrl),
+      },
+      expiresAtMs: expiresAt === null ? Infinity : Date.parse(expiresAt),
+    };
+  }
+
+  return {
+    getTrackAccess,
+    async loadMedia(playable) {
+      // An entitlement can end while a track is queued, and no server checks a downloaded file.
+      const access = getTrackAccess(playable);
+      if (access !== "granted") return { status: "failed", failure: access === "locked" ? "locked" : "offline" };
+      try {
+        return { status: "loaded", media: await fetchMedia(playable) };
+      } catch (error) {
+        reportError(error);
+        return { status: "failed", failure: toFailure(error) };
+      }
+    },
+  };
+}
