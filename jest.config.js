@@ -10,6 +10,8 @@ const UNCOMPILED_PACKAGES = [
   "jotai",
   "supercluster",
   "kdbush",
+  "fast-check",
+  "pure-rand",
   "geokdbush",
   "tinyqueue",
 ];
