@@ -5,9 +5,11 @@ import { createNativeAudio } from "@/adapters/audio/native-audio";
 import { systemClock } from "@/adapters/clock";
 import { openNativeSqlConnection } from "@/adapters/database/native-sql-connection";
 import { createFakeBilling } from "../fakeBilling";
+import { createSimulatedAudio } from "../simulation/simulated-audio";
 import { createSimulatedLocation } from "../simulation/simulated-location";
 import { createSimulatedNetwork } from "../simulation/simulated-network";
 import type { Simulation } from "../simulation/simulation";
+import { createBrowserFileStorage } from "./browser-file-storage";
 import { browserNotification } from "./browser-notification";
 import { createBrowserScreenReader } from "./browser-screen-reader";
 import { browserTokenStore } from "./browser-token-store";
@@ -23,10 +25,11 @@ export function createBrowserAdapters(simulation: Simulation): Adapters {
     appleSignIn: null,
     appState: nativeAppState,
     // In a browser, expo-audio keeps the pitch only at the high quality.
-    audio: createNativeAudio(console.error, "high"),
+    audio: createSimulatedAudio(simulation, createNativeAudio(console.error, "high")),
     clock: systemClock,
     crashReporter: { captureError: console.error },
     createBilling: () => createFakeBilling(simulation),
+    fileStorage: createBrowserFileStorage(simulation),
     haptics: { signalArrival: () => Promise.resolve() },
     keepAwake: { setEnabled: () => Promise.resolve() },
     location: createSimulatedLocation(simulation),

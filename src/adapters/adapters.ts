@@ -7,6 +7,7 @@ import type { Billing } from "./billing/billing";
 import type { Clock } from "./clock";
 import type { CrashReporter } from "./crash-reporter/crash-reporter";
 import type { SqlConnection } from "./database/sql-connection";
+import type { FileStorage } from "./file-storage/file-storage";
 import type { HapticsAdapter } from "./haptics/haptics-adapter";
 import type { KeepAwakeAdapter } from "./keep-awake/keep-awake-adapter";
 import type { LocationAdapter } from "./location/location-adapter";
@@ -25,6 +26,7 @@ export interface Adapters {
   clock: Clock;
   crashReporter: CrashReporter;
   createBilling: (api: ApiClient) => Billing;
+  fileStorage: FileStorage;
   haptics: HapticsAdapter;
   keepAwake: KeepAwakeAdapter;
   location: LocationAdapter;

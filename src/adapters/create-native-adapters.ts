@@ -7,6 +7,7 @@ import { createServerBilling } from "./billing/server-billing";
 import { systemClock } from "./clock";
 import { createSentryCrashReporter } from "./crash-reporter/sentry-crash-reporter";
 import { openNativeSqlConnection } from "./database/native-sql-connection";
+import { createNativeFileStorage } from "./file-storage/native-file-storage";
 import { nativeHaptics } from "./haptics/native-haptics";
 import { nativeKeepAwake } from "./keep-awake/native-keep-awake";
 import { nativeLocation } from "./location/native-location";
@@ -25,6 +26,7 @@ export function createNativeAdapters(apiUrl = readApiUrl()): Adapters {
     clock: systemClock,
     crashReporter,
     createBilling: createServerBilling,
+    fileStorage: createNativeFileStorage(),
     haptics: nativeHaptics,
     keepAwake: nativeKeepAwake,
     location: nativeLocation,

@@ -9,20 +9,23 @@ const REQUEST_TIMEOUT_MS = 10_000;
 interface ApiClientOptions {
   apiUrl: string;
   network: NetworkAdapter;
+  /** Returns the URI of a media URL's stored file, if it has one. */
+  findLocalUri?: (url: string) => string | undefined;
   /** Called after each request, with whether the API answered it. */
   onReachabilityChange: (isReachable: boolean) => void;
 }
 
 export interface ApiClient {
+  baseUrl: string;
   /** Calls one typed operation and returns its body. Rejects with an `ApiError` or a `NetworkError`. */
   callOperation: <Data>(operation: (http: Client<paths>) => Promise<{ data?: Data }>) => Promise<Data>;
   /** For media and packages. The timeout covers `readResponse`, which receives only a successful response. */
   sendRequest: <Body>(
     request: Request,
     readResponse: (response: Response) => Promise<Body>,
-    timeoutMs?: number,
+    signal?: AbortSignal,
   ) => Promise<Body>;
-  /** Makes an API-relative media URL absolute. A local file URI is returned unchanged. */
+  /** Returns the URI of the stored file if there is one, otherwise an absolute URL. The result must not be persisted. */
   resolveMediaUrl: (url: string) => string;
   getToken: () => string | null;
   setToken: (token: string | null) => void;
@@ -45,13 +48,15 @@ async function bufferJsonResponse(response: Response): Promise<Response> {
 }
 
 export function createApiClient(options: ApiClientOptions): ApiClient {
-  const { apiUrl, network, onReachabilityChange } = options;
+  const { apiUrl, network, findLocalUri, onReachabilityChange } = options;
   const tokenRejections = createEmitter<string>();
   let currentToken: string | null = null;
 
-  const sendOnce: ApiClient["sendRequest"] = async (request, readResponse, timeoutMs = REQUEST_TIMEOUT_MS) => {
+  const sendOnce: ApiClient["sendRequest"] = async (request, readResponse, signal) => {
     const abortController = new AbortController();
-    const timer = setTimeout(() => abortController.abort(), timeoutMs);
+    const abortRequest = (): void => abortController.abort();
+    const timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
+    signal?.addEventListener("abort", abortRequest);
     try {
       const response = await network.fetch(request, { signal: abortController.signal });
       if (!response.ok) throw new ApiError(response.status, JSON.parse(await readJsonText(response)) as ErrorResponse);
@@ -59,6 +64,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
       onReachabilityChange(true);
       return body;
     } catch (error) {
+      if (signal?.aborted) throw error;
       onReachabilityChange(error instanceof ApiError);
       throw error instanceof ApiError ? error : new NetworkError("The API did not answer", { cause: error });
     } finally {
@@ -66,15 +72,15 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     }
   };
 
-  const sendRequest: ApiClient["sendRequest"] = async (request, readResponse, timeoutMs) => {
+  const sendRequest: ApiClient["sendRequest"] = async (request, readResponse, signal) => {
     const token = currentToken;
     // Media URLs are public or signed, and shared caches skip a request that has a token.
     const acceptsToken = request.url.startsWith(`${apiUrl}/`) && !request.url.startsWith(`${apiUrl}/media/`);
-    if (token === null || !acceptsToken) return sendOnce(request, readResponse, timeoutMs);
+    if (token === null || !acceptsToken) return sendOnce(request, readResponse, signal);
 
     request.headers.set("Authorization", `Bearer ${token}`);
     try {
-      return await sendOnce(request, readResponse, timeoutMs);
+      return await sendOnce(request, readResponse, signal);
     } catch (error) {
       if (!hasErrorCode(error, "unauthorized")) throw error;
       tokenRejections.emit(token);
@@ -82,20 +88,21 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
 
       // The catalog and free tracks need no token.
       request.headers.delete("Authorization");
-      return sendOnce(request, readResponse, timeoutMs);
+      return sendOnce(request, readResponse, signal);
     }
   };
 
   const http = createClient<paths>({ baseUrl: apiUrl, fetch: (request) => sendRequest(request, bufferJsonResponse) });
 
   return {
+    baseUrl: apiUrl,
     async callOperation<Data>(operation: (http: Client<paths>) => Promise<{ data?: Data }>) {
       const { data } = await operation(http);
       // sendRequest rejects for every error response, so `data` is the successful body.
       return data as Data;
     },
     sendRequest,
-    resolveMediaUrl: (url) => (url.startsWith("/") ? apiUrl + url : url),
+    resolveMediaUrl: (url) => findLocalUri?.(url) ?? (url.startsWith("/") ? apiUrl + url : url),
     getToken: () => currentToken,
     setToken(token) {
       currentToken = token;

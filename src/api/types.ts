@@ -9,6 +9,7 @@ export type City = Schemas["City"];
 export type CitySummary = Schemas["CitySummary"];
 export type Facility = Schemas["Facility"];
 export type HistoryEntry = Schemas["HistoryEntry"];
+export type PathNetwork = Schemas["PathNetwork"];
 export type Route = Schemas["Route"];
 export type Spot = Schemas["Spot"];
 export type TrackPlayback = Schemas["TrackPlayback"];

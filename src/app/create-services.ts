@@ -3,6 +3,9 @@ import { createAuthService } from "@/services/account/auth-service";
 import { createSessionService } from "@/services/account/session-service";
 import { createCatalogService } from "@/services/catalog/catalog-service";
 import { createConnectivityService } from "@/services/connectivity/connectivity-service";
+import { createDownloadService } from "@/services/downloads/download-service";
+import { createPackageStore } from "@/services/downloads/package-store";
+import { createTrackStore } from "@/services/downloads/track-store";
 import { createEntitlementService } from "@/services/membership/entitlement-service";
 import { createPurchaseService } from "@/services/membership/purchase-service";
 import type { Services } from "@/services/services";
@@ -18,8 +21,22 @@ export async function createServices(adapters: Adapters): Promise<Services> {
   const entitlement = await createEntitlementService(context, { session });
   const auth = createAuthService(context, { entitlement, session });
   const purchases = createPurchaseService(context, { auth, entitlement, session });
-  const catalog = createCatalogService(context);
+  const packages = await createPackageStore(context);
+  const tracks = await createTrackStore(context);
+  const downloads = await createDownloadService(context, { connectivity, entitlement, packages, tracks });
+  const catalog = createCatalogService(context, { packages, tracks });
   const guideServices = await createGuideServices(context, { catalog, entitlement, settings });
 
-  return { ...context, ...guideServices, auth, catalog, connectivity, entitlement, purchases, session, settings };
+  return {
+    ...context,
+    ...guideServices,
+    auth,
+    catalog,
+    connectivity,
+    downloads,
+    entitlement,
+    purchases,
+    session,
+    settings,
+  };
 }

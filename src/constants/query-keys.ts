@@ -2,6 +2,7 @@ import type { Language } from "./languages";
 
 export const QUERY_KEYS = {
   area: (areaId: string, language: Language) => ["area", areaId, language] as const,
+  areaInAnyLanguage: (areaId: string) => ["area", areaId] as const,
   areaList: (filter: object, language: Language) => ["area-list", filter, language] as const,
   homeAreas: (position: object | null, language: Language) => ["home-areas", position, language] as const,
   city: (cityId: string, language: Language) => ["city", cityId, language] as const,

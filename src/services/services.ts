@@ -4,6 +4,7 @@ import type { AutoPlayService } from "./auto-play/auto-play-service";
 import type { VisitService } from "./auto-play/visit-service";
 import type { CatalogService } from "./catalog/catalog-service";
 import type { ConnectivityService } from "./connectivity/connectivity-service";
+import type { DownloadService } from "./downloads/download-service";
 import type { DriveService } from "./drive/drive-service";
 import type { DriveStoryService } from "./drive/drive-story-service";
 import type { LocationService } from "./location/location-service";
@@ -29,6 +30,7 @@ export interface Services extends ServiceContext, GuideServices {
   auth: AuthService;
   catalog: CatalogService;
   connectivity: ConnectivityService;
+  downloads: DownloadService;
   entitlement: EntitlementService;
   purchases: PurchaseService;
   session: SessionService;

@@ -4,6 +4,7 @@ import { createFakeAppState } from "./fakes/fake-app-state";
 import { createFakeAudio } from "./fakes/fake-audio";
 import { createFakeClock } from "./fakes/fake-clock";
 import { createFakeCrashReporter } from "./fakes/fake-crash-reporter";
+import { createFakeFileStorage } from "./fakes/fake-file-storage";
 import { createFakeHaptics } from "./fakes/fake-haptics";
 import { createFakeKeepAwake } from "./fakes/fake-keep-awake";
 import { createFakeLocation } from "./fakes/fake-location";
@@ -29,6 +30,7 @@ export function createFakeAdapters() {
     clock,
     crashReporter: createFakeCrashReporter(),
     createBilling: createServerBilling,
+    fileStorage: createFakeFileStorage(),
     haptics: createFakeHaptics(),
     keepAwake: createFakeKeepAwake(),
     location: createFakeLocation(clock, appState),

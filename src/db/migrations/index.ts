@@ -1,4 +1,5 @@
 import { CREATE_DOCUMENTS } from "./create-documents";
+import { CREATE_DOWNLOADS } from "./create-downloads";
 import { CREATE_DRIVE_TABLES } from "./create-drive-tables";
 import { CREATE_PENDING_RECEIPTS } from "./create-pending-receipts";
 import { CREATE_PLAY_HISTORY } from "./create-play-history";
@@ -9,4 +10,5 @@ export const MIGRATIONS: string[] = [
   CREATE_PENDING_RECEIPTS,
   CREATE_PLAY_HISTORY,
   CREATE_DRIVE_TABLES,
+  CREATE_DOWNLOADS,
 ];

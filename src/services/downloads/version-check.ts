@@ -1,0 +1,54 @@
+import { hasErrorCode } from "@/api/errors";
+import { fetchManifest } from "@/api/packages";
+import { isNewerVersion } from "@/domain/download/download-state";
+import type { ConnectivityService } from "../connectivity/connectivity-service";
+import type { ServiceContext } from "../service-context";
+import type { PackageStore } from "./package-store";
+
+const CHECK_INTERVAL_MS = 3_600_000;
+
+export async function recordCatalogVersion(packages: PackageStore, areaId: string, version: string): Promise<void> {
+  const record = packages.findRecord(areaId);
+  if (record && isNewerVersion(version, record.catalogVersion)) {
+    await packages.updateRecord(areaId, () => ({ catalogVersion: version }));
+  }
+}
+
+/** Finds stale downloads that the user has not opened: at start-up, then at most hourly on reconnect or foreground. */
+export function startVersionChecks(
+  { adapters, api, reportError }: ServiceContext,
+  { connectivity, packages }: { connectivity: ConnectivityService; packages: PackageStore },
+): void {
+  const checkTimesByAreaId = new Map<string, number>();
+  let isChecking = false;
+
+  async function checkVersion(areaId: string, language: string): Promise<void> {
+    const nowMs = adapters.clock.getNowMs();
+    if (nowMs - (checkTimesByAreaId.get(areaId) ?? -Infinity) < CHECK_INTERVAL_MS) return;
+    try {
+      const { version } = await fetchManifest(api, { areaId, language, access: "free" });
+      await recordCatalogVersion(packages, areaId, version);
+    } catch (error) {
+      // The download of an area that has left the catalog keeps working.
+      if (!hasErrorCode(error, "not_found")) throw error;
+    }
+    checkTimesByAreaId.set(areaId, nowMs);
+  }
+
+  async function checkVersions(): Promise<void> {
+    if (isChecking) return;
+    isChecking = true;
+    try {
+      for (const { area, installed } of packages.listRecords()) {
+        if (installed) await checkVersion(area.id, area.language);
+      }
+    } catch (error) {
+      reportError(error);
+    } finally {
+      isChecking = false;
+    }
+  }
+
+  connectivity.subscribeToRetry(() => void checkVersions());
+  void checkVersions();
+}
