@@ -8,6 +8,8 @@ export type Download = DownloadState & {
   bytesTotal: number;
   /** What plays offline, and its version. It remains while an update is in progress or has failed. */
   installed: InstalledPackage | null;
+  /** The installed package lacks the paid tracks. */
+  isFreePartOnly: boolean;
 };
 
 /** In the order in which they were started. Progress does not change it. */

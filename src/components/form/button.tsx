@@ -10,6 +10,7 @@ import { Touchable } from "./touchable";
 const VARIANTS = {
   filled: { background: "primary", border: "primary", foreground: "onPrimary" },
   tonal: { background: "primaryContainer", border: "primaryContainer", foreground: "primary" },
+  accent: { background: "tertiaryContainer", border: "tertiaryContainer", foreground: "onTertiaryContainer" },
   outlined: { background: "surface", border: "outlineVariant", foreground: "primary" },
   destructive: { background: "error", border: "error", foreground: "onError" },
 } satisfies Record<string, { background: ColorRole; border: ColorRole; foreground: ColorRole }>;

@@ -2,21 +2,21 @@ import { Image, type ImageStyle } from "expo-image";
 import type { ReactNode } from "react";
 import type { StyleProp } from "react-native";
 import { useColors } from "@/hooks/app/useColors";
-import { useServices } from "@/hooks/app/useServices";
+import { useMediaUri } from "@/hooks/downloads/useMediaUri";
 
 interface Props {
-  /** A media URL from the API, the URI of a downloaded file, or an imported asset. */
+  /** An imported asset, or a media URL from the API. A downloaded file is used in place of its URL. */
   url: string | number;
   style: StyleProp<ImageStyle>;
 }
 
 export function MediaImage({ url, style }: Props): ReactNode {
-  const { api } = useServices();
+  const uri = useMediaUri(typeof url === "string" ? url : undefined);
   const colors = useColors();
   return (
     <Image
       alt=""
-      source={typeof url === "string" ? { uri: api.resolveMediaUrl(url) } : url}
+      source={typeof url === "string" ? { uri } : url}
       recyclingKey={String(url)}
       style={[{ backgroundColor: colors.surfaceVariant }, style]}
     />

@@ -6,16 +6,23 @@ import { AppText } from "./app-text";
 
 interface Props {
   title: string;
+  /** A total or a count, shown at the end. */
+  value?: string;
   action?: Action;
 }
 
 /** Its height includes the space above its content, so place it directly before that content. */
-export function SectionHeader({ title, action }: Props): ReactNode {
+export function SectionHeader({ title, value, action }: Props): ReactNode {
   return (
     <View style={styles.header}>
       <AppText variant="section" role="heading" style={styles.title}>
         {title}
       </AppText>
+      {value !== undefined && (
+        <AppText variant="row" color="primary">
+          {value}
+        </AppText>
+      )}
       {action && <TextButton {...action} />}
     </View>
   );

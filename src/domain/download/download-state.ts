@@ -2,10 +2,11 @@ import type { PackageManifest } from "./package-manifest";
 
 export type DownloadFailure = { reason: "space"; missingBytes: number } | { reason: "corrupt" | "removed" | "unknown" };
 
+type WaitReason = "other-download" | "connection" | "paused";
 type StaleReason = "access" | "version" | "language";
 
 export type DownloadState =
-  | { status: "queued"; waitReason: "other-download" | "connection" | "paused" }
+  | { status: "queued"; waitReason: WaitReason }
   | { status: "downloading" }
   | { status: "done" }
   | { status: "failed"; failure: DownloadFailure }
@@ -47,6 +48,10 @@ export function isTrackInstalled(track: { isFree: boolean }, installed: Installe
   return installed !== null && (track.isFree || installed.manifest.access === "full");
 }
 
+export function isFreePartOnly({ area, installed }: PackageRecord): boolean {
+  return installed !== null && area.tracks.some((track) => !isTrackInstalled(track, installed));
+}
+
 export function isInstalledInLanguage({ manifest, requestedLanguage }: InstalledPackage, language: string): boolean {
   return language === requestedLanguage || language === manifest.language;
 }
@@ -56,9 +61,9 @@ export function isNewerVersion(version: string, otherVersion: string): boolean {
 }
 
 function getStaleReason(record: PackageRecord, conditions: DownloadConditions): StaleReason | null {
-  const { area, catalogVersion, installed } = record;
+  const { catalogVersion, installed } = record;
   if (!installed) return null;
-  if (conditions.hasFullAccess && area.tracks.some((track) => !isTrackInstalled(track, installed))) return "access";
+  if (conditions.hasFullAccess && isFreePartOnly(record)) return "access";
   if (isNewerVersion(catalogVersion, installed.manifest.version)) return "version";
   return isInstalledInLanguage(installed, conditions.language) ? null : "language";
 }
@@ -74,4 +79,25 @@ export function getDownloadState(record: PackageRecord, conditions: DownloadCond
   if (state.kind === "paused") return { status: "queued", waitReason: "paused" };
   if (conditions.isWaitingForConnection) return { status: "queued", waitReason: "connection" };
   return conditions.isActive ? { status: "downloading" } : { status: "queued", waitReason: "other-download" };
+}
+
+/** The reason for the status, or the status itself when it has none. */
+export function getStateDetail(
+  state: DownloadState,
+): WaitReason | StaleReason | DownloadFailure["reason"] | "downloading" | "done" {
+  switch (state.status) {
+    case "queued":
+      return state.waitReason;
+    case "failed":
+      return state.failure.reason;
+    case "stale":
+      return state.staleReason;
+    default:
+      return state.status;
+  }
+}
+
+/** An unfinished transfer is cancelled, which keeps an installed version. Otherwise that version is deleted. */
+export function getRemoval({ status }: DownloadState): "cancel" | "delete" {
+  return status === "done" || status === "stale" ? "delete" : "cancel";
 }

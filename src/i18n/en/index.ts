@@ -3,6 +3,7 @@ export { account } from "./account";
 export { area } from "./area";
 export { city } from "./city";
 export { common } from "./common";
+export { downloads } from "./downloads";
 export { history } from "./history";
 export { home } from "./home";
 export { location } from "./location";

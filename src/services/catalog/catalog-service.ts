@@ -1,9 +1,11 @@
 import { fetchArea } from "@/api/areas";
 import { fetchPathNetwork } from "@/api/packages";
+import { fetchSearchResults, type SearchResults } from "@/api/search";
 import { fetchTrackPlayback } from "@/api/tracks";
 import type { Area, PathNetwork, TrackPlayback } from "@/api/types";
 import type { Language } from "@/constants/languages";
 import { QUERY_KEYS } from "@/constants/query-keys";
+import { matchesSearchText } from "@/domain/download/name-search";
 import { readJsonFile } from "../downloads/local-files";
 import type { PackageStore } from "../downloads/package-store";
 import type { TrackStore } from "../downloads/track-store";
@@ -11,8 +13,8 @@ import { recordCatalogVersion } from "../downloads/version-check";
 import type { ServiceContext } from "../service-context";
 import { findInstalledMediaPath, findInstalledPlayback } from "./package-content";
 
-/** How long a track that is stored in another language waits for the API before it plays as stored. */
-const TRANSLATION_TIMEOUT_MS = 2000;
+/** How long a usable local result waits for a better one from the API. */
+const LOCAL_FALLBACK_TIMEOUT_MS = 2000;
 
 /** Reads stored content first and the API otherwise. Media URLs in an `Area` are always API-relative. */
 export interface CatalogService {
@@ -20,6 +22,8 @@ export interface CatalogService {
   getArea: (areaId: string, language: Language) => Promise<Area>;
   /** `mediaUrl` is a file URI when the track is stored. */
   getTrackPlayback: (trackId: string, language: Language) => Promise<TrackPlayback>;
+  /** Without the API, resolves with the matching downloads, or rejects if there are none. */
+  searchCatalog: (query: string, language: Language) => Promise<SearchResults>;
   /** Consecutive calls for one network resolve with the same object. */
   getPathNetwork: (area: Pick<Area, "pathNetworkUrl">) => Promise<PathNetwork | null>;
 }
@@ -42,17 +46,27 @@ export function createCatalogService(
     queryClient.setQueryData(QUERY_KEYS.area(area.id, language), area);
   }
 
-  /** Resolves with null if the request fails or is slow. */
-  function fetchTranslatedPlayback(trackId: string, language: Language): Promise<TrackPlayback | null> {
-    return new Promise((resolve) => {
-      const timer = setTimeout(() => resolve(null), TRANSLATION_TIMEOUT_MS);
-      void fetchTrackPlayback(api, trackId, language)
-        .then(resolve, (error: unknown) => {
-          reportError(error);
-          resolve(null);
-        })
-        .finally(() => clearTimeout(timer));
+  /** Resolves with `localResult` if `request` fails or is slow. */
+  async function raceWithLocalResult<Result>(request: Promise<Result>, localResult: Result): Promise<Result> {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const timeout = new Promise<Result>((resolve) => {
+      timer = setTimeout(() => resolve(localResult), LOCAL_FALLBACK_TIMEOUT_MS);
     });
+    try {
+      return await Promise.race([request, timeout]);
+    } catch (error) {
+      reportError(error);
+      return localResult;
+    } finally {
+      clearTimeout(timer);
+    }
+  }
+
+  /** Also updates the query, since the response can arrive after the local results have been shown. */
+  async function searchRemoteCatalog(query: string, language: Language): Promise<SearchResults> {
+    const results = await fetchSearchResults(api, query, language);
+    queryClient.setQueryData(QUERY_KEYS.search(query, language), results);
+    return results;
   }
 
   async function loadPathNetwork(url: string): Promise<PathNetwork> {
@@ -80,8 +94,17 @@ export function createCatalogService(
         (await tracks.findPlayback(trackId, language));
       if (!local) return fetchTrackPlayback(api, trackId, language);
 
-      const translatedPlayback = local.isBestLanguage ? null : await fetchTranslatedPlayback(trackId, language);
-      return translatedPlayback ?? { ...local.playback, mediaUrl: api.resolveMediaUrl(local.playback.mediaUrl) };
+      const playback = { ...local.playback, mediaUrl: api.resolveMediaUrl(local.playback.mediaUrl) };
+      if (local.isBestLanguage) return playback;
+      return raceWithLocalResult(fetchTrackPlayback(api, trackId, language), playback);
+    },
+    searchCatalog(query, language) {
+      const areas = packages
+        .listRecords()
+        .filter(({ area, installed }) => installed && matchesSearchText(area.names, query))
+        .map(({ area }) => area);
+      const request = searchRemoteCatalog(query, language);
+      return areas.length === 0 ? request : raceWithLocalResult(request, { areas, cities: [] });
     },
     async getPathNetwork({ pathNetworkUrl: url }) {
       if (url === null) return null;

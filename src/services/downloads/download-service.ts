@@ -1,9 +1,9 @@
 import type { Area } from "@/api/types";
 import { downloadsAtom, type Download } from "@/atoms/download-atoms";
 import { entitlementAtom } from "@/atoms/entitlement-atom";
-import { settingsAtom } from "@/atoms/settings-atom";
+import { languageAtom } from "@/atoms/settings-atom";
 import type { DownloadRecord } from "@/db/download-repository";
-import { getDownloadState, type TransferState } from "@/domain/download/download-state";
+import { getDownloadState, isFreePartOnly, type TransferState } from "@/domain/download/download-state";
 import { assertFreeSpace } from "@/domain/download/free-space";
 import { getPackageAccess, getPackageBytes } from "@/domain/download/package-access";
 import { countBytes } from "@/domain/download/range-plan";
@@ -21,6 +21,7 @@ import type { TrackStore } from "./track-store";
 import { startVersionChecks } from "./version-check";
 
 export interface DownloadService extends Pick<TrackStore, "storeTracks" | "releaseTracks"> {
+  findDownload: (areaId: string) => Download | undefined;
   /** Resolves once the download is queued, or has failed for lack of space. An existing download is resumed. */
   startDownload: (area: Area) => Promise<void>;
   /** Continues a paused download, retries a failed one, or updates a stale one. */
@@ -50,13 +51,13 @@ export async function createDownloadService(
   function toDownload(record: DownloadRecord): Download {
     const { area, installed, transfer } = record;
     const state = getDownloadState(record, {
-      language: store.get(settingsAtom).language,
+      language: store.get(languageAtom),
       hasFullAccess: getPackageAccess(area.id, entitlement.getAccess) === "full",
       isActive: queue.isActive(area.id),
       isWaitingForConnection: queue.isWaitingForConnection(),
     });
     const bytesTotal = transfer?.bytesTotal ?? installed?.manifest.packageBytes ?? 0;
-    return { ...state, areaId: area.id, area, bytesTotal, installed };
+    return { ...state, areaId: area.id, area, bytesTotal, installed, isFreePartOnly: isFreePartOnly(record) };
   }
 
   function publishDownloads(): void {
@@ -119,7 +120,7 @@ export async function createDownloadService(
   packages.subscribe(publishDownloads);
   queue.subscribe(publishDownloads);
   store.sub(entitlementAtom, publishDownloads);
-  store.sub(settingsAtom, publishDownloads);
+  store.sub(languageAtom, publishDownloads);
   publishDownloads();
 
   // The previous process may have ended between deleting a record and deleting its files.
@@ -129,6 +130,7 @@ export async function createDownloadService(
   startVersionChecks(context, { connectivity, packages });
 
   return {
+    findDownload: (areaId) => store.get(downloadsAtom).find((download) => download.areaId === areaId),
     startDownload: (area) =>
       enqueueCommand(() => (packages.findRecord(area.id) ? queueExistingDownload(area.id) : queueNewDownload(area))),
     resumeDownload: (areaId) => enqueueCommand(() => queueExistingDownload(areaId)),

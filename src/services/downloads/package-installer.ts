@@ -2,7 +2,7 @@ import { PackageChangedError } from "@/api/byte-range";
 import { hasErrorCode } from "@/api/errors";
 import { fetchManifest } from "@/api/packages";
 import type { Area } from "@/api/types";
-import { settingsAtom } from "@/atoms/settings-atom";
+import { languageAtom } from "@/atoms/settings-atom";
 import { getPackageAccess } from "@/domain/download/package-access";
 import { AREA_ENTRY_NAME, getNamedEntryPath } from "@/domain/download/package-manifest";
 import type { EntitlementService } from "../membership/entitlement-service";
@@ -31,7 +31,7 @@ export function createPackageInstaller(
   const { adapters, api, store } = context;
 
   async function attemptInstall(areaId: string, { signal, onConnect }: InstallOptions): Promise<void> {
-    const { language } = store.get(settingsAtom);
+    const language = store.get(languageAtom);
     const access = getPackageAccess(areaId, entitlement.getAccess);
     const manifest = await fetchManifest(api, { areaId, language, access }, signal);
     onConnect();
