@@ -10,6 +10,7 @@ import { createEntitlementService } from "@/services/membership/entitlement-serv
 import { createPurchaseService } from "@/services/membership/purchase-service";
 import type { Services } from "@/services/services";
 import { createSettingsService } from "@/services/settings/settings-service";
+import { createWalkingService } from "@/services/walking/walking-service";
 import { createGuideServices } from "./create-guide-services";
 import { createServiceContext } from "./create-service-context";
 
@@ -26,6 +27,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
   const downloads = await createDownloadService(context, { connectivity, entitlement, packages, tracks });
   const catalog = createCatalogService(context, { packages, tracks });
   const guideServices = await createGuideServices(context, { catalog, entitlement, settings });
+  const walking = createWalkingService(context, { catalog, connectivity, settings });
 
   return {
     ...context,
@@ -38,5 +40,6 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     purchases,
     session,
     settings,
+    walking,
   };
 }

@@ -8,6 +8,8 @@ export interface Settings {
   /** The language of both the narration and the interface. */
   language: Language;
   backgroundLocation: boolean;
+  /** Applies to walking directions. */
+  avoidSteps: boolean;
   appearance: "system" | "light" | "dark";
   distanceUnit: DistanceUnit;
 }
@@ -23,6 +25,7 @@ export function getDefaultSettings({ languageCode, usesMiles }: DeviceLocale): S
     radiusScale: 1,
     language: LANGUAGES.find((language) => language === languageCode) ?? "en",
     backgroundLocation: true,
+    avoidSteps: false,
     appearance: "system",
     distanceUnit: usesMiles ? "miles" : "kilometers",
   };

@@ -25,6 +25,7 @@ export interface GuideServices {
   playback: PlaybackService;
   visits: VisitService;
 }
+import type { WalkingService } from "./walking/walking-service";
 
 export interface Services extends ServiceContext, GuideServices {
   auth: AuthService;
@@ -35,4 +36,5 @@ export interface Services extends ServiceContext, GuideServices {
   purchases: PurchaseService;
   session: SessionService;
   settings: SettingsService;
+  walking: WalkingService;
 }

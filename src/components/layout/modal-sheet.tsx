@@ -3,12 +3,10 @@ import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { Modal, Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { SCREEN_PADDING, SPACING } from "@/constants/layout";
+import { SCREEN_PADDING, SHEET_RADIUS, SPACING } from "@/constants/layout";
 import { useColors } from "@/hooks/app/useColors";
 import { IconButton } from "../form/icon-button";
 import { AppText } from "./app-text";
-
-const SHEET_RADIUS = 20;
 
 interface Props {
   isVisible: boolean;

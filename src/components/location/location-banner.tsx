@@ -1,10 +1,11 @@
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { isForegroundOnlyAtom, locationIssueAtom } from "@/atoms/location-atoms";
+import { locationIssueAtom } from "@/atoms/location-atoms";
 import { useRunAction } from "@/hooks/app/useRunAction";
 import { useServices } from "@/hooks/app/useServices";
 import { Banner } from "../status/banner";
+import { ForegroundOnlyBanner } from "./foreground-only-banner";
 
 /** Names what limits location, with the way to change it. Renders nothing when location is unrestricted. */
 export function LocationBanner(): ReactNode {
@@ -12,29 +13,16 @@ export function LocationBanner(): ReactNode {
   const { location } = useServices();
   const runAction = useRunAction();
   const issue = useAtomValue(locationIssueAtom);
-  const isForegroundOnly = useAtomValue(isForegroundOnlyAtom);
+  if (!issue) return <ForegroundOnlyBanner />;
 
-  if (issue) {
-    return (
-      <Banner
-        tone="warning"
-        icon={issue === "approximate" ? "map-marker-radius-outline" : "map-marker-off-outline"}
-        message={t(`location.issues.${issue}.message`)}
-        action={{
-          label: t(`location.issues.${issue}.action`),
-          onPress: () => runAction(location.resolveLocationIssue()),
-        }}
-      />
-    );
-  }
-  if (!isForegroundOnly) return null;
   return (
     <Banner
-      icon="cellphone-lock"
-      message={t("location.foregroundOnly.message")}
+      tone="warning"
+      icon={issue === "approximate" ? "map-marker-radius-outline" : "map-marker-off-outline"}
+      message={t(`location.issues.${issue}.message`)}
       action={{
-        label: t("location.foregroundOnly.action"),
-        onPress: () => runAction(location.enableBackgroundLocation()),
+        label: t(`location.issues.${issue}.action`),
+        onPress: () => runAction(location.resolveLocationIssue()),
       }}
     />
   );

@@ -27,12 +27,12 @@ export const location = {
     },
     "location-off": {
       title: "Location is off",
-      message: "Location is off on this phone, so stories can’t start by themselves.",
+      message: "Stories can’t start while the phone’s location is off.",
       action: "Turn on",
     },
     approximate: {
-      title: "Your location is approximate",
-      message: "An approximate location can’t start stories. Turn on precise location.",
+      title: "Approximate location",
+      message: "Stories need your precise location to start.",
       action: "Open Settings",
     },
   },

@@ -33,7 +33,7 @@ export const location: Translation<"location"> = {
     },
     approximate: {
       title: "只有大致位置",
-      message: "大致位置无法触发讲解，请开启精确位置。",
+      message: "开启精确位置后才能自动播放讲解。",
       action: "打开设置",
     },
   },
