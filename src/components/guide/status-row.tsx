@@ -1,0 +1,47 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { SPACING } from "@/constants/layout";
+import { useAnnouncement } from "@/hooks/app/useAnnouncement";
+import { joinCaption } from "@/utils/format";
+import { AppText } from "../layout/app-text";
+import type { IconName } from "../layout/icon";
+import { IconCircle } from "../layout/icon-circle";
+
+const WARNING_COLORS = { color: "onTertiaryContainer", backgroundColor: "tertiaryContainer" } as const;
+
+interface Props {
+  icon: IconName;
+  title: string;
+  message: string;
+  /** What screen readers hear when the row appears. Needed when `message` changes as the user moves. */
+  announcement?: string;
+  isWarning?: boolean;
+  action?: ReactNode;
+}
+
+export function StatusRow({ icon, title, message, announcement, isWarning = false, action }: Props): ReactNode {
+  useAnnouncement(announcement ?? joinCaption(title, message));
+  return (
+    <View style={styles.row}>
+      <IconCircle icon={icon} size={44} {...(isWarning && WARNING_COLORS)} />
+      <View style={styles.text}>
+        <AppText variant="row">{title}</AppText>
+        <AppText variant="caption">{message}</AppText>
+      </View>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    alignContent: "center",
+    justifyContent: "flex-end",
+    columnGap: SPACING.md,
+    minHeight: 52,
+  },
+  text: { flex: 1, minWidth: "48%", gap: 2 },
+});
