@@ -26,6 +26,8 @@ function createTheme(baseTheme: MD3Theme, colors: ThemeColors): AppTheme {
 
 export const LIGHT_THEME = createTheme(MD3LightTheme, LIGHT_COLORS);
 export const DARK_THEME = createTheme(MD3DarkTheme, DARK_COLORS);
+/** Matches the black letterbox of the system video players. */
+export const VIDEO_THEME = createTheme(MD3DarkTheme, { ...DARK_COLORS, background: "#000000" });
 
 export function createNavigationTheme({ dark, colors }: AppTheme): NavigationTheme {
   return {

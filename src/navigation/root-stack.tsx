@@ -2,9 +2,17 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
 import { Portal } from "react-native-paper";
 import type { RootStackParamList } from "@/constants/routes";
+import { AreaDetailScreen } from "@/screens/area-detail-screen";
+import { AreaListScreen } from "@/screens/area-list-screen";
+import { CityListScreen } from "@/screens/city-list-screen";
+import { CityScreen } from "@/screens/city-screen";
+import { ExhibitListScreen } from "@/screens/exhibit-list-screen";
 import { MembershipScreen } from "@/screens/membership-screen";
 import { NotFoundScreen } from "@/screens/not-found-screen";
+import { RouteScreen } from "@/screens/route-screen";
+import { SearchScreen } from "@/screens/search-screen";
 import { SignInScreen } from "@/screens/sign-in-screen";
+import { VideoScreen } from "@/screens/video-screen";
 import { Tabs } from "./tabs";
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -17,6 +25,14 @@ export function RootStack(): ReactNode {
       screenLayout={({ children }) => <Portal.Host>{children}</Portal.Host>}
     >
       <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="Search" component={SearchScreen} options={{ animation: "fade" }} />
+      <Stack.Screen name="AreaList" component={AreaListScreen} />
+      <Stack.Screen name="AreaDetail" component={AreaDetailScreen} />
+      <Stack.Screen name="Route" component={RouteScreen} />
+      <Stack.Screen name="ExhibitList" component={ExhibitListScreen} />
+      <Stack.Screen name="CityList" component={CityListScreen} />
+      <Stack.Screen name="City" component={CityScreen} />
+      <Stack.Screen name="Video" component={VideoScreen} options={{ animation: "fade" }} />
       <Stack.Screen name="Membership" component={MembershipScreen} options={{ animation: "slide_from_bottom" }} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="NotFound" component={NotFoundScreen} />

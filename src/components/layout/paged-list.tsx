@@ -12,6 +12,7 @@ interface Props<Item> {
   renderItem: (item: Item) => ReactElement;
   skeleton: ReactNode;
   emptyState: ReactNode;
+  columnCount?: number;
 }
 
 /** A virtualized list that loads the next page as its end comes near. */
@@ -20,6 +21,7 @@ export function PagedList<Item extends { id: string }>({
   renderItem,
   skeleton,
   emptyState,
+  columnCount = 1,
 }: Props<Item>): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
@@ -40,6 +42,8 @@ export function PagedList<Item extends { id: string }>({
     <FlatList
       testID="paged-list"
       data={data}
+      numColumns={columnCount}
+      columnWrapperStyle={columnCount > 1 ? styles.gridRow : undefined}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => renderItem(item)}
       onEndReached={hasNextPage && !isFetching && !hasPageFailed ? loadNextPage : undefined}
@@ -56,4 +60,5 @@ export function PagedList<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.xl },
+  gridRow: { gap: SPACING.md },
 });

@@ -7,11 +7,14 @@ import { SkeletonBlock } from "./skeleton-block";
 
 interface Props {
   rowCount?: number;
+  /** Adds a block of this height above the rows. */
+  headerHeight?: number;
 }
 
-export function RowListSkeleton({ rowCount = 5 }: Props): ReactNode {
+export function RowListSkeleton({ rowCount = 5, headerHeight }: Props): ReactNode {
   return (
     <Skeleton>
+      {headerHeight !== undefined && <SkeletonBlock height={headerHeight} />}
       <RowGroup>
         {Array.from({ length: rowCount }, (_, rowIndex) => (
           <View key={rowIndex} style={styles.row}>

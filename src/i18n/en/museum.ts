@@ -12,7 +12,6 @@ export const museum = {
   otherExhibits: "Other exhibits",
   exhibitNumber: "No. {{number}}",
   markPlayed: "Heard {{name}}",
-  markedPlayed: "Marked as heard: {{name}}",
   keypad: {
     open: "Enter an exhibit number",
     title: "Exhibit number",

@@ -3,6 +3,8 @@ export const route = {
   hasSteps: "Has steps",
   noSteps: "No mapped steps",
   stops: "Stops",
+  stopCount_one: "{{count}} stop",
+  stopCount_other: "{{count}} stops",
   audio: "Audio",
   stopsTitle: "Along the way",
   omittedTitle: "Not on this route",

@@ -14,7 +14,6 @@ export const museum: Translation<"museum"> = {
   otherExhibits: "其他展品",
   exhibitNumber: "{{number}} 号",
   markPlayed: "已听{{name}}",
-  markedPlayed: "已标记为听过：{{name}}",
   keypad: {
     open: "输入展品编号",
     title: "展品编号",

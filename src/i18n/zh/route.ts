@@ -5,6 +5,7 @@ export const route: Translation<"route"> = {
   hasSteps: "有台阶",
   noSteps: "地图未标注台阶",
   stops: "站点",
+  stopCount_other: "{{count}} 站",
   audio: "讲解",
   stopsTitle: "沿途讲解",
   omittedTitle: "本路线不经过",

@@ -1,0 +1,60 @@
+import { useEventListener } from "expo";
+import { useVideoPlayer, VideoView } from "expo-video";
+import { useRef, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import type { VideoAdapterProps } from "./video-adapter";
+
+const POSITION_UPDATE_INTERVAL_SEC = 1;
+
+export function NativeVideo({ uri, startPositionSec, onFirstFrame, onError }: VideoAdapterProps): ReactNode {
+  const viewRef = useRef<VideoView>(null);
+  const hasStartedRef = useRef(false);
+  const isFullscreenRef = useRef(false);
+  // A failed player no longer reports its position.
+  const positionSecRef = useRef(startPositionSec);
+
+  const player = useVideoPlayer(uri, (newPlayer) => {
+    newPlayer.audioMixingMode = "doNotMix";
+    newPlayer.timeUpdateEventInterval = POSITION_UPDATE_INTERVAL_SEC;
+  });
+
+  /** The status returns to `readyToPlay` after each seek and stall, which must not undo the user's pause. */
+  function startPlaybackOnce(): void {
+    if (hasStartedRef.current) return;
+    hasStartedRef.current = true;
+    if (startPositionSec > 0) player.seekBy(startPositionSec);
+    player.play();
+  }
+
+  /** Native full screen covers the app, and would hide the error message. */
+  async function reportFailure(): Promise<void> {
+    if (isFullscreenRef.current) await viewRef.current?.exitFullscreen();
+    onError(positionSecRef.current);
+  }
+
+  useEventListener(player, "statusChange", ({ status }) => {
+    if (status === "readyToPlay") startPlaybackOnce();
+    if (status === "error") void reportFailure();
+  });
+  useEventListener(player, "timeUpdate", ({ currentTime }) => {
+    if (currentTime > 0) positionSecRef.current = currentTime;
+  });
+
+  return (
+    <VideoView
+      ref={viewRef}
+      player={player}
+      contentFit="contain"
+      fullscreenOptions={{ enable: true, orientation: "landscape", autoExitOnRotate: true }}
+      allowsVideoFrameAnalysis={false}
+      onFirstFrameRender={onFirstFrame}
+      onFullscreenEnter={() => (isFullscreenRef.current = true)}
+      onFullscreenExit={() => (isFullscreenRef.current = false)}
+      style={styles.video}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  video: { width: "100%", height: "100%" },
+});

@@ -1,0 +1,21 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import type { AreaSummary } from "@/api/types";
+import { useAreaAccess } from "@/hooks/area/useAreaAccess";
+import { Badge } from "../layout/badge";
+
+interface Props {
+  area: AreaSummary;
+}
+
+export function AccessBadge({ area }: Props): ReactNode {
+  const { t } = useTranslation();
+  const access = useAreaAccess(area);
+
+  if (access === "free") return <Badge label={t("area.access.free")} />;
+  if (access === "unlocked") return <Badge icon="lock-open-variant" label={t("area.access.unlocked")} />;
+  if (area.freeSpotCount === 0) return <Badge tone="accent" icon="lock" label={t("area.access.locked")} />;
+
+  const labelKey = area.type === "museum" ? "area.access.freeExhibits" : "area.access.freeSpots";
+  return <Badge tone="accent" icon="lock-open-variant" label={t(labelKey, { count: area.freeSpotCount })} />;
+}

@@ -1,0 +1,93 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import type { AreaSummary } from "@/api/types";
+import { BORDER_RADIUS, SPACING } from "@/constants/layout";
+import { getDistanceM } from "@/domain/geo/distance";
+import type { Position } from "@/domain/geo/position";
+import { useAppNavigation } from "@/hooks/app/useAppNavigation";
+import { useFormatters } from "@/hooks/app/useFormatters";
+import { useOpenGuide } from "@/hooks/area/useOpenGuide";
+import { joinCaption } from "@/utils/format";
+import { AccessBadge } from "../area/access-badge";
+import { formatSpotCount } from "../area/area-captions";
+import { Button } from "../form/button";
+import { Touchable } from "../form/touchable";
+import { AppText } from "../layout/app-text";
+import { Badge } from "../layout/badge";
+import { CoverImage } from "../layout/cover-image";
+
+export const FEATURED_CARD_HEIGHT = 228;
+
+interface Props {
+  area: AreaSummary;
+  userPosition: Position | null;
+  isUserInArea: boolean;
+}
+
+/** The card's button lies behind the text, so that Start is its sibling and not its child. */
+export function FeaturedAreaCard({ area, userPosition, isUserInArea }: Props): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const openGuide = useOpenGuide();
+  const { formatDistance, formatDuration } = useFormatters();
+  const remoteLocation = userPosition ? formatDistance(getDistanceM(userPosition, area.center)) : area.cityName;
+  const location = isUserInArea ? t("home.youAreHere") : remoteLocation;
+  const caption = joinCaption(formatSpotCount(t, area), formatDuration(area.visitDurationMin * 60));
+
+  return (
+    <View style={styles.card}>
+      <Touchable
+        role="button"
+        aria-label={joinCaption(area.name, location, caption)}
+        onPress={() => navigation.navigate("AreaDetail", { areaId: area.id })}
+        style={StyleSheet.absoluteFill}
+      >
+        <CoverImage url={area.coverUrl} style={StyleSheet.absoluteFill} />
+      </Touchable>
+      <View aria-hidden style={styles.badges}>
+        <Badge tone="surface" icon={isUserInArea ? "crosshairs-gps" : "map-marker"} label={location} />
+        <AccessBadge area={area} />
+      </View>
+      <View style={styles.footer}>
+        <View aria-hidden style={styles.text}>
+          <AppText variant="title" color="onImage" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+            {area.name}
+          </AppText>
+          <AppText variant="caption" color="onImage">
+            {caption}
+          </AppText>
+        </View>
+        {isUserInArea && (
+          <Button
+            variant="outlined"
+            icon="headphones"
+            label={t("home.start")}
+            aria-label={t("home.startArea", { areaName: area.name })}
+            onPress={() => openGuide(area)}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    minHeight: FEATURED_CARD_HEIGHT,
+    justifyContent: "space-between",
+    gap: 64,
+    padding: SPACING.md,
+    borderRadius: BORDER_RADIUS,
+    overflow: "hidden",
+  },
+  badges: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    gap: SPACING.xs,
+    pointerEvents: "none",
+  },
+  footer: { flexDirection: "row", alignItems: "flex-end", gap: SPACING.md, pointerEvents: "box-none" },
+  text: { flex: 1, pointerEvents: "none" },
+});

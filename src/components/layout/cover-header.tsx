@@ -1,0 +1,66 @@
+import { useIsFocused } from "@react-navigation/native";
+import { LinearGradient } from "expo-linear-gradient";
+import { StatusBar } from "expo-status-bar";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { MIN_TOUCH_SIZE, SCREEN_PADDING, SPACING } from "@/constants/layout";
+import { useAppNavigation } from "@/hooks/app/useAppNavigation";
+import { useColors } from "@/hooks/app/useColors";
+import { IconButton } from "../form/icon-button";
+import { AppText } from "./app-text";
+
+const FADE_DURATION_MS = 160;
+
+interface Props {
+  title: string;
+  /** True once the cover has scrolled away: the header turns opaque and shows `title`. */
+  isOpaque: boolean;
+  actions?: ReactNode;
+}
+
+/** Floats over a cover image, and keeps Back in reach while the screen scrolls. */
+export function CoverHeader({ title, isOpaque, actions }: Props): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const navigation = useAppNavigation();
+  const isFocused = useIsFocused();
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: withTiming(isOpaque ? 1 : 0, { duration: FADE_DURATION_MS }) }));
+  const colorStyle = { backgroundColor: colors.background, borderColor: colors.outlineVariant };
+
+  return (
+    <View style={[styles.header, isOpaque ? null : styles.transparent, { paddingTop: insets.top + SPACING.sm }]}>
+      {isFocused && !isOpaque && <StatusBar style="light" />}
+      <LinearGradient colors={[colors.backdrop, "transparent"]} style={[styles.layer, { height: insets.top * 1.5 }]} />
+      <Animated.View style={[styles.layer, styles.background, colorStyle, fadeStyle]} />
+      <IconButton variant="floating" icon="arrow-left" label={t("common.back")} onPress={() => navigation.goBack()} />
+      <Animated.View aria-hidden style={[styles.title, fadeStyle]}>
+        <AppText variant="section" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          {title}
+        </AppText>
+      </Animated.View>
+      {actions}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    position: "absolute",
+    zIndex: 1,
+    top: 0,
+    left: 0,
+    right: 0,
+    flexDirection: "row",
+    gap: SPACING.md,
+    paddingHorizontal: SCREEN_PADDING,
+    paddingBottom: SPACING.sm,
+  },
+  transparent: { pointerEvents: "box-none" },
+  layer: { position: "absolute", top: 0, left: 0, right: 0, pointerEvents: "none" },
+  background: { bottom: 0, borderBottomWidth: 1 },
+  title: { flex: 1, height: MIN_TOUCH_SIZE, justifyContent: "center", pointerEvents: "none" },
+});

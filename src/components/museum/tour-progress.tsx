@@ -1,0 +1,71 @@
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import type { Area } from "@/api/types";
+import { SPACING } from "@/constants/layout";
+import { useFormatters } from "@/hooks/app/useFormatters";
+import { useMuseumTour, type TourAction } from "@/hooks/museum/useMuseumTour";
+import { Button } from "../form/button";
+import { ConfirmDialog } from "../form/confirm-dialog";
+import { AppText } from "../layout/app-text";
+import { Callout } from "../layout/callout";
+import type { IconName } from "../layout/icon";
+import { ProgressBar } from "../layout/progress-bar";
+
+const ACTION_ICONS: Record<TourAction, IconName> = {
+  playInOrder: "playlist-play",
+  pause: "pause",
+  resume: "play",
+  unlockRest: "lock-open-variant",
+  restart: "restart",
+};
+
+interface Props {
+  area: Area;
+}
+
+export function TourProgress({ area }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatters();
+  const [isConfirmingRestart, setIsConfirmingRestart] = useState(false);
+  const { playedCount, remainingDurationSec, action, performAction } = useMuseumTour(area);
+  const progressText = t("museum.progress", { playedCount, exhibitCount: area.spotCount });
+  const remainingText = t("museum.remaining", { duration: formatDuration(remainingDurationSec) });
+
+  function confirmRestart(): void {
+    setIsConfirmingRestart(false);
+    performAction();
+  }
+
+  return (
+    <Callout>
+      <View style={styles.row}>
+        <View style={styles.text}>
+          <AppText variant="row">{progressText}</AppText>
+          <AppText variant="caption">{playedCount === area.spotCount ? t("museum.complete") : remainingText}</AppText>
+        </View>
+        <Button
+          icon={ACTION_ICONS[action]}
+          label={t(`museum.${action}`)}
+          onPress={action === "restart" ? () => setIsConfirmingRestart(true) : performAction}
+          style={styles.button}
+        />
+      </View>
+      <ProgressBar fraction={playedCount / area.spotCount} label={progressText} height={6} trackColor="surface" />
+      <ConfirmDialog
+        isVisible={isConfirmingRestart}
+        title={t("museum.restartTitle")}
+        message={t("museum.restartMessage")}
+        confirmLabel={t("museum.restart")}
+        onConfirm={confirmRestart}
+        onCancel={() => setIsConfirmingRestart(false)}
+      />
+    </Callout>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.sm },
+  text: { flexGrow: 4, flexShrink: 1, gap: 2 },
+  button: { flexGrow: 1, flexShrink: 1 },
+});

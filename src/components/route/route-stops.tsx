@@ -1,0 +1,35 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import type { Area, Route } from "@/api/types";
+import { SpotRow } from "../area/spot-row";
+import { GroupedSectionList } from "../layout/grouped-section-list";
+import { RouteSummary } from "./route-summary";
+
+interface Props {
+  area: Area;
+  route: Route;
+}
+
+export function RouteStops({ area, route }: Props): ReactNode {
+  const { t } = useTranslation();
+  const stops = route.spotIds.flatMap((spotId) => area.spots.find((spot) => spot.id === spotId) ?? []);
+  const omittedSpots = area.spots.filter((spot) => !route.spotIds.includes(spot.id));
+  const sections = [
+    { title: t("route.stopsTitle"), data: stops },
+    { title: t("route.omittedTitle"), data: omittedSpots },
+  ];
+
+  return (
+    <GroupedSectionList
+      header={<RouteSummary area={area} route={route} stops={stops} />}
+      sections={sections.filter((section) => section.data.length > 0)}
+      renderRow={(spot, index) => (
+        <SpotRow
+          area={area}
+          spot={spot}
+          caption={route.spotIds.includes(spot.id) ? t("route.stopNumber", { number: index + 1 }) : null}
+        />
+      )}
+    />
+  );
+}

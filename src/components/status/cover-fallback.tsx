@@ -1,0 +1,40 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { SCREEN_PADDING, SPACING } from "@/constants/layout";
+import { CoverHeader } from "../layout/cover-header";
+import { COVER_HEIGHT } from "../layout/cover-list";
+import { Screen } from "../layout/screen";
+import { Skeleton } from "../skeletons/skeleton";
+import { SkeletonBlock } from "../skeletons/skeleton-block";
+import { ScreenFallback } from "./screen-fallback";
+
+interface Props {
+  query: UseQueryResult;
+}
+
+/** The loading and error states of a screen that shows a `CoverList`. */
+export function CoverFallback({ query }: Props): ReactNode {
+  const insets = useSafeAreaInsets();
+  if (query.error) return <ScreenFallback query={query} />;
+
+  return (
+    <Screen isFullBleed>
+      <CoverHeader title="" isOpaque={false} />
+      <Skeleton style={styles.skeleton}>
+        <SkeletonBlock height={insets.top + COVER_HEIGHT} borderRadius={0} />
+        <View style={styles.sections}>
+          <SkeletonBlock height={132} />
+          <SkeletonBlock width="40%" height={20} />
+          <SkeletonBlock height={256} />
+        </View>
+      </Skeleton>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { flex: 1, gap: SPACING.lg, overflow: "hidden" },
+  sections: { gap: SPACING.lg, paddingHorizontal: SCREEN_PADDING },
+});

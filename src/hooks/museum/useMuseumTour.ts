@@ -1,0 +1,57 @@
+import { useAtomValue } from "jotai";
+import type { Area } from "@/api/types";
+import { currentTrackAtom, playbackStatusAtom } from "@/atoms/playback-atoms";
+import { getNarrationDurationSec } from "@/domain/catalog/narration-duration";
+import { groupByHall } from "@/domain/museum/halls";
+import { toSpotTrack } from "@/services/playback/playable-tracks";
+import { useServices } from "../app/useServices";
+import { useAccess } from "../membership/useAccess";
+import { useRunWithAccess } from "../membership/useRunWithAccess";
+import { useSpotStates } from "../visit/useSpotStates";
+
+export type TourAction = "playInOrder" | "pause" | "resume" | "unlockRest" | "restart";
+
+interface MuseumTour {
+  playedCount: number;
+  remainingDurationSec: number;
+  action: TourAction;
+  performAction: () => void;
+}
+
+/** The progress of a museum visit, and the one action that continues it. */
+export function useMuseumTour(area: Area): MuseumTour {
+  const { playback, visits } = useServices();
+  const runWithAccess = useRunWithAccess();
+  const spotStates = useSpotStates(area.id);
+  const currentTrack = useAtomValue(currentTrackAtom);
+  const playbackStatus = useAtomValue(playbackStatusAtom);
+
+  const exhibits = groupByHall(area.spots).flatMap((hall) => hall.exhibits);
+  const remainingExhibits = exhibits.filter((exhibit) => spotStates[exhibit.id] !== "played");
+  const remainingTracks = remainingExhibits.map((exhibit) => toSpotTrack(area, exhibit));
+  const remainingContent = { isFree: remainingTracks.some(({ track }) => track.isFree), areaId: area.id };
+  const access = useAccess(remainingContent);
+
+  function getAction(): TourAction {
+    const isPlaylistActive = currentTrack?.trigger === "playlist" && currentTrack.areaId === area.id;
+    if (isPlaylistActive) return playbackStatus === "paused" || playbackStatus === "failed" ? "resume" : "pause";
+    if (remainingExhibits.length === 0) return "restart";
+    return access === "locked" ? "unlockRest" : "playInOrder";
+  }
+
+  const action = getAction();
+
+  function performAction(): void {
+    if (action === "pause") playback.pausePlayback();
+    else if (action === "resume") playback.resumePlayback();
+    else if (action === "restart") visits.clearVisit(area.id);
+    else runWithAccess(remainingContent, () => playback.playInOrder(remainingTracks));
+  }
+
+  return {
+    playedCount: exhibits.length - remainingExhibits.length,
+    remainingDurationSec: getNarrationDurationSec(remainingExhibits, area.tracks),
+    action,
+    performAction,
+  };
+}

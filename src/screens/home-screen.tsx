@@ -1,0 +1,58 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { RefreshControl } from "react-native";
+import { CityCarousel } from "@/components/home/city-carousel";
+import { CurrentCityButton } from "@/components/home/current-city-button";
+import { EnableLocationCard } from "@/components/home/enable-location-card";
+import { HomeAreaSection } from "@/components/home/home-area-section";
+import { ResumeVisitCard } from "@/components/home/resume-visit-card";
+import { SearchButton } from "@/components/home/search-button";
+import { Logo } from "@/components/layout/logo";
+import { Screen } from "@/components/layout/screen";
+import { ScrollContent } from "@/components/layout/scroll-content";
+import { TabHeader } from "@/components/layout/tab-header";
+import { useColors } from "@/hooks/app/useColors";
+import { useIsOnline } from "@/hooks/app/useIsOnline";
+import { useHomeAreas } from "@/hooks/home/useHomeAreas";
+import { useRefresh } from "@/hooks/home/useRefresh";
+
+export function HomeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const isOnline = useIsOnline();
+  const areasQuery = useHomeAreas();
+  const { isRefreshing, refreshQueries } = useRefresh();
+
+  const header = (
+    <TabHeader
+      title={t("home.title")}
+      leading={<Logo size={34} />}
+      actions={isOnline && areasQuery.data && <CurrentCityButton homeAreas={areasQuery.data} />}
+    />
+  );
+  const refreshControl = (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={refreshQueries}
+      tintColor={colors.primary}
+      colors={[colors.primary]}
+      progressBackgroundColor={colors.surface}
+    />
+  );
+
+  return (
+    <Screen header={header}>
+      <ScrollContent refreshControl={refreshControl}>
+        <SearchButton />
+        <ResumeVisitCard />
+        {isOnline && (
+          <>
+            <EnableLocationCard />
+            <HomeAreaSection query={areasQuery} />
+            <CityCarousel />
+          </>
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/components/form/button";
+import { Screen } from "@/components/layout/screen";
+import { ScreenHeader } from "@/components/layout/screen-header";
+import { ROUTE_MAP_HEIGHT } from "@/components/route/route-map";
+import { RouteStops } from "@/components/route/route-stops";
+import { RowListSkeleton } from "@/components/skeletons/row-list-skeleton";
+import { ScreenFallback } from "@/components/status/screen-fallback";
+import type { ScreenProps } from "@/constants/routes";
+import { useArea } from "@/hooks/area/useArea";
+import { NotFoundScreen } from "./not-found-screen";
+
+export function RouteScreen({ navigation, route: { params } }: ScreenProps<"Route">): ReactNode {
+  const { t } = useTranslation();
+  const areaQuery = useArea(params.areaId);
+  const area = areaQuery.data;
+  if (!area) return <ScreenFallback query={areaQuery} skeleton={<RowListSkeleton headerHeight={ROUTE_MAP_HEIGHT} />} />;
+
+  const route = area.routes.find(({ id }) => id === params.routeId);
+  if (!route) return <NotFoundScreen />;
+
+  return (
+    <Screen
+      header={<ScreenHeader title={route.name} />}
+      footer={<Button icon="walk" label={t("route.start")} onPress={() => navigation.navigate("GuideMap", params)} />}
+    >
+      <RouteStops area={area} route={route} />
+    </Screen>
+  );
+}
