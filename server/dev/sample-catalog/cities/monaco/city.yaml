@@ -32,4 +32,9 @@ guides:
       en: The saint and the burning boat
       zh: 圣女与燃烧的小船
 
-videos: []
+videos:
+  - id: monaco-from-dawn-to-dark
+    title:
+      en: Monaco from dawn to dark
+      zh: 摩纳哥的晨与夜
+    isPreview: true
