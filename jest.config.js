@@ -3,7 +3,7 @@ const UNCOMPILED_PACKAGES = [
   "@?expo",
   "@react-navigation",
   "standard-navigation",
-  "@sentry/react-native",
+  "@sentry",
   "@gorhom",
   "@miblanchard",
   "@notifee",

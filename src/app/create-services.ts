@@ -6,6 +6,7 @@ import { createConnectivityService } from "@/services/connectivity/connectivity-
 import { createDownloadService } from "@/services/downloads/download-service";
 import { createPackageStore } from "@/services/downloads/package-store";
 import { createTrackStore } from "@/services/downloads/track-store";
+import { createHistoryService } from "@/services/history/history-service";
 import { createEntitlementService } from "@/services/membership/entitlement-service";
 import { createPurchaseService } from "@/services/membership/purchase-service";
 import type { Services } from "@/services/services";
@@ -28,6 +29,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
   const catalog = createCatalogService(context, { packages, tracks });
   const guideServices = await createGuideServices(context, { catalog, entitlement, settings });
   const walking = createWalkingService(context, { catalog, connectivity, settings });
+  const history = createHistoryService(context, { auth, historyRecorder: guideServices.historyRecorder, session });
 
   return {
     ...context,
@@ -37,6 +39,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     connectivity,
     downloads,
     entitlement,
+    history,
     purchases,
     session,
     settings,

@@ -9,6 +9,7 @@ export const QUERY_KEYS = {
   cityList: (language: Language) => ["city-list", language] as const,
   search: (query: string, language: Language) => ["search", query, language] as const,
   videoPlayback: (videoId: string, language: Language) => ["video-playback", videoId, language] as const,
+  allHistories: ["history"] as const,
   history: (ownerId: string) => ["history", ownerId] as const,
   plans: (language: Language) => ["plans", language] as const,
   currentPosition: (isLocationAvailable: boolean) => ["current-position", isLocationAvailable] as const,

@@ -2,11 +2,13 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
 import { Portal } from "react-native-paper";
 import type { RootStackParamList } from "@/constants/routes";
+import { AboutScreen } from "@/screens/about-screen";
 import { AreaDetailScreen } from "@/screens/area-detail-screen";
 import { AreaListScreen } from "@/screens/area-list-screen";
 import { CityListScreen } from "@/screens/city-list-screen";
 import { CityScreen } from "@/screens/city-screen";
 import { ExhibitListScreen } from "@/screens/exhibit-list-screen";
+import { HistoryScreen } from "@/screens/history-screen";
 import { MembershipScreen } from "@/screens/membership-screen";
 import { NotFoundScreen } from "@/screens/not-found-screen";
 import { RouteScreen } from "@/screens/route-screen";
@@ -35,6 +37,8 @@ export function RootStack(): ReactNode {
       <Stack.Screen name="Video" component={VideoScreen} options={{ animation: "fade" }} />
       <Stack.Screen name="Membership" component={MembershipScreen} options={{ animation: "slide_from_bottom" }} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="History" component={HistoryScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="NotFound" component={NotFoundScreen} />
     </Stack.Navigator>
   );

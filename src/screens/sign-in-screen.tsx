@@ -36,7 +36,7 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactNode {
   }
 
   return (
-    <Screen header={<ScreenHeader title={t("account.signIn")} />}>
+    <Screen hasMiniPlayer={false} header={<ScreenHeader title={t("account.signIn")} />}>
       {step.kind === "code" ? (
         <ScrollContent>
           <CodeForm

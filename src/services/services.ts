@@ -7,6 +7,7 @@ import type { ConnectivityService } from "./connectivity/connectivity-service";
 import type { DownloadService } from "./downloads/download-service";
 import type { DriveService } from "./drive/drive-service";
 import type { DriveStoryService } from "./drive/drive-story-service";
+import type { HistoryService } from "./history/history-service";
 import type { LocationService } from "./location/location-service";
 import type { EntitlementService } from "./membership/entitlement-service";
 import type { PurchaseService } from "./membership/purchase-service";
@@ -33,6 +34,7 @@ export interface Services extends ServiceContext, GuideServices {
   connectivity: ConnectivityService;
   downloads: DownloadService;
   entitlement: EntitlementService;
+  history: HistoryService;
   purchases: PurchaseService;
   session: SessionService;
   settings: SettingsService;

@@ -18,7 +18,7 @@ export function MembershipLayout({ children, footer }: Props): ReactNode {
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
   return (
-    <Screen isFullBleed footer={footer}>
+    <Screen isFullBleed hasMiniPlayer={false} footer={footer}>
       <ScrollContent>{children}</ScrollContent>
       <View style={[styles.closeButton, { top: insets.top + SPACING.xs }]}>
         <IconButton variant="floating" icon="close" label={t("common.close")} onPress={() => navigation.goBack()} />

@@ -1,0 +1,21 @@
+import type { Adapters } from "@/adapters/adapters";
+import type { Billing } from "@/adapters/billing/billing";
+import { createServerBilling } from "@/adapters/billing/server-billing";
+import { createServices } from "@/app/create-services";
+import { createFakeAdapters } from "./create-fake-adapters";
+import { serveAccounts, SIGN_IN_CODE } from "./serve-accounts";
+
+export const PAID_CONTENT = { isFree: false, areaId: "le-rocher" };
+
+export function overrideBilling(methods: Partial<Billing>): Pick<Adapters, "createBilling"> {
+  return { createBilling: (api) => ({ ...createServerBilling(api), ...methods }) };
+}
+
+/** A fresh install on a fake API that has accounts. */
+export async function createAccountFixture(adapterOverrides: Partial<Adapters> = {}) {
+  const adapters = Object.assign(createFakeAdapters(), adapterOverrides);
+  const server = serveAccounts(adapters);
+  const services = await createServices(adapters);
+  const signIn = (email = "ana@example.com") => services.auth.signInWithCode(email, SIGN_IN_CODE);
+  return { ...services, adapters, server, services, signIn };
+}
