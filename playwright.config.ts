@@ -5,7 +5,7 @@ const STARTUP_TIMEOUT_MS = 600_000;
 
 const TEST_SERVERS = [
   {
-    command: "node server/dev/temporary-server.ts",
+    command: "node server/test/e2e-server.ts",
     env: { PORT: new URL(API_URL).port, INBOX_PORT: new URL(INBOX_URL).port, HOST: "127.0.0.1", LOG_LEVEL: "error" },
     url: `${API_URL}/health`,
     timeout: STARTUP_TIMEOUT_MS,
