@@ -9,7 +9,7 @@ export function buildPosition(x, y) {
   return roundPosition({ lat: ORIGIN.lat + y / METERS_PER_DEGREE, lng: ORIGIN.lng + x / METERS_PER_LNG_DEGREE });
 }
 
-export function convertToGridPoint({ lat, lng }) {
+function convertToGridPoint({ lat, lng }) {
   const point = [(lng - ORIGIN.lng) * METERS_PER_LNG_DEGREE, (lat - ORIGIN.lat) * METERS_PER_DEGREE];
   // Adding 0 turns -0 into 0.
   return point.map((meters) => Math.round(meters) + 0);

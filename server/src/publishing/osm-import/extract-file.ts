@@ -14,26 +14,34 @@ const fileInfoSchema = z.object({
   data: z.object({
     bbox: boxSchema.optional(),
     objects_ordered: z.boolean(),
+    multiple_versions: z.boolean().optional(),
     count: z.object({ nodes: z.number() }),
   }),
 });
 
 export interface Extract {
-  /** An absolute path to a file that is sorted by type and id, as osmium and Valhalla require. */
+  /** An absolute path to a file that is sorted and has one version of each object, as osmium and Valhalla require. */
   filePath: string;
   bounds: Bounds;
 }
 
-/** Reads the whole file, so a truncated one fails here. An unsorted one is sorted into `workDirectory`. */
+/** Returns the path of a copy of the sorted file `filePath` that has only the newest version of each object. */
+export async function removeOldVersions(filePath: string, workDirectory: string): Promise<string> {
+  const outputPath = path.join(workDirectory, `${randomUUID()}.osm.pbf`);
+  await runOsmium("time-filter", filePath, ["--output", outputPath]);
+  return outputPath;
+}
+
+/** Reads the whole file, so a truncated one fails here. An unsorted or merged one is rewritten in `workDirectory`. */
 export async function prepareExtract(inputPath: string, workDirectory: string): Promise<Extract> {
   const filePath = path.resolve(inputPath);
   const output = await runOsmium("fileinfo", filePath, ["--extended", "--no-crc", "--json"]);
   const { header, data } = fileInfoSchema.parse(JSON.parse(output));
   const bounds = header.boxes[0] ?? data.bbox;
   if (!bounds || data.count.nodes === 0) throw new OperatorError(`${filePath} has no nodes.`);
-  if (data.objects_ordered) return { filePath, bounds };
+  if (data.objects_ordered && !data.multiple_versions) return { filePath, bounds };
 
   const sortedPath = path.join(workDirectory, `${randomUUID()}.osm.pbf`);
   await runOsmium("sort", filePath, ["--output", sortedPath]);
-  return { filePath: sortedPath, bounds };
+  return { filePath: await removeOldVersions(sortedPath, workDirectory), bounds };
 }

@@ -4,7 +4,7 @@ import fs from "node:fs/promises";
 import path from "node:path";
 import { pipeline } from "node:stream/promises";
 import type { Bounds } from "../../geo/bounds.ts";
-import type { Extract } from "./extract-file.ts";
+import { removeOldVersions, type Extract } from "./extract-file.ts";
 import { runOsmium } from "./osmium.ts";
 
 /** Two extracts are editions of one region when their boxes have this share of the larger one in common. */
@@ -65,8 +65,6 @@ export async function mergeExtracts(filePaths: string[], workDirectory: string):
   if (otherPaths.length === 0) return firstPath;
 
   const historyPath = path.join(workDirectory, "merged.osh.pbf");
-  const mergedPath = path.join(workDirectory, "merged.osm.pbf");
   await runOsmium("merge", firstPath, [...otherPaths, "--with-history", "--output", historyPath]);
-  await runOsmium("time-filter", historyPath, ["--output", mergedPath]);
-  return mergedPath;
+  return removeOldVersions(historyPath, workDirectory);
 }

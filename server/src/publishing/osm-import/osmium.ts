@@ -8,6 +8,8 @@ import type { OsmTags } from "../path-network/way-rules.ts";
 
 const GEOJSON_OPTIONS = ["-f", "geojsonseq", "-x", "print_record_separator=false", "--add-unique-id", "type_id"];
 const TRUNCATION_PATTERN = /unexpected EOF|blob contains no data|no element found|unclosed token/;
+/** With its default of 20 blocks a queue, osmium buffers 500 MB ahead of a slower reader. */
+const QUEUE_LIMITS = { OSMIUM_MAX_OUTPUT_QUEUE_SIZE: "2", OSMIUM_MAX_OSMDATA_QUEUE_SIZE: "4" };
 
 export interface OsmFeature extends Feature<Point | LineString | MultiPolygon, OsmTags> {
   /** Such as `way/123`. */
@@ -16,7 +18,10 @@ export interface OsmFeature extends Feature<Point | LineString | MultiPolygon, O
 
 /** Yields the output lines of `osmium COMMAND FILE OPTIONS...`, and then throws if it reported an error. */
 export async function* streamOsmiumLines(command: string, filePath: string, options: string[]): AsyncGenerator<string> {
-  const child = spawn("osmium", [command, filePath, ...options], { stdio: ["ignore", "pipe", "pipe"] });
+  const child = spawn("osmium", [command, filePath, ...options], {
+    env: { ...process.env, ...QUEUE_LIMITS },
+    stdio: ["ignore", "pipe", "pipe"],
+  });
   try {
     await once(child, "spawn");
   } catch (error) {
@@ -56,6 +61,7 @@ function convertFeatureId(osmiumId: string): string {
 /** A closed way without an `area` tag is yielded twice: as a LineString and as a MultiPolygon. */
 export async function* streamOsmFeatures(filePath: string, exportOptions: string[] = []): AsyncGenerator<OsmFeature> {
   for await (const line of streamOsmiumLines("export", filePath, [...GEOJSON_OPTIONS, ...exportOptions])) {
+    if (line === "") continue;
     const feature = JSON.parse(line) as OsmFeature;
     yield { ...feature, id: convertFeatureId(feature.id) };
   }

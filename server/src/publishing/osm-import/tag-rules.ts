@@ -12,7 +12,7 @@ export const OUTLINE_TAG_FILTERS = [
   "shop=ticket",
 ];
 
-export type GateKind = "entrance" | "exit";
+type GateKind = "entrance" | "exit";
 
 export function getPlaceKind(tags: OsmTags): PlaceKind | null {
   if (tags.tourism === "hotel") return "hotel";

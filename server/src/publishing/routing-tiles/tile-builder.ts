@@ -11,6 +11,9 @@ import { createValhallaConfig, getTileDirectory, loadValhalla } from "../../modu
 import { OperatorError } from "../../operator-error.ts";
 import type { CatalogStorage } from "../catalog-store/publication.ts";
 
+/** How the builder aborts on input without a routable way. The correct result is a directory without tiles. */
+const NO_ROUTABLE_WAY_ERROR = "edge_shapes.bin: No such file";
+
 /** `unavailable` means that Valhalla cannot run on this platform. */
 export type TileStatus = "built" | "unchanged" | "unavailable";
 
@@ -31,6 +34,7 @@ async function runTileBuilder(osmFilePath: string, tileDirectory: string): Promi
   try {
     await promisify(execFile)(builderPath, ["--config", configPath, osmFilePath]);
   } catch (error) {
+    if (String(error).includes(NO_ROUTABLE_WAY_ERROR)) return;
     throw new OperatorError(`Cannot build routing tiles; the previous ones still serve. ${String(error)}`);
   }
 }
