@@ -11,14 +11,14 @@ import type { GuideServices, Services } from "@/services/services";
 
 export async function createGuideServices(
   context: ServiceContext,
-  { catalog, entitlement, settings }: Pick<Services, "catalog" | "entitlement" | "settings">,
+  { catalog, downloads, entitlement, settings }: Pick<Services, "catalog" | "downloads" | "entitlement" | "settings">,
 ): Promise<GuideServices> {
   const location = await createLocationService(context, { settings });
   const playback = await createPlaybackService(context, { catalog, entitlement });
   const visits = await createVisitService(context, { playback });
   const historyRecorder = await createHistoryRecorder(context, { playback, visits });
   const guideSession = createGuideSession(context, { location, playback });
-  const driveStories = createDriveStoryService(context, { entitlement });
+  const driveStories = createDriveStoryService(context, { downloads, entitlement });
   const drive = await createDriveService(context, { driveStories, guideSession, location, playback });
   const autoPlay = await createAutoPlayService(context, {
     catalog,

@@ -27,7 +27,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
   const tracks = await createTrackStore(context);
   const downloads = await createDownloadService(context, { connectivity, entitlement, packages, tracks });
   const catalog = createCatalogService(context, { packages, tracks });
-  const guideServices = await createGuideServices(context, { catalog, entitlement, settings });
+  const guideServices = await createGuideServices(context, { catalog, downloads, entitlement, settings });
   const walking = createWalkingService(context, { catalog, connectivity, settings });
   const history = createHistoryService(context, { auth, historyRecorder: guideServices.historyRecorder, session });
 

@@ -65,8 +65,8 @@ export function selectStoryToStart(snapshot: DriveSnapshot): DriveStory | null {
   return rankPendingStories(snapshot)[0]?.story ?? null;
 }
 
-/** The stories likeliest to play next: the pending ones, then the `aheadCount` nearest ahead, each group ranked. */
-export function findUpcomingStories(snapshot: DriveSnapshot, aheadCount: number): RankedStory[] {
+/** The stories likeliest to play next: up to `maxCount` pending ones, then up to `maxCount` ahead. */
+export function findUpcomingStories(snapshot: DriveSnapshot, maxCount: number): RankedStory[] {
   const { motion, storyIndex, records, routeStoryIds, isStoryAccessible } = snapshot;
 
   function isUpcoming(story: DriveStory): boolean {
@@ -74,6 +74,6 @@ export function findUpcomingStories(snapshot: DriveSnapshot, aheadCount: number)
     return canStoryTrigger(records, story.id) && isStoryAccessible(story);
   }
 
-  const storiesAhead = storyIndex.findNearest(motion.position, aheadCount, isUpcoming);
-  return [...rankPendingStories(snapshot), ...rankStories(storiesAhead, motion, routeStoryIds)];
+  const storiesAhead = storyIndex.findNearest(motion.position, maxCount, isUpcoming);
+  return [...rankPendingStories(snapshot).slice(0, maxCount), ...rankStories(storiesAhead, motion, routeStoryIds)];
 }

@@ -96,6 +96,7 @@ export function createDriveGuide(
 
     const upcomingStories = findUpcomingStories(getSnapshot(motion), LOOKAHEAD_STORY_COUNT);
     store.set(nextStoryAtom, upcomingStories[0] ?? null);
+    feed.prefetchStories(upcomingStories.map((upcoming) => upcoming.story));
   }
 
   function handleAccurateFix(fix: LocationFix): void {

@@ -8,6 +8,7 @@ import { deduplicateStories, type DriveStory } from "@/domain/drive/drive-story"
 import { encodeRouteSections } from "@/domain/drive/route-encoding";
 import { getDistanceM } from "@/domain/geo/distance";
 import type { Position } from "@/domain/geo/position";
+import type { DownloadService } from "../downloads/download-service";
 import type { EntitlementService } from "../membership/entitlement-service";
 import type { ServiceContext } from "../service-context";
 
@@ -30,6 +31,8 @@ export interface DriveStoryService {
   /** Stores the stories along `paths`, and the audio of the accessible ones. */
   storeStoriesAlongPaths: (ownerKey: string, paths: Position[][]) => Promise<DriveStory[]>;
   storeStoryList: (ownerKey: string, stories: DriveStory[]) => Promise<void>;
+  /** Adds the audio and the images of the accessible stories to those that `ownerKey` holds. */
+  storeStoryMedia: (ownerKey: string, stories: DriveStory[]) => Promise<void>;
   /** Null until `ownerKey` has stored a list. */
   getStoredStories: (ownerKey: string) => Promise<DriveStory[] | null>;
   listStoredStories: () => Promise<DriveStory[]>;
@@ -38,7 +41,7 @@ export interface DriveStoryService {
 
 export function createDriveStoryService(
   { api, database, store }: ServiceContext,
-  { entitlement }: { entitlement: EntitlementService },
+  { downloads, entitlement }: { downloads: DownloadService; entitlement: EntitlementService },
 ): DriveStoryService {
   const repository = createStoredStoryRepository(database);
 
@@ -83,6 +86,13 @@ export function createDriveStoryService(
     return entitlement.getAccess({ isFree: story.track.isFree, areaId: null }) === "granted";
   }
 
+  function storeStoryMedia(ownerKey: string, stories: DriveStory[]): Promise<void> {
+    const tracks = stories
+      .filter(isStoryAccessible)
+      .map(({ audioId, imageUrl, thumbnailUrl }) => ({ trackId: audioId, imageUrls: [imageUrl, thumbnailUrl] }));
+    return downloads.storeTracks(ownerKey, tracks, store.get(languageAtom));
+  }
+
   return {
     async listStories(query) {
       const { position, category, cursor } = query;
@@ -101,12 +111,17 @@ export function createDriveStoryService(
     isStoryAccessible,
     async storeStoriesAlongPaths(ownerKey, paths) {
       const stories = await fetchStoriesAlongPaths(paths);
+      await storeStoryMedia(ownerKey, stories);
+      // The list is written last, so a stored list means that its audio is stored too.
       await repository.writeStories(ownerKey, stories);
       return stories;
     },
     storeStoryList: repository.writeStories,
+    storeStoryMedia,
     getStoredStories: repository.readStories,
     listStoredStories,
-    releaseStories: repository.deleteStories,
+    async releaseStories(ownerKey) {
+      await Promise.all([repository.deleteStories(ownerKey), downloads.releaseTracks(ownerKey)]);
+    },
   };
 }

@@ -18,6 +18,8 @@ interface StoryFeed {
   getRouteStoryIds: () => ReadonlySet<string>;
   /** Fetches whatever is out of date for this position, destination and narration language. */
   updateStories: (position: Position, destination: DriveDestination | null) => void;
+  /** Downloads the audio of `stories`, so that they play where there is no signal. */
+  prefetchStories: (stories: DriveStory[]) => void;
   /** Keeps a late response from being stored after the drive. */
   closeFeed: () => void;
 }
@@ -27,6 +29,8 @@ export function createStoryFeed(context: ServiceContext, driveStories: DriveStor
   const { store, reportError } = context;
   const runNearbyTask = createTaskThrottle(context);
   const runRouteTask = createTaskThrottle(context);
+  const runPrefetchTask = createTaskThrottle(context);
+  const prefetchedLanguagesByStoryId = new Map<string, Language>();
   const storyLists: Record<"stored" | "route" | "nearby", DriveStory[]> = { stored: [], route: [], nearby: [] };
   let nearbyQuery: { position: Position; language: Language } | null = null;
   let routeQuery: { destination: DriveDestination | null; language: Language } | null = null;
@@ -71,6 +75,15 @@ export function createStoryFeed(context: ServiceContext, driveStories: DriveStor
       if (routeQuery?.language !== language || routeQuery.destination !== destination) {
         runRouteTask(() => loadRouteStories(position, destination, language));
       }
+    },
+    prefetchStories(stories) {
+      const language = store.get(languageAtom);
+      const missingStories = stories.filter((story) => prefetchedLanguagesByStoryId.get(story.id) !== language);
+      if (missingStories.length === 0) return;
+      runPrefetchTask(async () => {
+        await driveStories.storeStoryMedia(DRIVE_OWNER_KEY, missingStories);
+        for (const story of missingStories) prefetchedLanguagesByStoryId.set(story.id, language);
+      });
     },
     closeFeed() {
       isClosed = true;

@@ -1,4 +1,4 @@
-import { guideModeAtom } from "@/atoms/location-atoms";
+import { guideModeAtom, latestFixAtom } from "@/atoms/location-atoms";
 import type { LocationFix } from "@/domain/location/fix";
 import type { GuideMode } from "@/domain/location/guide-mode";
 import { STATIONARY_TIMEOUT_MS, updateMovement, type Movement } from "@/domain/location/movement";
@@ -77,7 +77,7 @@ export function createGuideSession(
       interruptSession();
       session = {
         guide,
-        movement: { position: null, movedAtMs: clock.getNowMs() },
+        movement: { position: store.get(latestFixAtom), movedAtMs: clock.getNowMs() },
         subscriptions: [location.watchFixes(), clock.startInterval(handleTick, STATUS_INTERVAL_MS)],
       };
       store.set(guideModeAtom, guide.mode);

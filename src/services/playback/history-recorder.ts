@@ -22,11 +22,6 @@ export interface HistoryRecorder {
   subscribe: (listener: () => void) => Unsubscribe;
 }
 
-/** A file URI is valid only on this installation. A downloaded file's path ends with its API-relative URL. */
-function toApiMediaUrl(url: string): string {
-  return url.slice(url.lastIndexOf("/media/"));
-}
-
 export async function createHistoryRecorder(
   { adapters: { clock }, database, store, reportError }: ServiceContext,
   { playback, visits }: { playback: PlaybackService; visits: VisitService },
@@ -56,7 +51,7 @@ export async function createHistoryRecorder(
       trackId: track.id,
       areaId,
       subtitle,
-      imageUrl: imageUrl && toApiMediaUrl(imageUrl),
+      imageUrl,
       isFree: track.isFree,
       playedAt: progress.updatedAt,
       heardInVisitId: areaId !== null && subject.kind === "spot" ? visits.getVisit(areaId).id : null,

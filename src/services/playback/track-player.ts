@@ -66,6 +66,11 @@ export function createTrackPlayer(
   function handleAudioFailure(): void {
     if (!currentAttempt) return;
     const { item, media, hasAdvanced } = currentAttempt;
+    if (isPaused()) {
+      // The source is loaded again when the user resumes.
+      replaceAttempt(item);
+      return;
+    }
     // Only an attempt that has played is renewed, so a wrong device clock cannot cause a retry loop.
     if (media && hasAdvanced && isUrlExpired(media)) startAttempt(item, false);
     else listeners.onFailure(media ? "audio" : "offline");
