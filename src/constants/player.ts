@@ -1,6 +1,9 @@
 /** The seek buttons' icons and labels show this number. */
 export const SEEK_STEP_SEC = 15;
 
+/** The least size of a playback control during a drive. */
+export const DRIVE_TOUCH_SIZE = 80;
+
 export const TRACK_ACTION_ICONS = {
   play: "play",
   resume: "play",

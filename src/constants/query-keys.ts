@@ -7,6 +7,8 @@ export const QUERY_KEYS = {
   homeAreas: (position: object | null, language: Language) => ["home-areas", position, language] as const,
   city: (cityId: string, language: Language) => ["city", cityId, language] as const,
   cityList: (language: Language) => ["city-list", language] as const,
+  storyLibrary: (filter: object, language: Language) => ["story-library", filter, language] as const,
+  drivePreview: (scope: object, language: Language) => ["drive-preview", scope, language] as const,
   search: (query: string, language: Language) => ["search", query, language] as const,
   videoPlayback: (videoId: string, language: Language) => ["video-playback", videoId, language] as const,
   allHistories: ["history"] as const,

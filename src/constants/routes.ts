@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { StoryCategory } from "./story-categories";
 
 export type TabParamList = {
   Home: undefined;
@@ -17,6 +18,7 @@ export type RootStackParamList = {
   GuideMap: { areaId: string; routeId?: string; spotId?: string };
   ExhibitList: { areaId: string };
   Player: undefined;
+  StoryLibrary: { category: StoryCategory };
   CityList: undefined;
   City: { cityId: string };
   Video: { videoId: string; areaId?: string };

@@ -15,6 +15,7 @@ export const LINKING: LinkingOptions<RootStackParamList> = {
       GuideMap: "areas/:areaId/map",
       ExhibitList: "areas/:areaId/exhibits",
       Player: "player",
+      StoryLibrary: "drive/library/:category(story|food|geography)",
       CityList: "cities",
       City: "cities/:cityId",
       Video: "videos/:videoId",

@@ -11,9 +11,11 @@ import { ExhibitListScreen } from "@/screens/exhibit-list-screen";
 import { HistoryScreen } from "@/screens/history-screen";
 import { MembershipScreen } from "@/screens/membership-screen";
 import { NotFoundScreen } from "@/screens/not-found-screen";
+import { PlayerScreen } from "@/screens/player-screen";
 import { RouteScreen } from "@/screens/route-screen";
 import { SearchScreen } from "@/screens/search-screen";
 import { SignInScreen } from "@/screens/sign-in-screen";
+import { StoryLibraryScreen } from "@/screens/story-library-screen";
 import { VideoScreen } from "@/screens/video-screen";
 import { Tabs } from "./tabs";
 
@@ -32,6 +34,13 @@ export function RootStack(): ReactNode {
       <Stack.Screen name="AreaDetail" component={AreaDetailScreen} />
       <Stack.Screen name="Route" component={RouteScreen} />
       <Stack.Screen name="ExhibitList" component={ExhibitListScreen} />
+      <Stack.Screen
+        name="Player"
+        component={PlayerScreen}
+        // The back swipe of iOS would compete with a drag on the seek bar.
+        options={{ animation: "slide_from_bottom", gestureEnabled: false }}
+      />
+      <Stack.Screen name="StoryLibrary" component={StoryLibraryScreen} />
       <Stack.Screen name="CityList" component={CityListScreen} />
       <Stack.Screen name="City" component={CityScreen} />
       <Stack.Screen name="Video" component={VideoScreen} options={{ animation: "fade" }} />

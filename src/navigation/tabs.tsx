@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 import type { TabParamList } from "@/constants/routes";
+import { DriveScreen } from "@/screens/drive-screen";
 import { HomeScreen } from "@/screens/home-screen";
 import { MeScreen } from "@/screens/me-screen";
 import { TabBar } from "./tab-bar";
@@ -11,6 +12,7 @@ export function Tabs(): ReactNode {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Drive" component={DriveScreen} />
       <Tab.Screen name="Me" component={MeScreen} />
     </Tab.Navigator>
   );

@@ -12,6 +12,7 @@ interface Props<Item> {
   renderItem: (item: Item) => ReactElement;
   skeleton: ReactNode;
   emptyState: ReactNode;
+  header?: ReactElement;
   columnCount?: number;
 }
 
@@ -21,6 +22,7 @@ export function PagedList<Item extends { id: string }>({
   renderItem,
   skeleton,
   emptyState,
+  header,
   columnCount = 1,
 }: Props<Item>): ReactNode {
   const { t } = useTranslation();
@@ -47,6 +49,7 @@ export function PagedList<Item extends { id: string }>({
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => renderItem(item)}
       onEndReached={hasNextPage && !isFetching && !hasPageFailed ? loadNextPage : undefined}
+      ListHeaderComponent={header}
       ListEmptyComponent={
         <QueryContent query={query} skeleton={skeleton}>
           {() => emptyState}

@@ -1,5 +1,5 @@
 export const player = {
-  actions: { play: "Play", resume: "Resume", pause: "Pause", retry: "Try again", unlock: "Play" },
+  actions: { play: "Play", resume: "Resume", pause: "Pause", retry: "Try again", unlock: "Unlock and play" },
   trackActions: {
     play: "Play {{title}}",
     resume: "Resume {{title}}",
@@ -12,9 +12,10 @@ export const player = {
   open: "Open the player: {{title}}",
   minimize: "Hide the player",
   stop: "Stop listening",
-  nowPlaying: "Now playing",
+  lastPlayed: "Just played",
   spotOfCount: "{{order}} of {{spotCount}}",
-  openArea: "About this place",
+  showOnMap: "Show on the map",
+  unlock: "Unlock",
   triggers: { proximity: "Started when you arrived", drive: "Started as you drove by", playlist: "Playing in order" },
   fallbackLanguages: { en: "In English only", zh: "In Chinese only", other: "In its original language" },
   position: "Position",
@@ -26,7 +27,7 @@ export const player = {
   speedValue: "{{speed, number}}×",
   changeSpeed: "Speed: {{speed, number}}×",
   transcript: "Transcript",
-  transcriptHint: "Plays from here",
+  transcriptHint: "Moves the story to this sentence",
   noTranscript: "This story has no transcript.",
   transcriptUnavailable: "The transcript appears once the story loads.",
   followTranscript: "Follow along",
@@ -34,6 +35,8 @@ export const player = {
   collapsePanel: "Show the picture",
   upNext: "Up next",
   removeFromQueue: "Remove {{title}}",
+  moreInQueue_one: "And {{count}} more",
+  moreInQueue_other: "And {{count}} more",
   emptyQueue: "Nothing is waiting. Places you reach while listening line up here.",
   failures: {
     offline: "This story needs a connection. Download a guide to hear it anywhere.",

@@ -4,6 +4,7 @@ export { area } from "./area";
 export { city } from "./city";
 export { common } from "./common";
 export { downloads } from "./downloads";
+export { drive } from "./drive";
 export { guide } from "./guide";
 export { history } from "./history";
 export { home } from "./home";

@@ -1,7 +1,7 @@
 import type { Translation } from "../translation";
 
 export const player: Translation<"player"> = {
-  actions: { play: "播放", resume: "继续播放", pause: "暂停", retry: "重试", unlock: "播放" },
+  actions: { play: "播放", resume: "继续播放", pause: "暂停", retry: "重试", unlock: "解锁并播放" },
   trackActions: {
     play: "播放{{title}}",
     resume: "继续播放{{title}}",
@@ -14,9 +14,10 @@ export const player: Translation<"player"> = {
   open: "打开播放器：{{title}}",
   minimize: "收起播放器",
   stop: "停止收听",
-  nowPlaying: "正在播放",
+  lastPlayed: "刚刚播放",
   spotOfCount: "第 {{order}} 站，共 {{spotCount}} 站",
-  openArea: "查看景区介绍",
+  showOnMap: "在地图上查看",
+  unlock: "解锁",
   triggers: { proximity: "到达后自动播放", drive: "途经时自动播放", playlist: "按顺序播放" },
   fallbackLanguages: { en: "仅有英文讲解", zh: "仅有中文讲解", other: "仅有原版语言讲解" },
   position: "播放进度",
@@ -28,7 +29,7 @@ export const player: Translation<"player"> = {
   speedValue: "{{speed, number}}×",
   changeSpeed: "播放速度：{{speed, number}} 倍",
   transcript: "讲解词",
-  transcriptHint: "从这里开始播放",
+  transcriptHint: "跳到这一句",
   noTranscript: "这段讲解没有文字稿。",
   transcriptUnavailable: "讲解加载后就会显示文字稿。",
   followTranscript: "回到当前位置",
@@ -36,6 +37,7 @@ export const player: Translation<"player"> = {
   collapsePanel: "显示图片",
   upNext: "待播放",
   removeFromQueue: "移除{{title}}",
+  moreInQueue_other: "还有 {{count}} 段",
   emptyQueue: "暂无待播放的讲解。收听时经过的景点会排在这里。",
   failures: {
     offline: "这段讲解需要网络连接。提前下载导览，没有网络也能听。",

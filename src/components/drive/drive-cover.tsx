@@ -1,0 +1,33 @@
+import type { ReactNode } from "react";
+import { StyleSheet, type ViewProps } from "react-native";
+import openRoadImage from "@/assets/images/open-road.jpg";
+import { BORDER_RADIUS, SPACING } from "@/constants/layout";
+import { AppText } from "../layout/app-text";
+import { CoverImage } from "../layout/cover-image";
+
+interface Props extends Pick<ViewProps, "children" | "style"> {
+  title: string;
+  label?: string;
+  /** Defaults to the road illustration. */
+  imageUrl?: string | null;
+}
+
+export function DriveCover({ title, label, imageUrl, children, style }: Props): ReactNode {
+  return (
+    <CoverImage url={imageUrl ?? openRoadImage} style={[styles.cover, style]}>
+      {label !== undefined && (
+        <AppText variant="label" color="onImageAccent" maxFontSizeMultiplier={1.4} numberOfLines={1}>
+          {label}
+        </AppText>
+      )}
+      <AppText variant="title" role="heading" color="onImage" maxFontSizeMultiplier={1.4} numberOfLines={3}>
+        {title}
+      </AppText>
+      {children}
+    </CoverImage>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { gap: 2, padding: SPACING.lg, paddingTop: 88, borderRadius: BORDER_RADIUS },
+});

@@ -1,0 +1,37 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import type { PlayableTrack } from "@/domain/playback/playable-track";
+import { useAppNavigation } from "@/hooks/app/useAppNavigation";
+import { Card } from "../layout/card";
+import { ScrollContent } from "../layout/scroll-content";
+import { SectionHeader } from "../layout/section-header";
+import { EmptyState } from "../status/empty-state";
+import { TrackRow } from "./track-row";
+
+interface Props {
+  lastTrack: PlayableTrack | null;
+}
+
+export function IdlePlayer({ lastTrack }: Props): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <ScrollContent>
+      <EmptyState
+        icon="headphones"
+        title={t("player.emptyTitle")}
+        message={t("player.emptyMessage")}
+        action={{ label: t("player.emptyAction"), onPress: () => navigation.goBack() }}
+      />
+      {lastTrack && (
+        <View>
+          <SectionHeader title={t("player.lastPlayed")} />
+          <Card>
+            <TrackRow playable={lastTrack} caption={lastTrack.subtitle} />
+          </Card>
+        </View>
+      )}
+    </ScrollContent>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { MIN_TOUCH_SIZE, SPACING } from "@/constants/layout";
+import type { PlayableTrack } from "@/domain/playback/playable-track";
+import { useAppNavigation } from "@/hooks/app/useAppNavigation";
+import { joinCaption } from "@/utils/format";
+import { IconButton } from "../form/icon-button";
+import { AppText } from "../layout/app-text";
+
+interface Props {
+  playable: PlayableTrack | null;
+}
+
+export function PlayerHeader({ playable }: Props): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const areaId = playable?.areaId;
+  const spot = playable?.subject.kind === "spot" ? playable.subject : null;
+  const spotText = spot && t("player.spotOfCount", { order: spot.order, spotCount: spot.spotCount });
+
+  return (
+    <View style={styles.header}>
+      <IconButton icon="chevron-down" size={30} label={t("player.minimize")} onPress={() => navigation.goBack()} />
+      <AppText variant="label" numberOfLines={2} style={styles.context}>
+        {joinCaption(playable?.subtitle, spotText)}
+      </AppText>
+      <View style={styles.action}>
+        {areaId && spot ? (
+          <IconButton
+            icon="map-outline"
+            label={t("player.showOnMap")}
+            // Merging keeps the active route of a Guide Map that is already open.
+            onPress={() => navigation.popTo("GuideMap", { areaId, spotId: spot.spotId }, { merge: true })}
+          />
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: "row", alignItems: "center", paddingHorizontal: SPACING.xs },
+  context: { flex: 1, textAlign: "center" },
+  action: { width: MIN_TOUCH_SIZE },
+});
