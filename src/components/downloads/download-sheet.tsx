@@ -11,6 +11,7 @@ import { Button } from "../form/button";
 import { ButtonRow } from "../form/button-row";
 import { AppText } from "../layout/app-text";
 import { Card } from "../layout/card";
+import { ModalSheet } from "../layout/modal-sheet";
 import { Banner } from "../status/banner";
 import { DownloadSummary } from "./download-summary";
 import { RemoveDownloadDialog } from "./remove-download-dialog";
