@@ -8,6 +8,7 @@ import { AreaListScreen } from "@/screens/area-list-screen";
 import { CityListScreen } from "@/screens/city-list-screen";
 import { CityScreen } from "@/screens/city-screen";
 import { ExhibitListScreen } from "@/screens/exhibit-list-screen";
+import { GuideMapScreen } from "@/screens/guide-map-screen";
 import { HistoryScreen } from "@/screens/history-screen";
 import { MembershipScreen } from "@/screens/membership-screen";
 import { NotFoundScreen } from "@/screens/not-found-screen";
@@ -33,6 +34,7 @@ export function RootStack(): ReactNode {
       <Stack.Screen name="AreaList" component={AreaListScreen} />
       <Stack.Screen name="AreaDetail" component={AreaDetailScreen} />
       <Stack.Screen name="Route" component={RouteScreen} />
+      <Stack.Screen name="GuideMap" component={GuideMapScreen} />
       <Stack.Screen name="ExhibitList" component={ExhibitListScreen} />
       <Stack.Screen
         name="Player"

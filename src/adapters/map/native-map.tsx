@@ -46,7 +46,7 @@ export function NativeMap({
   }
 
   function reportZoom({ longitudeDelta }: Region): void {
-    if (canMoveCamera && longitudeDelta > 0) onZoomChange?.(Math.log2((360 / longitudeDelta) * (width / WORLD_SIZE)));
+    if (width > 0 && longitudeDelta > 0) onZoomChange?.(Math.log2((360 / longitudeDelta) * (width / WORLD_SIZE)));
   }
 
   return (

@@ -10,7 +10,7 @@ import type { Position } from "@/domain/geo/position";
 import { isBaseMapAligned } from "@/domain/map/base-map";
 import { getFocusCamera, type MapFocus, type MapPadding, type ViewportSize } from "@/domain/map/camera";
 import { usePlatformComponents } from "@/hooks/app/usePlatformComponents";
-import { useServices } from "@/hooks/app/useServices";
+import { useMediaUri } from "@/hooks/downloads/useMediaUri";
 
 const NO_PADDING = { top: 0, bottom: 0 };
 const NO_LINES: MapLine[] = [];
@@ -69,7 +69,7 @@ export function MapCanvas({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { MapView } = usePlatformComponents();
-  const { api } = useServices();
+  const overlayUri = useMediaUri(overlay?.imageUrl);
   const isDark = useTheme().dark;
   const isMotionReduced = useReducedMotion();
   const windowSize = useWindowDimensions();
@@ -92,7 +92,7 @@ export function MapCanvas({
         hasBaseMap={countryCode === undefined || isBaseMapAligned(countryCode)}
         isDark={isDark}
         isInteractive={isInteractive}
-        overlay={overlay ? { ...overlay, imageUrl: api.resolveMediaUrl(overlay.imageUrl) } : null}
+        overlay={overlay && overlayUri ? { ...overlay, imageUrl: overlayUri } : null}
         strokes={lines.flatMap(createStrokes)}
         pins={pins}
         userLocation={userFix ? { ...userFix, label: t("map.yourLocation") } : null}

@@ -1,0 +1,83 @@
+import { LinearGradient } from "expo-linear-gradient";
+import { useAtomValue } from "jotai";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import type { Area } from "@/api/types";
+import { isNavigatingAtom } from "@/atoms/walking-atoms";
+import type { FacilityKind } from "@/constants/facilities";
+import { BORDER_RADIUS, FLOATING_SHADOW, SCREEN_PADDING, SPACING } from "@/constants/layout";
+import { useAppNavigation } from "@/hooks/app/useAppNavigation";
+import { useColors } from "@/hooks/app/useColors";
+import { AreaOfflineBanner } from "../area/area-offline-banner";
+import { IconButton } from "../form/icon-button";
+import { AppText } from "../layout/app-text";
+import { AutoPlaySwitch } from "./auto-play-switch";
+import { FacilityFilter } from "./facility-filter";
+
+interface Props {
+  area: Area;
+  filter: FacilityKind | null;
+  onFilterChange: (filter: FacilityKind | null) => void;
+  onHeightChange: (height: number) => void;
+}
+
+/** The controls that float over the top of the map. */
+export function GuideHeader({ area, filter, onFilterChange, onHeightChange }: Props): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const navigation = useAppNavigation();
+  const isNavigating = useAtomValue(isNavigatingAtom);
+
+  return (
+    <View
+      style={[styles.header, { paddingTop: insets.top + SPACING.sm }]}
+      onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
+    >
+      {/* Keeps the status bar legible on any map. */}
+      <LinearGradient
+        colors={[`${colors.background}cc`, `${colors.background}00`]}
+        style={[styles.scrim, { height: insets.top * 2 }]}
+      />
+      <View style={styles.rows}>
+        <View style={styles.titleRow}>
+          <IconButton
+            variant="floating"
+            icon="arrow-left"
+            label={t("common.back")}
+            onPress={() => navigation.goBack()}
+          />
+          <View style={[styles.titleCard, { backgroundColor: colors.surface }]}>
+            <AppText variant="row" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.3} style={styles.title}>
+              {area.name}
+            </AppText>
+            <AutoPlaySwitch />
+          </View>
+        </View>
+        <AreaOfflineBanner areaId={area.id} />
+      </View>
+      {(!isNavigating || filter !== null) && (
+        <FacilityFilter facilities={area.facilities} filter={filter} onFilterChange={onFilterChange} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.xs, paddingBottom: SPACING.xs, pointerEvents: "box-none" },
+  scrim: { position: "absolute", top: 0, left: 0, right: 0, pointerEvents: "none" },
+  rows: { gap: SPACING.sm, paddingHorizontal: SCREEN_PADDING, pointerEvents: "box-none" },
+  titleRow: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  titleCard: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    borderRadius: BORDER_RADIUS,
+    boxShadow: FLOATING_SHADOW,
+  },
+  title: { flex: 1 },
+});

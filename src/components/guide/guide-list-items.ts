@@ -1,0 +1,53 @@
+import type { Area, Facility, Route } from "@/api/types";
+import { FACILITY_KINDS, type FacilityKind } from "@/constants/facilities";
+import type { GuideSpot } from "@/hooks/guide/useGuideSpots";
+
+type SectionName = "missed" | "spots" | "facilities" | "routes";
+
+export type GuideListItem = { key: string } & (
+  | { type: "heading"; section: SectionName }
+  | { type: "spot"; spot: GuideSpot }
+  | { type: "facility"; facility: Facility }
+  /** Without `route`, the option to follow none. */
+  | { type: "route"; route: Route | undefined }
+);
+
+function createSection(section: SectionName, items: GuideListItem[]): GuideListItem[] {
+  return items.length === 0 ? [] : [{ key: section, type: "heading", section }, ...items];
+}
+
+function createSpotSection(section: SectionName, spots: GuideSpot[]): GuideListItem[] {
+  return createSection(
+    section,
+    spots.map((spot) => ({ key: `${section}/${spot.id}`, type: "spot", spot })),
+  );
+}
+
+function createFacilitySection(facilities: Facility[], kinds: readonly FacilityKind[]): GuideListItem[] {
+  const facilitiesByKind = kinds.flatMap((kind) => facilities.filter((facility) => facility.kind === kind));
+  return createSection(
+    "facilities",
+    facilitiesByKind.map((facility) => ({ key: `facilities/${facility.id}`, type: "facility", facility })),
+  );
+}
+
+function createRouteSection(routes: Route[]): GuideListItem[] {
+  const options = routes.length > 0 ? [undefined, ...routes] : [];
+  return createSection(
+    "routes",
+    options.map((route) => ({ key: `routes/${route?.id ?? ""}`, type: "route", route })),
+  );
+}
+
+/** The list has what the map has, so the same filter applies to it. */
+export function listGuideItems(area: Area, spots: GuideSpot[], filter: FacilityKind | null): GuideListItem[] {
+  if (filter) return createFacilitySection(area.facilities, [filter]);
+
+  const missedSpots = spots.filter((spot) => spot.isMissed);
+  return [
+    ...createSpotSection("missed", missedSpots),
+    ...createSpotSection("spots", spots),
+    ...createRouteSection(area.routes),
+    ...createFacilitySection(area.facilities, FACILITY_KINDS),
+  ];
+}

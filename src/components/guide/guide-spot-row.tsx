@@ -1,0 +1,30 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import type { Area } from "@/api/types";
+import { useDistanceText } from "@/hooks/guide/useDistanceText";
+import type { GuideSpot } from "@/hooks/guide/useGuideSpots";
+import { joinCaption } from "@/utils/format";
+import { TrackRow } from "../player/track-row";
+import { SpotVideoButton } from "./spot-video-button";
+
+interface Props {
+  area: Area;
+  spot: GuideSpot;
+  /** By default a press plays the spot. */
+  onPress?: () => void;
+}
+
+export function GuideSpotRow({ area, spot, onPress }: Props): ReactNode {
+  const { t } = useTranslation();
+  const distanceText = useDistanceText(spot);
+  const numberText = spot.number === null ? null : t("guide.spotNumber", { number: spot.number });
+
+  return (
+    <TrackRow
+      playable={spot.playable}
+      caption={joinCaption(spot.isPlayed ? t("guide.played") : numberText, distanceText)}
+      actions={<SpotVideoButton area={area} spot={spot} />}
+      onPress={onPress}
+    />
+  );
+}

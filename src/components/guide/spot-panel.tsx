@@ -1,0 +1,59 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import type { Area, Route } from "@/api/types";
+import { SPACING } from "@/constants/layout";
+import { useDistanceText } from "@/hooks/guide/useDistanceText";
+import type { GuideSpot } from "@/hooks/guide/useGuideSpots";
+import { formatPlaybackTime, joinCaption } from "@/utils/format";
+import { Button } from "../form/button";
+import { ButtonRow } from "../form/button-row";
+import { Thumbnail } from "../layout/thumbnail";
+import { LabelledPlayButton } from "../player/labelled-play-button";
+import { PlaceSummary } from "./place-summary";
+import { SpotVideoButton } from "./spot-video-button";
+
+interface Props {
+  area: Area;
+  route: Route | undefined;
+  spot: GuideSpot;
+  onNavigate: () => void;
+  onClose: () => void;
+}
+
+export function SpotPanel({ area, route, spot, onNavigate, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const distanceText = useDistanceText(spot);
+  const lengthText = t("guide.audioLength", { length: formatPlaybackTime(spot.playable.track.durationSec) });
+  const spotCount = route ? route.spotIds.length : area.spots.length;
+  const label =
+    spot.number === null
+      ? t("guide.offRoute")
+      : joinCaption(t("guide.spotOfCount", { number: spot.number, spotCount }), route?.name);
+
+  return (
+    <>
+      <PlaceSummary
+        leading={<Thumbnail url={spot.thumbnailUrl} size={72} />}
+        label={label}
+        name={spot.name}
+        caption={joinCaption(distanceText, lengthText, spot.isPlayed && t("guide.played"))}
+        onClose={onClose}
+      />
+      <View style={styles.actions}>
+        <View style={styles.mainActions}>
+          <ButtonRow>
+            <LabelledPlayButton playable={spot.playable} />
+            <Button variant="tonal" icon="navigation-variant" label={t("walking.navigate")} onPress={onNavigate} />
+          </ButtonRow>
+        </View>
+        <SpotVideoButton area={area} spot={spot} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: "row", alignItems: "flex-start", gap: SPACING.sm },
+  mainActions: { flex: 1 },
+});

@@ -1,0 +1,71 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import type { Area } from "@/api/types";
+import { FACILITY_ICONS } from "@/constants/facilities";
+import { SPACING } from "@/constants/layout";
+import { findExits } from "@/domain/walking/exits";
+import type { GuideMapState } from "@/hooks/guide/useGuideMap";
+import { ForegroundOnlyBanner } from "../location/foreground-only-banner";
+import { Banner } from "../status/banner";
+import { ShortcutButton } from "./shortcut-button";
+import { StatusLine } from "./status-line";
+
+interface Props {
+  area: Area;
+  missedCount: number;
+  state: GuideMapState;
+}
+
+export function StatusPanel({ area, missedCount, state }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { isListOpen, setIsListOpen, selectPlace, applyFilter, startNavigation } = state;
+  const toilets = area.facilities.filter(({ kind }) => kind === "toilet");
+  const exits = findExits(area.facilities);
+
+  function showMissedSpots(): void {
+    applyFilter(null);
+    setIsListOpen(true);
+  }
+
+  return (
+    <>
+      <StatusLine area={area} onSpotPress={selectPlace} />
+      <ForegroundOnlyBanner />
+      {missedCount > 0 && !isListOpen && (
+        <Banner
+          tone="warning"
+          icon="history"
+          message={t("guide.missed", { count: missedCount })}
+          action={{ label: t("guide.showMissed"), onPress: showMissedSpots }}
+        />
+      )}
+      <View style={styles.shortcuts}>
+        {toilets.length > 0 && (
+          <ShortcutButton
+            icon={FACILITY_ICONS.toilet}
+            label={t("walking.nearestToilet")}
+            onPress={() => startNavigation(toilets)}
+          />
+        )}
+        {exits.length > 0 && (
+          <ShortcutButton
+            icon={FACILITY_ICONS.exit}
+            label={t("walking.nearestExit")}
+            onPress={() => startNavigation(exits)}
+          />
+        )}
+        <ShortcutButton
+          icon={isListOpen ? "map-outline" : "format-list-bulleted"}
+          label={t(isListOpen ? "guide.showMap" : "guide.showList")}
+          isLabelVisible={toilets.length === 0 || exits.length === 0}
+          onPress={() => setIsListOpen(!isListOpen)}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  shortcuts: { flexDirection: "row", gap: SPACING.sm },
+});

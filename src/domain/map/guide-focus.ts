@@ -1,0 +1,59 @@
+import type { Position } from "../geo/position";
+import { getCorners, MAX_ZOOM, measureExtent, type MapBounds, type MapFocus } from "./camera";
+
+/** At walking zoom the longer side of an area's map spans this many points, which is near its size in pixels. */
+const WALKING_MAP_SIZE = 1800;
+/** Keeps a large area close enough to tell its paths apart. */
+const MIN_WALKING_ZOOM = 16;
+
+interface MappedArea {
+  bounds: MapBounds;
+  mapOverlay: MapBounds | null;
+}
+
+export type CameraMode =
+  /** Shows the directions, else the user if they are on the area's map, else the area. */
+  | { type: "automatic" }
+  | { type: "follow" }
+  /** `focus` is null after a gesture. */
+  | { type: "manual"; focus: MapFocus | null };
+
+export function getWalkingZoom(area: MappedArea): number {
+  const { width, height } = measureExtent(getCorners(area.mapOverlay ?? area.bounds));
+  const zoom = Math.log2(WALKING_MAP_SIZE / Math.max(width, height));
+  return Math.min(MAX_ZOOM, Math.max(MIN_WALKING_ZOOM, zoom));
+}
+
+export function isOnAreaMap(area: MappedArea, { lat, lng }: Position): boolean {
+  const { swLat, swLng, neLat, neLng } = area.mapOverlay ?? area.bounds;
+  return lat >= swLat && lat <= neLat && lng >= swLng && lng <= neLng;
+}
+
+export function getFitFocus(area: MappedArea, positions: Position[]): MapFocus {
+  return { type: "fit", positions, maxZoom: getWalkingZoom(area) };
+}
+
+export function getCloseUpFocus(area: MappedArea, position: Position): MapFocus {
+  return { type: "center", position, zoom: getWalkingZoom(area) };
+}
+
+interface GuideScene {
+  userPosition: Position | null;
+  directionsPath: Position[] | undefined;
+}
+
+export function isFollowingUser(
+  area: MappedArea,
+  mode: CameraMode,
+  { userPosition, directionsPath }: GuideScene,
+): boolean {
+  if (!userPosition || mode.type === "manual") return false;
+  return mode.type === "follow" || (!directionsPath && isOnAreaMap(area, userPosition));
+}
+
+export function getGuideFocus(area: MappedArea, mode: CameraMode, scene: GuideScene): MapFocus | null {
+  if (mode.type === "manual") return mode.focus;
+  if (scene.userPosition && isFollowingUser(area, mode, scene)) return getCloseUpFocus(area, scene.userPosition);
+  if (scene.directionsPath) return getFitFocus(area, scene.directionsPath);
+  return area.mapOverlay ? { type: "cover", bounds: area.mapOverlay } : getFitFocus(area, getCorners(area.bounds));
+}

@@ -1,0 +1,52 @@
+import * as fc from "fast-check";
+import { buildPathNetwork, getGridPosition } from "@/test/builders/path-network";
+import { buildPathGraph } from "../path-graph";
+import { findWalkingPath } from "../walking-path";
+
+const SETTINGS = { seed: 1, numRuns: 60 };
+const OPTIONS = { avoidSteps: false };
+const STREET_OFFSETS_M = [0, 100, 200, 300];
+const STREET_GRID = STREET_OFFSETS_M.flatMap((streetM) => [
+  { points: STREET_OFFSETS_M.map((offsetM) => `${streetM},${offsetM}`).join(" ") },
+  { points: STREET_OFFSETS_M.map((offsetM) => `${offsetM},${streetM}`).join(" ") },
+]);
+
+const anyOffsetM = fc.integer({ min: 0, max: 300 });
+const anyStreetM = fc.constantFrom(...STREET_OFFSETS_M);
+const anyPosition = fc.tuple(anyOffsetM, anyOffsetM).map(([eastM, northM]) => getGridPosition(eastM, northM));
+
+it("finds the Manhattan distance between crossing streets of a grid", () => {
+  const graph = buildPathGraph(buildPathNetwork(STREET_GRID));
+
+  const property = fc.property(
+    anyOffsetM,
+    anyStreetM,
+    anyStreetM,
+    anyOffsetM,
+    (fromEast, fromNorth, toEast, toNorth) => {
+      const walk = findWalkingPath(
+        graph,
+        getGridPosition(fromEast, fromNorth),
+        getGridPosition(toEast, toNorth),
+        OPTIONS,
+      );
+      expect(walk?.distanceM).toBeCloseTo(Math.abs(toEast - fromEast) + Math.abs(toNorth - fromNorth), 0);
+    },
+  );
+
+  fc.assert(property, SETTINGS);
+});
+
+it("gives the same result after an earlier query on the graph", () => {
+  const property = fc.property(anyPosition, anyPosition, anyPosition, (first, second, third) => {
+    const usedGraph = buildPathGraph(buildPathNetwork(STREET_GRID));
+    const newGraph = buildPathGraph(buildPathNetwork(STREET_GRID));
+    findWalkingPath(usedGraph, third, first, OPTIONS);
+
+    expect(findWalkingPath(usedGraph, first, second, OPTIONS)).toEqual(
+      findWalkingPath(newGraph, first, second, OPTIONS),
+    );
+  });
+
+  fc.assert(property, SETTINGS);
+});

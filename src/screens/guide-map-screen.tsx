@@ -1,0 +1,38 @@
+import { useAtomValue } from "jotai";
+import type { ReactNode } from "react";
+import { locationPermissionsAtom } from "@/atoms/location-atoms";
+import { GuideMap } from "@/components/guide/guide-map";
+import { GuideSpotList } from "@/components/guide/guide-spot-list";
+import { Screen } from "@/components/layout/screen";
+import { ScreenHeader } from "@/components/layout/screen-header";
+import { GuideMapSkeleton } from "@/components/skeletons/guide-map-skeleton";
+import { QueryContent } from "@/components/status/query-content";
+import type { ScreenProps } from "@/constants/routes";
+import { useArea } from "@/hooks/area/useArea";
+
+export function GuideMapScreen({ navigation, route: { params } }: ScreenProps<"GuideMap">): ReactNode {
+  const areaQuery = useArea(params.areaId);
+  const hasLocationPermission = useAtomValue(locationPermissionsAtom).foreground === "granted";
+  const activeRoute = areaQuery.data?.routes.find(({ id }) => id === params.routeId);
+
+  if (areaQuery.data && hasLocationPermission) {
+    return (
+      <GuideMap
+        // A link to another area or spot starts with a new selection and camera.
+        key={params.spotId ?? params.areaId}
+        area={areaQuery.data}
+        route={activeRoute}
+        initialSpotId={params.spotId}
+        onRouteChange={(routeId) => navigation.setParams({ routeId })}
+      />
+    );
+  }
+
+  return (
+    <Screen header={<ScreenHeader title={areaQuery.data?.name} />}>
+      <QueryContent query={areaQuery} skeleton={<GuideMapSkeleton />}>
+        {(area) => <GuideSpotList area={area} route={activeRoute} />}
+      </QueryContent>
+    </Screen>
+  );
+}
