@@ -10,13 +10,13 @@ import { ScreenHeader } from "@/components/layout/screen-header";
 import { EmptyState } from "@/components/status/empty-state";
 import type { ScreenProps } from "@/constants/routes";
 import { useAreaList } from "@/hooks/area/useAreaList";
-import { useCurrentPosition } from "@/hooks/location/useCurrentPosition";
+import { useSortPosition } from "@/hooks/area/useSortPosition";
 
 export function AreaListScreen({ route }: ScreenProps<"AreaList">): ReactNode {
   const { t } = useTranslation();
   const [type, setType] = useState<AreaSummary["type"]>();
   const cityId = route.params?.cityId;
-  const { data: position = null, isPending: isLocating } = useCurrentPosition();
+  const { position, isLocating } = useSortPosition();
   const areasQuery = useAreaList({ position, cityId, type }, !isLocating);
   const catalogTitle = t(position || isLocating ? "home.nearMe" : "home.popular");
 

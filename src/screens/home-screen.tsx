@@ -3,8 +3,10 @@ import { useTranslation } from "react-i18next";
 import { RefreshControl } from "react-native";
 import { CityCarousel } from "@/components/home/city-carousel";
 import { CurrentCityButton } from "@/components/home/current-city-button";
+import { DownloadedAreaSection } from "@/components/home/downloaded-area-section";
 import { EnableLocationCard } from "@/components/home/enable-location-card";
 import { HomeAreaSection } from "@/components/home/home-area-section";
+import { OfflineNotice } from "@/components/home/offline-notice";
 import { ResumeVisitCard } from "@/components/home/resume-visit-card";
 import { SearchButton } from "@/components/home/search-button";
 import { Logo } from "@/components/layout/logo";
@@ -45,13 +47,16 @@ export function HomeScreen(): ReactNode {
       <ScrollContent refreshControl={refreshControl}>
         <SearchButton />
         <ResumeVisitCard />
-        {isOnline && (
+        {isOnline ? (
           <>
             <EnableLocationCard />
             <HomeAreaSection query={areasQuery} />
             <CityCarousel />
           </>
+        ) : (
+          <OfflineNotice onRetry={refreshQueries} />
         )}
+        <DownloadedAreaSection />
       </ScrollContent>
     </Screen>
   );

@@ -1,9 +1,11 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import type { Area } from "@/api/types";
+import { SPACING } from "@/constants/layout";
 import { useOpenGuide } from "@/hooks/area/useOpenGuide";
+import { DownloadButton } from "../downloads/download-button";
 import { Button } from "../form/button";
-import { ButtonRow } from "../form/button-row";
 
 interface Props {
   area: Area;
@@ -14,12 +16,19 @@ export function AreaActions({ area }: Props): ReactNode {
   const openGuide = useOpenGuide();
   const isMuseum = area.type === "museum";
   return (
-    <ButtonRow>
+    <View style={styles.row}>
+      <DownloadButton area={area} />
       <Button
         icon={isMuseum ? "format-list-numbered" : "map-outline"}
         label={t(isMuseum ? "area.openExhibits" : "area.openMap")}
         onPress={() => openGuide(area)}
+        style={styles.mainButton}
       />
-    </ButtonRow>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", gap: SPACING.md },
+  mainButton: { flex: 1, paddingHorizontal: SPACING.sm },
+});

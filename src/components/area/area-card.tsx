@@ -7,6 +7,7 @@ import { getDistanceM } from "@/domain/geo/distance";
 import type { Position } from "@/domain/geo/position";
 import { useAppNavigation } from "@/hooks/app/useAppNavigation";
 import { useFormatters } from "@/hooks/app/useFormatters";
+import { useIsDownloaded } from "@/hooks/downloads/useIsDownloaded";
 import { joinCaption } from "@/utils/format";
 import { Touchable } from "../form/touchable";
 import { AppText } from "../layout/app-text";
@@ -27,6 +28,7 @@ export function AreaCard({ area, userPosition }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatDistance } = useFormatters();
+  const isDownloaded = useIsDownloaded(area.id);
 
   return (
     <Touchable role="button" onPress={() => navigation.navigate("AreaDetail", { areaId: area.id })}>
@@ -46,6 +48,7 @@ export function AreaCard({ area, userPosition }: Props): ReactNode {
           <AppText variant="caption">{joinCaption(formatTypeAndCity(t, area), formatSpotCount(t, area))}</AppText>
           <View style={styles.badges}>
             <AccessBadge area={area} />
+            {isDownloaded && <Badge icon="check-circle" label={t("area.downloaded")} />}
           </View>
         </View>
       </Card>

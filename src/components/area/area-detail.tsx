@@ -15,6 +15,7 @@ import { RouteList } from "../route/route-list";
 import { VideoSection } from "../video/video-section";
 import { AccessBadge } from "./access-badge";
 import { formatTypeAndCity } from "./area-captions";
+import { AreaOfflineBanner } from "./area-offline-banner";
 import { AreaOverview } from "./area-overview";
 import { SpotRow } from "./spot-row";
 import { VisitorNote } from "./visitor-note";
@@ -73,6 +74,7 @@ export function AreaDetail({ area }: Props): ReactNode {
       )}
       footer={cityLink}
     >
+      <AreaOfflineBanner areaId={area.id} />
       <AreaOverview area={area} />
       <RouteList routes={area.routes} />
       {area.visitorNote !== null && <VisitorNote note={area.visitorNote} />}

@@ -5,7 +5,10 @@ import type { Area } from "@/api/types";
 import { SPACING } from "@/constants/layout";
 import { groupByHall } from "@/domain/museum/halls";
 import { useAutoPlay } from "@/hooks/visit/useAutoPlay";
+import { AreaOfflineBanner } from "../area/area-offline-banner";
 import { GroupedSectionList } from "../layout/grouped-section-list";
+import { ForegroundOnlyBanner } from "../location/foreground-only-banner";
+import { AutoPlayCard } from "./auto-play-card";
 import { ExhibitRow } from "./exhibit-row";
 import { TourProgress } from "./tour-progress";
 
@@ -24,7 +27,10 @@ export function ExhibitList({ area }: Props): ReactNode {
     <GroupedSectionList
       header={
         <View style={styles.header}>
+          <AreaOfflineBanner areaId={area.id} />
           <TourProgress area={area} />
+          <AutoPlayCard area={area} />
+          <ForegroundOnlyBanner />
         </View>
       }
       sections={halls.map(({ name, exhibits }) => ({ title: name ?? unnamedHallTitle, data: exhibits }))}

@@ -55,7 +55,10 @@ export function ExhibitLookup({ exhibits, onSelect }: Props): ReactNode {
               <ListRow
                 key={exhibit.id}
                 title={exhibit.name}
-                caption={joinCaption(t("museum.exhibitNumber", { number: exhibit.exhibitNumber }), exhibit.hallName)}
+                caption={joinCaption(
+                  t("museum.exhibitNumber", { number: exhibit.exhibitNumber ?? digits }),
+                  exhibit.hallName,
+                )}
                 leading={<Thumbnail url={exhibit.thumbnailUrl} />}
                 hasChevron
                 onPress={() => onSelect(exhibit)}

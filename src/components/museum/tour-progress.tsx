@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { Area } from "@/api/types";
@@ -6,7 +6,7 @@ import { SPACING } from "@/constants/layout";
 import { useFormatters } from "@/hooks/app/useFormatters";
 import { useMuseumTour, type TourAction } from "@/hooks/museum/useMuseumTour";
 import { Button } from "../form/button";
-import { ConfirmDialog } from "../form/confirm-dialog";
+import { RestartVisitButton } from "../guide/restart-visit-button";
 import { AppText } from "../layout/app-text";
 import { Callout } from "../layout/callout";
 import type { IconName } from "../layout/icon";
@@ -17,7 +17,6 @@ const ACTION_ICONS: Record<TourAction, IconName> = {
   pause: "pause",
   resume: "play",
   unlockRest: "lock-open-variant",
-  restart: "restart",
 };
 
 interface Props {
@@ -27,15 +26,9 @@ interface Props {
 export function TourProgress({ area }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
-  const [isConfirmingRestart, setIsConfirmingRestart] = useState(false);
   const { playedCount, remainingDurationSec, action, performAction } = useMuseumTour(area);
   const progressText = t("museum.progress", { playedCount, exhibitCount: area.spotCount });
   const remainingText = t("museum.remaining", { duration: formatDuration(remainingDurationSec) });
-
-  function confirmRestart(): void {
-    setIsConfirmingRestart(false);
-    performAction();
-  }
 
   return (
     <Callout>
@@ -44,22 +37,18 @@ export function TourProgress({ area }: Props): ReactNode {
           <AppText variant="row">{progressText}</AppText>
           <AppText variant="caption">{playedCount === area.spotCount ? t("museum.complete") : remainingText}</AppText>
         </View>
-        <Button
-          icon={ACTION_ICONS[action]}
-          label={t(`museum.${action}`)}
-          onPress={action === "restart" ? () => setIsConfirmingRestart(true) : performAction}
-          style={styles.button}
-        />
+        {action ? (
+          <Button
+            icon={ACTION_ICONS[action]}
+            label={t(`museum.${action}`)}
+            onPress={performAction}
+            style={styles.button}
+          />
+        ) : (
+          <RestartVisitButton areaId={area.id} />
+        )}
       </View>
       <ProgressBar fraction={playedCount / area.spotCount} label={progressText} height={6} trackColor="surface" />
-      <ConfirmDialog
-        isVisible={isConfirmingRestart}
-        title={t("museum.restartTitle")}
-        message={t("museum.restartMessage")}
-        confirmLabel={t("museum.restart")}
-        onConfirm={confirmRestart}
-        onCancel={() => setIsConfirmingRestart(false)}
-      />
     </Callout>
   );
 }

@@ -4,9 +4,8 @@ import type { Area, Route, Spot } from "@/api/types";
 import { SPACING } from "@/constants/layout";
 import { MAX_ZOOM } from "@/domain/map/camera";
 import { getNumberedPinImage } from "@/domain/map/pin-images";
-import { useColors } from "@/hooks/app/useColors";
-import { AppText } from "../layout/app-text";
 import { MapCanvas } from "../map/map-canvas";
+import { MapCredit } from "../map/map-credit";
 
 export const ROUTE_MAP_HEIGHT = 300;
 
@@ -17,7 +16,6 @@ interface Props {
 }
 
 export function RouteMap({ area, route, stops }: Props): ReactNode {
-  const colors = useColors();
   const credit = area.mapOverlay?.credit;
   const pins = stops.map(({ id, name, lat, lng }, index) => ({
     id,
@@ -39,13 +37,9 @@ export function RouteMap({ area, route, stops }: Props): ReactNode {
         isInteractive={false}
       />
       {credit ? (
-        <AppText
-          variant="caption"
-          maxFontSizeMultiplier={1}
-          style={[styles.credit, { backgroundColor: colors.surface }]}
-        >
-          {credit}
-        </AppText>
+        <View style={styles.credit}>
+          <MapCredit credit={credit} />
+        </View>
       ) : null}
     </View>
   );
@@ -53,13 +47,5 @@ export function RouteMap({ area, route, stops }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   map: { height: ROUTE_MAP_HEIGHT },
-  credit: {
-    position: "absolute",
-    right: 0,
-    bottom: 0,
-    paddingHorizontal: SPACING.xs,
-    borderTopLeftRadius: SPACING.xs,
-    fontSize: 10,
-    lineHeight: 16,
-  },
+  credit: { position: "absolute", right: SPACING.xs, bottom: SPACING.xs },
 });

@@ -1,7 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useIsOnline } from "@/hooks/app/useIsOnline";
 import { useAreaList } from "@/hooks/area/useAreaList";
 import { useCityList } from "@/hooks/city/useCityList";
+import { useDownloadedAreas } from "@/hooks/downloads/useDownloadedAreas";
 import type { SearchResult } from "./search-result";
 import { SearchResultGroup } from "./search-result-group";
 
@@ -15,6 +17,18 @@ export function SearchSuggestions({ onSelect }: Props): ReactNode {
   const { t } = useTranslation();
   const { data: popularAreas = [] } = useAreaList({ position: null });
   const { data: cities = [] } = useCityList();
+  const downloadedAreas = useDownloadedAreas();
+  const isOnline = useIsOnline();
+
+  if (!isOnline) {
+    return (
+      <SearchResultGroup
+        title={t("home.downloads")}
+        results={downloadedAreas.map((area) => ({ kind: "area", area }))}
+        onSelect={onSelect}
+      />
+    );
+  }
 
   return (
     <>

@@ -4,15 +4,14 @@ import { useEffect } from "react";
 import { QUERY_KEYS } from "@/constants/query-keys";
 import { loadHomeAreas, type HomeAreas } from "@/services/home/home-areas";
 import { useServices } from "../app/useServices";
-import { useCurrentPosition } from "../location/useCurrentPosition";
+import { useSortPosition } from "../area/useSortPosition";
 import { useSettings } from "../settings/useSettings";
 
 export function useHomeAreas(): UseQueryResult<HomeAreas> {
   const services = useServices();
   const { language } = useSettings();
   const isFocused = useIsFocused();
-  const positionQuery = useCurrentPosition();
-  const position = positionQuery.data ?? null;
+  const { position, isLocating } = useSortPosition();
 
   // Home stays mounted under other screens while the user moves.
   useEffect(() => {
@@ -26,7 +25,7 @@ export function useHomeAreas(): UseQueryResult<HomeAreas> {
   return useQuery({
     queryKey: QUERY_KEYS.homeAreas(position, language),
     queryFn: () => loadHomeAreas(services, position, language),
-    enabled: !positionQuery.isPending,
+    enabled: !isLocating,
     placeholderData: keepPreviousData,
   });
 }

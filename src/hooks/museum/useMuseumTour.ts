@@ -9,18 +9,19 @@ import { useAccess } from "../membership/useAccess";
 import { useRunWithAccess } from "../membership/useRunWithAccess";
 import { useSpotStates } from "../visit/useSpotStates";
 
-export type TourAction = "playInOrder" | "pause" | "resume" | "unlockRest" | "restart";
+export type TourAction = "playInOrder" | "pause" | "resume" | "unlockRest";
 
 interface MuseumTour {
   playedCount: number;
   remainingDurationSec: number;
-  action: TourAction;
+  /** Null once every exhibit has been played. */
+  action: TourAction | null;
   performAction: () => void;
 }
 
 /** The progress of a museum visit, and the one action that continues it. */
 export function useMuseumTour(area: Area): MuseumTour {
-  const { playback, visits } = useServices();
+  const { playback } = useServices();
   const runWithAccess = useRunWithAccess();
   const spotStates = useSpotStates(area.id);
   const currentTrack = useAtomValue(currentTrackAtom);
@@ -32,10 +33,10 @@ export function useMuseumTour(area: Area): MuseumTour {
   const remainingContent = { isFree: remainingTracks.some(({ track }) => track.isFree), areaId: area.id };
   const access = useAccess(remainingContent);
 
-  function getAction(): TourAction {
+  function getAction(): TourAction | null {
     const isPlaylistActive = currentTrack?.trigger === "playlist" && currentTrack.areaId === area.id;
     if (isPlaylistActive) return playbackStatus === "paused" || playbackStatus === "failed" ? "resume" : "pause";
-    if (remainingExhibits.length === 0) return "restart";
+    if (remainingExhibits.length === 0) return null;
     return access === "locked" ? "unlockRest" : "playInOrder";
   }
 
@@ -44,7 +45,6 @@ export function useMuseumTour(area: Area): MuseumTour {
   function performAction(): void {
     if (action === "pause") playback.pausePlayback();
     else if (action === "resume") playback.resumePlayback();
-    else if (action === "restart") visits.clearVisit(area.id);
     else runWithAccess(remainingContent, () => playback.playInOrder(remainingTracks));
   }
 
