@@ -48,7 +48,12 @@ module.exports = {
   testTimeout: 120_000,
   projects: [
     // Rules, services and repositories import nothing from React Native, so they run on plain Node.
-    { ...sharedOptions, displayName: "node", testMatch: ["**/__tests__/**/*.test.ts", `!${NATIVE_TESTS}`] },
+    {
+      ...sharedOptions,
+      displayName: "node",
+      testMatch: ["**/__tests__/**/*.test.ts"],
+      testPathIgnorePatterns: ["<rootDir>/src/(adapters|app/__tests__/native)/"],
+    },
     createPlatformProject("ios", ["**/__tests__/**/*.test.tsx", NATIVE_TESTS]),
     createPlatformProject("android", [NATIVE_TESTS]),
   ],
