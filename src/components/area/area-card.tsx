@@ -11,6 +11,7 @@ import { useIsDownloaded } from "@/hooks/downloads/useIsDownloaded";
 import { joinCaption } from "@/utils/format";
 import { Touchable } from "../form/touchable";
 import { AppText } from "../layout/app-text";
+import { Badge } from "../layout/badge";
 import { Card } from "../layout/card";
 import { MediaImage } from "../layout/media-image";
 import { AccessBadge } from "./access-badge";
