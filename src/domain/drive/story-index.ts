@@ -5,12 +5,14 @@ import type { Position } from "../geo/position";
 import type { DriveStory } from "./drive-story";
 
 const NEARBY_DISTANCE_KM = 30;
+/** Bounds the work for one fix, however dense the stories are. */
+const MAX_NEARBY_COUNT = 100;
 
 export interface StoryIndex {
   /** The stories whose radius contains `position`. */
   findInRange: (position: Position) => DriveStory[];
-  /** Up to `maxCount` matching stories within 30 km, nearest first. */
-  findNearest: (position: Position, maxCount: number, isMatch: (story: DriveStory) => boolean) => DriveStory[];
+  /** Up to 100 stories within 30 km, nearest first. */
+  findNearby: (position: Position) => DriveStory[];
 }
 
 export function createStoryIndex(stories: DriveStory[]): StoryIndex {
@@ -31,12 +33,6 @@ export function createStoryIndex(stories: DriveStory[]): StoryIndex {
       const candidates = getStories(around(tree, position.lng, position.lat, Infinity, maxRadiusKm));
       return candidates.filter((story) => getDistanceM(position, story.anchor) <= story.radiusM);
     },
-    findNearest(position, maxCount, isMatch) {
-      function isMatchAt(index: number): boolean {
-        const story = stories[index];
-        return story !== undefined && isMatch(story);
-      }
-      return getStories(around(tree, position.lng, position.lat, maxCount, NEARBY_DISTANCE_KM, isMatchAt));
-    },
+    findNearby: ({ lat, lng }) => getStories(around(tree, lng, lat, MAX_NEARBY_COUNT, NEARBY_DISTANCE_KM)),
   };
 }

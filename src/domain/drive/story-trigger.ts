@@ -74,6 +74,6 @@ export function findUpcomingStories(snapshot: DriveSnapshot, maxCount: number): 
     return canStoryTrigger(records, story.id) && isStoryAccessible(story);
   }
 
-  const storiesAhead = storyIndex.findNearest(motion.position, maxCount, isUpcoming);
+  const storiesAhead = storyIndex.findNearby(motion.position).filter(isUpcoming).slice(0, maxCount);
   return [...rankPendingStories(snapshot).slice(0, maxCount), ...rankStories(storiesAhead, motion, routeStoryIds)];
 }
