@@ -10,7 +10,7 @@ import { openNativeSqlConnection } from "./database/native-sql-connection";
 import { createNativeFileStorage } from "./file-storage/native-file-storage";
 import { nativeHaptics } from "./haptics/native-haptics";
 import { nativeKeepAwake } from "./keep-awake/native-keep-awake";
-import { nativeLocation } from "./location/native-location";
+import { createNativeLocation } from "./location/native-location";
 import { nativeNetwork } from "./network/native-network";
 import { nativeNotification } from "./notification/native-notification";
 import { nativeScreenReader } from "./screen-reader/native-screen-reader";
@@ -29,7 +29,7 @@ export function createNativeAdapters(apiUrl = readApiUrl()): Adapters {
     fileStorage: createNativeFileStorage(),
     haptics: nativeHaptics,
     keepAwake: nativeKeepAwake,
-    location: nativeLocation,
+    location: createNativeLocation(),
     network: nativeNetwork,
     notification: nativeNotification,
     openSqlConnection: openNativeSqlConnection,

@@ -14,7 +14,7 @@ const UPDATE_OPTIONS = { accuracy: Location.Accuracy.Highest, distanceInterval: 
 const FOREGROUND_INTERVAL_MS = 1000;
 const BACKGROUND_INTERVAL_MS = 2000;
 
-const backgroundFixes = createEmitter<LocationFix[]>();
+let emitBackgroundFixes: ((fixes: LocationFix[]) => void) | undefined;
 
 /** Android reports an unknown speed or heading as 0. */
 function toMeasurement(value: number | null): number | null {
@@ -46,61 +46,66 @@ function toHeadingDeg({ trueHeading, magHeading }: Location.LocationHeadingObjec
 // The task is defined at module scope, because the system can start the bundle for it with no screen.
 defineTask<{ locations: Location.LocationObject[] }>(LOCATION_TASK_NAME, ({ data, error }) => {
   // An error is a transient failure to get a fix. It has no data, and updates continue.
-  if (!error) backgroundFixes.emit(data.locations.map(toFix));
+  if (!error) emitBackgroundFixes?.(data.locations.map(toFix));
   return Promise.resolve();
 });
 
-export const nativeLocation: LocationAdapter = {
-  async getPermissions() {
-    const [foreground, background, areServicesEnabled] = await Promise.all([
-      Location.getForegroundPermissionsAsync(),
-      Location.getBackgroundPermissionsAsync(),
-      Location.hasServicesEnabledAsync(),
-    ]);
-    return {
-      foreground: toPermissionState(foreground),
-      background: toPermissionState(background),
-      isPrecise: foreground.ios?.accuracy !== "reduced" && foreground.android?.accuracy !== "coarse",
-      areServicesEnabled,
-    };
-  },
-  async requestForegroundPermission() {
-    await Location.requestForegroundPermissionsAsync();
-  },
-  async requestBackgroundPermission() {
-    await Location.requestBackgroundPermissionsAsync();
-  },
-  openSettings(page) {
-    const hasSystemPage = page === "location-services" && Platform.OS === "android";
-    return hasSystemPage ? Linking.sendIntent("android.settings.LOCATION_SOURCE_SETTINGS") : Linking.openSettings();
-  },
-  async getCurrentFix() {
-    const lastKnownLocation = await Location.getLastKnownPositionAsync({ maxAge: MAX_LAST_KNOWN_AGE_MS });
-    if (lastKnownLocation) return toFix(lastKnownLocation);
-    const options = { accuracy: Location.Accuracy.Balanced, mayShowUserSettingsDialog: false };
-    return Location.getCurrentPositionAsync(options).then(toFix, () => null);
-  },
-  async watchFixes(listener) {
-    const options = { ...UPDATE_OPTIONS, timeInterval: FOREGROUND_INTERVAL_MS, mayShowUserSettingsDialog: false };
-    const subscription = await Location.watchPositionAsync(options, (location) => listener(toFix(location)));
-    return () => subscription.remove();
-  },
-  async watchHeading(listener) {
-    const subscription = await Location.watchHeadingAsync((heading) => listener(toHeadingDeg(heading)));
-    return () => subscription.remove();
-  },
-  // The `foregroundService` option stays unset: the notification adapter runs the only location service.
-  startBackgroundUpdates: (mode) =>
-    Location.startLocationUpdatesAsync(LOCATION_TASK_NAME, {
-      ...UPDATE_OPTIONS,
-      timeInterval: BACKGROUND_INTERVAL_MS,
-      activityType: mode === "drive" ? Location.ActivityType.AutomotiveNavigation : Location.ActivityType.Fitness,
-      pausesUpdatesAutomatically: false,
-      showsBackgroundLocationIndicator: true,
-    }),
-  async stopBackgroundUpdates() {
-    const hasStarted = await Location.hasStartedLocationUpdatesAsync(LOCATION_TASK_NAME);
-    if (hasStarted) await Location.stopLocationUpdatesAsync(LOCATION_TASK_NAME);
-  },
-  subscribeToBackgroundFixes: backgroundFixes.subscribe,
-};
+export function createNativeLocation(): LocationAdapter {
+  const backgroundFixes = createEmitter<LocationFix[]>();
+  emitBackgroundFixes = backgroundFixes.emit;
+
+  return {
+    async getPermissions() {
+      const [foreground, background, areServicesEnabled] = await Promise.all([
+        Location.getForegroundPermissionsAsync(),
+        Location.getBackgroundPermissionsAsync(),
+        Location.hasServicesEnabledAsync(),
+      ]);
+      return {
+        foreground: toPermissionState(foreground),
+        background: toPermissionState(background),
+        isPrecise: foreground.ios?.accuracy !== "reduced" && foreground.android?.accuracy !== "coarse",
+        areServicesEnabled,
+      };
+    },
+    async requestForegroundPermission() {
+      await Location.requestForegroundPermissionsAsync();
+    },
+    async requestBackgroundPermission() {
+      await Location.requestBackgroundPermissionsAsync();
+    },
+    openSettings(page) {
+      const hasSystemPage = page === "location-services" && Platform.OS === "android";
+      return hasSystemPage ? Linking.sendIntent("android.settings.LOCATION_SOURCE_SETTINGS") : Linking.openSettings();
+    },
+    async getCurrentFix() {
+      const lastKnownLocation = await Location.getLastKnownPositionAsync({ maxAge: MAX_LAST_KNOWN_AGE_MS });
+      if (lastKnownLocation) return toFix(lastKnownLocation);
+      const options = { accuracy: Location.Accuracy.Balanced, mayShowUserSettingsDialog: false };
+      return Location.getCurrentPositionAsync(options).then(toFix, () => null);
+    },
+    async watchFixes(listener) {
+      const options = { ...UPDATE_OPTIONS, timeInterval: FOREGROUND_INTERVAL_MS, mayShowUserSettingsDialog: false };
+      const subscription = await Location.watchPositionAsync(options, (location) => listener(toFix(location)));
+      return () => subscription.remove();
+    },
+    async watchHeading(listener) {
+      const subscription = await Location.watchHeadingAsync((heading) => listener(toHeadingDeg(heading)));
+      return () => subscription.remove();
+    },
+    // The `foregroundService` option stays unset: the notification adapter runs the only location service.
+    startBackgroundUpdates: (mode) =>
+      Location.startLocationUpdatesAsync(LOCATION_TASK_NAME, {
+        ...UPDATE_OPTIONS,
+        timeInterval: BACKGROUND_INTERVAL_MS,
+        activityType: mode === "drive" ? Location.ActivityType.AutomotiveNavigation : Location.ActivityType.Fitness,
+        pausesUpdatesAutomatically: false,
+        showsBackgroundLocationIndicator: true,
+      }),
+    async stopBackgroundUpdates() {
+      const hasStarted = await Location.hasStartedLocationUpdatesAsync(LOCATION_TASK_NAME);
+      if (hasStarted) await Location.stopLocationUpdatesAsync(LOCATION_TASK_NAME);
+    },
+    subscribeToBackgroundFixes: backgroundFixes.subscribe,
+  };
+}

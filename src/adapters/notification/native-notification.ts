@@ -11,6 +11,11 @@ const SMALL_ICON_NAME = "notification_icon";
 
 const stopRequests = createEmitter();
 
+/** Notifee renders a notification's text as HTML on Android. */
+function escapeHtml(text: string): string {
+  return text.replaceAll("&", "&amp;").replaceAll("<", "&lt;");
+}
+
 function handleEvent({ type, detail }: Event): void {
   if (type === EventType.ACTION_PRESS && detail.pressAction?.id === STOP_ACTION_ID) stopRequests.emit();
 }
@@ -51,8 +56,3 @@ export const nativeNotification: NotificationAdapter = {
   },
   subscribeToStop: stopRequests.subscribe,
 };
-
-/** Notifee renders a notification's text as HTML on Android. */
-function escapeHtml(text: string): string {
-  return text.replaceAll("&", "&amp;").replaceAll("<", "&lt;");
-}
