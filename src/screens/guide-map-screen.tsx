@@ -18,11 +18,10 @@ export function GuideMapScreen({ navigation, route: { params } }: ScreenProps<"G
   if (areaQuery.data && hasLocationPermission) {
     return (
       <GuideMap
-        // A link to another area or spot starts with a new selection and camera.
-        key={params.spotId ?? params.areaId}
+        key={params.areaId}
         area={areaQuery.data}
         route={activeRoute}
-        initialSpotId={params.spotId}
+        linkedSpotId={params.spotId}
         onRouteChange={(routeId) => navigation.setParams({ routeId })}
       />
     );

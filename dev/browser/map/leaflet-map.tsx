@@ -3,8 +3,8 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from "rea
 import type { MapAdapterProps } from "@/adapters/map/map-adapter";
 import { MAX_ZOOM } from "@/domain/map/camera";
 import { createOverlayLayer, createStrokesLayer, createUserLayer } from "./leaflet-layers";
-import "./leaflet-map.css";
 import { LeafletPin } from "./leaflet-pin";
+import { LEAFLET_STYLES } from "./leaflet-styles";
 import { useLeafletLayer } from "./useLeafletLayer";
 
 /** Draws the overlay, lines and pins of the phone's map, with no base map under them. */
@@ -85,6 +85,9 @@ export function LeafletMap({
       style={{ position: "absolute", inset: 0 }}
       onWheel={() => onGestureStart?.()}
     >
+      <style href="leaflet" precedence="default">
+        {LEAFLET_STYLES}
+      </style>
       {map && pins.map((pin) => <LeafletPin key={pin.id} map={map} {...pin} onPress={onPinPress} />)}
     </div>
   );

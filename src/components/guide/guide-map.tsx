@@ -21,16 +21,16 @@ const MAX_COLLAPSED_SHEET_FRACTION = 0.5;
 interface Props {
   area: Area;
   route: Route | undefined;
-  initialSpotId: string | undefined;
+  linkedSpotId: string | undefined;
   onRouteChange: (routeId: string | undefined) => void;
 }
 
-export function GuideMap({ area, route, initialSpotId, onRouteChange }: Props): ReactNode {
+export function GuideMap({ area, route, linkedSpotId, onRouteChange }: Props): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const windowSize = useWindowDimensions();
   const spots = useGuideSpots(area, route);
-  const state = useGuideMap(area, initialSpotId);
+  const state = useGuideMap(area, linkedSpotId);
   const [headerHeight, setHeaderHeight] = useState(insets.top + ESTIMATED_HEADER_HEIGHT);
   const [panelHeight, setPanelHeight] = useState(ESTIMATED_SHEET_HEIGHT);
   const padding = {

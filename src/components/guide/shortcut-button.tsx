@@ -23,7 +23,7 @@ export function ShortcutButton({ icon, label, onPress, isLabelVisible = true }: 
       onPress={onPress}
       style={[styles.button, isLabelVisible && styles.flexible, { borderColor: colors.outlineVariant }]}
     >
-      <Icon name={icon} size={20} color="primary" />
+      <Icon name={icon} size={18} color="primary" />
       {isLabelVisible && (
         <AppText variant="captionStrong" maxFontSizeMultiplier={1.5} style={styles.label}>
           {label}
@@ -38,11 +38,10 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
-    gap: 6,
+    gap: SPACING.xs,
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: 2,
-    paddingVertical: SPACING.xs,
+    padding: SPACING.xs,
     borderRadius: BORDER_RADIUS,
     borderWidth: 1,
   },

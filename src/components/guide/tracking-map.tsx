@@ -33,7 +33,11 @@ export function TrackingMap({ area, route, cameraMode, onCameraModeChange, ...ma
   const { t } = useTranslation();
   const fix = useUserFix();
   const guidance = useAtomValue(guidanceAtom);
-  const scene = { userPosition: fix, directionsPath: guidance && "path" in guidance ? guidance.path : undefined };
+  const scene = {
+    startPosition: area.spots.find(({ id }) => id === route?.spotIds[0]) ?? area.spots[0] ?? area.center,
+    userPosition: fix,
+    directionsPath: guidance && "path" in guidance ? guidance.path : undefined,
+  };
   const isFollowing = isFollowingUser(area, cameraMode, scene);
   const canFollow = fix !== null && (guidance !== null || isOnAreaMap(area, fix));
 

@@ -31,8 +31,8 @@ export type MapFocus =
   | { type: "center"; position: Position; zoom?: number }
   /** Shows all of `positions`. */
   | { type: "fit"; positions: Position[]; maxZoom?: number }
-  /** Shows nothing outside `bounds`. */
-  | { type: "cover"; bounds: MapBounds };
+  /** Fills the map with `bounds`, centered as near to `position` as that allows. */
+  | { type: "cover"; bounds: MapBounds; position: Position };
 
 interface Point {
   x: number;
@@ -80,9 +80,20 @@ function fitPositions(positions: Position[], viewport: ViewportSize, maxZoom = D
   return { center, zoom: Math.min(maxZoom, Math.log2(Math.min(innerWidth / width, innerHeight / height))) };
 }
 
-function coverBounds(bounds: MapBounds, viewport: ViewportSize): MapCamera {
-  const { center, width, height } = measureExtent(getCorners(bounds));
-  return { center, zoom: Math.min(MAX_ZOOM, Math.log2(Math.max(viewport.width / width, viewport.height / height))) };
+function clampToRange(value: number, middle: number, range: number): number {
+  return Math.min(middle + range / 2, Math.max(middle - range / 2, value));
+}
+
+function coverBounds(bounds: MapBounds, position: Position, viewport: ViewportSize): MapCamera {
+  const extent = measureExtent(getCorners(bounds));
+  const scale = Math.max(viewport.width / extent.width, viewport.height / extent.height);
+  const middle = projectPosition(extent.center);
+  const target = projectPosition(position);
+  const center = unprojectPoint({
+    x: clampToRange(target.x, middle.x, extent.width - viewport.width / scale),
+    y: clampToRange(target.y, middle.y, extent.height - viewport.height / scale),
+  });
+  return { center, zoom: Math.min(MAX_ZOOM, Math.log2(scale)) };
 }
 
 /** The edges of the map that other views hide, in points. A camera centers on the part between them. */
@@ -104,6 +115,6 @@ export function getFocusCamera(
       return fitPositions(focus.positions, { width, height: visibleHeight }, focus.maxZoom);
     case "cover":
       // The map shows between the controls at its top, so the bounds must reach that edge too.
-      return coverBounds(focus.bounds, { width, height: visibleHeight + 2 * padding.top });
+      return coverBounds(focus.bounds, focus.position, { width, height: visibleHeight + 2 * padding.top });
   }
 }

@@ -38,6 +38,8 @@ export function getCloseUpFocus(area: MappedArea, position: Position): MapFocus 
 }
 
 interface GuideScene {
+  /** Where a visit begins. */
+  startPosition: Position;
   userPosition: Position | null;
   directionsPath: Position[] | undefined;
 }
@@ -55,5 +57,6 @@ export function getGuideFocus(area: MappedArea, mode: CameraMode, scene: GuideSc
   if (mode.type === "manual") return mode.focus;
   if (scene.userPosition && isFollowingUser(area, mode, scene)) return getCloseUpFocus(area, scene.userPosition);
   if (scene.directionsPath) return getFitFocus(area, scene.directionsPath);
-  return area.mapOverlay ? { type: "cover", bounds: area.mapOverlay } : getFitFocus(area, getCorners(area.bounds));
+  if (area.mapOverlay) return { type: "cover", bounds: area.mapOverlay, position: scene.startPosition };
+  return getFitFocus(area, getCorners(area.bounds));
 }

@@ -30,12 +30,13 @@ function getPlaceCameraMode(area: Area, placeId: string | undefined): CameraMode
 }
 
 /** What the user has selected on the Guide Map, and the actions that the map, the sheet and the list share. */
-export function useGuideMap(area: Area, initialSpotId: string | undefined): GuideMapState {
+export function useGuideMap(area: Area, linkedSpotId: string | undefined): GuideMapState {
   const { store, walking } = useServices();
-  const [selectedId, setSelectedId] = useState(initialSpotId ?? null);
+  const [previousLinkedSpotId, setPreviousLinkedSpotId] = useState(linkedSpotId);
+  const [selectedId, setSelectedId] = useState(linkedSpotId ?? null);
   const [filter, setFilter] = useState<FacilityKind | null>(null);
   const [isListOpen, setIsListOpen] = useState(false);
-  const [cameraMode, setCameraMode] = useState(getPlaceCameraMode(area, initialSpotId));
+  const [cameraMode, setCameraMode] = useState(getPlaceCameraMode(area, linkedSpotId));
 
   function clearSelection(): void {
     setSelectedId(null);
@@ -51,6 +52,12 @@ export function useGuideMap(area: Area, initialSpotId: string | undefined): Guid
     setIsListOpen(false);
     setCameraMode(getPlaceCameraMode(area, placeId));
     if (area.spots.some(({ id }) => id === placeId)) setFilter(null);
+  }
+
+  // The Player can return here with another spot.
+  if (linkedSpotId !== undefined && linkedSpotId !== previousLinkedSpotId) {
+    setPreviousLinkedSpotId(linkedSpotId);
+    selectPlace(linkedSpotId);
   }
 
   function applyFilter(kind: FacilityKind | null): void {

@@ -35,7 +35,15 @@ it("limits the zoom for a single position", () => {
 });
 
 it("covers the longer side of the viewport with bounds", () => {
-  const camera = getFocusCamera({ type: "cover", bounds: EQUATOR_TILE }, { width: 390, height: 1024 }, NO_PADDING);
+  const focus = { type: "cover" as const, bounds: EQUATOR_TILE, position: { lat: 0, lng: 0 } };
 
-  expect(camera.zoom).toBeCloseTo(12);
+  expect(getFocusCamera(focus, { width: 512, height: 1024 }, NO_PADDING).zoom).toBeCloseTo(12);
+});
+
+it("moves toward a position only until an edge of the covering bounds would show", () => {
+  const focus = { type: "cover" as const, bounds: EQUATOR_TILE, position: { lat: 0, lng: 0 } };
+
+  const { center } = getFocusCamera(focus, { width: 512, height: 1024 }, NO_PADDING);
+
+  expect(center).toEqual({ lat: expect.closeTo(0.1758, 4), lng: expect.closeTo(0.0879, 4) });
 });
