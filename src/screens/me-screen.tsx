@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { AccountCard } from "@/components/account/account-card";
 import { DeleteAccountRow } from "@/components/account/delete-account-row";
 import { SignOutRow } from "@/components/account/sign-out-row";
+import { DownloadsSection } from "@/components/downloads/downloads-section";
 import { RowGroup } from "@/components/layout/row-group";
 import { Screen } from "@/components/layout/screen";
 import { ScrollContent } from "@/components/layout/scroll-content";
@@ -28,6 +29,7 @@ export function MeScreen(): ReactNode {
           <MembershipRow />
           <MenuRow icon="history" title={t("history.title")} onPress={() => navigation.navigate("History")} />
         </RowGroup>
+        <DownloadsSection />
         <View>
           <SectionHeader title={t("settings.title")} />
           <SettingsList />
