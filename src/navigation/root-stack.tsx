@@ -45,7 +45,12 @@ export function RootStack(): ReactNode {
       <Stack.Screen name="StoryLibrary" component={StoryLibraryScreen} />
       <Stack.Screen name="CityList" component={CityListScreen} />
       <Stack.Screen name="City" component={CityScreen} />
-      <Stack.Screen name="Video" component={VideoScreen} options={{ animation: "fade" }} />
+      <Stack.Screen
+        name="Video"
+        component={VideoScreen}
+        getId={({ params }) => params.videoId}
+        options={{ animation: "fade" }}
+      />
       <Stack.Screen name="Membership" component={MembershipScreen} options={{ animation: "slide_from_bottom" }} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="History" component={HistoryScreen} />

@@ -1,12 +1,12 @@
 import { useEventListener } from "expo";
-import { useVideoPlayer, VideoView } from "expo-video";
-import { useRef, type ReactNode } from "react";
+import { useVideoPlayer, VideoView, type VideoPlayerStatus } from "expo-video";
+import { useEffect, useEffectEvent, useRef, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import type { VideoAdapterProps } from "./video-adapter";
 
 const POSITION_UPDATE_INTERVAL_SEC = 1;
 
-export function NativeVideo({ uri, startPositionSec, onFirstFrame, onError }: VideoAdapterProps): ReactNode {
+export function NativeVideo({ uri, startPositionSec, onReady, onError }: VideoAdapterProps): ReactNode {
   const viewRef = useRef<VideoView>(null);
   const hasStartedRef = useRef(false);
   const isFullscreenRef = useRef(false);
@@ -24,6 +24,7 @@ export function NativeVideo({ uri, startPositionSec, onFirstFrame, onError }: Vi
     hasStartedRef.current = true;
     if (startPositionSec > 0) player.seekBy(startPositionSec);
     player.play();
+    onReady();
   }
 
   /** Native full screen covers the app, and would hide the error message. */
@@ -32,10 +33,18 @@ export function NativeVideo({ uri, startPositionSec, onFirstFrame, onError }: Vi
     onError(positionSecRef.current);
   }
 
-  useEventListener(player, "statusChange", ({ status }) => {
+  const handleStatus = useEffectEvent((status: VideoPlayerStatus) => {
     if (status === "readyToPlay") startPlaybackOnce();
     if (status === "error") void reportFailure();
   });
+
+  useEffect(() => {
+    const subscription = player.addListener("statusChange", ({ status }) => handleStatus(status));
+    // The player starts to load during render, so its status can change before the subscription.
+    handleStatus(player.status);
+    return () => subscription.remove();
+  }, [player]);
+
   useEventListener(player, "timeUpdate", ({ currentTime }) => {
     if (currentTime > 0) positionSecRef.current = currentTime;
   });
@@ -47,7 +56,6 @@ export function NativeVideo({ uri, startPositionSec, onFirstFrame, onError }: Vi
       contentFit="contain"
       fullscreenOptions={{ enable: true, orientation: "landscape", autoExitOnRotate: true }}
       allowsVideoFrameAnalysis={false}
-      onFirstFrameRender={onFirstFrame}
       onFullscreenEnter={() => (isFullscreenRef.current = true)}
       onFullscreenExit={() => (isFullscreenRef.current = false)}
       style={styles.video}

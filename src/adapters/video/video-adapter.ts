@@ -3,7 +3,8 @@ export interface VideoAdapterProps {
   /** Read at mount, like `startPositionSec`. */
   uri: string;
   startPositionSec: number;
-  onFirstFrame: () => void;
+  /** Called once, when playback starts. */
+  onReady: () => void;
   /** Loading or playback failed at `positionSec`. The player has left full screen, so it can be unmounted. */
   onError: (positionSec: number) => void;
 }

@@ -17,7 +17,9 @@ export function AreaActions({ area }: Props): ReactNode {
   const isMuseum = area.type === "museum";
   return (
     <View style={styles.row}>
-      <DownloadButton area={area} />
+      <View style={styles.download}>
+        <DownloadButton area={area} />
+      </View>
       <Button
         icon={isMuseum ? "format-list-numbered" : "map-outline"}
         label={t(isMuseum ? "area.openExhibits" : "area.openMap")}
@@ -29,6 +31,7 @@ export function AreaActions({ area }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: SPACING.md },
-  mainButton: { flex: 1, paddingHorizontal: SPACING.sm },
+  row: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
+  download: { flexGrow: 1 },
+  mainButton: { flexGrow: 20, flexBasis: "56%", paddingHorizontal: SPACING.sm },
 });

@@ -17,6 +17,7 @@ import { AccessBadge } from "./access-badge";
 import { formatTypeAndCity } from "./area-captions";
 import { AreaOfflineBanner } from "./area-offline-banner";
 import { AreaOverview } from "./area-overview";
+import { NarrationLanguageNote } from "./narration-language-note";
 import { SpotRow } from "./spot-row";
 import { VisitorNote } from "./visitor-note";
 
@@ -76,6 +77,7 @@ export function AreaDetail({ area }: Props): ReactNode {
     >
       <AreaOfflineBanner areaId={area.id} />
       <AreaOverview area={area} />
+      <NarrationLanguageNote area={area} />
       <RouteList routes={area.routes} />
       {area.visitorNote !== null && <VisitorNote note={area.visitorNote} />}
       <VideoSection videos={area.videos} areaId={area.id} />

@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { Area } from "@/api/types";
 import { useFormatters } from "@/hooks/app/useFormatters";
+import { useAreaAccess } from "@/hooks/area/useAreaAccess";
 import { toIntroTrack } from "@/services/playback/playable-tracks";
-import { joinCaption } from "@/utils/format";
 import { FactRow } from "../layout/fact-row";
 import { RowGroup } from "../layout/row-group";
 import { TrackRow } from "../player/track-row";
@@ -16,6 +16,7 @@ interface Props {
 export function AreaOverview({ area }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatDistance, formatDuration } = useFormatters();
+  const isLocked = useAreaAccess(area) === "locked";
   const isMuseum = area.type === "museum";
   const mainRoute = isMuseum ? undefined : area.routes.find((route) => route.audience === "general");
   const facts = [
@@ -28,7 +29,7 @@ export function AreaOverview({ area }: Props): ReactNode {
   return (
     <RowGroup>
       <FactRow facts={facts} />
-      <TrackRow playable={toIntroTrack(area)} caption={joinCaption(t("area.introduction"), t("area.access.free"))} />
+      <TrackRow playable={toIntroTrack(area)} caption={t(isLocked ? "area.freeIntroduction" : "area.introduction")} />
     </RowGroup>
   );
 }

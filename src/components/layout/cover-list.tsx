@@ -45,7 +45,7 @@ export function CoverList<Item extends { id: string }>({
   const header = (
     <>
       <CoverImage url={imageUrl} style={[styles.cover, coverSize]}>
-        <AppText variant="label" color="onImageAccent">
+        <AppText variant="label" color="onImageAccent" maxFontSizeMultiplier={1.4}>
           {overline}
         </AppText>
         <View style={styles.titleRow}>

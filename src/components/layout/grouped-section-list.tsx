@@ -1,11 +1,11 @@
-import type { ReactElement, ReactNode } from "react";
+import type { ReactNode } from "react";
 import { SectionList, StyleSheet, View } from "react-native";
 import { SCREEN_PADDING, SPACING } from "@/constants/layout";
 import { GroupedRow } from "./grouped-row";
 import { SectionHeader } from "./section-header";
 
 interface Props<Item> {
-  header: ReactElement;
+  header: ReactNode;
   sections: { title: string; data: Item[] }[];
   /** `index` counts within the section. */
   renderRow: (item: Item, index: number) => ReactNode;
@@ -21,7 +21,7 @@ export function GroupedSectionList<Item extends { id: string }>({
     <SectionList
       sections={sections}
       keyExtractor={(item) => item.id}
-      ListHeaderComponent={header}
+      ListHeaderComponent={<View style={styles.header}>{header}</View>}
       renderSectionHeader={({ section }) => (
         <View style={styles.sectionHeader}>
           <SectionHeader title={section.title} />
@@ -40,5 +40,6 @@ export function GroupedSectionList<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.xl },
+  header: { gap: SPACING.md },
   sectionHeader: { paddingTop: SPACING.sm },
 });

@@ -1,8 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import type { Area } from "@/api/types";
-import { SPACING } from "@/constants/layout";
 import { groupByHall } from "@/domain/museum/halls";
 import { useAutoPlay } from "@/hooks/visit/useAutoPlay";
 import { AreaOfflineBanner } from "../area/area-offline-banner";
@@ -26,19 +24,15 @@ export function ExhibitList({ area }: Props): ReactNode {
   return (
     <GroupedSectionList
       header={
-        <View style={styles.header}>
+        <>
           <AreaOfflineBanner areaId={area.id} />
           <TourProgress area={area} />
           <AutoPlayCard area={area} />
           <ForegroundOnlyBanner />
-        </View>
+        </>
       }
       sections={halls.map(({ name, exhibits }) => ({ title: name ?? unnamedHallTitle, data: exhibits }))}
       renderRow={(exhibit) => <ExhibitRow area={area} exhibit={exhibit} />}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  header: { gap: SPACING.md },
-});

@@ -48,7 +48,7 @@ export function TourProgress({ area }: Props): ReactNode {
           <RestartVisitButton areaId={area.id} />
         )}
       </View>
-      <ProgressBar fraction={playedCount / area.spotCount} label={progressText} height={6} trackColor="surface" />
+      <ProgressBar fraction={playedCount / area.spotCount} label={progressText} height={6} />
     </Callout>
   );
 }
@@ -56,5 +56,5 @@ export function TourProgress({ area }: Props): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.sm },
   text: { flexGrow: 4, flexShrink: 1, gap: 2 },
-  button: { flexGrow: 1, flexShrink: 1 },
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.sm },
 });

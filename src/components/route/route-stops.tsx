@@ -1,8 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { Area, Route } from "@/api/types";
+import { AreaOfflineBanner } from "../area/area-offline-banner";
 import { SpotRow } from "../area/spot-row";
 import { GroupedSectionList } from "../layout/grouped-section-list";
+import { LockedStopsBanner } from "./locked-stops-banner";
 import { RouteSummary } from "./route-summary";
 
 interface Props {
@@ -21,7 +23,13 @@ export function RouteStops({ area, route }: Props): ReactNode {
 
   return (
     <GroupedSectionList
-      header={<RouteSummary area={area} route={route} stops={stops} />}
+      header={
+        <>
+          <AreaOfflineBanner areaId={area.id} />
+          <RouteSummary area={area} route={route} stops={stops} />
+          <LockedStopsBanner area={area} stops={stops} />
+        </>
+      }
       sections={sections.filter((section) => section.data.length > 0)}
       renderRow={(spot, index) => (
         <SpotRow

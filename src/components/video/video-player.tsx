@@ -14,7 +14,7 @@ interface Props {
 export function VideoPlayer({ source, startPositionSec, onError }: Props): ReactNode {
   const { VideoView } = usePlatformComponents();
   const { api, playback } = useServices();
-  const [hasFirstFrame, setHasFirstFrame] = useState(false);
+  const [isReady, setIsReady] = useState(false);
 
   useEffect(() => playback.suspendPlayback(), [playback]);
 
@@ -23,10 +23,10 @@ export function VideoPlayer({ source, startPositionSec, onError }: Props): React
       <VideoView
         uri={api.resolveMediaUrl(source.mediaUrl)}
         startPositionSec={startPositionSec}
-        onFirstFrame={() => setHasFirstFrame(true)}
+        onReady={() => setIsReady(true)}
         onError={onError}
       />
-      {!hasFirstFrame && <VideoLoading posterUrl={source.video.posterUrl} />}
+      {!isReady && <VideoLoading posterUrl={source.video.posterUrl} />}
     </View>
   );
 }

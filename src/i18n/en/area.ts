@@ -26,6 +26,7 @@ export const area = {
   bestTime: "Best time",
   bestTimes: { morning: "Morning", afternoon: "Afternoon", evening: "Evening", any: "Any time" },
   introduction: "Introduction",
+  freeIntroduction: "Free intro",
   routes: "Choose a route",
   visitorNote: "Good to know",
   unlockAll: "Unlock all {{count}}",

@@ -8,6 +8,9 @@ export const route = {
   audio: "Audio",
   stopsTitle: "Along the way",
   omittedTitle: "Not on this route",
+  lockedStops_one: "{{count}} stop on this route is locked.",
+  lockedStops_other: "{{count}} stops on this route are locked.",
+  unlock: "Unlock",
   start: "Start this route",
   stopNumber: "Stop {{number}}",
 } as const;

@@ -9,6 +9,8 @@ export const route: Translation<"route"> = {
   audio: "讲解",
   stopsTitle: "沿途讲解",
   omittedTitle: "本路线不经过",
+  lockedStops_other: "这条路线有 {{count}} 站尚未解锁。",
+  unlock: "解锁",
   start: "走这条路线",
   stopNumber: "第 {{number}} 站",
 };
