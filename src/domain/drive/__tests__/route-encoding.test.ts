@@ -1,0 +1,28 @@
+import { decode } from "@googlemaps/polyline-codec";
+import { encodeRouteSections } from "../route-encoding";
+
+const ZIGZAG_PATH = Array.from({ length: 700 }, (_, index) => ({ lat: 43 + (index % 2) * 0.05, lng: index * 0.05 }));
+
+it("reduces a straight road to its ends", () => {
+  const path = Array.from({ length: 101 }, (_, index) => ({ lat: 43, lng: 7 + index / 100 }));
+
+  const sections = encodeRouteSections(path);
+
+  expect(sections.map((section) => decode(section))).toEqual([
+    [
+      [43, 7],
+      [43, 8],
+    ],
+  ]);
+});
+
+it("splits a long route into sections that share their end points", () => {
+  const [firstSection, secondSection] = encodeRouteSections(ZIGZAG_PATH).map((section) => decode(section));
+
+  expect(firstSection.at(-1)).toEqual([43, 15]);
+  expect(secondSection[0]).toEqual([43, 15]);
+});
+
+it("encodes nothing for a single point", () => {
+  expect(encodeRouteSections([{ lat: 43, lng: 7 }])).toEqual([]);
+});

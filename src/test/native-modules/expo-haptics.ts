@@ -1,0 +1,3 @@
+export const ImpactFeedbackStyle = { Medium: "medium" };
+
+export const impactAsync = jest.fn(() => Promise.resolve());
