@@ -42,6 +42,7 @@ export function Button({
   return (
     <Touchable
       role="button"
+      aria-label={label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       {...touchableProps}
