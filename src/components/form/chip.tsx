@@ -22,7 +22,7 @@ export function Chip({ label, isSelected, onPress, icon }: Props): ReactNode {
     : { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
 
   return (
-    <Touchable role="radio" aria-checked={isSelected} onPress={onPress} style={styles.touchTarget}>
+    <Touchable role="radio" aria-label={label} aria-checked={isSelected} onPress={onPress} style={styles.touchTarget}>
       <View style={[styles.chip, colorStyle]}>
         {icon && <Icon name={icon} size={18} color={foreground} />}
         <AppText variant="captionStrong" color={foreground}>
