@@ -54,3 +54,9 @@ export async function deleteAccount(page: Page) {
   await page.getByRole("button", { name: "Delete for good" }).click();
   await expect(page.getByText("Your account has been deleted.")).toBeVisible();
 }
+
+/** Restarts the app with a token whose signature the server rejects. */
+export async function expireSession(page: Page) {
+  await page.evaluate(() => localStorage.setItem("token", `${localStorage.getItem("token")}invalid`));
+  await page.reload();
+}

@@ -51,7 +51,7 @@ export function RootStack(): ReactNode {
         getId={({ params }) => params.videoId}
         options={{ animation: "fade" }}
       />
-      <Stack.Screen name="Membership" component={MembershipScreen} options={{ animation: "slide_from_bottom" }} />
+      <Stack.Screen name="Membership" component={MembershipScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="History" component={HistoryScreen} />
       <Stack.Screen name="About" component={AboutScreen} />

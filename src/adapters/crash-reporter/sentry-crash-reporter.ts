@@ -26,7 +26,8 @@ export function createSentryCrashReporter(dsn: string | undefined): CrashReporte
     // A native crash skips `beforeSend`, so request URLs must never be recorded as breadcrumbs.
     maxBreadcrumbs: 0,
     enableNetworkBreadcrumbs: false,
-    // Only crashes and caught errors are sent.
+    // Only crashes and caught errors are sent. TurboModuleContext would send call statistics every 30 s.
+    integrations: (defaults) => defaults.filter(({ name }) => name !== "TurboModuleContext"),
     enableAutoSessionTracking: false,
     enableAutoPerformanceTracing: false,
     sendClientReports: false,

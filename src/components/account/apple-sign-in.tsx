@@ -6,7 +6,7 @@ import { useTheme } from "react-native-paper";
 import { getSignInErrorMessage } from "@/hooks/account/sign-in-error";
 import { usePlatformComponents } from "@/hooks/app/usePlatformComponents";
 import { useServices } from "@/hooks/app/useServices";
-import { AppText } from "../layout/app-text";
+import { ErrorText } from "../form/error-text";
 
 interface Props {
   onSignedIn: () => void;
@@ -32,11 +32,7 @@ export function AppleSignIn({ onSignedIn }: Props): ReactNode {
     <>
       <AppleButton isDark={dark} onPress={startSignIn} />
       {signIn.isPending && <ActivityIndicator aria-label={t("common.loading")} color={colors.primary} />}
-      {signIn.error && (
-        <AppText variant="caption" color="error" role="alert">
-          {getSignInErrorMessage(t, signIn.error)}
-        </AppText>
-      )}
+      {signIn.error && <ErrorText message={getSignInErrorMessage(t, signIn.error)} />}
     </>
   );
 }

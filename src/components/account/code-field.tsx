@@ -4,6 +4,7 @@ import { StyleSheet, TextInput, View } from "react-native";
 import { SPACING } from "@/constants/layout";
 import { extractSignInCode, SIGN_IN_CODE_LENGTH } from "@/domain/account/sign-in-input";
 import { useColors } from "@/hooks/app/useColors";
+import { ErrorText } from "../form/error-text";
 import { AppText } from "../layout/app-text";
 import { Card } from "../layout/card";
 
@@ -43,11 +44,7 @@ export function CodeField({ code, errorMessage, onCodeChange }: Props): ReactNod
           style={[StyleSheet.absoluteFill, styles.input]}
         />
       </View>
-      {errorMessage ? (
-        <AppText variant="caption" color="error" role="alert">
-          {errorMessage}
-        </AppText>
-      ) : null}
+      {errorMessage ? <ErrorText message={errorMessage} /> : null}
     </View>
   );
 }

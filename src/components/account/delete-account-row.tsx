@@ -6,6 +6,7 @@ import { useServices } from "@/hooks/app/useServices";
 import { useSnackbar } from "@/hooks/app/useSnackbar";
 import { Button } from "../form/button";
 import { ButtonRow } from "../form/button-row";
+import { ErrorText } from "../form/error-text";
 import { AppText } from "../layout/app-text";
 import { Icon } from "../layout/icon";
 import { IconList } from "../layout/icon-list";
@@ -55,9 +56,11 @@ export function DeleteAccountRow(): ReactNode {
         />
         <Banner tone="warning" icon="alert-outline" message={t("account.deletion.noRefund")} />
         {deletion.error && (
-          <AppText variant="caption" color="error" role="alert">
-            {t(deletion.error instanceof NetworkError ? "common.needsConnectionMessage" : "common.errorMessage")}
-          </AppText>
+          <ErrorText
+            message={t(
+              deletion.error instanceof NetworkError ? "common.needsConnectionMessage" : "common.errorMessage",
+            )}
+          />
         )}
         <ButtonRow>
           <Button variant="outlined" label={t("common.cancel")} isDisabled={deletion.isPending} onPress={closeSheet} />

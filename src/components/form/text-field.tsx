@@ -5,6 +5,7 @@ import { BORDER_RADIUS, MIN_TOUCH_SIZE, SPACING } from "@/constants/layout";
 import { FONT_FAMILIES } from "@/constants/typography";
 import { useColors } from "@/hooks/app/useColors";
 import { AppText } from "../layout/app-text";
+import { ErrorText } from "./error-text";
 
 interface Props<Values extends FieldValues> extends TextInputProps {
   control: Control<Values>;
@@ -45,11 +46,7 @@ export function TextField<Values extends FieldValues>({
         {...inputProps}
         style={[styles.input, { color: colors.onSurface, backgroundColor: colors.surface, borderColor }, style]}
       />
-      {fieldState.error && (
-        <AppText variant="caption" color="error" role="alert">
-          {fieldState.error.message}
-        </AppText>
-      )}
+      {fieldState.error?.message ? <ErrorText message={fieldState.error.message} /> : null}
     </View>
   );
 }

@@ -1,12 +1,11 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { SCREEN_PADDING, SPACING } from "@/constants/layout";
-import { useAppNavigation } from "@/hooks/app/useAppNavigation";
-import { IconButton } from "../form/icon-button";
+import { CoverHeader } from "../layout/cover-header";
 import { Screen } from "../layout/screen";
 import { ScrollContent } from "../layout/scroll-content";
+
+/** The scroll offset at which the heading reaches the header on a small phone. */
+const OPAQUE_HEADER_OFFSET = 56;
 
 interface Props {
   children: ReactNode;
@@ -15,18 +14,16 @@ interface Props {
 
 export function MembershipLayout({ children, footer }: Props): ReactNode {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const insets = useSafeAreaInsets();
+  const [isHeaderOpaque, setIsHeaderOpaque] = useState(false);
   return (
     <Screen isFullBleed hasMiniPlayer={false} footer={footer}>
-      <ScrollContent>{children}</ScrollContent>
-      <View style={[styles.closeButton, { top: insets.top + SPACING.xs }]}>
-        <IconButton variant="floating" icon="close" label={t("common.close")} onPress={() => navigation.goBack()} />
-      </View>
+      <CoverHeader title={t("membership.title")} isOpaque={isHeaderOpaque} />
+      <ScrollContent
+        scrollEventThrottle={50}
+        onScroll={({ nativeEvent }) => setIsHeaderOpaque(nativeEvent.contentOffset.y > OPAQUE_HEADER_OFFSET)}
+      >
+        {children}
+      </ScrollContent>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  closeButton: { position: "absolute", right: SCREEN_PADDING },
-});

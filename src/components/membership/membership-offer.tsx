@@ -10,6 +10,7 @@ import { useMembership } from "@/hooks/membership/useMembership";
 import { usePlans } from "@/hooks/membership/usePlans";
 import { usePurchase } from "@/hooks/membership/usePurchase";
 import { Button } from "../form/button";
+import { AppText } from "../layout/app-text";
 import { IconList } from "../layout/icon-list";
 import { QueryContent } from "../status/query-content";
 import { EntitlementSummary } from "./entitlement-summary";
@@ -30,7 +31,7 @@ export function MembershipOffer({ area }: Props): ReactNode {
   const navigation = useAppNavigation();
   const plansQuery = usePlans();
   const purchase = usePurchase(area?.id);
-  const { areaIds } = useMembership();
+  const { areaIds, isMember } = useMembership();
   const [selectedPlanId, setSelectedPlanId] = useState<string>();
 
   const hasLockedArea = area !== null && !areaIds.includes(area.id) && area.tracks.some((track) => !track.isFree);
@@ -60,13 +61,21 @@ export function MembershipOffer({ area }: Props): ReactNode {
     <MembershipLayout footer={footer}>
       <MembershipHero area={area} />
       {!hasLockedArea && <EntitlementSummary />}
-      <IconList
-        items={[
-          { icon: "headphones", text: t("membership.benefits.spots") },
-          { icon: "cloud-off-outline", text: t("membership.benefits.offline") },
-          { icon: "text-long", text: t("membership.benefits.transcripts") },
-        ]}
-      />
+      {isMember ? (
+        selectedPlan && (
+          <AppText variant="section" role="heading" style={styles.extendTitle}>
+            {t("membership.extendTitle")}
+          </AppText>
+        )
+      ) : (
+        <IconList
+          items={[
+            { icon: "headphones", text: t("membership.benefits.spots") },
+            { icon: "cloud-off-outline", text: t("membership.benefits.offline") },
+            { icon: "text-long", text: t("membership.benefits.transcripts") },
+          ]}
+        />
+      )}
       <QueryContent query={plansQuery} skeleton={<PlansSkeleton />}>
         {() =>
           plans.length > 0 ? (
@@ -85,5 +94,6 @@ export function MembershipOffer({ area }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  extendTitle: { marginTop: SPACING.sm },
   plans: { gap: SPACING.md },
 });

@@ -33,11 +33,13 @@ export function PlanOption({ plan, isSelected, isDisabled, onPress }: Props): Re
         color={isSelected ? "primary" : "onSurfaceVariant"}
       />
       <View style={styles.content}>
-        <View style={styles.text}>
-          <AppText variant="row">{plan.name}</AppText>
-          <AppText variant="caption">{plan.description}</AppText>
+        <View style={styles.nameAndPrice}>
+          <AppText variant="row" style={styles.name}>
+            {plan.name}
+          </AppText>
+          <AppText variant="section">{t("membership.price", { price: plan.price, currency: plan.currency })}</AppText>
         </View>
-        <AppText variant="section">{t("membership.price", { price: plan.price, currency: plan.currency })}</AppText>
+        <AppText variant="caption">{plan.description}</AppText>
       </View>
     </Touchable>
   );
@@ -53,6 +55,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   selected: { borderWidth: 2, padding: SPACING.md - 1 },
-  content: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACING.sm },
-  text: { flex: 1, minWidth: "62%", gap: 2 },
+  content: { flex: 1 },
+  nameAndPrice: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACING.sm },
+  name: { flex: 1, minWidth: "55%" },
 });

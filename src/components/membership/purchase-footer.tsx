@@ -5,6 +5,7 @@ import type { Plan } from "@/api/membership";
 import { hasPendingReceiptAtom } from "@/atoms/purchase-atoms";
 import { useSession } from "@/hooks/account/useSession";
 import { useSignInAction } from "@/hooks/account/useSignInAction";
+import { useAnnouncement } from "@/hooks/app/useAnnouncement";
 import { useMembership } from "@/hooks/membership/useMembership";
 import type { PurchaseMutation } from "@/hooks/membership/usePurchase";
 import { useRestore } from "@/hooks/membership/useRestore";
@@ -24,6 +25,13 @@ export function PurchaseFooter({ plan, areaName, purchase }: Props): ReactNode {
   const { isMember } = useMembership();
   const { isRestoring, restorePurchases } = useRestore();
   const hasPendingReceipt = useAtomValue(hasPendingReceiptAtom);
+  const errorMessage = getErrorMessage();
+  useAnnouncement(hasPendingReceipt ? t("membership.pending") : errorMessage);
+
+  function getErrorMessage(): string | null {
+    if (purchase.isError) return t("membership.paymentFailed");
+    return purchase.data === "rejected" ? t("membership.paymentRejected") : null;
+  }
 
   function getPurchaseLabel(): string {
     const values = { planName: plan.name, price: plan.price, currency: plan.currency };
@@ -56,12 +64,7 @@ export function PurchaseFooter({ plan, areaName, purchase }: Props): ReactNode {
 
   return (
     <>
-      {purchase.isError && (
-        <Banner tone="warning" icon="alert-circle-outline" message={t("membership.paymentFailed")} />
-      )}
-      {purchase.data === "rejected" && (
-        <Banner tone="warning" icon="alert-circle-outline" message={t("membership.paymentRejected")} />
-      )}
+      {errorMessage !== null && <Banner tone="warning" icon="alert-circle-outline" message={errorMessage} />}
       <Button label={getPurchaseLabel()} isLoading={purchase.isPending} onPress={() => purchase.mutate(plan)} />
     </>
   );

@@ -1,13 +1,14 @@
 export const membership = {
   title: "Membership",
-  heading: "Hear every story, wherever you go",
-  areaHeading: "Hear every story of {{areaName}}",
+  heading: "Hear every story,\nwherever you go",
+  areaHeading: "Hear every story\nof {{areaName}}",
   benefits: {
     spots: "Every spot, played as you walk",
     offline: "Map, audio and directions offline",
     transcripts: "Transcripts to read along",
   },
   plans: "Plans",
+  extendTitle: "Add more time",
   price: "{{price, currency}}",
   areaPlanName: "{{areaName}} only",
   unlockArea: "Unlock {{areaName}} · {{price, currency}}",
@@ -34,7 +35,7 @@ export const membership = {
   unlockedAsGuest: "Unlocked. Sign in to keep it on any phone.",
   paymentFailed: "The payment didn’t go through. Please try again.",
   paymentRejected: "We couldn’t confirm that payment. If you were charged, tap Restore purchases.",
-  pending: "Your payment is saved. We’ll unlock it as soon as we can reach Waytale, so there’s no need to buy again.",
+  pending: "Your payment is saved, and unlocks once you’re back online. No need to buy again.",
   finishPurchase: "Finish unlocking",
   restoreOutcomes: {
     restored: "Your purchases are restored.",

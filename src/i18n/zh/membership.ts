@@ -10,6 +10,7 @@ export const membership: Translation<"membership"> = {
     transcripts: "讲解文稿，边听边看",
   },
   plans: "套餐",
+  extendTitle: "延长会员",
   price: "{{price, currency}}",
   areaPlanName: "仅{{areaName}}",
   unlockArea: "解锁{{areaName}} · {{price, currency}}",

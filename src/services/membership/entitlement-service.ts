@@ -22,10 +22,16 @@ export async function createEntitlementService(
   const repository = createDocumentRepository<CachedEntitlement>(database, "entitlement");
   // Serial, so that a slow response from before a purchase cannot replace a later one.
   const enqueueTask = createSerialQueue();
+  let previousStatus = store.get(sessionAtom).status;
 
   function isCurrentUser(userId: string): boolean {
     const currentSession = store.get(sessionAtom);
     return currentSession.userId === userId && currentSession.status !== "expired";
+  }
+
+  function saveEntitlement(entitlement: CachedEntitlement): Promise<void> {
+    store.set(entitlementAtom, entitlement);
+    return repository.writeDocument(entitlement);
   }
 
   function refreshEntitlement(): Promise<void> {
@@ -36,9 +42,7 @@ export async function createEntitlementService(
       const { userId, areaIds, expiresAt, checkedAt } = await fetchEntitlement(client.api);
       if (!isCurrentUser(userId)) return;
 
-      const entitlement = { userId, areaIds, expiresAt, checkedAt, receivedAtMs: adapters.clock.getNowMs() };
-      store.set(entitlementAtom, entitlement);
-      await repository.writeDocument(entitlement);
+      await saveEntitlement({ userId, areaIds, expiresAt, checkedAt, receivedAtMs: adapters.clock.getNowMs() });
     });
   }
 
@@ -53,9 +57,22 @@ export async function createEntitlementService(
     repository.deleteDocument().catch(reportError);
   }
 
+  /** The server moves a guest's purchases at sign-in, so they stay unlocked even if the next check fails. */
+  function adoptGuestEntitlement(userId: string): void {
+    const guestEntitlement = store.get(entitlementAtom);
+    if (guestEntitlement) saveEntitlement({ ...guestEntitlement, userId }).catch(reportError);
+  }
+
+  function handleSessionChange(): void {
+    const newSession = store.get(sessionAtom);
+    if (previousStatus === "guest" && newSession.status === "signed-in") adoptGuestEntitlement(newSession.userId);
+    else discardForeignEntitlement();
+    previousStatus = newSession.status;
+  }
+
   store.set(entitlementAtom, await repository.readDocument());
   discardForeignEntitlement();
-  store.sub(sessionAtom, discardForeignEntitlement);
+  store.sub(sessionAtom, handleSessionChange);
   session.subscribeToSync(() => void refreshEntitlement().catch(reportError));
   refreshEntitlement().catch(reportError);
 

@@ -11,6 +11,7 @@ export const RNSentry = {
   fetchModules: jest.fn(async () => null),
   addBreadcrumb: jest.fn(),
   addListener: jest.fn(),
+  disableNativeFramesTracking: jest.fn(),
   removeListeners: jest.fn(),
   setContext: jest.fn(),
   setExtra: jest.fn(),

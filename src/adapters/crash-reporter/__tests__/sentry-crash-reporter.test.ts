@@ -1,17 +1,17 @@
 import { addBreadcrumb, close } from "@sentry/react-native";
-import { NativeModules } from "react-native";
 import { createApiClient } from "@/api/client";
+import { RNSentry } from "@/test/native-modules/rn-sentry";
 import { createSentryCrashReporter } from "../sentry-crash-reporter";
 
 // The real SDK runs. Only its native module, which would send the events, is mocked.
 jest.mock("@sentry/react-native", () => {
-  jest.requireActual("react-native").NativeModules.RNSentry = jest.requireActual(
-    "@/test/native-modules/rn-sentry",
-  ).RNSentry;
+  const { RNSentry: nativeModule } = jest.requireActual("@/test/native-modules/rn-sentry");
+  // A copy, since the SDK replaces the module's methods with wrappers.
+  jest.requireActual("react-native").NativeModules.RNSentry = { ...nativeModule };
   return jest.requireActual("@sentry/react-native");
 });
 
-const DSN = "https://public-key@sentry.waytale.test/1";
+const DSN = "https://key@sentry.waytale.test/1";
 const TOKEN = "eyJhbGciOiJIUzI1NiJ9.eyJzdWIiOiJhbmEifQ.c2lnbmF0dXJl";
 const NEARBY_URL = "https://api.waytale.test/nearby?lat=43.73235&lng=7.41971";
 const FAILURE_MESSAGE = `${NEARBY_URL} failed at 43.73235,7.41971 for josé@example.com with code 493817 and ${TOKEN}`;
@@ -21,7 +21,7 @@ async function captureEnvelope(error) {
   const crashReporter = createSentryCrashReporter(DSN);
   addBreadcrumb({ type: "http", data: { url: NEARBY_URL } });
   const base64Envelope = await new Promise((resolve) => {
-    NativeModules.RNSentry.captureEnvelope.mockImplementationOnce(async (envelope) => resolve(envelope));
+    RNSentry.captureEnvelope.mockImplementationOnce(async (envelope) => resolve(envelope));
     crashReporter.captureError(error);
   });
   return Buffer.from(base64Envelope, "base64").toString();
@@ -41,7 +41,7 @@ afterEach(() => close());
 it("does not start the SDK without a DSN", () => {
   createSentryCrashReporter(undefined).captureError(new Error("Disk full"));
 
-  expect(NativeModules.RNSentry.initNativeSdk).not.toHaveBeenCalled();
+  expect(RNSentry.initNativeSdk).not.toHaveBeenCalled();
 });
 
 it("reports a caught error with its message", async () => {
@@ -72,7 +72,7 @@ it("omits the properties of a thrown object", async () => {
 it("makes the native SDK record no request and keep at most one unsent event", async () => {
   await captureEnvelope(new Error("Disk full"));
 
-  expect(NativeModules.RNSentry.initNativeSdk).toHaveBeenCalledWith(
+  expect(RNSentry.initNativeSdk).toHaveBeenCalledWith(
     expect.objectContaining({ maxBreadcrumbs: 0, enableNetworkBreadcrumbs: false, maxCacheItems: 1 }),
   );
 });

@@ -1,5 +1,6 @@
 import { sessionAtom } from "@/atoms/session-atom";
 import { createAccountFixture, PAID_CONTENT } from "@/test/create-account-fixture";
+import { buildErrorResponse } from "@/test/fakes/fake-network";
 
 it("requests the code in the user's language", async () => {
   const { adapters, auth, settings } = await createAccountFixture();
@@ -28,6 +29,16 @@ it("keeps a guest's purchase when the server is unreachable at sign-in", async (
   adapters.network.setCondition("offline");
 
   await signIn().catch(() => undefined);
+
+  expect(entitlement.getAccess(PAID_CONTENT)).toBe("granted");
+});
+
+it("keeps a guest's purchase when the entitlement check after sign-in fails", async () => {
+  const { adapters, entitlement, purchases, signIn } = await createAccountFixture();
+  await purchases.purchasePlan("area-unlock", "le-rocher");
+  adapters.network.addRoute("GET", "/entitlement", () => buildErrorResponse(503, "service_unavailable"));
+
+  await signIn();
 
   expect(entitlement.getAccess(PAID_CONTENT)).toBe("granted");
 });

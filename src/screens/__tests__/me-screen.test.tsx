@@ -1,0 +1,119 @@
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { positionSecAtom } from "@/atoms/playback-atoms";
+import { settingsAtom } from "@/atoms/settings-atom";
+import { createHistoryRepository } from "@/db/history-repository";
+import { buildArea } from "@/test/builders/catalog";
+import { createAccountFixture } from "@/test/create-account-fixture";
+import { renderApp } from "@/test/render-app";
+import { serveArea } from "@/test/serve-area";
+import { buildHistoryEntry } from "@/test/serve-history";
+
+describe("settings", () => {
+  it.each([
+    ["Auto-play distance", "Closest", { radiusScale: 0.5 }],
+    ["Auto-play distance", "Farthest", { radiusScale: 2 }],
+    ["Narration language", "简体中文", { language: "zh" }],
+    ["Appearance", "Dark", { appearance: "dark" }],
+    ["Distances", "Miles", { distanceUnit: "miles" }],
+  ])("sets %s to %s", async (rowTitle, optionLabel, expectedSettings) => {
+    const { services, store } = await createAccountFixture();
+    const user = await renderApp(services, "/me");
+
+    await user.press(screen.getByText(rowTitle));
+    await user.press(await screen.findByText(optionLabel));
+
+    await waitFor(() => expect(store.get(settingsAtom)).toMatchObject(expectedSettings));
+  });
+
+  it.each([
+    ["Auto-play", { autoPlay: false }],
+    ["Play with the screen off", { backgroundLocation: false }],
+  ])("turns off %s", async (rowTitle, expectedSettings) => {
+    const { services, store } = await createAccountFixture();
+    const user = await renderApp(services, "/me");
+
+    await user.press(screen.getByText(rowTitle));
+
+    await waitFor(() => expect(store.get(settingsAtom)).toMatchObject(expectedSettings));
+  });
+});
+
+describe("account", () => {
+  async function openDeletionSheet() {
+    const fixture = await createAccountFixture();
+    await fixture.signIn();
+    const user = await renderApp(fixture.services, "/me");
+    await user.press(screen.getByText("Delete account"));
+    return { ...fixture, user, confirmButton: await screen.findByRole("button", { name: "Delete for good" }) };
+  }
+
+  it("warns of unsynced changes before sign-out", async () => {
+    const { database, services, signIn } = await createAccountFixture();
+    await signIn();
+    await createHistoryRepository(database).insertEntry("user-ana", buildHistoryEntry(1));
+    const user = await renderApp(services, "/me");
+
+    await user.press(screen.getByText("Sign out"));
+
+    expect(await screen.findByText(/^Some changes haven’t reached your account yet/)).toBeOnTheScreen();
+  });
+
+  it("says before deletion that store purchases are not refunded", async () => {
+    await openDeletionSheet();
+
+    expect(screen.getByText(/^Store purchases are not refunded/)).toBeOnTheScreen();
+  });
+
+  it("says when the deletion cannot reach the server", async () => {
+    const { adapters, confirmButton, user } = await openDeletionSheet();
+    await act(() => adapters.network.setCondition("offline"));
+
+    await user.press(confirmButton);
+
+    expect(await screen.findByRole("alert")).toHaveTextContent(/^We can’t reach Waytale/);
+  });
+
+  it("says when the deletion needs a new sign-in", async () => {
+    const { confirmButton, server, user } = await openDeletionSheet();
+    server.expireTokens();
+
+    await user.press(confirmButton);
+
+    expect(await screen.findByText("Sign in again to delete your account.")).toBeOnTheScreen();
+  });
+});
+
+describe("history", () => {
+  async function openHistory(entry) {
+    const fixture = await createAccountFixture();
+    serveArea(fixture.adapters.network, buildArea());
+    await createHistoryRepository(fixture.database).insertEntry("guest", entry);
+    await fixture.historyRecorder.loadResumePositions();
+    const user = await renderApp(fixture.services, "/me");
+    await user.press(screen.getByText("Listening history"));
+    return { ...fixture, user };
+  }
+
+  it.each([
+    ["2027-04-10T09:00:00.000Z", "Today"],
+    ["2027-04-09T09:00:00.000Z", "Yesterday"],
+    ["2027-03-02T11:00:00.000Z", "March 2, 2027"],
+  ])("lists a play at %s under %s", async (playedAt, expectedHeading) => {
+    await openHistory(buildHistoryEntry(1, { playedAt }));
+
+    expect(await screen.findByRole("heading", { name: expectedHeading })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ["Resume Spot 1", 26],
+    ["Replay Spot 1 from the start", 1],
+  ])("one second after %j, is at %d s", async (buttonName, expectedPositionSec) => {
+    const { adapters, store, user } = await openHistory(buildHistoryEntry(1, { positionSec: 25 }));
+
+    await user.press(await screen.findByRole("button", { name: buttonName }));
+    await waitFor(() => expect(adapters.audio.playedSources).toHaveLength(1));
+    await act(() => adapters.clock.advanceTime(1000));
+
+    expect(store.get(positionSecAtom)).toBe(expectedPositionSec);
+  });
+});
