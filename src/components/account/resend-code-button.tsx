@@ -1,8 +1,11 @@
 import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { MIN_TOUCH_SIZE } from "@/constants/layout";
 import { useServices } from "@/hooks/app/useServices";
 import { formatPlaybackTime } from "@/utils/format";
 import { TextButton } from "../form/text-button";
+import { AppText } from "../layout/app-text";
 
 interface Props {
   resendAtMs: number;
@@ -19,8 +22,17 @@ export function ResendCodeButton({ resendAtMs, isPending, onPress }: Props): Rea
   useEffect(() => clock.startInterval(() => setNowMs(clock.getNowMs()), 1000), [clock]);
 
   if (remainingSec > 0) {
-    const label = t("account.signInForm.resendCountdown", { time: formatPlaybackTime(remainingSec) });
-    return <TextButton label={label} color="onSurface" isDisabled onPress={onPress} />;
+    return (
+      <View style={styles.countdown}>
+        <AppText variant="caption">
+          {t("account.signInForm.resendCountdown", { time: formatPlaybackTime(remainingSec) })}
+        </AppText>
+      </View>
+    );
   }
   return <TextButton label={t("account.signInForm.resend")} isDisabled={isPending} onPress={onPress} />;
 }
+
+const styles = StyleSheet.create({
+  countdown: { minHeight: MIN_TOUCH_SIZE, alignItems: "center", justifyContent: "center" },
+});

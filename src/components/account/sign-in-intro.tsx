@@ -1,9 +1,12 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { SPACING } from "@/constants/layout";
 import { AppText } from "../layout/app-text";
 import type { IconName } from "../layout/icon";
 import { IconCircle } from "../layout/icon-circle";
+
+/** In a shorter window the icon would push the field under the keyboard. */
+const MIN_WINDOW_HEIGHT_FOR_ICON = 700;
 
 interface Props {
   icon: IconName;
@@ -12,9 +15,10 @@ interface Props {
 }
 
 export function SignInIntro({ icon, heading, message }: Props): ReactNode {
+  const { height } = useWindowDimensions();
   return (
     <View style={styles.intro}>
-      <IconCircle icon={icon} size={56} />
+      {height >= MIN_WINDOW_HEIGHT_FOR_ICON && <IconCircle icon={icon} size={56} />}
       <AppText variant="title" role="heading" style={styles.heading}>
         {heading}
       </AppText>

@@ -8,6 +8,8 @@ import { renderApp } from "@/test/render-app";
 import { serveArea } from "@/test/serve-area";
 import { buildHistoryEntry } from "@/test/serve-history";
 
+jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask"] });
+
 describe("settings", () => {
   it.each([
     ["Auto-play distance", "Closest", { radiusScale: 0.5 }],

@@ -5,6 +5,8 @@ import { createAccountFixture, overrideBilling } from "@/test/create-account-fix
 import { renderApp } from "@/test/render-app";
 import { serveArea } from "@/test/serve-area";
 
+jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask"] });
+
 const UNLOCK_BUTTON = { name: "Unlock Le Rocher · $3.99" };
 
 async function createAreaFixture(adapterOverrides = {}) {

@@ -8,6 +8,8 @@ jest.mock("@sentry/react-native", () => {
   const { RNSentry: nativeModule } = jest.requireActual("@/test/native-modules/rn-sentry");
   // A copy, since the SDK replaces the module's methods with wrappers.
   jest.requireActual("react-native").NativeModules.RNSentry = { ...nativeModule };
+  // Loading the SDK starts an interval, which would keep the process alive.
+  jest.useFakeTimers({ advanceTimers: true });
   return jest.requireActual("@sentry/react-native");
 });
 
