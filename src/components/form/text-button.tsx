@@ -8,6 +8,8 @@ import { Touchable } from "./touchable";
 export interface Action {
   label: string;
   onPress: () => void;
+  /** Needed only where `label` alone is ambiguous. */
+  "aria-label"?: string;
 }
 
 interface Props extends Action {
@@ -15,9 +17,9 @@ interface Props extends Action {
   isDisabled?: boolean;
 }
 
-export function TextButton({ label, onPress, color = "primary", isDisabled = false }: Props): ReactNode {
+export function TextButton({ label, color = "primary", isDisabled = false, ...touchableProps }: Props): ReactNode {
   return (
-    <Touchable role="button" onPress={onPress} disabled={isDisabled} style={styles.button}>
+    <Touchable role="button" {...touchableProps} disabled={isDisabled} style={styles.button}>
       <AppText variant="row" color={color} style={styles.label}>
         {label}
       </AppText>
