@@ -1,6 +1,5 @@
 import type { ByteRange } from "@/domain/download/range-plan";
 import type { ApiClient } from "./client";
-import { NetworkError } from "./errors";
 
 const STALL_CHECK_INTERVAL_MS = 10_000;
 const CONTENT_RANGE_PATTERN = /^bytes (\d+)-(\d+)\/(\d+)$/;
@@ -15,25 +14,28 @@ interface RangeRequest {
   /** Relative to the API. */
   url: string;
   range: ByteRange;
+  /** Receives the bytes. Must be at least as long as `range`. */
+  buffer: Uint8Array<ArrayBuffer>;
   etag?: string;
   signal: AbortSignal;
   onProgress?: (receivedBytes: number) => void;
 }
 
 interface RangeBody {
-  stream: ReadableStream<Uint8Array>;
-  rangeBytes: number;
+  reader: ReadableStreamDefaultReader<Uint8Array>;
+  firstChunk: Uint8Array;
   fileBytes: number;
 }
 
 interface ReceivedRange {
-  /** A prefix of the range if the file ends, or the connection drops, before its end. Never empty. */
+  /** A non-empty view of `buffer`. Shorter than the range if the file ends or the connection drops. */
   bytes: Uint8Array<ArrayBuffer>;
   fileBytes: number;
 }
 
-/** Null means that the server sent the whole package instead. Any other response, such as a login page, throws. */
-function getRangeBody({ status, headers, body }: Response, range: ByteRange): RangeBody | null {
+/** Null means that the server sent the whole package instead. Any other response, such as a login page, rejects. */
+async function openRangeBody(response: Response, range: ByteRange): Promise<RangeBody | null> {
+  const { status, headers, body } = response;
   if (status === 200 && headers.get("Content-Type")?.includes(PACKAGE_CONTENT_TYPE)) return null;
 
   const contentRange = headers.get("Content-Range") ?? "";
@@ -42,16 +44,19 @@ function getRangeBody({ status, headers, body }: Response, range: ByteRange): Ra
   if (status !== 206 || !body || contentRange !== `bytes ${range.start}-${end - 1}/${fileBytes}`) {
     throw new Error(`Expected status 206 from byte ${range.start}, received ${status} with range "${contentRange}"`);
   }
-  return { stream: body, rangeBytes: end - range.start, fileBytes };
+
+  const reader = body.getReader();
+  const { value: firstChunk } = await reader.read();
+  if (!firstChunk) throw new Error(`The body of range "${contentRange}" is empty`);
+  return { reader, firstChunk, fileBytes };
 }
 
 /** Has no total timeout, so that a slow connection works. It stops only when no bytes arrive. */
-async function readRangeBody(body: RangeBody, onProgress: RangeRequest["onProgress"]): Promise<ReceivedRange> {
-  const reader = body.stream.getReader();
-  const buffer = new Uint8Array(body.rangeBytes);
-  let receivedBytes = 0;
+async function readRangeBody(body: RangeBody, { buffer, onProgress }: RangeRequest): Promise<ReceivedRange> {
+  const { reader, firstChunk, fileBytes } = body;
+  buffer.set(firstChunk);
+  let receivedBytes = firstChunk.length;
   let receivedBytesAtLastCheck = 0;
-  let readError: unknown;
 
   const stallTimer = setInterval(() => {
     if (receivedBytes === receivedBytesAtLastCheck) void reader.cancel();
@@ -63,18 +68,16 @@ async function readRangeBody(body: RangeBody, onProgress: RangeRequest["onProgre
       receivedBytes += chunk.value.length;
       onProgress?.(receivedBytes);
     }
-  } catch (error) {
-    readError = error;
+  } catch {
+    // The received prefix is valid. If the connection is still down, the caller's next request rejects.
   } finally {
     clearInterval(stallTimer);
   }
-
-  if (receivedBytes === 0) throw new NetworkError("The response body ended at 0 bytes", { cause: readError });
-  return { bytes: buffer.subarray(0, receivedBytes), fileBytes: body.fileBytes };
+  return { bytes: buffer.subarray(0, receivedBytes), fileBytes };
 }
 
 export async function fetchByteRange(api: ApiClient, rangeRequest: RangeRequest): Promise<ReceivedRange> {
-  const { url, range, etag, signal, onProgress } = rangeRequest;
+  const { url, range, etag, signal } = rangeRequest;
   if (signal.aborted) throw new Error("signal was aborted before the request");
 
   // Android requests compression by default, and the offsets would then refer to the compressed body.
@@ -85,13 +88,9 @@ export async function fetchByteRange(api: ApiClient, rangeRequest: RangeRequest)
 
   signal.addEventListener("abort", abortRequest);
   try {
-    const body = await api.sendRequest(
-      request,
-      (response) => Promise.resolve(getRangeBody(response, range)),
-      abortController.signal,
-    );
+    const body = await api.sendRequest(request, (response) => openRangeBody(response, range), abortController.signal);
     if (!body) throw new PackageChangedError(`The server ignored Range with If-Range ${String(etag)}`);
-    return await readRangeBody(body, onProgress);
+    return await readRangeBody(body, rangeRequest);
   } finally {
     signal.removeEventListener("abort", abortRequest);
     // An unread body would otherwise keep downloading.

@@ -10,7 +10,7 @@ export interface FileStorage {
   /** Lower-case hexadecimal. */
   getSha256: (path: string) => Promise<string>;
   readText: (path: string) => Promise<string>;
-  /** Creates the file and its directory if necessary. */
+  /** Creates the file and its directory if necessary. The caller may reuse the memory of `bytes` afterwards. */
   appendBytes: (path: string, bytes: Uint8Array<ArrayBuffer>) => Promise<void>;
   /** Does nothing if the file does not exist. */
   deleteFile: (path: string) => Promise<void>;

@@ -1,3 +1,4 @@
+import type { DownloadFailure } from "@/domain/download/download-state";
 import { createEmitter, type Unsubscribe } from "@/utils/subscription";
 import type { ServiceContext } from "../service-context";
 import { isTransientError, toDownloadFailure } from "./download-failure";
@@ -38,6 +39,14 @@ export function createDownloadQueue(
     stateChanges.emit();
   }
 
+  /** A failed update gives its space back. A failed first download keeps its files for a retry. */
+  async function failTransfer(areaId: string, failure: DownloadFailure): Promise<void> {
+    const state = { kind: "failed", failure } as const;
+    const isUpdate = Boolean(packages.findRecord(areaId)?.installed);
+    await packages.updateTransfer(areaId, isUpdate ? { state, manifest: null } : { state });
+    await packages.deleteUnusedFiles();
+  }
+
   async function runTransfer(areaId: string, signal: AbortSignal): Promise<"ended" | "interrupted"> {
     try {
       await installer.installPackage(areaId, { signal, onConnect: () => setWaitingForConnection(false) });
@@ -45,7 +54,7 @@ export function createDownloadQueue(
       if (signal.aborted) return "ended";
       if (isTransientError(error)) return "interrupted";
       reportError(error);
-      await packages.updateTransfer(areaId, { state: { kind: "failed", failure: toDownloadFailure(error) } });
+      await failTransfer(areaId, toDownloadFailure(error));
     }
     return "ended";
   }

@@ -3,7 +3,7 @@ import { fetchByteRange } from "@/api/byte-range";
 import { getPackageUrl } from "@/api/packages";
 import { assertFreeSpace } from "@/domain/download/free-space";
 import { getEntryPath, type PackageEntry, type PackageManifest } from "@/domain/download/package-manifest";
-import { countBytes, getNextRange, splitSegments, type Segment } from "@/domain/download/range-plan";
+import { countBytes, getNextRange, MAX_RANGE_BYTES, splitSegments, type Segment } from "@/domain/download/range-plan";
 import type { ServiceContext } from "../service-context";
 
 export class ChecksumError extends Error {
@@ -36,6 +36,7 @@ export async function fetchMissingFiles(
   manifest: PackageManifest,
   { signal, onProgress }: FetchOptions,
 ): Promise<void> {
+  const buffer = new Uint8Array(MAX_RANGE_BYTES);
   let segments = await findMissingSegments(fileStorage, manifest);
   onProgress(countBytes(segments));
 
@@ -48,15 +49,17 @@ export async function fetchMissingFiles(
       url: getPackageUrl(manifest),
       etag: manifest.etag,
       range,
+      buffer,
       signal,
       onProgress: (byteCount) => onProgress(countBytes(splitSegments(segments, rangeStart + byteCount).remaining)),
     });
 
     const { received, remaining } = splitSegments(segments, rangeStart + bytes.length);
     for (const { path, start, end } of received) {
-      await fileStorage.appendBytes(path, bytes.slice(start - rangeStart, end - rangeStart));
+      await fileStorage.appendBytes(path, bytes.subarray(start - rangeStart, end - rangeStart));
     }
     segments = remaining;
+    onProgress(countBytes(segments));
   }
 }
 

@@ -65,13 +65,14 @@ export async function createTrackStore(context: ServiceContext): Promise<TrackSt
     if ([...pathsByMediaUrl.values()].includes(path)) return;
 
     await fileStorage.deleteFile(path);
+    const buffer = new Uint8Array(MAX_RANGE_BYTES);
     let storedBytes = 0;
     let remainingBytes = Infinity;
     while (remainingBytes > 0) {
-      const range = { start: storedBytes, end: storedBytes + MAX_RANGE_BYTES };
-      const { bytes, fileBytes } = await fetchByteRange(api, { url, range, signal });
+      const range = { start: storedBytes, end: storedBytes + buffer.length };
+      const { bytes, fileBytes } = await fetchByteRange(api, { url, range, buffer, signal });
       assertFreeSpace(await fileStorage.getFreeBytes(), fileBytes - storedBytes);
-      await fileStorage.appendBytes(path, bytes.slice());
+      await fileStorage.appendBytes(path, bytes);
       storedBytes += bytes.length;
       remainingBytes = fileBytes - storedBytes;
     }
