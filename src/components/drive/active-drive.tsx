@@ -34,7 +34,6 @@ export function ActiveDrive({ destination }: Props): ReactNode {
   return (
     <Screen header={<DriveHeader destination={destination} />} hasMiniPlayer={false}>
       <ScrollContent alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        <LocationBanner />
         {currentTrack ? (
           <>
             <CurrentTrackCover playable={currentTrack} />
@@ -46,6 +45,7 @@ export function ActiveDrive({ destination }: Props): ReactNode {
             {lastStory && <ReplayButton storyTitle={lastStory.title} />}
           </>
         )}
+        <LocationBanner />
         <NextStoryCard />
         {hasLockedStories && (
           <Banner icon="lock-outline" message={t("drive.lockedSoFar", { count: lockedStories.length })} />

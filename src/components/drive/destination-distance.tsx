@@ -1,16 +1,13 @@
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { destinationDistanceMAtom } from "@/atoms/drive-atoms";
 import { useFormatters } from "@/hooks/app/useFormatters";
-import { AppText } from "../layout/app-text";
 
+/** Place it inside a text component. */
 export function DestinationDistance(): ReactNode {
+  const { t } = useTranslation();
   const { formatDistance } = useFormatters();
   const distanceM = useAtomValue(destinationDistanceMAtom);
-  if (distanceM === null) return null;
-  return (
-    <AppText variant="section" color="onSurfaceVariant" maxFontSizeMultiplier={1.4}>
-      {formatDistance(distanceM)}
-    </AppText>
-  );
+  return distanceM === null ? t("drive.drivingTo") : t("drive.distanceTo", { distance: formatDistance(distanceM) });
 }

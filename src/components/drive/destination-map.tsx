@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import type { MapPin } from "@/adapters/map/map-adapter";
 import type { DriveDestination } from "@/domain/drive/drive-session";
 import type { Position } from "@/domain/geo/position";
 import { useCurrentPosition } from "@/hooks/location/useCurrentPosition";
@@ -16,6 +17,9 @@ export function DestinationMap({ onSelect, onCancel }: Props): ReactNode {
   const { t } = useTranslation();
   const { data: userPosition } = useCurrentPosition();
   const [position, setPosition] = useState<Position | null>(null);
+  const userPins: MapPin[] = userPosition
+    ? [{ ...userPosition, id: "user", image: "user", label: t("map.yourLocation") }]
+    : [];
 
   function confirmPosition(): void {
     if (position) onSelect({ ...position, name: t("drive.destination.pinName") });
@@ -26,7 +30,8 @@ export function DestinationMap({ onSelect, onCancel }: Props): ReactNode {
       <PositionPicker
         position={position}
         onPositionChange={setPosition}
-        initialPositions={userPosition ? [userPosition] : []}
+        initialPositions={userPins}
+        referencePins={userPins}
       />
       <ButtonRow>
         <Button variant="outlined" label={t("drive.destination.backToSearch")} onPress={onCancel} />

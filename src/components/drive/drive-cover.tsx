@@ -1,9 +1,11 @@
+import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
-import { StyleSheet, type ViewProps } from "react-native";
+import { StyleSheet, View, type ViewProps } from "react-native";
 import openRoadImage from "@/assets/images/open-road.jpg";
 import { BORDER_RADIUS, SPACING } from "@/constants/layout";
+import { DRIVE_SCRIM_COLORS } from "@/constants/player";
 import { AppText } from "../layout/app-text";
-import { CoverImage } from "../layout/cover-image";
+import { MediaImage } from "../layout/media-image";
 
 interface Props extends Pick<ViewProps, "children" | "style"> {
   title: string;
@@ -12,22 +14,30 @@ interface Props extends Pick<ViewProps, "children" | "style"> {
   imageUrl?: string | null;
 }
 
+/** Unlike CoverImage's, this scrim grows with its text, which can fill most of the image and is read at a glance. */
 export function DriveCover({ title, label, imageUrl, children, style }: Props): ReactNode {
+  const { transparent, top, bottom } = DRIVE_SCRIM_COLORS;
   return (
-    <CoverImage url={imageUrl ?? openRoadImage} style={[styles.cover, style]}>
-      {label !== undefined && (
-        <AppText variant="label" color="onImageAccent" maxFontSizeMultiplier={1.4} numberOfLines={1}>
-          {label}
+    <View style={[styles.cover, style]}>
+      <MediaImage url={imageUrl ?? openRoadImage} style={StyleSheet.absoluteFill} />
+      <LinearGradient colors={[transparent, top]} style={styles.fade} />
+      <LinearGradient colors={[top, bottom]} style={styles.text}>
+        {label !== undefined && (
+          <AppText variant="label" color="onImageAccent" maxFontSizeMultiplier={1.4} numberOfLines={1}>
+            {label}
+          </AppText>
+        )}
+        <AppText variant="title" role="heading" color="onImage" maxFontSizeMultiplier={1.4} numberOfLines={3}>
+          {title}
         </AppText>
-      )}
-      <AppText variant="title" role="heading" color="onImage" maxFontSizeMultiplier={1.4} numberOfLines={3}>
-        {title}
-      </AppText>
-      {children}
-    </CoverImage>
+        {children}
+      </LinearGradient>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  cover: { gap: 2, padding: SPACING.lg, paddingTop: 88, borderRadius: BORDER_RADIUS },
+  cover: { justifyContent: "flex-end", paddingTop: SPACING.xl, borderRadius: BORDER_RADIUS, overflow: "hidden" },
+  fade: { height: 60 },
+  text: { gap: 2, padding: SPACING.lg, paddingTop: 0 },
 });

@@ -30,17 +30,14 @@ export function DriveHeader({ destination }: Props): ReactNode {
         onPress={() => setIsSheetVisible(true)}
         style={styles.destination}
       >
-        <AppText variant="label" maxFontSizeMultiplier={1.4} numberOfLines={1}>
-          {t(destination ? "drive.drivingTo" : "drive.tagline")}
+        <AppText variant="row" color="onSurfaceVariant" maxFontSizeMultiplier={1.4} numberOfLines={1}>
+          {destination ? <DestinationDistance /> : t("drive.tagline")}
         </AppText>
         <View style={styles.row}>
           <AppText variant="section" maxFontSizeMultiplier={1.4} numberOfLines={1} style={styles.name}>
             {destination?.name ?? t("drive.noDestination")}
           </AppText>
-          <View style={styles.row}>
-            <DestinationDistance />
-            <Icon name="chevron-down" size={20} color="onSurfaceVariant" />
-          </View>
+          <Icon name="chevron-down" size={20} color="onSurfaceVariant" />
         </View>
       </Touchable>
       <Button

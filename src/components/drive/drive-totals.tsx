@@ -22,7 +22,7 @@ export function DriveTotals({ destinationName, durationSec }: Props): ReactNode 
     destinationName === undefined ? t("drive.summary.ended") : t("drive.summary.to", { name: destinationName });
   const headline =
     played.length > 0 ? t("drive.summary.headline", { count: played.length }) : t("drive.summary.quietHeadline");
-  const facts = [
+  const facts: { label: string; value: string }[] = [
     { label: t("drive.summary.duration"), value: formatDuration(durationSec) },
     { label: t("drive.summary.played"), value: String(played.length) },
     { label: t("drive.summary.missed"), value: String(missed.length) },

@@ -9,6 +9,8 @@ import { AppText } from "../layout/app-text";
 import { Card } from "../layout/card";
 import { Thumbnail } from "../layout/thumbnail";
 
+const ARRIVAL_DISTANCE_M = 50;
+
 export function NextStoryCard(): ReactNode {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
@@ -16,12 +18,13 @@ export function NextStoryCard(): ReactNode {
   if (!nextStory) return null;
 
   const { story, distanceM, isAhead } = nextStory;
+  const distanceText = t(isAhead ? "drive.nextAhead" : "drive.nextBehind", { distance: formatDistance(distanceM) });
   return (
     <Card accessible style={styles.card}>
       <Thumbnail url={story.thumbnailUrl} size={60} />
       <View style={styles.text}>
-        <AppText variant="label" color="tertiary" style={styles.distance}>
-          {t(isAhead ? "drive.nextAhead" : "drive.nextBehind", { distance: formatDistance(distanceM) })}
+        <AppText variant="row" color="tertiary">
+          {distanceM < ARRIVAL_DISTANCE_M ? t("drive.nextHere") : distanceText}
         </AppText>
         <AppText variant="section" numberOfLines={2}>
           {story.title}
@@ -34,5 +37,4 @@ export function NextStoryCard(): ReactNode {
 const styles = StyleSheet.create({
   card: { flexDirection: "row", alignItems: "center", gap: SPACING.md, padding: SPACING.md },
   text: { flex: 1, gap: 2 },
-  distance: { fontSize: 13, lineHeight: 18 },
 });

@@ -11,7 +11,7 @@ import { PanelTab } from "./panel-tab";
 import { QueueList } from "./queue-list";
 import { TrackTranscript } from "./track-transcript";
 
-const MIN_BODY_HEIGHT = 170;
+const MIN_BODY_HEIGHT = 150;
 
 interface Props {
   isExpanded: boolean;

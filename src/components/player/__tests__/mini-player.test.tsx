@@ -1,0 +1,40 @@
+import { act, screen } from "@testing-library/react-native";
+import { startPlayerHarness } from "@/test/guide/player-harness";
+import { renderApp } from "@/test/render-app";
+
+it("shows the time left and the area", async () => {
+  const harness = await startPlayerHarness();
+  await renderApp(harness);
+
+  await act(() => harness.advanceSeconds(12));
+
+  expect(screen.getByText("0:48 left · Le Rocher")).toBeOnTheScreen();
+});
+
+it("opens the Player", async () => {
+  const user = await renderApp(await startPlayerHarness());
+
+  await user.press(screen.getByRole("button", { name: "Open the player: Spot 1" }));
+
+  expect(await screen.findByRole("tab", { name: "Transcript" })).toBeOnTheScreen();
+});
+
+it("resumes a paused track", async () => {
+  const harness = await startPlayerHarness();
+  harness.playback.pausePlayback();
+  const user = await renderApp(harness);
+
+  await user.press(screen.getByRole("button", { name: "Resume Spot 1" }));
+
+  expect(harness.adapters.audio.getState().isPlaying).toBe(true);
+});
+
+it("closes on Stop listening, even with queued tracks", async () => {
+  const harness = await startPlayerHarness({ spotCount: 2 });
+  harness.playback.pausePlayback();
+  const user = await renderApp(harness);
+
+  await user.press(screen.getByRole("button", { name: "Stop listening" }));
+
+  expect(screen.queryByTestId("mini-player")).not.toBeOnTheScreen();
+});
