@@ -4,7 +4,7 @@ import { AppState, Platform } from "react-native";
 /** iOS deactivates the session 100 ms after a pause or a finish, which would silence a source that starts sooner. */
 const IOS_DEACTIVATION_DELAY_MS = 300;
 
-export interface AudioSession {
+interface AudioSession {
   /** Rejects when iOS refuses the session, as it does during a call. */
   activateSession: () => Promise<void>;
   /** Must be called when a player pauses or finishes. `isIdle` means that no narration is loaded. */

@@ -45,12 +45,16 @@ function recordSpotExits(visit: Visit, { spotDistances }: Proximity): Visit {
   };
 }
 
-/** In a museum all radii overlap, so only the nearest exhibit is a candidate, and only in silence. */
-function findCandidateSpots(visit: Visit, { spotsInRange }: Proximity, conditions: TriggerConditions): TriggerSpot[] {
+/** In a museum all radii overlap, so the user has reached only the nearest exhibit. */
+export function getReachedSpots({ spotsInRange }: Proximity, isMuseum: boolean): TriggerSpot[] {
+  return isMuseum ? spotsInRange.slice(0, 1) : spotsInRange;
+}
+
+/** An exhibit is never queued or deferred: it triggers only in silence. */
+function findCandidateSpots(visit: Visit, proximity: Proximity, conditions: TriggerConditions): TriggerSpot[] {
   if (conditions.isMuseum && (conditions.isPlaybackBusy || conditions.isManualOverrideActive)) return [];
 
-  const spots = conditions.isMuseum ? spotsInRange.slice(0, 1) : spotsInRange;
-  return spots.filter(
+  return getReachedSpots(proximity, conditions.isMuseum).filter(
     (spot) =>
       !isSpotConsumed(visit.spotStates, spot.id) &&
       !visit.disarmedSpotIds.includes(spot.id) &&

@@ -1,7 +1,7 @@
 import { isFixFresh } from "../location/fix";
 import type { LocationIssue } from "../location/permissions";
 import { findNearestSpot, isFixAccurate, type Proximity, type SpotDistance, type TriggerSpot } from "./proximity";
-import type { TriggerConditions } from "./spot-trigger";
+import { getReachedSpots, type TriggerConditions } from "./spot-trigger";
 import { isSpotConsumed, type SpotStates } from "./visit";
 
 /** `off` is the user's setting. `stopped` follows the notification's Stop, or two hours without movement. */
@@ -40,18 +40,18 @@ function getLockedStatus(spot: TriggerSpot | undefined, { getSpotAccess }: Statu
   return access === "granted" ? null : { kind: access, spotId: spot.id, spotName: spot.name };
 }
 
-function getSpotStatus({ spotDistances, spotsInRange }: Proximity, conditions: StatusConditions): AutoPlayStatus {
+function getSpotStatus(proximity: Proximity, conditions: StatusConditions): AutoPlayStatus {
   const { spotStates, activeTrackIds, getSpotAccess } = conditions;
   const isRemaining = (spot: TriggerSpot): boolean =>
     !isSpotConsumed(spotStates, spot.id) && !activeTrackIds.has(spot.audioId);
 
-  const spotInRange = spotsInRange.find(isRemaining);
+  const spotInRange = getReachedSpots(proximity, conditions.isMuseum).find(isRemaining);
   const lockedStatus = getLockedStatus(spotInRange, conditions);
   if (lockedStatus) return lockedStatus;
   if (spotInRange && conditions.isManualOverrideActive && !conditions.isPlaybackBusy)
     return { kind: "manual-override" };
 
-  const remainingSpots = spotDistances.filter(({ spot }) => isRemaining(spot));
+  const remainingSpots = proximity.spotDistances.filter(({ spot }) => isRemaining(spot));
   const playableSpots = remainingSpots.filter(({ spot }) => getSpotAccess(spot) === "granted");
   const next = findNextSpot(playableSpots, conditions);
   if (next) return { kind: "next", spotId: next.spot.id, spotName: next.spot.name, distanceM: next.distanceM };

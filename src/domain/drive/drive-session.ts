@@ -20,7 +20,7 @@ export interface DriveSession {
  * `missed` was left behind while pending, and triggers again if the car returns.
  * `aborted` failed or was skipped before its audio started, and does not trigger again.
  */
-export type StoryState = "pending" | "starting" | "played" | "missed" | "aborted" | "locked";
+type StoryState = "pending" | "starting" | "played" | "missed" | "aborted" | "locked";
 
 export interface StoryRecord {
   story: DriveStory;

@@ -3,6 +3,8 @@ import type { AudioTrack } from "./audio-track";
 
 type TrackSubject =
   | { kind: "spot"; spotId: string; order: number; spotCount: number }
+  /** A spot replayed from history, which records only its track. */
+  | { kind: "history-spot" }
   | { kind: "story"; story: DriveStory }
   | { kind: "other" };
 

@@ -19,7 +19,7 @@ export interface AutoPlayService {
    * Auto-play starts on the first fix in the area, and then outlives the screen.
    */
   openArea: (area: Area, routeId: string | null) => Unsubscribe;
-  /** Stores the setting. Turning it on also undoes a Stop, and ends a drive. */
+  /** Stores the setting. Turning it on also undoes a Stop and, from an area's guide, ends a drive. */
   setAutoPlay: (isEnabled: boolean) => Promise<void>;
 }
 
@@ -88,7 +88,7 @@ export async function createAutoPlayService(
       };
     },
     async setAutoPlay(isEnabled) {
-      if (isEnabled) drive.stopDrive();
+      if (isEnabled && visibleTracker) drive.stopDrive();
       isStopped = false;
       await settings.updateSettings({ autoPlay: isEnabled });
     },

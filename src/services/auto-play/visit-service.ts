@@ -1,5 +1,6 @@
 import uuid from "react-native-uuid";
 import { currentTrackAtom } from "@/atoms/playback-atoms";
+import { languageAtom } from "@/atoms/settings-atom";
 import { visitsAtom } from "@/atoms/visit-atoms";
 import { createDocumentRepository } from "@/db/document-repository";
 import {
@@ -10,6 +11,7 @@ import {
   type SpotState,
   type Visit,
 } from "@/domain/auto-play/visit";
+import type { CatalogService } from "../catalog/catalog-service";
 import type { PlaybackEvent } from "../playback/playback-events";
 import type { PlaybackService } from "../playback/playback-service";
 import type { ServiceContext } from "../service-context";
@@ -35,7 +37,7 @@ function getSpotState(event: PlaybackEvent): SpotState | null {
 
 export async function createVisitService(
   { adapters: { appState, clock }, database, store, reportError }: ServiceContext,
-  { playback }: { playback: PlaybackService },
+  { catalog, playback }: { catalog: CatalogService; playback: PlaybackService },
 ): Promise<VisitService> {
   const repository = createDocumentRepository<Record<string, Visit>>(database, "visits");
 
@@ -64,10 +66,18 @@ export async function createVisitService(
     saveVisit(areaId, setSpotState(getVisit(areaId), spotId, state, clock.getNowMs()));
   }
 
+  async function markTrackPlayed(areaId: string, trackId: string): Promise<void> {
+    const { spots } = await catalog.getArea(areaId, store.get(languageAtom));
+    const spot = spots.find(({ audioId }) => audioId === trackId);
+    if (spot) saveSpotState(areaId, spot.id, "played");
+  }
+
   function handlePlaybackEvent(event: PlaybackEvent): void {
-    const { areaId, subject } = event.item;
+    const { areaId, subject, track } = event.item;
     const state = getSpotState(event);
-    if (areaId === null || subject.kind !== "spot" || state === null) return;
+    if (areaId === null || state === null) return;
+    if (subject.kind === "history-spot" && state === "played") markTrackPlayed(areaId, track.id).catch(reportError);
+    if (subject.kind !== "spot") return;
     if (state !== "played" && isSpotConsumed(getVisit(areaId).spotStates, subject.spotId)) return;
     saveSpotState(areaId, subject.spotId, state);
   }

@@ -81,7 +81,7 @@ export function createBackgroundUpdates(
   /** The task's registration outlives the process, so the system can run it for a guide that no longer exists. */
   function stopOrphanedTask(): void {
     enqueueTask(async () => {
-      if (!appliedRequest) await location.stopBackgroundUpdates();
+      if (!appliedRequest) await stopUpdates();
     }).catch(reportError);
   }
 

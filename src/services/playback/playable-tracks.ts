@@ -48,5 +48,6 @@ export function toStoryTrack(story: DriveStory): PlayableTrack {
 export function toHistoryTrack(entry: Schemas["HistoryEntry"]): PlayableTrack {
   const { trackId, title, subtitle, imageUrl, areaId, durationSec, language, isFree } = entry;
   const track = { id: trackId, title, durationSec, language, isFree, isPreview: false, credit: null };
-  return { track, title, subtitle, imageUrl, thumbnailUrl: imageUrl, areaId, subject: { kind: "other" } };
+  const kind = entry.heardInVisitId === null ? "other" : "history-spot";
+  return { track, title, subtitle, imageUrl, thumbnailUrl: imageUrl, areaId, subject: { kind } };
 }

@@ -68,7 +68,10 @@ export function createTrackLoader(
         return { status: "loaded", media: await fetchMedia(playable) };
       } catch (error) {
         reportError(error);
-        return { status: "failed", failure: toFailure(error) };
+        const failure = toFailure(error);
+        // The server refused what the cached entitlement grants, so the cache is out of date.
+        if (failure === "locked") entitlement.refreshEntitlement().catch(reportError);
+        return { status: "failed", failure };
       }
     },
   };

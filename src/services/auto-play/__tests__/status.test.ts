@@ -1,4 +1,4 @@
-import { AREA_CENTER, buildArea, buildRoute, buildSpots } from "@/test/builders/catalog";
+import { AREA_CENTER, buildArea, buildRoute, buildSpot, buildSpots, offsetPosition } from "@/test/builders/catalog";
 import { createFakeAdapters } from "@/test/create-fake-adapters";
 import { createWalkHarness, INSIDE_POSITION, OUTSIDE_POSITION } from "@/test/guide/walk-harness";
 
@@ -87,6 +87,17 @@ it("names a locked spot in range", async () => {
   await walk.walkToSpots(4);
 
   expect(walk.getStatus()).toEqual({ kind: "locked", spotId: "spot-4", spotName: "Spot 4" });
+});
+
+it("does not name a locked exhibit beside the one where the user stands", async () => {
+  const spots = [0, 20, 10].map((distanceM, index) =>
+    buildSpot({ order: index + 1, ...offsetPosition(AREA_CENTER, distanceM) }),
+  );
+  const walk = await createWalkHarness({ area: buildArea({ type: "museum", spots, freeSpotCount: 2 }) });
+
+  await walk.walkToSpots(1, 1);
+
+  expect(walk.getStatus()).toMatchObject({ kind: "next", spotId: "spot-2" });
 });
 
 it("names the nearest locked spot once every free one is played", async () => {

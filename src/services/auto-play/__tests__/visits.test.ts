@@ -1,4 +1,6 @@
 import { resumableVisitAtom } from "@/atoms/visit-atoms";
+import { createHistoryRepository } from "@/db/history-repository";
+import { toHistoryTrack } from "@/services/playback/playable-tracks";
 import { createGuideHarness, createRestartedAdapters } from "@/test/guide/guide-harness";
 import { createWalkHarness, INSIDE_POSITION, OUTSIDE_POSITION } from "@/test/guide/walk-harness";
 
@@ -24,6 +26,17 @@ it("counts a spot played by hand", async () => {
   await walk.advanceSeconds(1);
 
   expect(walk.getSpotStates()).toEqual({ "spot-2": "played" });
+});
+
+it("counts a spot replayed from history", async () => {
+  const walk = await createVisitWithPlayedSpot();
+  walk.visits.clearVisit("le-rocher");
+  const [entry] = await createHistoryRepository(walk.database).listLatestEntries("guest");
+
+  walk.playback.playTrack(toHistoryTrack(entry));
+  await walk.advanceSeconds(1);
+
+  expect(walk.getSpotStates()).toEqual({ "spot-1": "played" });
 });
 
 it("does not trigger a spot that is marked as played", async () => {

@@ -97,7 +97,16 @@ describe("auto-play and Drive", () => {
     expect(walk.getStatus()).toEqual({ kind: "drive-active" });
   });
 
-  it("ends the drive when the user turns auto-play on", async () => {
+  it("keeps the drive when auto-play is turned on with no area on screen", async () => {
+    const guide = await createGuideHarness();
+    await guide.drive.startDrive(null);
+
+    await guide.autoPlay.setAutoPlay(true);
+
+    expect(guide.store.get(guideModeAtom)).toBe("drive");
+  });
+
+  it("ends the drive when auto-play is turned on from an area's guide", async () => {
     const walk = await startWalk();
     await walk.drive.startDrive(null);
 
