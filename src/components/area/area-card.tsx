@@ -15,7 +15,7 @@ import { Badge } from "../layout/badge";
 import { Card } from "../layout/card";
 import { MediaImage } from "../layout/media-image";
 import { AccessBadge } from "./access-badge";
-import { formatSpotCount, formatTypeAndCity } from "./area-captions";
+import { formatTypeAndCity } from "./area-captions";
 
 export const AREA_CARD_HEIGHT = 96;
 
@@ -30,25 +30,19 @@ export function AreaCard({ area, userPosition }: Props): ReactNode {
   const navigation = useAppNavigation();
   const { formatDistance } = useFormatters();
   const isDownloaded = useIsDownloaded(area.id);
+  const distance = userPosition && formatDistance(getDistanceM(userPosition, area.center));
 
   return (
     <Touchable role="button" onPress={() => navigation.navigate("AreaDetail", { areaId: area.id })}>
       <Card style={styles.card}>
         <MediaImage url={area.thumbnailUrl} style={styles.image} />
         <View style={styles.text}>
-          <View style={styles.titleRow}>
-            <AppText variant="row" numberOfLines={3} style={styles.title}>
-              {area.name}
-            </AppText>
-            {userPosition && (
-              <AppText variant="captionStrong" color="onSurfaceVariant">
-                {formatDistance(getDistanceM(userPosition, area.center))}
-              </AppText>
-            )}
-          </View>
-          <AppText variant="caption">{joinCaption(formatTypeAndCity(t, area), formatSpotCount(t, area))}</AppText>
+          <AppText variant="row" numberOfLines={3}>
+            {area.name}
+          </AppText>
+          <AppText variant="caption">{joinCaption(distance, formatTypeAndCity(t, area))}</AppText>
           <View style={styles.badges}>
-            <AccessBadge area={area} />
+            <AccessBadge area={area} isCompact />
             {isDownloaded && <Badge icon="check-circle" label={t("area.downloaded")} />}
           </View>
         </View>
@@ -61,7 +55,5 @@ const styles = StyleSheet.create({
   card: { flexDirection: "row", minHeight: AREA_CARD_HEIGHT },
   image: { width: "27%" },
   text: { flex: 1, justifyContent: "center", gap: 2, padding: SPACING.md },
-  titleRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: SPACING.sm },
-  title: { flexGrow: 1, flexShrink: 1 },
   badges: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.xs, marginTop: SPACING.xs },
 });

@@ -4,6 +4,7 @@ import type { Area } from "@/api/types";
 import { useAppNavigation } from "@/hooks/app/useAppNavigation";
 import { useAreaAccess } from "@/hooks/area/useAreaAccess";
 import { useOpenMembership } from "@/hooks/membership/useOpenMembership";
+import { toAreaPlace } from "@/services/trip/stop-places";
 import { IconButton } from "../form/icon-button";
 import { Card } from "../layout/card";
 import { CoverList } from "../layout/cover-list";
@@ -12,6 +13,7 @@ import { IconCircle } from "../layout/icon-circle";
 import { ListRow } from "../layout/list-row";
 import { SectionHeader } from "../layout/section-header";
 import { RouteList } from "../route/route-list";
+import { AddToTripButton } from "../trip/add-to-trip-button";
 import { VideoSection } from "../video/video-section";
 import { AccessBadge } from "./access-badge";
 import { formatTypeAndCity } from "./area-captions";
@@ -46,6 +48,7 @@ export function AreaDetail({ area }: Props): ReactNode {
           onPress={() => navigation.navigate("GuideMap", { areaId: area.id })}
         />
       )}
+      <AddToTripButton place={toAreaPlace(area)} cityName={area.cityName} />
     </>
   );
   const cityLink = (

@@ -5,6 +5,7 @@ import type { City } from "@/api/types";
 import { SPACING } from "@/constants/layout";
 import { useAppNavigation } from "@/hooks/app/useAppNavigation";
 import { toCityGuideTrack } from "@/services/playback/playable-tracks";
+import { toCityPlace } from "@/services/trip/stop-places";
 import { AreaCard } from "../area/area-card";
 import { CoverList } from "../layout/cover-list";
 import { RowGroup } from "../layout/row-group";
@@ -12,6 +13,7 @@ import { SectionHeader } from "../layout/section-header";
 import { TrackRow } from "../player/track-row";
 import { EmptyState } from "../status/empty-state";
 import { OfflineBanner } from "../status/offline-banner";
+import { AddToTripButton } from "../trip/add-to-trip-button";
 import { VideoSection } from "../video/video-section";
 
 interface Props {
@@ -33,6 +35,7 @@ export function CityDetail({ city }: Props): ReactNode {
       imageUrl={city.imageUrl}
       title={city.name}
       overline={city.countryName}
+      actions={<AddToTripButton place={toCityPlace(city)} cityName={city.name} />}
       items={areas}
       renderItem={(area, index) => (
         <View style={index > 0 && styles.laterCard}>

@@ -21,7 +21,11 @@ export function CityCarousel(): ReactNode {
     <View>
       <SectionHeader
         title={t("city.listTitle")}
-        action={{ label: t("common.seeAll"), onPress: () => navigation.navigate("CityList") }}
+        action={{
+          label: t("common.seeAll"),
+          "aria-label": t("home.seeAllCities"),
+          onPress: () => navigation.navigate("CityList"),
+        }}
       />
       <ScrollView
         horizontal

@@ -43,7 +43,7 @@ export function CurrentCityButton({ homeAreas: { position, areas } }: Props): Re
 }
 
 const styles = StyleSheet.create({
-  touchTarget: { maxWidth: "42%", minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
+  touchTarget: { flexShrink: 1, maxWidth: "42%", minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
   chip: {
     flexDirection: "row",
     alignItems: "center",

@@ -1,7 +1,10 @@
+import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useTheme } from "react-native-paper";
 import type { AreaSummary } from "@/api/types";
+import { resumableVisitAtom } from "@/atoms/visit-atoms";
 import { BORDER_RADIUS, SPACING } from "@/constants/layout";
 import { getDistanceM } from "@/domain/geo/distance";
 import type { Position } from "@/domain/geo/position";
@@ -30,6 +33,8 @@ export function FeaturedAreaCard({ area, userPosition, isUserInArea }: Props): R
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const openGuide = useOpenGuide();
+  const isDark = useTheme().dark;
+  const hasVisitStarted = useAtomValue(resumableVisitAtom)?.areaId === area.id;
   const { formatDistance, formatDuration } = useFormatters();
   const remoteLocation = userPosition ? formatDistance(getDistanceM(userPosition, area.center)) : area.cityName;
   const location = isUserInArea ? t("home.youAreHere") : remoteLocation;
@@ -51,16 +56,16 @@ export function FeaturedAreaCard({ area, userPosition, isUserInArea }: Props): R
       </View>
       <View style={styles.footer}>
         <View aria-hidden style={styles.text}>
-          <AppText variant="title" color="onImage" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+          <AppText variant="title" color="onImage" numberOfLines={2} maxFontSizeMultiplier={1.3} style={styles.title}>
             {area.name}
           </AppText>
           <AppText variant="caption" color="onImage">
             {caption}
           </AppText>
         </View>
-        {isUserInArea && (
+        {isUserInArea && !hasVisitStarted && (
           <Button
-            variant="outlined"
+            variant={isDark ? "filled" : "outlined"}
             icon="headphones"
             label={t("home.start")}
             aria-label={t("home.startArea", { areaName: area.name })}
@@ -88,6 +93,13 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     pointerEvents: "none",
   },
-  footer: { flexDirection: "row", alignItems: "flex-end", gap: SPACING.md, pointerEvents: "box-none" },
-  text: { flex: 1, pointerEvents: "none" },
+  footer: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "flex-end",
+    gap: SPACING.xs,
+    pointerEvents: "box-none",
+  },
+  title: { fontSize: 22, lineHeight: 28 },
+  text: { flex: 1, minWidth: "58%", pointerEvents: "none" },
 });

@@ -24,7 +24,11 @@ export function HomeAreaSection({ query }: Props): ReactNode {
   const navigation = useAppNavigation();
   const isLocationAvailable = useAtomValue(isLocationAvailableAtom);
   const isSortedByDistance = query.data ? query.data.position !== null : isLocationAvailable;
-  const seeAllAction = { label: t("common.seeAll"), onPress: () => navigation.navigate("AreaList") };
+  const seeAllAction = {
+    label: t("common.seeAll"),
+    "aria-label": t("home.seeAllAreas"),
+    onPress: () => navigation.navigate("AreaList"),
+  };
 
   function renderAreas({ areas, position, currentAreaId }: HomeAreas): ReactNode {
     const [featuredArea, ...otherAreas] = areas;

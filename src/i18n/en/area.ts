@@ -14,6 +14,7 @@ export const area = {
     free: "Free",
     unlocked: "Unlocked",
     locked: "Locked",
+    freeShare: "{{freeSpotCount}} of {{spotCount}} free",
     freeSpots_one: "First spot free",
     freeSpots_other: "First {{count}} spots free",
     freeExhibits_one: "First exhibit free",

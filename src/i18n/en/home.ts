@@ -2,6 +2,8 @@ export const home = {
   title: "Waytale",
   nearMe: "Near me",
   popular: "Popular places",
+  seeAllAreas: "See all places",
+  seeAllCities: "See all city guides",
   downloads: "Your downloads",
   youAreHere: "You’re here",
   start: "Start",

@@ -14,6 +14,7 @@ export const area: Translation<"area"> = {
     free: "免费",
     unlocked: "已解锁",
     locked: "未解锁",
+    freeShare: "{{freeSpotCount}} / {{spotCount}} 段免费",
     freeSpots_other: "前 {{count}} 个免费",
     freeExhibits_other: "前 {{count}} 件免费",
   },

@@ -4,6 +4,8 @@ export const home: Translation<"home"> = {
   title: "Waytale",
   nearMe: "我的附近",
   popular: "热门景点",
+  seeAllAreas: "查看全部景点",
+  seeAllCities: "查看全部城市导览",
   downloads: "我的下载",
   youAreHere: "你在这里",
   start: "开始",
