@@ -12,6 +12,7 @@ import type { Simulation } from "../simulation/simulation";
 import { createBrowserFileStorage } from "./browser-file-storage";
 import { browserNotification } from "./browser-notification";
 import { createBrowserScreenReader } from "./browser-screen-reader";
+import { browserShare } from "./browser-share";
 import { browserTokenStore } from "./browser-token-store";
 
 /** End-to-end tests store the URL of their own server. */
@@ -37,6 +38,7 @@ export function createBrowserAdapters(simulation: Simulation): Adapters {
     notification: browserNotification,
     openSqlConnection: openNativeSqlConnection,
     screenReader: createBrowserScreenReader(),
+    share: browserShare,
     tokenStore: browserTokenStore,
   };
 }

@@ -14,6 +14,7 @@ import type { LocationAdapter } from "./location/location-adapter";
 import type { NetworkAdapter } from "./network/network-adapter";
 import type { NotificationAdapter } from "./notification/notification-adapter";
 import type { ScreenReaderAdapter } from "./screen-reader/screen-reader-adapter";
+import type { ShareAdapter } from "./share/share-adapter";
 import type { TokenStore } from "./token-store/token-store";
 
 /** Every device capability that the app uses. An entry point supplies them. */
@@ -34,5 +35,6 @@ export interface Adapters {
   notification: NotificationAdapter;
   openSqlConnection: () => Promise<SqlConnection>;
   screenReader: ScreenReaderAdapter;
+  share: ShareAdapter;
   tokenStore: TokenStore;
 }

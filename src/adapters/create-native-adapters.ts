@@ -14,6 +14,7 @@ import { createNativeLocation } from "./location/native-location";
 import { nativeNetwork } from "./network/native-network";
 import { nativeNotification } from "./notification/native-notification";
 import { nativeScreenReader } from "./screen-reader/native-screen-reader";
+import { nativeShare } from "./share/native-share";
 import { nativeTokenStore } from "./token-store/native-token-store";
 
 export function createNativeAdapters(apiUrl = readApiUrl()): Adapters {
@@ -34,6 +35,7 @@ export function createNativeAdapters(apiUrl = readApiUrl()): Adapters {
     notification: nativeNotification,
     openSqlConnection: openNativeSqlConnection,
     screenReader: nativeScreenReader,
+    share: nativeShare,
     tokenStore: nativeTokenStore,
   };
 }

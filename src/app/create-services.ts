@@ -11,6 +11,9 @@ import { createEntitlementService } from "@/services/membership/entitlement-serv
 import { createPurchaseService } from "@/services/membership/purchase-service";
 import type { Services } from "@/services/services";
 import { createSettingsService } from "@/services/settings/settings-service";
+import { createLegService } from "@/services/trip/leg-service";
+import { createTripDownloadService } from "@/services/trip/trip-download-service";
+import { createTripService } from "@/services/trip/trip-service";
 import { createWalkingService } from "@/services/walking/walking-service";
 import { createGuideServices } from "./create-guide-services";
 import { createServiceContext } from "./create-service-context";
@@ -30,6 +33,10 @@ export async function createServices(adapters: Adapters): Promise<Services> {
   const guideServices = await createGuideServices(context, { catalog, downloads, entitlement, settings });
   const walking = createWalkingService(context, { catalog, connectivity, settings });
   const history = createHistoryService(context, { auth, historyRecorder: guideServices.historyRecorder, session });
+  const trips = await createTripService(context, { auth, session });
+  const legs = createLegService(context);
+  const { driveStories } = guideServices;
+  const tripDownloads = await createTripDownloadService(context, { catalog, downloads, driveStories, legs });
 
   return {
     ...context,
@@ -40,9 +47,12 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     downloads,
     entitlement,
     history,
+    legs,
     purchases,
     session,
     settings,
+    tripDownloads,
+    trips,
     walking,
   };
 }

@@ -13,6 +13,8 @@ export const QUERY_KEYS = {
   videoPlayback: (videoId: string, language: Language) => ["video-playback", videoId, language] as const,
   allHistories: ["history"] as const,
   history: (ownerId: string) => ["history", ownerId] as const,
+  leg: (legKey: string, language: Language) => ["leg", legKey, language] as const,
+  nearbyPlaces: (filter: object, language: Language) => ["nearby-places", filter, language] as const,
   plans: (language: Language) => ["plans", language] as const,
   currentPosition: (isLocationAvailable: boolean) => ["current-position", isLocationAvailable] as const,
 };

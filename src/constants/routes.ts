@@ -27,6 +27,7 @@ export type RootStackParamList = {
   History: undefined;
   About: undefined;
   TripEditor: { tripId: string; dayIndex?: number };
+  TripMap: { tripId: string; dayIndex?: number };
   Nearby: { tripId: string; stopId: string; kind: "food" | "hotel" };
   NotFound: undefined;
 };

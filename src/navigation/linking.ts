@@ -24,6 +24,7 @@ export const LINKING: LinkingOptions<RootStackParamList> = {
       History: "history",
       About: "about",
       TripEditor: { path: "trips/:tripId", parse: { dayIndex: Number } },
+      TripMap: { path: "trips/:tripId/map", parse: { dayIndex: Number } },
       Nearby: "trips/:tripId/stops/:stopId/nearby/:kind(food|hotel)",
       NotFound: "*",
     },

@@ -11,12 +11,15 @@ import { ExhibitListScreen } from "@/screens/exhibit-list-screen";
 import { GuideMapScreen } from "@/screens/guide-map-screen";
 import { HistoryScreen } from "@/screens/history-screen";
 import { MembershipScreen } from "@/screens/membership-screen";
+import { NearbyScreen } from "@/screens/nearby-screen";
 import { NotFoundScreen } from "@/screens/not-found-screen";
 import { PlayerScreen } from "@/screens/player-screen";
 import { RouteScreen } from "@/screens/route-screen";
 import { SearchScreen } from "@/screens/search-screen";
 import { SignInScreen } from "@/screens/sign-in-screen";
 import { StoryLibraryScreen } from "@/screens/story-library-screen";
+import { TripEditorScreen } from "@/screens/trip-editor-screen";
+import { TripMapScreen } from "@/screens/trip-map-screen";
 import { VideoScreen } from "@/screens/video-screen";
 import { Tabs } from "./tabs";
 
@@ -55,6 +58,9 @@ export function RootStack(): ReactNode {
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="History" component={HistoryScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Screen name="TripEditor" component={TripEditorScreen} />
+      <Stack.Screen name="TripMap" component={TripMapScreen} />
+      <Stack.Screen name="Nearby" component={NearbyScreen} />
       <Stack.Screen name="NotFound" component={NotFoundScreen} />
     </Stack.Navigator>
   );

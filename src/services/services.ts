@@ -15,6 +15,9 @@ import type { HistoryRecorder } from "./playback/history-recorder";
 import type { PlaybackService } from "./playback/playback-service";
 import type { ServiceContext } from "./service-context";
 import type { SettingsService } from "./settings/settings-service";
+import type { LegService } from "./trip/leg-service";
+import type { TripDownloadService } from "./trip/trip-download-service";
+import type { TripService } from "./trip/trip-service";
 
 /** The services between a location fix and sound. */
 export interface GuideServices {
@@ -35,8 +38,11 @@ export interface Services extends ServiceContext, GuideServices {
   downloads: DownloadService;
   entitlement: EntitlementService;
   history: HistoryService;
+  legs: LegService;
   purchases: PurchaseService;
   session: SessionService;
   settings: SettingsService;
+  tripDownloads: TripDownloadService;
+  trips: TripService;
   walking: WalkingService;
 }

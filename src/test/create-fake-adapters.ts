@@ -11,6 +11,7 @@ import { createFakeLocation } from "./fakes/fake-location";
 import { createFakeNetwork } from "./fakes/fake-network";
 import { createFakeNotification } from "./fakes/fake-notification";
 import { createFakeScreenReader } from "./fakes/fake-screen-reader";
+import { createFakeShare } from "./fakes/fake-share";
 import { createFakeTokenStore } from "./fakes/fake-token-store";
 import { createNodeSqlConnection } from "./fakes/node-sql-connection";
 
@@ -38,6 +39,7 @@ export function createFakeAdapters() {
     notification: createFakeNotification(),
     openSqlConnection: async () => sqlConnection,
     screenReader: createFakeScreenReader(),
+    share: createFakeShare(),
     tokenStore: createFakeTokenStore(),
   } satisfies Adapters;
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { MediaImage } from "./media-image";
 
 interface Props {
-  url: string;
+  url: string | number;
   size?: number;
 }
 

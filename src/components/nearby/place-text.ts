@@ -1,0 +1,25 @@
+import type { TFunction } from "i18next";
+
+const MAX_CUISINE_COUNT = 3;
+
+/** `cuisine` is an OpenStreetMap value, such as "steak_house;french". An unknown name is shown as written. */
+export function formatCuisine(t: TFunction, cuisine: string): string {
+  const translations = new Map<string, string>(Object.entries(t("nearby.cuisines", { returnObjects: true })));
+  return cuisine
+    .split(";", MAX_CUISINE_COUNT)
+    .map((name) => name.trim())
+    .map(
+      (name) =>
+        translations.get(name.toLowerCase()) ?? name.charAt(0).toUpperCase() + name.slice(1).replaceAll("_", " "),
+    )
+    .join(", ");
+}
+
+/** Translates the tokens of an OpenStreetMap `opening_hours` value, and leaves its rules as they are. */
+export function formatOpeningHours(t: TFunction, openingHours: string): string {
+  const translations = new Map<string, string>(Object.entries(t("nearby.hours", { returnObjects: true })));
+  return openingHours
+    .replace(/24\/7|[A-Za-z]+/g, (token) => translations.get(token) ?? token)
+    .replace(/([,;])\s*/g, "$1 ")
+    .replaceAll("-", "–");
+}

@@ -1,0 +1,51 @@
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import type { StopPlace, Trip } from "@/domain/trip/trip";
+import { toAreaPlace, toCityPlace } from "@/services/trip/stop-places";
+import { Card } from "../layout/card";
+import { IconCircle } from "../layout/icon-circle";
+import { ListRow } from "../layout/list-row";
+import { CatalogSearch } from "../search/catalog-search";
+import type { SearchResult } from "../search/search-result";
+import { SearchSuggestions } from "../search/search-suggestions";
+import { CustomPlacePicker } from "./custom-place-picker";
+
+interface Props {
+  trip: Trip;
+  dayIndex: number;
+  onSelect: (place: StopPlace) => void;
+}
+
+export function PlacePicker({ trip, dayIndex, onSelect }: Props): ReactNode {
+  const { t } = useTranslation();
+  const [isMapVisible, setIsMapVisible] = useState(false);
+
+  function selectResult(result: SearchResult): void {
+    onSelect(result.kind === "area" ? toAreaPlace(result.area) : toCityPlace(result.city));
+  }
+
+  if (isMapVisible) {
+    return (
+      <CustomPlacePicker trip={trip} dayIndex={dayIndex} onSelect={onSelect} onCancel={() => setIsMapVisible(false)} />
+    );
+  }
+  return (
+    <CatalogSearch
+      onSelect={selectResult}
+      idleContent={
+        <>
+          <Card>
+            <ListRow
+              title={t("tripEditor.chooseOnMap")}
+              caption={t("tripEditor.chooseOnMapCaption")}
+              leading={<IconCircle icon="map-marker-plus-outline" size={52} />}
+              hasChevron
+              onPress={() => setIsMapVisible(true)}
+            />
+          </Card>
+          <SearchSuggestions onSelect={selectResult} />
+        </>
+      }
+    />
+  );
+}

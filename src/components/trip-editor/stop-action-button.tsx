@@ -1,0 +1,40 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import type { ColorRole } from "@/constants/colors";
+import { MIN_TOUCH_SIZE, SPACING } from "@/constants/layout";
+import { Touchable } from "../form/touchable";
+import { AppText } from "../layout/app-text";
+import { Icon, type IconName } from "../layout/icon";
+
+interface Props {
+  icon: IconName;
+  label: string;
+  color?: ColorRole;
+  isDisabled?: boolean;
+  onPress: () => void;
+}
+
+export function StopActionButton({ icon, label, color = "primary", isDisabled = false, onPress }: Props): ReactNode {
+  return (
+    <Touchable role="button" aria-label={label} disabled={isDisabled} onPress={onPress} style={styles.button}>
+      <Icon name={icon} size={16} color={color} />
+      <AppText variant="captionStrong" color={color} style={styles.label}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 6,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: SPACING.xs,
+  },
+  label: { flexShrink: 1 },
+});

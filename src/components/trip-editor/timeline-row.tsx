@@ -1,0 +1,35 @@
+import type { ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { MIN_TOUCH_SIZE, SPACING } from "@/constants/layout";
+import { useColors } from "@/hooks/app/useColors";
+
+export const MAX_MARKER_FONT_SCALE = 1.4;
+
+interface Props {
+  marker?: ReactNode;
+  /** Continues the line down to the next row. */
+  hasLine: boolean;
+  children: ReactNode;
+}
+
+export function TimelineRow({ marker, hasLine, children }: Props): ReactNode {
+  const colors = useColors();
+  const { fontScale } = useWindowDimensions();
+  const gutterWidth = MIN_TOUCH_SIZE * Math.min(Math.max(fontScale, 1), MAX_MARKER_FONT_SCALE);
+  return (
+    <View style={styles.row}>
+      <View style={[styles.gutter, { minWidth: gutterWidth }]}>
+        {marker}
+        {hasLine && <View style={[styles.line, { backgroundColor: colors.outlineVariant }]} />}
+      </View>
+      <View style={styles.content}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", gap: SPACING.sm },
+  gutter: { alignItems: "center" },
+  line: { flex: 1, width: 2 },
+  content: { flex: 1 },
+});

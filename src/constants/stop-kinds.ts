@@ -1,0 +1,9 @@
+export const NEARBY_KINDS = ["food", "hotel"] as const;
+
+export const STOP_KIND_ICONS = {
+  area: "headphones",
+  city: "city-variant-outline",
+  food: "silverware-fork-knife",
+  hotel: "bed-outline",
+  custom: "map-marker-outline",
+} as const;

@@ -1,0 +1,16 @@
+import { listAreaIds, type TripStop } from "./trip";
+
+/** For each leg, the areas along it that are neither a stop of the day nor along an earlier leg. */
+export function listSceneryByLeg<Area extends { id: string }>(
+  dayStops: TripStop[],
+  legs: ({ areas: Area[] } | undefined)[],
+): Area[][] {
+  const seenAreaIds = new Set(listAreaIds(dayStops));
+  const sceneryByLeg: Area[][] = [];
+  for (const leg of legs) {
+    const newAreas = (leg?.areas ?? []).filter((area) => !seenAreaIds.has(area.id));
+    for (const area of newAreas) seenAreaIds.add(area.id);
+    sceneryByLeg.push(newAreas);
+  }
+  return sceneryByLeg;
+}

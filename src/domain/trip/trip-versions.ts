@@ -1,0 +1,85 @@
+import type { Session } from "../account/session";
+import type { Trip } from "./trip";
+
+export interface TripVersion {
+  id: string;
+  /** In the format of `toISOString`, so that text order is time order. */
+  updatedAt: string;
+  /** Null for a tombstone. */
+  trip: Trip | null;
+}
+
+export interface TripRecord extends TripVersion {
+  /** `refused` means that the server would not store the trip, as when the account is full. */
+  syncState: "pending" | "refused" | "synced";
+  /** The `updatedAt` last sent to or received from the server. Any other server version is from another phone. */
+  exchangedUpdatedAt: string | null;
+}
+
+/** Two phones changed a trip independently. The earlier change lost, and is kept until the user has seen this. */
+export interface TripConflict {
+  id: string;
+  tripId: string;
+  kind: "local-edit-replaced" | "local-edit-deleted" | "local-deletion-undone" | "remote-edit-replaced";
+  tripName: string;
+  losingTrip: Trip | null;
+}
+
+export interface RecordUpdate {
+  record: TripRecord;
+  conflict?: TripConflict;
+}
+
+export type SyncStatus = "local" | TripRecord["syncState"];
+
+export function getSyncStatus({ syncState }: TripRecord, session: Session): SyncStatus {
+  return session.status === "guest" ? "local" : syncState;
+}
+
+/** The new version is later than the one that it changes, whatever the device's clock says. Null deletes the trip. */
+export function applyLocalChange(record: TripRecord, trip: Trip | null, nowMs: number): TripRecord {
+  const updatedAt = new Date(Math.max(nowMs, Date.parse(record.updatedAt) + 1)).toISOString();
+  return { ...record, updatedAt, trip: trip && { ...trip, updatedAt }, syncState: "pending" };
+}
+
+function toSyncedRecord({ id, updatedAt, trip }: TripVersion): TripRecord {
+  return { id, updatedAt, trip, syncState: "synced", exchangedUpdatedAt: updatedAt };
+}
+
+function createConflict(kind: TripConflict["kind"], tripName: string, loser: TripVersion): TripConflict {
+  return { id: `${loser.id}:${loser.updatedAt}`, tripId: loser.id, kind, tripName, losingTrip: loser.trip };
+}
+
+function replaceUnsyncedRecord(local: TripRecord, server: TripVersion): RecordUpdate {
+  const record = toSyncedRecord(server);
+  if (local.trip) {
+    const kind = server.trip ? "local-edit-replaced" : "local-edit-deleted";
+    return { record, conflict: createConflict(kind, local.trip.name, local) };
+  }
+  return server.trip
+    ? { record, conflict: createConflict("local-deletion-undone", server.trip.name, local) }
+    : { record };
+}
+
+/** The later version wins. On a tie the local one stays unsynced, and the server decides when it is uploaded. */
+export function mergeServerVersion(local: TripRecord | null, server: TripVersion): RecordUpdate {
+  if (!local || local.syncState === "synced") return { record: toSyncedRecord(server) };
+  if (server.updatedAt > local.updatedAt) return replaceUnsyncedRecord(local, server);
+
+  const record = { ...local, exchangedUpdatedAt: server.updatedAt };
+  const isFromOtherPhone = server.updatedAt !== local.exchangedUpdatedAt;
+  if (!isFromOtherPhone || !server.trip) return { record };
+  return { record, conflict: createConflict("remote-edit-replaced", (local.trip ?? server.trip).name, server) };
+}
+
+/** `local` is later than `sent` if the user edited during the upload. That edit stays pending. */
+export function mergeUploadResult(
+  local: TripRecord,
+  sent: TripVersion,
+  { isAccepted, version }: { isAccepted: boolean; version: TripVersion },
+): RecordUpdate {
+  const isUnchanged = local.updatedAt === sent.updatedAt;
+  if (isAccepted) return { record: isUnchanged ? toSyncedRecord(local) : local };
+  if (isUnchanged) return replaceUnsyncedRecord(local, version);
+  return mergeServerVersion({ ...local, exchangedUpdatedAt: null }, version);
+}

@@ -1,0 +1,69 @@
+import type { Position } from "../geo/position";
+
+export type NearbyKind = "food" | "hotel";
+export type StopKind = "area" | "city" | "custom" | NearbyKind;
+
+export interface StopPlace extends Position {
+  kind: StopKind;
+  /** The catalog id of the area, city, restaurant or hotel. Null for a custom place. */
+  refId: string | null;
+  name: string;
+  imageUrl: string | null;
+}
+
+export interface StopDetails {
+  name: string;
+  /** HH:mm, with no time zone. */
+  plannedTime: string | null;
+  note: string;
+}
+
+export interface TripStop extends StopPlace, StopDetails {
+  id: string;
+  dayIndex: number;
+  /** The index within the day. */
+  order: number;
+}
+
+export interface TripDetails {
+  name: string;
+  /** YYYY-MM-DD, with no time zone. */
+  startDate: string;
+  days: number;
+}
+
+export interface Trip extends TripDetails {
+  id: string;
+  createdAt: string;
+  updatedAt: string;
+  /** Sorted by `dayIndex`, then by `order`. */
+  stops: TripStop[];
+}
+
+export type TripEdit = (trip: Trip) => Trip;
+
+export function findStop(trip: Trip, stopId: string): TripStop | undefined {
+  return trip.stops.find((stop) => stop.id === stopId);
+}
+
+export function getDayStops(trip: Trip, dayIndex: number): TripStop[] {
+  return trip.stops.filter((stop) => stop.dayIndex === dayIndex);
+}
+
+export function listDayIndexes(trip: TripDetails): number[] {
+  return Array.from({ length: trip.days }, (_, dayIndex) => dayIndex);
+}
+
+/** `dayIndex` can come from a link, or refer to a day that has since been removed. */
+export function clampDayIndex(trip: TripDetails, dayIndex = 0): number {
+  return Number.isInteger(dayIndex) ? Math.min(Math.max(dayIndex, 0), trip.days - 1) : 0;
+}
+
+export function findCoverUrl(trip: Trip): string | null {
+  return trip.stops.find((stop) => stop.imageUrl !== null)?.imageUrl ?? null;
+}
+
+/** Each area once, in visiting order. */
+export function listAreaIds(stops: TripStop[]): string[] {
+  return [...new Set(stops.flatMap(({ kind, refId }) => (kind === "area" && refId !== null ? [refId] : [])))];
+}

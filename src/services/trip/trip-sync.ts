@@ -1,0 +1,82 @@
+import { hasErrorCode } from "@/api/errors";
+import { fetchTripChanges, uploadTripVersion } from "@/api/trips";
+import { ownerIdAtom } from "@/atoms/session-atom";
+import { lastSyncResultAtom } from "@/atoms/trip-atoms";
+import { mergeServerVersion, mergeUploadResult, type RecordUpdate, type TripRecord } from "@/domain/trip/trip-versions";
+import type { SessionService, UserClient } from "../account/session-service";
+import type { ServiceContext } from "../service-context";
+import { createSyncScheduler } from "./sync-scheduler";
+import type { TripStore } from "./trip-store";
+
+/** These concern one trip, so they must not keep the others from syncing. */
+const TRIP_REFUSAL_CODES = ["trip_limit_reached", "not_found", "invalid_request"] as const;
+
+/** Syncs at start-up, sign-in, reconnect and foreground. Returns a function that syncs now. */
+export function startTripSync(
+  context: ServiceContext,
+  { session, tripStore }: { session: SessionService; tripStore: TripStore },
+): () => Promise<void> {
+  const { store } = context;
+
+  /** Returns whether another page follows. The cursor is written last, so an interrupted page is pulled again. */
+  async function pullPage({ api, userId }: UserClient): Promise<boolean> {
+    const cursor = await tripStore.runTransaction((repository) => repository.readCursor(), userId);
+    const { versions, nextCursor, hasMore } = await fetchTripChanges(api, cursor ?? undefined);
+    for (const version of versions) {
+      await tripStore.updateRecord(version.id, (record) => mergeServerVersion(record, version), userId);
+    }
+    await tripStore.runTransaction((repository) => repository.writeCursor(nextCursor), userId);
+    return hasMore;
+  }
+
+  async function pushTrip({ api, userId }: UserClient, tripId: string): Promise<void> {
+    function updateRecord(getUpdate: (record: TripRecord) => RecordUpdate): Promise<TripRecord> {
+      return tripStore.updateRecord(
+        tripId,
+        (record) => {
+          if (!record) throw new Error(`tripId must identify a stored row, received ${tripId}`);
+          return getUpdate(record);
+        },
+        userId,
+      );
+    }
+
+    // Recorded before the request, so that this version is recognized as our own even if the response is lost.
+    const sent = await updateRecord((record) => ({ record: { ...record, exchangedUpdatedAt: record.updatedAt } }));
+    try {
+      const result = await uploadTripVersion(api, sent);
+      await updateRecord((record) => mergeUploadResult(record, sent, result));
+    } catch (error) {
+      if (!TRIP_REFUSAL_CODES.some((code) => hasErrorCode(error, code))) throw error;
+      await updateRecord((record) => ({ record: { ...record, syncState: "refused" } }));
+    }
+  }
+
+  /** Pulls first, so that another phone's edit is kept as a conflict before an upload overwrites it. */
+  async function syncAccount(client: UserClient): Promise<void> {
+    let hasMore = true;
+    while (hasMore) hasMore = await pullPage(client);
+
+    const tripIds = await tripStore.runTransaction((repository) => repository.listUnsyncedIds(), client.userId);
+    for (const tripId of tripIds) await pushTrip(client, tripId);
+  }
+
+  const syncTrips = createSyncScheduler(context, async () => {
+    const client = session.getAccountClient();
+    if (!client) return;
+    try {
+      await syncAccount(client);
+      store.set(lastSyncResultAtom, "succeeded");
+    } catch (error) {
+      // After a sign-out or an expiry there is nothing to retry: the next sign-in syncs.
+      if (session.getAccountClient()?.userId !== client.userId) return;
+      store.set(lastSyncResultAtom, "failed");
+      throw error;
+    }
+  });
+
+  store.sub(ownerIdAtom, () => store.set(lastSyncResultAtom, null));
+  session.subscribeToSync(() => void syncTrips());
+  void syncTrips();
+  return syncTrips;
+}
