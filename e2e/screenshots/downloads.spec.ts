@@ -105,6 +105,7 @@ test("downloads list", async ({ page }) => {
   await startDownload(page, "monte-carlo");
   await startDownload(page, "forbidden-city");
   await expect(page.getByText("Next in line")).toBeVisible();
+  await page.getByRole("heading", { name: "Downloads" }).evaluate((heading) => heading.scrollIntoView());
   await captureScreen(page, "downloads-list");
 
   await page.getByRole("button", { name: "Delete the download of Central Park" }).click();

@@ -58,6 +58,6 @@ export function DownloadButton({ area }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   // The minimum width keeps the neighboring button still while the percentage changes.
-  container: { minWidth: 104 },
+  container: { flexGrow: 1, minWidth: 104 },
   button: { flexGrow: 1, paddingHorizontal: SPACING.md },
 });

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { Download } from "@/atoms/download-atoms";
 import { MIN_TOUCH_SIZE, SPACING } from "@/constants/layout";
 import { getRemoval } from "@/domain/download/download-state";
@@ -12,7 +12,7 @@ import { Badge } from "../layout/badge";
 import { DownloadSummary } from "./download-summary";
 import { RemoveDownloadDialog } from "./remove-download-dialog";
 
-/** Below this width the actions move to a line of their own. */
+/** Below this width, times the font scale, the actions move to a line of their own. */
 const MIN_SUMMARY_WIDTH = 180;
 
 interface Props {
@@ -22,6 +22,7 @@ interface Props {
 export function DownloadRow({ download }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { fontScale } = useWindowDimensions();
   const action = useDownloadAction(download);
   const [isDialogVisible, setDialogVisible] = useState(false);
   const { areaId, area, status } = download;
@@ -30,7 +31,11 @@ export function DownloadRow({ download }: Props): ReactNode {
 
   return (
     <View style={styles.row}>
-      <Touchable role="button" onPress={() => navigation.navigate("AreaDetail", { areaId })} style={styles.summary}>
+      <Touchable
+        role="button"
+        onPress={() => navigation.navigate("AreaDetail", { areaId })}
+        style={[styles.summary, { flexBasis: MIN_SUMMARY_WIDTH * fontScale }]}
+      >
         <DownloadSummary download={download} />
       </Touchable>
       <View style={styles.actions}>
@@ -56,7 +61,7 @@ export function DownloadRow({ download }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "flex-end" },
-  summary: { flexGrow: 1, flexBasis: MIN_SUMMARY_WIDTH, padding: SPACING.md, paddingRight: SPACING.xs },
+  summary: { flexGrow: 1, flexShrink: 1, padding: SPACING.md, paddingRight: SPACING.xs },
   actions: { flexDirection: "row", alignItems: "center" },
   update: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, alignItems: "center", justifyContent: "center" },
 });

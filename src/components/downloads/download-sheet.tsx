@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import type { Download } from "@/atoms/download-atoms";
 import { SPACING } from "@/constants/layout";
 import { getRemoval } from "@/domain/download/download-state";
+import { useFormatters } from "@/hooks/app/useFormatters";
 import { useDownloadAction } from "@/hooks/downloads/useDownloadAction";
 import { useDownloadText } from "@/hooks/downloads/useDownloadText";
 import { useOpenMembership } from "@/hooks/membership/useOpenMembership";
@@ -24,11 +25,13 @@ interface Props {
 
 export function DownloadSheet({ download, isVisible, onDismiss }: Props): ReactNode {
   const { t } = useTranslation();
+  const { formatBytes } = useFormatters();
   const { message } = useDownloadText(download);
   const action = useDownloadAction(download);
   const openMembership = useOpenMembership();
   const [isDialogVisible, setDialogVisible] = useState(false);
   const removal = getRemoval(download);
+  const paidPartSize = formatBytes(download.area.packageBytes - download.area.freePackageBytes);
 
   function handleRemovePress(): void {
     onDismiss();
@@ -53,7 +56,11 @@ export function DownloadSheet({ download, isVisible, onDismiss }: Props): ReactN
         <ButtonRow>
           <Button variant="outlined" label={t(`downloads.actions.${removal}`)} onPress={handleRemovePress} />
           {action && (
-            <Button icon={action.icon} label={t(`downloads.actions.${action.name}`)} onPress={action.performAction} />
+            <Button
+              icon={action.icon}
+              label={t(`downloads.actions.${action.name}`, { size: paidPartSize })}
+              onPress={action.performAction}
+            />
           )}
           {download.status === "done" && download.isFreePartOnly && (
             <Button label={t("downloads.actions.unlock")} onPress={handleUnlockPress} />

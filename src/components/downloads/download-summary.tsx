@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { Download } from "@/atoms/download-atoms";
 import { SPACING } from "@/constants/layout";
@@ -13,15 +14,19 @@ interface Props {
 
 /** The area's image and name, above its progress, its failure or its contents. */
 export function DownloadSummary({ download }: Props): ReactNode {
+  const { t } = useTranslation();
   const text = useDownloadText(download);
-  const { area, status } = download;
+  const { area, status, isFreePartOnly } = download;
+  const isComplete = status === "done" || status === "stale";
+
   return (
     <View style={styles.summary}>
       <Thumbnail url={area.thumbnailUrl} size={48} />
       <View style={styles.text}>
         <AppText variant="row">{area.name}</AppText>
         {(status === "queued" || status === "downloading") && <DownloadProgressBar download={download} />}
-        {(status === "done" || status === "stale") && <AppText variant="caption">{text.contents}</AppText>}
+        {isComplete && <AppText variant="caption">{text.contents}</AppText>}
+        {isComplete && isFreePartOnly && <AppText variant="caption">{t("downloads.freePart")}</AppText>}
         {status === "failed" && (
           <AppText variant="caption" color="error">
             {text.status}

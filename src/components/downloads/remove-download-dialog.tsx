@@ -30,6 +30,7 @@ export function RemoveDownloadDialog({ download, isVisible, onClose }: Props): R
       title={t(`downloads.confirmations.${removal}.title`)}
       message={t(`downloads.confirmations.${removal}.message`, { name: download.area.name })}
       confirmLabel={t(`downloads.confirmations.${removal}.confirm`)}
+      cancelLabel={t("downloads.confirmations.keep")}
       onConfirm={handleConfirm}
       onCancel={onClose}
     />

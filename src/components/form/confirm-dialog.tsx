@@ -10,6 +10,8 @@ interface Props {
   title: string;
   message: string;
   confirmLabel: string;
+  /** For an action that is itself a cancellation, where "Cancel" would be ambiguous. */
+  cancelLabel?: string;
   onConfirm: () => void;
   onCancel: () => void;
   isPending?: boolean;
@@ -21,6 +23,7 @@ export function ConfirmDialog({
   title,
   message,
   confirmLabel,
+  cancelLabel,
   onConfirm,
   onCancel,
   isPending,
@@ -30,7 +33,7 @@ export function ConfirmDialog({
     <ModalSheet isVisible={isVisible} title={title} onDismiss={onCancel}>
       <AppText color="onSurfaceVariant">{message}</AppText>
       <ButtonRow>
-        <Button variant="outlined" label={t("common.cancel")} onPress={onCancel} />
+        <Button variant="outlined" label={cancelLabel ?? t("common.cancel")} onPress={onCancel} />
         <Button variant="destructive" label={confirmLabel} onPress={onConfirm} isLoading={isPending} />
       </ButtonRow>
     </ModalSheet>

@@ -27,10 +27,6 @@ export function useDownloadText(download: Download): DownloadText {
   return {
     status: t(`downloads.status.${detail}`, { size }),
     message: t(`downloads.messages.${detail === "done" && isFreePartOnly ? "doneFreePart" : detail}`, { size }),
-    contents: joinCaption(
-      formatBytes(bytesTotal),
-      narrationLanguage && t(`downloads.languages.${narrationLanguage}`),
-      isFreePartOnly && t("downloads.freePart"),
-    ),
+    contents: joinCaption(formatBytes(bytesTotal), narrationLanguage && t(`downloads.languages.${narrationLanguage}`)),
   };
 }

@@ -4,7 +4,7 @@ export const downloads = {
   emptyTitle: "Nothing downloaded yet",
   emptyMessage: "Download a place before you go, and its map and stories work with no signal.",
   languages: { en: "English", zh: "Chinese" },
-  freePart: "Free stories",
+  freePart: "Free stories only",
   progress: "{{done}} of {{total}}",
   percent: "{{percent}}%",
   startedFreePart: "Downloading the map and the free stories.",
@@ -44,7 +44,7 @@ export const downloads = {
     space: "There isn’t enough space on your phone. Free up {{size}} and try again.",
     corrupt: "Some files are missing or damaged. Try again to replace them.",
     removed: "This guide can no longer be downloaded.",
-    unknown: "The download couldn’t finish. Please try again.",
+    unknown: "Something went wrong along the way. Please try again.",
     oldVersionWorks: "The version you saved earlier still works offline.",
   },
   actions: {
@@ -52,7 +52,7 @@ export const downloads = {
     resume: "Resume",
     retry: "Try again",
     update: "Update",
-    getRest: "Download the rest",
+    getRest: "Download the rest · {{size}}",
     unlock: "Unlock all stories",
     cancel: "Cancel download",
     delete: "Delete download",
@@ -70,6 +70,7 @@ export const downloads = {
     delete: "Delete the download of {{name}}",
   },
   confirmations: {
+    keep: "Keep",
     cancel: {
       title: "Discard this download?",
       message: "The unfinished download of {{name}} will be removed from your phone.",

@@ -6,7 +6,7 @@ export const downloads: Translation<"downloads"> = {
   emptyTitle: "还没有下载内容",
   emptyMessage: "出发前下载好景点，没有信号也能看地图、听讲解。",
   languages: { en: "英语", zh: "中文" },
-  freePart: "免费讲解",
+  freePart: "仅含免费讲解",
   progress: "{{done}} / {{total}}",
   percent: "{{percent}}%",
   startedFreePart: "正在下载地图和免费讲解。",
@@ -45,7 +45,7 @@ export const downloads: Translation<"downloads"> = {
     space: "手机存储空间不足，请清理 {{size}} 后重试。",
     corrupt: "部分文件丢失或损坏，重试即可重新获取。",
     removed: "这份导览已无法下载。",
-    unknown: "下载没有完成，请重试。",
+    unknown: "下载过程中出了点问题，请重试。",
     oldVersionWorks: "之前下载的版本仍可离线使用。",
   },
   actions: {
@@ -53,7 +53,7 @@ export const downloads: Translation<"downloads"> = {
     resume: "继续",
     retry: "重试",
     update: "更新",
-    getRest: "下载其余讲解",
+    getRest: "下载其余讲解 · {{size}}",
     unlock: "解锁全部讲解",
     cancel: "取消下载",
     delete: "删除下载",
@@ -71,6 +71,7 @@ export const downloads: Translation<"downloads"> = {
     delete: "删除{{name}}的下载内容",
   },
   confirmations: {
+    keep: "保留",
     cancel: {
       title: "放弃这次下载？",
       message: "{{name}}未下载完的内容将从手机中移除。",

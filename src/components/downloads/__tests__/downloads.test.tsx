@@ -57,7 +57,7 @@ describe("Area Detail", () => {
     await act(() => services.store.set(entitlementAtom, buildEntitlement(adapters.clock.getNowMs())));
 
     await user.press(await screen.findByRole("button", { name: "Offline guide: More stories to download" }));
-    await user.press(screen.getByRole("button", { name: "Download the rest" }));
+    await user.press(screen.getByRole("button", { name: "Download the rest · 2.1 MB" }));
 
     expect(await screen.findByText(/every story work with no signal/)).toBeOnTheScreen();
   });
@@ -77,7 +77,7 @@ describe("Me", () => {
 
     await renderApp(services, "/me");
 
-    expect(screen.getByText(/^3 MB · English/)).toBeOnTheScreen();
+    expect(screen.getByText("3 MB · English")).toBeOnTheScreen();
   });
 
   it("shows the progress of a running download", async () => {
@@ -96,7 +96,7 @@ describe("Me", () => {
     await user.press(screen.getByRole("button", { name: "Pause downloading Le Rocher" }));
     await user.press(await screen.findByRole("button", { name: "Resume downloading Le Rocher" }));
 
-    expect(await screen.findByText(/^3 MB · English/)).toBeOnTheScreen();
+    expect(await screen.findByText("3 MB · English")).toBeOnTheScreen();
   });
 
   it("updates a stale download", async () => {
@@ -111,7 +111,7 @@ describe("Me", () => {
 
   it.each([
     { answer: "Delete", isFileKept: false },
-    { answer: "Cancel", isFileKept: true },
+    { answer: "Keep", isFileKept: true },
   ])("asks before deleting, and obeys $answer", async ({ answer, isFileKept }) => {
     const { services, hasFile } = await createInstalledDownload();
     const user = await renderApp(services, "/me");
