@@ -8,8 +8,12 @@ import type { OsmTags } from "../path-network/way-rules.ts";
 
 const GEOJSON_OPTIONS = ["-f", "geojsonseq", "-x", "print_record_separator=false", "--add-unique-id", "type_id"];
 const TRUNCATION_PATTERN = /unexpected EOF|blob contains no data|no element found|unclosed token/;
-/** With its default of 20 blocks a queue, osmium buffers 500 MB ahead of a slower reader. */
-const QUEUE_LIMITS = { OSMIUM_MAX_OUTPUT_QUEUE_SIZE: "2", OSMIUM_MAX_OSMDATA_QUEUE_SIZE: "4" };
+/** By default osmium queues 500 MB ahead of a slower reader, and glibc keeps the freed blocks resident. */
+const MEMORY_SETTINGS = {
+  OSMIUM_MAX_OSMDATA_QUEUE_SIZE: "2",
+  OSMIUM_MAX_OUTPUT_QUEUE_SIZE: "2",
+  MALLOC_MMAP_THRESHOLD_: "1000000",
+};
 
 export interface OsmFeature extends Feature<Point | LineString | MultiPolygon, OsmTags> {
   /** Such as `way/123`. */
@@ -19,7 +23,7 @@ export interface OsmFeature extends Feature<Point | LineString | MultiPolygon, O
 /** Yields the output lines of `osmium COMMAND FILE OPTIONS...`, and then throws if it reported an error. */
 export async function* streamOsmiumLines(command: string, filePath: string, options: string[]): AsyncGenerator<string> {
   const child = spawn("osmium", [command, filePath, ...options], {
-    env: { ...process.env, ...QUEUE_LIMITS },
+    env: { ...process.env, ...MEMORY_SETTINGS },
     stdio: ["ignore", "pipe", "pipe"],
   });
   try {
