@@ -50,6 +50,15 @@ test("a downloaded area works after a cold start in airplane mode", async ({ pag
     await getGuidePanel(page).getByRole("button", { name: "Navigate" }).click();
     await expect(page.locator(".map-line-directions")).toBeVisible();
   });
+
+  await test.step("Nearby needs a connection", async () => {
+    await page.getByRole("button", { name: "Back", exact: true }).click();
+    await page.getByRole("button", { name: "Add to trip" }).click();
+    await page.getByRole("button", { name: "Create trip" }).click();
+    await page.getByRole("button", { name: "View", exact: true }).click();
+    await page.getByRole("button", { name: "Food nearby" }).click();
+    await expect(page.getByRole("heading", { name: "Needs connection" })).toBeVisible();
+  });
 });
 
 test("a purchase offers the rest of a download, which then plays in airplane mode", async ({ page }) => {
