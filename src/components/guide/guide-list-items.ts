@@ -1,5 +1,7 @@
 import type { Area, Facility, Route } from "@/api/types";
 import { FACILITY_KINDS, type FacilityKind } from "@/constants/facilities";
+import { getDistanceM } from "@/domain/geo/distance";
+import type { Position } from "@/domain/geo/position";
 import type { GuideSpot } from "@/hooks/guide/useGuideSpots";
 
 type SectionName = "missed" | "spots" | "facilities" | "routes";
@@ -12,6 +14,11 @@ export type GuideListItem = { key: string } & (
   | { type: "route"; route: Route | undefined }
 );
 
+interface ListOptions {
+  filter: FacilityKind | null;
+  userPosition: Position | null;
+}
+
 function createSection(section: SectionName, items: GuideListItem[]): GuideListItem[] {
   return items.length === 0 ? [] : [{ key: section, type: "heading", section }, ...items];
 }
@@ -23,11 +30,16 @@ function createSpotSection(section: SectionName, spots: GuideSpot[]): GuideListI
   );
 }
 
-function createFacilitySection(facilities: Facility[], kinds: readonly FacilityKind[]): GuideListItem[] {
-  const facilitiesByKind = kinds.flatMap((kind) => facilities.filter((facility) => facility.kind === kind));
+/** By kind, and nearest first within a kind. */
+function createFacilitySection(facilities: Facility[], { filter, userPosition }: ListOptions): GuideListItem[] {
+  const nearestFirst = userPosition
+    ? [...facilities].sort((first, second) => getDistanceM(userPosition, first) - getDistanceM(userPosition, second))
+    : facilities;
+  const kinds = filter ? [filter] : FACILITY_KINDS;
+  const listedFacilities = kinds.flatMap((kind) => nearestFirst.filter((facility) => facility.kind === kind));
   return createSection(
     "facilities",
-    facilitiesByKind.map((facility) => ({ key: `facilities/${facility.id}`, type: "facility", facility })),
+    listedFacilities.map((facility) => ({ key: `facilities/${facility.id}`, type: "facility", facility })),
   );
 }
 
@@ -40,14 +52,14 @@ function createRouteSection(routes: Route[]): GuideListItem[] {
 }
 
 /** The list has what the map has, so the same filter applies to it. */
-export function listGuideItems(area: Area, spots: GuideSpot[], filter: FacilityKind | null): GuideListItem[] {
-  if (filter) return createFacilitySection(area.facilities, [filter]);
+export function listGuideItems(area: Area, spots: GuideSpot[], options: ListOptions): GuideListItem[] {
+  if (options.filter) return createFacilitySection(area.facilities, options);
 
   const missedSpots = spots.filter((spot) => spot.isMissed);
   return [
     ...createSpotSection("missed", missedSpots),
     ...createSpotSection("spots", spots),
     ...createRouteSection(area.routes),
-    ...createFacilitySection(area.facilities, FACILITY_KINDS),
+    ...createFacilitySection(area.facilities, options),
   ];
 }

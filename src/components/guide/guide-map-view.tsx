@@ -37,7 +37,7 @@ export function GuideMapView({ area, route, spots, state, padding }: Props): Rea
   function handlePinPress(pinId: string): void {
     const cluster = layout.clusters.find(({ id }) => id === pinId);
     if (!cluster) {
-      selectPlace(pinId);
+      selectPlace(pinId, { shouldKeepZoom: true });
       return;
     }
     const maxZoom = Math.min(MAX_ZOOM, Math.max(getWalkingZoom(area), zoom + CLUSTER_ZOOM_INCREMENT));

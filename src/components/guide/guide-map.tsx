@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { Area, Route } from "@/api/types";
 import { useColors } from "@/hooks/app/useColors";
@@ -9,14 +9,14 @@ import { useAutoPlay } from "@/hooks/visit/useAutoPlay";
 import { MiniPlayer } from "../player/mini-player";
 import { SnackbarHost } from "../status/snackbar-host";
 import { GuideHeader } from "./guide-header";
+import { GuideListSheet } from "./guide-list-sheet";
 import { GuideMapView } from "./guide-map-view";
-import { GuideSheet } from "./guide-sheet";
+import { GuidePanel } from "./guide-panel";
+import { PanelSheet } from "./panel-sheet";
 
 // The usual heights, which apply until the first layout.
 const ESTIMATED_HEADER_HEIGHT = 112;
 const ESTIMATED_SHEET_HEIGHT = 144;
-/** With large text the collapsed sheet stops here, and the rest of its panel is a drag away. */
-const MAX_COLLAPSED_SHEET_FRACTION = 0.5;
 
 interface Props {
   area: Area;
@@ -28,37 +28,33 @@ interface Props {
 export function GuideMap({ area, route, linkedSpotId, onRouteChange }: Props): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const windowSize = useWindowDimensions();
   const spots = useGuideSpots(area, route);
   const state = useGuideMap(area, linkedSpotId);
   const [headerHeight, setHeaderHeight] = useState(insets.top + ESTIMATED_HEADER_HEIGHT);
-  const [panelHeight, setPanelHeight] = useState(ESTIMATED_SHEET_HEIGHT);
-  const padding = {
-    top: headerHeight,
-    bottom: Math.min(panelHeight, windowSize.height * MAX_COLLAPSED_SHEET_FRACTION),
-  };
+  const [sheetHeight, setSheetHeight] = useState(ESTIMATED_SHEET_HEIGHT);
+  const guideProps = { area, route, spots, state };
   useAutoPlay(area, route?.id ?? null);
 
   return (
     <View style={[styles.screen, { backgroundColor: colors.surface, paddingBottom: insets.bottom }]}>
       <View style={styles.mapLayers}>
-        <GuideMapView area={area} route={route} spots={spots} state={state} padding={padding} />
+        <GuideMapView {...guideProps} padding={{ top: headerHeight, bottom: sheetHeight }} />
         <GuideHeader
           area={area}
           filter={state.filter}
           onFilterChange={state.applyFilter}
           onHeightChange={setHeaderHeight}
         />
-        <GuideSheet
-          area={area}
-          route={route}
-          spots={spots}
-          state={state}
-          topInset={headerHeight}
-          collapsedHeight={padding.bottom}
-          onPanelHeightChange={setPanelHeight}
-          onRouteChange={onRouteChange}
-        />
+        <View style={styles.sheets}>
+          <PanelSheet
+            isCovered={state.isListOpen}
+            onSwipeUp={() => state.setIsListOpen(true)}
+            onHeightChange={setSheetHeight}
+          >
+            <GuidePanel {...guideProps} />
+          </PanelSheet>
+          {state.isListOpen && <GuideListSheet {...guideProps} onRouteChange={onRouteChange} />}
+        </View>
         <SnackbarHost />
       </View>
       <MiniPlayer />
@@ -69,4 +65,5 @@ export function GuideMap({ area, route, linkedSpotId, onRouteChange }: Props): R
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   mapLayers: { flex: 1, overflow: "hidden" },
+  sheets: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
 });

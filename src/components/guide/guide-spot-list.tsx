@@ -5,6 +5,7 @@ import { SPACING } from "@/constants/layout";
 import { useGuideSpots } from "@/hooks/guide/useGuideSpots";
 import { AreaOfflineBanner } from "../area/area-offline-banner";
 import { GuideSpotRow } from "./guide-spot-row";
+import { ListItemFrame } from "./list-item-frame";
 import { MapOffCard } from "./map-off-card";
 import { SpotListHeading } from "./spot-list-heading";
 
@@ -20,22 +21,26 @@ export function GuideSpotList({ area, route }: Props): ReactNode {
     <FlatList
       data={spots}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <GuideSpotRow area={area} spot={item} />}
+      renderItem={({ item }) => (
+        <ListItemFrame>
+          <GuideSpotRow area={area} spot={item} />
+        </ListItemFrame>
+      )}
       contentContainerStyle={styles.list}
       ListHeaderComponent={
-        <>
+        <ListItemFrame>
           <View style={styles.notices}>
             <AreaOfflineBanner areaId={area.id} />
             <MapOffCard area={area} />
           </View>
           <SpotListHeading area={area} />
-        </>
+        </ListItemFrame>
       }
     />
   );
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: SPACING.xs, paddingBottom: SPACING.lg },
+  list: { paddingBottom: SPACING.lg },
   notices: { gap: SPACING.md, paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
 });

@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { MIN_TOUCH_SIZE, SPACING } from "@/constants/layout";
-import { useColors } from "@/hooks/app/useColors";
+import { SPACING } from "@/constants/layout";
 import { AppText } from "../layout/app-text";
 
 interface Props {
@@ -11,9 +10,8 @@ interface Props {
 }
 
 export function ListHeading({ title, caption, action }: Props): ReactNode {
-  const colors = useColors();
   return (
-    <View style={[styles.heading, { borderColor: colors.outlineVariant }]}>
+    <View style={styles.heading}>
       <View style={styles.text}>
         <AppText variant="section" role="heading">
           {title}
@@ -30,11 +28,9 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.md,
-    minHeight: MIN_TOUCH_SIZE,
     marginHorizontal: SPACING.md,
-    marginTop: SPACING.xs,
-    paddingTop: SPACING.md,
-    borderTopWidth: 1,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.xs,
   },
   text: { flex: 1 },
 });

@@ -1,20 +1,14 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { SPACING } from "@/constants/layout";
 import { useColors } from "@/hooks/app/useColors";
 
-export const SHEET_HANDLE_HEIGHT = 20;
-
-/** Decorative: screen readers expand the sheet with its list button. */
+/** Decorative: each swipe that it suggests also has a button. */
 export function SheetHandle(): ReactNode {
   const colors = useColors();
-  return (
-    <View style={styles.handle}>
-      <View style={[styles.indicator, { backgroundColor: colors.outlineVariant }]} />
-    </View>
-  );
+  return <View style={[styles.handle, { backgroundColor: colors.outlineVariant }]} />;
 }
 
 const styles = StyleSheet.create({
-  handle: { height: SHEET_HANDLE_HEIGHT, alignItems: "center", justifyContent: "center" },
-  indicator: { width: 36, height: 4, borderRadius: 2 },
+  handle: { alignSelf: "center", width: 36, height: 4, marginVertical: SPACING.sm, borderRadius: 2 },
 });

@@ -19,7 +19,7 @@ interface Props {
 
 export function StatusPanel({ area, missedCount, state }: Props): ReactNode {
   const { t } = useTranslation();
-  const { isListOpen, setIsListOpen, selectPlace, applyFilter, startNavigation } = state;
+  const { setIsListOpen, selectPlace, applyFilter, startNavigation } = state;
   const toilets = area.facilities.filter(({ kind }) => kind === "toilet");
   const exits = findExits(area.facilities);
 
@@ -32,7 +32,7 @@ export function StatusPanel({ area, missedCount, state }: Props): ReactNode {
     <>
       <StatusLine area={area} onSpotPress={selectPlace} />
       <ForegroundOnlyBanner />
-      {missedCount > 0 && !isListOpen && (
+      {missedCount > 0 && (
         <Banner
           tone="warning"
           icon="history"
@@ -56,10 +56,10 @@ export function StatusPanel({ area, missedCount, state }: Props): ReactNode {
           />
         )}
         <ShortcutButton
-          icon={isListOpen ? "map-outline" : "format-list-bulleted"}
-          label={t(isListOpen ? "guide.showMap" : "guide.showList")}
+          icon="format-list-bulleted"
+          label={t("guide.showList")}
           isLabelVisible={toilets.length === 0 || exits.length === 0}
-          onPress={() => setIsListOpen(!isListOpen)}
+          onPress={() => setIsListOpen(true)}
         />
       </View>
     </>

@@ -4,7 +4,6 @@ import { StyleSheet, View } from "react-native";
 import { SPACING } from "@/constants/layout";
 import { getCompassPoint, type Guidance } from "@/domain/walking/guidance";
 import { useFormatters } from "@/hooks/app/useFormatters";
-import { joinCaption } from "@/utils/format";
 import { AppText } from "../layout/app-text";
 
 interface Props {
@@ -39,10 +38,7 @@ export function GuidanceText({ guidance, destinationName }: Props): ReactNode {
         </AppText>
       </View>
       <AppText variant="caption" numberOfLines={3}>
-        {joinCaption(
-          destinationName && t("walking.destination", { name: destinationName }),
-          !isRoute && t("walking.straightLine"),
-        )}
+        {destinationName && t("walking.destination", { name: destinationName })}
       </AppText>
     </View>
   );

@@ -15,8 +15,16 @@ export type CameraMode =
   /** Shows the directions, else the user if they are on the area's map, else the area. */
   | { type: "automatic" }
   | { type: "follow" }
-  /** `focus` is null after a gesture. */
-  | { type: "manual"; focus: MapFocus | null };
+  /** `focus` is null after a gesture. `interruptedMode` resumes when the selection that interrupted it ends. */
+  | { type: "manual"; focus: MapFocus | null; interruptedMode?: CameraMode };
+
+export function interruptCameraMode(mode: CameraMode, focus: MapFocus): CameraMode {
+  return { type: "manual", focus, interruptedMode: mode.type === "manual" ? mode.interruptedMode : mode };
+}
+
+export function resumeCameraMode(mode: CameraMode): CameraMode {
+  return mode.type === "manual" ? (mode.interruptedMode ?? mode) : mode;
+}
 
 export function getWalkingZoom(area: MappedArea): number {
   const { width, height } = measureExtent(getCorners(area.mapOverlay ?? area.bounds));
@@ -31,10 +39,6 @@ export function isOnAreaMap(area: MappedArea, { lat, lng }: Position): boolean {
 
 export function getFitFocus(area: MappedArea, positions: Position[]): MapFocus {
   return { type: "fit", positions, maxZoom: getWalkingZoom(area) };
-}
-
-export function getCloseUpFocus(area: MappedArea, position: Position): MapFocus {
-  return { type: "center", position, zoom: getWalkingZoom(area) };
 }
 
 interface GuideScene {
@@ -55,7 +59,9 @@ export function isFollowingUser(
 
 export function getGuideFocus(area: MappedArea, mode: CameraMode, scene: GuideScene): MapFocus | null {
   if (mode.type === "manual") return mode.focus;
-  if (scene.userPosition && isFollowingUser(area, mode, scene)) return getCloseUpFocus(area, scene.userPosition);
+  if (scene.userPosition && isFollowingUser(area, mode, scene)) {
+    return { type: "center", position: scene.userPosition, zoom: getWalkingZoom(area) };
+  }
   if (scene.directionsPath) return getFitFocus(area, scene.directionsPath);
   if (area.mapOverlay) return { type: "cover", bounds: area.mapOverlay, position: scene.startPosition };
   return getFitFocus(area, getCorners(area.bounds));

@@ -6,6 +6,8 @@ import { getDistanceM } from "@/domain/geo/distance";
 import type { Position } from "@/domain/geo/position";
 import { useFormatters } from "../app/useFormatters";
 
+const MIN_SHOWN_DISTANCE_M = 5;
+
 /** "210 m away", or null without a fix. A fix that leaves the text unchanged causes no render. */
 export function useDistanceText(position: Position): string | null {
   const { t } = useTranslation();
@@ -16,7 +18,10 @@ export function useDistanceText(position: Position): string | null {
     (onChange) => store.sub(latestFixAtom, onChange),
     () => {
       const fix = store.get(latestFixAtom);
-      return fix && t("guide.distanceAway", { distance: formatDistance(getDistanceM(fix, position)) });
+      if (!fix) return null;
+      const distanceM = getDistanceM(fix, position);
+      if (distanceM < MIN_SHOWN_DISTANCE_M) return t("guide.rightHere");
+      return t("guide.distanceAway", { distance: formatDistance(distanceM) });
     },
   );
 }

@@ -2,7 +2,14 @@ import { useEffect, useState } from "react";
 import type { Area, Facility, Spot } from "@/api/types";
 import { latestFixAtom } from "@/atoms/location-atoms";
 import type { FacilityKind } from "@/constants/facilities";
-import { getCloseUpFocus, getFitFocus, isOnAreaMap, type CameraMode } from "@/domain/map/guide-focus";
+import {
+  getFitFocus,
+  getWalkingZoom,
+  interruptCameraMode,
+  isOnAreaMap,
+  resumeCameraMode,
+  type CameraMode,
+} from "@/domain/map/guide-focus";
 import { useAndroidBack } from "../app/useAndroidBack";
 import { useServices } from "../app/useServices";
 
@@ -12,7 +19,7 @@ export interface GuideMapState {
   filter: FacilityKind | null;
   isListOpen: boolean;
   cameraMode: CameraMode;
-  selectPlace: (placeId: string) => void;
+  selectPlace: (placeId: string, options?: { shouldKeepZoom: boolean }) => void;
   clearSelection: () => void;
   applyFilter: (filter: FacilityKind | null) => void;
   setIsListOpen: (isListOpen: boolean) => void;
@@ -24,41 +31,44 @@ export interface GuideMapState {
 
 const AUTOMATIC_CAMERA: CameraMode = { type: "automatic" };
 
-function getPlaceCameraMode(area: Area, placeId: string | undefined): CameraMode {
-  const place = [...area.spots, ...area.facilities].find(({ id }) => id === placeId);
-  return place ? { type: "manual", focus: getCloseUpFocus(area, place) } : AUTOMATIC_CAMERA;
+function matchesFilter(place: Spot | Facility, filter: FacilityKind | null): boolean {
+  return filter === null || ("kind" in place && place.kind === filter);
 }
 
 /** What the user has selected on the Guide Map, and the actions that the map, the sheet and the list share. */
 export function useGuideMap(area: Area, linkedSpotId: string | undefined): GuideMapState {
   const { store, walking } = useServices();
-  const [previousLinkedSpotId, setPreviousLinkedSpotId] = useState(linkedSpotId);
-  const [selectedId, setSelectedId] = useState(linkedSpotId ?? null);
+  const [handledLinkedSpotId, setHandledLinkedSpotId] = useState<string>();
+  const [selectedId, setSelectedId] = useState<string | null>(null);
   const [filter, setFilter] = useState<FacilityKind | null>(null);
   const [isListOpen, setIsListOpen] = useState(false);
-  const [cameraMode, setCameraMode] = useState(getPlaceCameraMode(area, linkedSpotId));
+  const [cameraMode, setCameraMode] = useState(AUTOMATIC_CAMERA);
+
+  function selectPlace(placeId: string, { shouldKeepZoom = false } = {}): void {
+    const place = [...area.spots, ...area.facilities].find(({ id }) => id === placeId);
+    if (!place) return;
+    const zoom = shouldKeepZoom ? undefined : getWalkingZoom(area);
+    setSelectedId(placeId);
+    setIsListOpen(false);
+    setCameraMode((mode) => interruptCameraMode(mode, { type: "center", position: place, zoom }));
+    if (!matchesFilter(place, filter)) setFilter(null);
+  }
 
   function clearSelection(): void {
     setSelectedId(null);
     setIsListOpen(false);
+    setCameraMode(resumeCameraMode);
+  }
+
+  // A link opens the screen at a spot, and the Player can return to it with another.
+  if (linkedSpotId !== undefined && linkedSpotId !== handledLinkedSpotId) {
+    setHandledLinkedSpotId(linkedSpotId);
+    selectPlace(linkedSpotId);
   }
 
   useEffect(() => walking.preloadPaths(area), [walking, area]);
   useEffect(() => () => walking.stopNavigation(), [walking]);
   useAndroidBack(isListOpen || selectedId !== null ? clearSelection : null);
-
-  function selectPlace(placeId: string): void {
-    setSelectedId(placeId);
-    setIsListOpen(false);
-    setCameraMode(getPlaceCameraMode(area, placeId));
-    if (area.spots.some(({ id }) => id === placeId)) setFilter(null);
-  }
-
-  // The Player can return here with another spot.
-  if (linkedSpotId !== undefined && linkedSpotId !== previousLinkedSpotId) {
-    setPreviousLinkedSpotId(linkedSpotId);
-    selectPlace(linkedSpotId);
-  }
 
   function applyFilter(kind: FacilityKind | null): void {
     const fix = store.get(latestFixAtom);
@@ -73,8 +83,7 @@ export function useGuideMap(area: Area, linkedSpotId: string | undefined): Guide
     walking.startNavigation(area, destinations);
     clearSelection();
     setCameraMode(AUTOMATIC_CAMERA);
-    const isHiddenByFilter = destinations.some((place) => !("kind" in place) || place.kind !== filter);
-    if (isHiddenByFilter) setFilter(null);
+    if (!destinations.every((place) => matchesFilter(place, filter))) setFilter(null);
   }
 
   function endNavigation(): void {

@@ -11,6 +11,7 @@ export const guide = {
   spotOfCount: "Spot {{number}} of {{spotCount}}",
   offRoute: "Not on this route",
   distanceAway: "{{distance}} away",
+  rightHere: "Right here",
   audioLength: "{{length}} audio",
   recenter: "Follow my location",
   showArea: "Show the whole area",

@@ -11,9 +11,8 @@ export const walking = {
   noSteps: "No mapped steps this way",
   avoidSteps: "Avoid steps",
   stepsUnavoidable: "We know no way there without steps. This one has the fewest.",
-  straightLine: "in a straight line",
   noPath: "We know no path from here, so the arrow points straight there.",
-  needsConnection: "Needs connection to find a path from here.",
+  needsConnection: "Needs connection to find a path. The arrow points straight there.",
   end: "End",
   compass: {
     north: "north",

@@ -12,6 +12,7 @@ export const guide: Translation<"guide"> = {
   spotOfCount: "第 {{number}} 站，共 {{spotCount}} 站",
   offRoute: "不在当前路线上",
   distanceAway: "距你 {{distance}}",
+  rightHere: "就在这里",
   audioLength: "讲解 {{length}}",
   recenter: "跟随我的位置",
   showArea: "查看全图",

@@ -13,9 +13,8 @@ export const walking: Translation<"walking"> = {
   noSteps: "这条路未标注台阶",
   avoidSteps: "避开台阶",
   stepsUnavoidable: "没有找到无台阶的路线，这条路台阶最少。",
-  straightLine: "直线距离",
   noPath: "没有找到从这里出发的路线，箭头直指目的地。",
-  needsConnection: "需要网络连接才能从这里规划路线。",
+  needsConnection: "需要网络连接才能规划路线，箭头直指目的地。",
   end: "结束",
   compass: {
     north: "正北",
