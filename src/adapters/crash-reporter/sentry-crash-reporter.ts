@@ -22,7 +22,6 @@ export function createSentryCrashReporter(dsn: string | undefined): CrashReporte
   init({
     dsn,
     beforeSend: redactEvent,
-    sendDefaultPii: false,
     // A native crash skips `beforeSend`, so request URLs must never be recorded as breadcrumbs.
     maxBreadcrumbs: 0,
     enableNetworkBreadcrumbs: false,

@@ -10,10 +10,12 @@ import { Icon } from "./icon";
 interface Props extends Pick<TouchableProps, "onPress" | "aria-label" | "aria-checked"> {
   title: string;
   titleColor?: ColorRole;
+  /** Opposite the title, or under it when both do not fit. */
+  value?: string;
   caption?: string;
   role?: TouchableProps["role"];
   leading?: ReactNode;
-  /** Static content at the end of the pressable part: a value, a badge or a switch's indicator. */
+  /** Static content at the end of the pressable part: a badge or a switch's indicator. */
   trailing?: ReactNode;
   /** Separate controls. They are siblings of the pressable part, so screen readers can reach each one. */
   actions?: ReactNode;
@@ -24,6 +26,7 @@ interface Props extends Pick<TouchableProps, "onPress" | "aria-label" | "aria-ch
 export function ListRow({
   title,
   titleColor,
+  value,
   caption,
   role = "button",
   leading,
@@ -39,9 +42,12 @@ export function ListRow({
     <>
       {leading}
       <View style={styles.text}>
-        <AppText variant="row" color={titleColor}>
-          {title}
-        </AppText>
+        <View style={styles.titleAndValue}>
+          <AppText variant="row" color={titleColor} style={styles.title}>
+            {title}
+          </AppText>
+          {value ? <AppText variant="caption">{value}</AppText> : null}
+        </View>
         {caption ? <AppText variant="caption">{caption}</AppText> : null}
       </View>
       {trailing}
@@ -68,5 +74,7 @@ const styles = StyleSheet.create({
   main: { flex: 1, flexDirection: "row", alignItems: "center", gap: SPACING.md, minHeight: 52, padding: SPACING.md },
   mainBeforeActions: { paddingRight: SPACING.xs },
   text: { flex: 1, gap: 2 },
+  titleAndValue: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACING.md },
+  title: { flexGrow: 1, flexShrink: 1 },
   actions: { flexDirection: "row", alignItems: "center", paddingRight: SPACING.sm },
 });

@@ -8,7 +8,7 @@ export const settings = {
   language: "Narration language",
   languageNote: "The app’s text changes too. A guide that isn’t in your language plays in its own.",
   backgroundLocation: "Play with the screen off",
-  backgroundLocationCaption: "Uses background location on a walk or drive",
+  backgroundLocationCaption: "Uses your location in the background",
   appearance: "Appearance",
   appearanceOptions: { system: "Automatic", light: "Light", dark: "Dark" },
   distanceUnit: "Distances",
