@@ -38,7 +38,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         }
 
         return (
-          <Touchable key={route.key} role="tab" aria-selected={isSelected} onPress={selectTab} style={styles.tab}>
+          <Touchable
+            key={route.key}
+            role="tab"
+            aria-label={t(`common.tabs.${name}`)}
+            aria-selected={isSelected}
+            onPress={selectTab}
+            style={styles.tab}
+          >
             <View
               style={[styles.indicator, { backgroundColor: isSelected ? colors.primaryContainer : colors.surface }]}
             >
