@@ -14,8 +14,8 @@ import { SwitchRow } from "./switch-row";
 
 const TYPICAL_TRIGGER_RADIUS_M = 30;
 const RADIUS_SCALES = [
-  { name: "closest", scale: 0.5 },
-  { name: "close", scale: 0.75 },
+  { name: "nearest", scale: 0.5 },
+  { name: "near", scale: 0.75 },
   { name: "normal", scale: 1 },
   { name: "far", scale: 1.5 },
   { name: "farthest", scale: 2 },

@@ -3,7 +3,7 @@ export const settings = {
   autoPlay: "Auto-play",
   autoPlayCaption: "Start each story as you reach its spot",
   radius: "Auto-play distance",
-  radiusOptions: { closest: "Closest", close: "Close", normal: "Normal", far: "Far", farthest: "Farthest" },
+  radiusOptions: { nearest: "Closest", near: "Close", normal: "Normal", far: "Far", farthest: "Farthest" },
   radiusCaption: "{{scale, number}}× · about {{distance}} from most spots",
   language: "Narration language",
   languageNote: "The app’s text changes too. A guide that isn’t in your language plays in its own.",
