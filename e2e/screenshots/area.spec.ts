@@ -64,6 +64,16 @@ test("route", async ({ page }) => {
   await captureScreen(page, "route");
 });
 
+for (const areaId of ["forbidden-city", "central-park", "oceanographic-museum"]) {
+  test(`route in ${areaId}`, async ({ page }) => {
+    await openApp(page, `/areas/${areaId}`);
+    await page.getByRole("button", { name: /Everyone/ }).click();
+
+    await expect(page.getByTestId("map")).toBeVisible();
+    await captureScreen(page, `route-${areaId}`);
+  });
+}
+
 test("route loading", async ({ page }) => {
   await stallRequests(page, "/areas/le-rocher");
   await openApp(page, SENIOR_ROUTE_PATH);

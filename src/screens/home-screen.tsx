@@ -14,15 +14,20 @@ import { Screen } from "@/components/layout/screen";
 import { ScrollContent } from "@/components/layout/scroll-content";
 import { TabHeader } from "@/components/layout/tab-header";
 import { useColors } from "@/hooks/app/useColors";
+import { useHasTimedOut } from "@/hooks/app/useHasTimedOut";
 import { useIsOnline } from "@/hooks/app/useIsOnline";
 import { useHomeAreas } from "@/hooks/home/useHomeAreas";
 import { useRefresh } from "@/hooks/home/useRefresh";
+
+/** On a connection slower than this, the downloads move above the skeletons. */
+const SLOW_REQUEST_MS = 1500;
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const isOnline = useIsOnline();
   const areasQuery = useHomeAreas();
+  const isConnectionSlow = useHasTimedOut(areasQuery.isLoading, SLOW_REQUEST_MS);
   const { isRefreshing, refreshQueries } = useRefresh();
 
   const header = (
@@ -47,16 +52,16 @@ export function HomeScreen(): ReactNode {
       <ScrollContent refreshControl={refreshControl}>
         <SearchButton />
         <ResumeVisitCard />
-        {isOnline ? (
+        {!isOnline && <OfflineNotice onRetry={refreshQueries} />}
+        {isConnectionSlow && <DownloadedAreaSection />}
+        {isOnline && (
           <>
             <EnableLocationCard />
             <HomeAreaSection query={areasQuery} />
             <CityCarousel />
           </>
-        ) : (
-          <OfflineNotice onRetry={refreshQueries} />
         )}
-        <DownloadedAreaSection />
+        {!isConnectionSlow && <DownloadedAreaSection />}
       </ScrollContent>
     </Screen>
   );

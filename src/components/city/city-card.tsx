@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import type { CitySummary } from "@/api/types";
 import { BORDER_RADIUS, SPACING } from "@/constants/layout";
@@ -6,6 +7,7 @@ import { useAppNavigation } from "@/hooks/app/useAppNavigation";
 import { Touchable } from "../form/touchable";
 import { AppText } from "../layout/app-text";
 import { CoverImage } from "../layout/cover-image";
+import { formatCityCaption } from "./city-caption";
 
 export const CITY_CARD_HEIGHT = 164;
 
@@ -15,6 +17,7 @@ interface Props {
 }
 
 export function CityCard({ city, width }: Props): ReactNode {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
     <Touchable role="button" onPress={() => navigation.navigate("City", { cityId: city.id })} style={{ width }}>
@@ -23,7 +26,7 @@ export function CityCard({ city, width }: Props): ReactNode {
           {city.name}
         </AppText>
         <AppText variant="caption" color="onImage" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-          {city.countryName}
+          {formatCityCaption(t, city)}
         </AppText>
       </CoverImage>
     </Touchable>

@@ -15,6 +15,7 @@ import { EmptyState } from "../status/empty-state";
 import { OfflineBanner } from "../status/offline-banner";
 import { AddToTripButton } from "../trip/add-to-trip-button";
 import { VideoSection } from "../video/video-section";
+import { formatCityCaption } from "./city-caption";
 
 interface Props {
   city: City;
@@ -34,7 +35,7 @@ export function CityDetail({ city }: Props): ReactNode {
     <CoverList
       imageUrl={city.imageUrl}
       title={city.name}
-      overline={city.countryName}
+      overline={formatCityCaption(t, city)}
       actions={<AddToTripButton place={toCityPlace(city)} cityName={city.name} />}
       items={areas}
       renderItem={(area, index) => (

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 import { MediaImage } from "./media-image";
 
-const SCRIM_COLORS = ["rgba(6, 24, 29, 0)", "rgba(6, 24, 29, 0.55)", "rgba(6, 24, 29, 0.88)"] as const;
+export const SCRIM_COLORS = ["rgba(6, 24, 29, 0)", "rgba(6, 24, 29, 0.55)", "rgba(6, 24, 29, 0.88)"] as const;
 const SCRIM_LOCATIONS = [0.35, 0.7, 1] as const;
 
 interface Props extends ViewProps {

@@ -31,5 +31,5 @@ export function ScreenHeader({ title, actions }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "center", padding: SPACING.xs },
-  title: { flex: 1 },
+  title: { flex: 1, paddingRight: SPACING.md },
 });

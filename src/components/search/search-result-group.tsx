@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { formatTypeAndCity } from "../area/area-captions";
+import { formatCityCaption } from "../city/city-caption";
 import { ListRow } from "../layout/list-row";
 import { RowGroup } from "../layout/row-group";
 import { SectionHeader } from "../layout/section-header";
@@ -28,7 +29,7 @@ export function SearchResultGroup({ title, results, onSelect }: Props): ReactNod
             <ListRow
               key={id}
               title={name}
-              caption={result.kind === "area" ? formatTypeAndCity(t, result.area) : result.city.countryName}
+              caption={result.kind === "area" ? formatTypeAndCity(t, result.area) : formatCityCaption(t, result.city)}
               leading={<Thumbnail url={thumbnailUrl} />}
               hasChevron
               onPress={() => onSelect(result)}

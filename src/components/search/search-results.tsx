@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useIsOnline } from "@/hooks/app/useIsOnline";
 import { useCatalogSearch } from "@/hooks/search/useCatalogSearch";
 import { RowListSkeleton } from "../skeletons/row-list-skeleton";
 import { EmptyState } from "../status/empty-state";
@@ -17,7 +16,6 @@ interface Props {
 
 export function SearchResults({ query, onSelect, idleContent }: Props): ReactNode {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const trimmedQuery = query.trim();
   const { data, error, isPlaceholderData, refetch } = useCatalogSearch(trimmedQuery);
 
@@ -31,7 +29,7 @@ export function SearchResults({ query, onSelect, idleContent }: Props): ReactNod
       <EmptyState
         icon="map-search-outline"
         title={t("search.emptyTitle", { query: trimmedQuery })}
-        message={t(isOnline ? "search.emptyMessage" : "search.offlineEmptyMessage")}
+        message={t("search.emptyMessage")}
       />
     );
   }

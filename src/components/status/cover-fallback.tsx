@@ -3,9 +3,9 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SCREEN_PADDING, SPACING } from "@/constants/layout";
-import { CoverHeader } from "../layout/cover-header";
-import { COVER_HEIGHT } from "../layout/cover-list";
+import { COVER_HEIGHT } from "../layout/cover-heading";
 import { Screen } from "../layout/screen";
+import { ScreenHeader } from "../layout/screen-header";
 import { Skeleton } from "../skeletons/skeleton";
 import { SkeletonBlock } from "../skeletons/skeleton-block";
 import { ScreenFallback } from "./screen-fallback";
@@ -21,7 +21,9 @@ export function CoverFallback({ query }: Props): ReactNode {
 
   return (
     <Screen isFullBleed>
-      <CoverHeader title="" isOpaque={false} />
+      <View style={[styles.header, { top: insets.top }]}>
+        <ScreenHeader />
+      </View>
       <Skeleton style={styles.skeleton}>
         <SkeletonBlock height={insets.top + COVER_HEIGHT} borderRadius={0} />
         <View style={styles.sections}>
@@ -35,6 +37,7 @@ export function CoverFallback({ query }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  header: { position: "absolute", zIndex: 1, left: SPACING.md, marginTop: SPACING.xs },
   skeleton: { flex: 1, gap: SPACING.lg, overflow: "hidden" },
   sections: { gap: SPACING.lg, paddingHorizontal: SCREEN_PADDING },
 });

@@ -22,7 +22,7 @@ export function SpotVideoLink({ area, spot }: Props): ReactNode {
   return (
     <Button
       variant="outlined"
-      icon="movie-open-play-outline"
+      icon="video-outline"
       label={joinCaption(t("video.watchShort"), formatPlaybackTime(video.durationSec))}
       onPress={() => openVideo(video, area.id)}
       style={styles.button}

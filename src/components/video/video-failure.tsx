@@ -43,7 +43,7 @@ export function VideoFailure({ requestError, areaId, onRetry }: Props): ReactNod
   const isOffline = requestError instanceof NetworkError || !isOnline;
   return (
     <EmptyState
-      icon={isOffline ? "cloud-off-outline" : "movie-open-off-outline"}
+      icon={isOffline ? "cloud-off-outline" : "video-off-outline"}
       title={t(isOffline ? "common.needsConnection" : "video.errorTitle")}
       message={t(isOffline ? "video.offlineMessage" : "video.errorMessage")}
       action={{ label: t("common.retry"), icon: "refresh", onPress: onRetry }}

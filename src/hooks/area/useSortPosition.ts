@@ -1,5 +1,5 @@
-import { useEffect, useState } from "react";
 import type { Position } from "@/domain/geo/position";
+import { useHasTimedOut } from "../app/useHasTimedOut";
 import { useCurrentPosition } from "../location/useCurrentPosition";
 
 const POSITION_TIMEOUT_MS = 3000;
@@ -10,13 +10,6 @@ const POSITION_TIMEOUT_MS = 3000;
  */
 export function useSortPosition(): { position: Position | null; isLocating: boolean } {
   const { data: position = null, isPending } = useCurrentPosition();
-  const [hasTimedOut, setHasTimedOut] = useState(false);
-
-  useEffect(() => {
-    if (!isPending) return;
-    const timer = setTimeout(() => setHasTimedOut(true), POSITION_TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, [isPending]);
-
+  const hasTimedOut = useHasTimedOut(isPending, POSITION_TIMEOUT_MS);
   return { position, isLocating: isPending && !hasTimedOut };
 }

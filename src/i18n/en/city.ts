@@ -1,5 +1,6 @@
 export const city = {
   listTitle: "City guides",
+  caption: "City guide",
   listen: "Listen",
   areas: "Places to visit",
   audioGuide: "Audio guide",

@@ -3,7 +3,6 @@ export const search = {
   cities: "Cities",
   areas: "Places and museums",
   emptyTitle: "Nothing found for “{{query}}”",
-  emptyMessage: "Check the spelling, or try the name of the city.",
+  emptyMessage: "Check the spelling, or try a city’s name.",
   offline: "You’re offline, so only your downloads are searched.",
-  offlineEmptyMessage: "Connect to search every place.",
 } as const;

@@ -2,6 +2,7 @@ import type { Translation } from "../translation";
 
 export const city: Translation<"city"> = {
   listTitle: "城市导览",
+  caption: "城市导览",
   listen: "听城市",
   areas: "值得一去",
   audioGuide: "语音导览",

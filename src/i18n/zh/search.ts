@@ -7,5 +7,4 @@ export const search: Translation<"search"> = {
   emptyTitle: "没有找到“{{query}}”",
   emptyMessage: "检查一下有没有错别字，或试试城市名。",
   offline: "当前没有网络，只能搜索已下载的内容。",
-  offlineEmptyMessage: "联网后可搜索全部景点。",
 };

@@ -5,6 +5,8 @@ import { buildCity, buildVideo } from "@/test/builders/city";
 import { createCatalogAdapters } from "@/test/create-catalog-adapters";
 import { renderApp } from "@/test/render-app";
 
+jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });
+
 async function openLink(path: string) {
   const catalog = { areas: [buildArea({ routes: [buildRoute()] })], cities: [buildCity({ videos: [buildVideo()] })] };
   return renderApp(await createServices(createCatalogAdapters(catalog)), path);

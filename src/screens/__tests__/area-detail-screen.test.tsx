@@ -6,6 +6,8 @@ import { createCatalogAdapters } from "@/test/create-catalog-adapters";
 import { downloadArea } from "@/test/download-area";
 import { renderApp } from "@/test/render-app";
 
+jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });
+
 async function renderArea(area = buildArea(), path = "/areas/le-rocher") {
   const adapters = createCatalogAdapters({ areas: [area] });
   const user = await renderApp(await createServices(adapters), path);

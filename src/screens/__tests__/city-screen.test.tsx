@@ -6,6 +6,8 @@ import { buildCity, buildVideo } from "@/test/builders/city";
 import { createCatalogAdapters } from "@/test/create-catalog-adapters";
 import { renderApp } from "@/test/render-app";
 
+jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });
+
 async function renderCity(overrides: Partial<City>) {
   const city = buildCity(overrides);
   const adapters = createCatalogAdapters({ areas: [buildArea()], cities: [city] });

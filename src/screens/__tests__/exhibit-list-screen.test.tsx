@@ -6,6 +6,8 @@ import { createCatalogAdapters } from "@/test/create-catalog-adapters";
 import { downloadArea } from "@/test/download-area";
 import { renderApp } from "@/test/render-app";
 
+jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });
+
 const EXHIBIT_LIST_PATH = "/areas/le-rocher/exhibits";
 
 /** The fourth exhibit is locked. */

@@ -8,6 +8,8 @@ import { downloadArea } from "@/test/download-area";
 import { buildErrorResponse } from "@/test/fakes/fake-network";
 import { renderApp } from "@/test/render-app";
 
+jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });
+
 const area = buildArea();
 const catalog = { areas: [area], cities: [buildCity({ id: "beijing", name: "Beijing" })] };
 
@@ -101,6 +103,18 @@ describe("offline", () => {
 
     expect(await screen.findByText("You’re offline. Your downloads still work.")).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: /^Le Rocher/ })).toHaveTextContent(/Downloaded/);
+  });
+
+  it("lists the downloads first when the server has not answered for 1.5 s", async () => {
+    const adapters = createCatalogAdapters(catalog);
+    await downloadArea(await createServices(adapters), area);
+    adapters.network.setCondition("unresponsive");
+    await renderApp(await createServices(adapters));
+
+    await act(() => jest.advanceTimersByTime(1500));
+
+    const headings = screen.getAllByRole("heading").map((heading) => heading.props.children);
+    expect(headings).toEqual(["Waytale", "Your downloads", "Near me", "City guides"]);
   });
 
   it("loads the catalog when the connection returns", async () => {

@@ -6,6 +6,8 @@ import { createCatalogAdapters } from "@/test/create-catalog-adapters";
 import { downloadArea } from "@/test/download-area";
 import { renderApp } from "@/test/render-app";
 
+jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });
+
 const area = buildArea();
 const catalog = { areas: [area], cities: [buildCity({ id: "beijing", name: "Beijing" })] };
 
@@ -21,6 +23,16 @@ it.each(["Le Rocher", "Beijing"])("opens the result %s", async (name) => {
   await user.press(await screen.findByRole("button", { name: new RegExp(`^${name}`) }));
 
   expect(await screen.findByRole("heading", { name })).toBeOnTheScreen();
+});
+
+it("sends one request for a query that is typed without a pause", async () => {
+  const adapters = createCatalogAdapters(catalog);
+  const user = await renderApp(await createServices(adapters), "/search");
+
+  await user.type(screen.getByRole("searchbox"), "Rocher");
+  await screen.findByRole("heading", { name: "Places and museums" });
+
+  expect(adapters.network.requestLog.filter((request) => request === "GET /search")).toHaveLength(1);
 });
 
 it("ignores spaces around the query", async () => {

@@ -8,6 +8,8 @@ import { createCatalogAdapters } from "@/test/create-catalog-adapters";
 import { buildErrorResponse } from "@/test/fakes/fake-network";
 import { renderApp } from "@/test/render-app";
 
+jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });
+
 const VIDEO_PATH = "/videos/video-1";
 const PLAYBACK_PATH = "/videos/video-1/playback";
 const video = buildVideo();
