@@ -1,7 +1,8 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { hasErrorCode, NetworkError } from "@/api/errors";
+import { hasErrorCode } from "@/api/errors";
+import { getErrorText } from "@/hooks/app/error-text";
 import { useServices } from "@/hooks/app/useServices";
 import { useSnackbar } from "@/hooks/app/useSnackbar";
 import { Button } from "../form/button";
@@ -55,13 +56,7 @@ export function DeleteAccountRow(): ReactNode {
           ]}
         />
         <Banner tone="warning" icon="alert-outline" message={t("account.deletion.noRefund")} />
-        {deletion.error && (
-          <ErrorText
-            message={t(
-              deletion.error instanceof NetworkError ? "common.needsConnectionMessage" : "common.errorMessage",
-            )}
-          />
-        )}
+        {deletion.error && <ErrorText message={getErrorText(t, deletion.error)} />}
         <ButtonRow>
           <Button variant="outlined" label={t("common.cancel")} isDisabled={deletion.isPending} onPress={closeSheet} />
           <Button

@@ -75,6 +75,6 @@ const styles = StyleSheet.create({
   mainBeforeActions: { paddingRight: SPACING.xs },
   text: { flex: 1, gap: 2 },
   titleAndValue: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACING.md },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flexGrow: 1, maxWidth: "100%" },
   actions: { flexDirection: "row", alignItems: "center", paddingRight: SPACING.sm },
 });

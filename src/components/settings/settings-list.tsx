@@ -71,6 +71,13 @@ export function SettingsList(): ReactNode {
         isOn={settings.backgroundLocation && !isBackgroundRefused}
         onChange={setBackgroundLocation}
       />
+      <SwitchRow
+        icon="stairs"
+        title={t("walking.avoidSteps")}
+        caption={t("settings.avoidStepsCaption")}
+        isOn={settings.avoidSteps}
+        onChange={(isOn) => runAction(services.walking.setAvoidSteps(isOn))}
+      />
       <ChoiceRow
         icon="translate"
         title={t("settings.language")}

@@ -11,6 +11,7 @@ export const settings: Translation<"settings"> = {
   languageNote: "界面文字会一起切换。没有该语言的导览会用原语言播放。",
   backgroundLocation: "锁屏时继续讲解",
   backgroundLocationCaption: "游览或自驾期间在后台使用位置",
+  avoidStepsCaption: "步行导航时尽量绕开台阶",
   appearance: "外观",
   appearanceOptions: { system: "跟随系统", light: "浅色", dark: "深色" },
   distanceUnit: "距离单位",

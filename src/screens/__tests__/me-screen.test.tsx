@@ -12,7 +12,7 @@ jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask"] });
 
 describe("settings", () => {
   it.each([
-    ["Auto-play distance", "Closest", { radiusScale: 0.5 }],
+    ["Auto-play distance", "Nearest", { radiusScale: 0.5 }],
     ["Auto-play distance", "Farthest", { radiusScale: 2 }],
     ["Narration language", "简体中文", { language: "zh" }],
     ["Appearance", "Dark", { appearance: "dark" }],
@@ -30,7 +30,8 @@ describe("settings", () => {
   it.each([
     ["Auto-play", { autoPlay: false }],
     ["Play with the screen off", { backgroundLocation: false }],
-  ])("turns off %s", async (rowTitle, expectedSettings) => {
+    ["Avoid steps", { avoidSteps: true }],
+  ])("toggles %s", async (rowTitle, expectedSettings) => {
     const { services, store } = await createAccountFixture();
     const user = await renderApp(services, "/me");
 
