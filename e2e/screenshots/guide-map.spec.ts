@@ -52,7 +52,7 @@ for (const [name, path, title] of [
 
 for (const { name, state, text } of [
   { name: "outside", state: { position: NICE }, text: "Stories start when you arrive" },
-  { name: "locked", state: { position: LE_ROCHER.lockedLookout }, text: "This story is locked." },
+  { name: "locked", state: { position: LE_ROCHER.nearLockedLookout }, text: "This story is locked." },
   { name: "weak-gps", state: { accuracyM: 70 }, text: "Weak GPS signal" },
   { name: "no-fix", state: { position: null }, text: "Finding your location…" },
 ]) {

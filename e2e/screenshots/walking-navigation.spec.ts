@@ -4,7 +4,7 @@ import { downloadArea, enableAirplaneMode } from "../support/downloads";
 import { getGuidePanel, getMapPins, openGuideMap, walkTo } from "../support/guide-map";
 
 const CATHEDRAL_PATH = "/areas/le-rocher/map?spotId=le-rocher.monaco-cathedral";
-const CATHEDRAL = { lat: 43.730054, lng: 7.422673 };
+const CATHEDRAL_STEPS = { lat: 43.72992, lng: 7.42262 };
 const PORT_HERCULE = { lat: 43.7345, lng: 7.4216 };
 
 test("facility filter", async ({ page }) => {
@@ -28,7 +28,7 @@ test("directions offline, then arrival", async ({ page }) => {
   await expect(getGuidePanel(page)).toContainText("to Monaco Cathedral");
   await captureScreen(page, "navigation-offline");
 
-  await walkTo(page, CATHEDRAL);
+  await walkTo(page, CATHEDRAL_STEPS);
   await expect(getGuidePanel(page)).toContainText("You’ve arrived");
   await captureScreen(page, "navigation-arrived");
 });

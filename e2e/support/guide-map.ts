@@ -9,7 +9,7 @@ export const LE_ROCHER = {
   gates: { lat: 43.731718, lng: 7.421256 },
   palace: { lat: 43.731169, lng: 7.420622 },
   cannonTerrace: { lat: 43.730567, lng: 7.420224 },
-  lockedLookout: { lat: 43.730081, lng: 7.420559 },
+  nearLockedLookout: { lat: 43.73024, lng: 7.42045 },
   /** In range of no spot. */
   palaceSquare: { lat: 43.7312, lng: 7.42125 },
 };

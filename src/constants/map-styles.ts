@@ -4,7 +4,7 @@ import { DARK_COLORS } from "./colors";
 const HIDDEN_ICONS = { elementType: "labels.icon", stylers: [{ visibility: "off" }] };
 
 /** The ground color of the base map, which also shows where there are no tiles. */
-export const BASE_MAP_COLORS = { light: "#f4e7cf", dark: DARK_COLORS.surface };
+export const BASE_MAP_COLORS = { light: "#f4e7cf", dark: DARK_COLORS.outlineVariant };
 
 /** Google Maps styles. The light one continues the colors of the illustrated overlays. */
 export const BASE_MAP_STYLES = {
@@ -20,8 +20,8 @@ export const BASE_MAP_STYLES = {
     { elementType: "geometry", stylers: [{ color: BASE_MAP_COLORS.dark }] },
     { elementType: "labels.text.fill", stylers: [{ color: DARK_COLORS.onSurfaceVariant }] },
     { elementType: "labels.text.stroke", stylers: [{ color: DARK_COLORS.background }] },
-    { featureType: "poi.park", elementType: "geometry", stylers: [{ color: "#1b2b24" }] },
-    { featureType: "road", elementType: "geometry", stylers: [{ color: DARK_COLORS.outlineVariant }] },
+    { featureType: "poi.park", elementType: "geometry", stylers: [{ color: "#2a4036" }] },
+    { featureType: "road", elementType: "geometry", stylers: [{ color: "#4a5659" }] },
     { featureType: "water", elementType: "geometry", stylers: [{ color: DARK_COLORS.inverseSurface }] },
   ],
 };

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import MapView, { Circle, Overlay, Polyline, type MapPressEvent, type Region } from "react-native-maps";
 import { MAP_COLORS } from "@/constants/map-colors";
 import { BASE_MAP_STYLES } from "@/constants/map-styles";
-import { MAX_ZOOM, WORLD_SIZE } from "@/domain/map/camera";
+import { WORLD_SIZE } from "@/domain/map/camera";
 import { USER_PIN_Z_INDEX, type MapAdapterProps } from "./map-adapter";
 import { convertToLatLng, convertToPosition } from "./map-coordinates";
 import { NativeMapPin } from "./native-map-pin";
@@ -55,7 +55,6 @@ export function NativeMap({
       provider="google"
       style={StyleSheet.absoluteFill}
       initialCamera={{ center: convertToLatLng(initialCamera.center), zoom: initialCamera.zoom, heading: 0, pitch: 0 }}
-      maxZoomLevel={MAX_ZOOM}
       mapPadding={{ ...padding, left: 0, right: 0 }}
       paddingAdjustmentBehavior="never"
       mapType={hasBaseMap ? "standard" : "none"}

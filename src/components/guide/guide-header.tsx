@@ -79,5 +79,5 @@ const styles = StyleSheet.create({
     borderRadius: BORDER_RADIUS,
     boxShadow: FLOATING_SHADOW,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });

@@ -1,8 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import type { Area, Route } from "@/api/types";
-import { SPACING } from "@/constants/layout";
 import { useDistanceText } from "@/hooks/guide/useDistanceText";
 import type { GuideSpot } from "@/hooks/guide/useGuideSpots";
 import { formatPlaybackTime, joinCaption } from "@/utils/format";
@@ -40,20 +38,11 @@ export function SpotPanel({ area, route, spot, onNavigate, onClose }: Props): Re
         caption={joinCaption(distanceText, lengthText, spot.isPlayed && t("guide.played"))}
         onClose={onClose}
       />
-      <View style={styles.actions}>
-        <View style={styles.mainActions}>
-          <ButtonRow>
-            <LabelledPlayButton playable={spot.playable} />
-            <Button variant="tonal" icon="navigation-variant" label={t("walking.navigate")} onPress={onNavigate} />
-          </ButtonRow>
-        </View>
-        <SpotVideoButton area={area} spot={spot} />
-      </View>
+      <ButtonRow>
+        <LabelledPlayButton playable={spot.playable} />
+        <Button variant="tonal" icon="navigation-variant" label={t("walking.navigate")} onPress={onNavigate} />
+        {spot.videoId !== null && <SpotVideoButton area={area} spot={spot} isLabelVisible />}
+      </ButtonRow>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: "row", alignItems: "flex-start", gap: SPACING.sm },
-  mainActions: { flex: 1 },
-});

@@ -41,7 +41,8 @@ const styles = StyleSheet.create({
     alignContent: "center",
     justifyContent: "flex-end",
     columnGap: SPACING.md,
+    rowGap: SPACING.xs,
     minHeight: 52,
   },
-  text: { flex: 1, minWidth: "48%", gap: 2 },
+  text: { flex: 1, minWidth: "38%", gap: 2 },
 });

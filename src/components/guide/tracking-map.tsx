@@ -41,6 +41,11 @@ export function TrackingMap({ area, route, cameraMode, onCameraModeChange, ...ma
   const isFollowing = isFollowingUser(area, cameraMode, scene);
   const canFollow = fix !== null && (guidance !== null || isOnAreaMap(area, fix));
 
+  function showOverview(): void {
+    if (scene.directionsPath) onCameraModeChange({ type: "automatic" });
+    else onCameraModeChange({ type: "manual", focus: getFitFocus(area, getCorners(area.bounds)) });
+  }
+
   return (
     <>
       <MapCanvas
@@ -58,8 +63,8 @@ export function TrackingMap({ area, route, cameraMode, onCameraModeChange, ...ma
           variant="floating"
           icon="arrow-expand-all"
           size={20}
-          label={t("guide.showArea")}
-          onPress={() => onCameraModeChange({ type: "manual", focus: getFitFocus(area, getCorners(area.bounds)) })}
+          label={t(scene.directionsPath ? "guide.showDirections" : "guide.showArea")}
+          onPress={showOverview}
         />
         {canFollow && (
           <IconButton

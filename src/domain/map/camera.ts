@@ -6,7 +6,7 @@ export const MAX_ZOOM = 21;
 /** Keeps a single position, or several close ones, at street level. */
 const DEFAULT_MAX_FIT_ZOOM = 16;
 /** Room for a pin at the edge of a fitted view, in points. */
-const FIT_MARGIN = 40;
+const DEFAULT_FIT_MARGIN = 40;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export interface MapBounds {
@@ -26,11 +26,18 @@ export interface ViewportSize {
   height: number;
 }
 
+/** Shows all of `positions`. */
+interface FitFocus {
+  type: "fit";
+  positions: Position[];
+  maxZoom?: number;
+  margin?: number;
+}
+
 export type MapFocus =
   /** Without `zoom`, the map keeps its current one. */
   | { type: "center"; position: Position; zoom?: number }
-  /** Shows all of `positions`. */
-  | { type: "fit"; positions: Position[]; maxZoom?: number }
+  | FitFocus
   /** Fills the map with `bounds`, centered as near to `position` as that allows. */
   | { type: "cover"; bounds: MapBounds; position: Position };
 
@@ -72,11 +79,12 @@ export function measureExtent(positions: Position[]): ViewportSize & { center: P
   return { center, width: max.x - min.x, height: max.y - min.y };
 }
 
-function fitPositions(positions: Position[], viewport: ViewportSize, maxZoom = DEFAULT_MAX_FIT_ZOOM): MapCamera {
+function fitPositions(focus: FitFocus, viewport: ViewportSize): MapCamera {
+  const { positions, maxZoom = DEFAULT_MAX_FIT_ZOOM, margin = DEFAULT_FIT_MARGIN } = focus;
   if (positions.length === 0) return { center: { lat: 0, lng: 0 }, zoom: 1 };
   const { center, width, height } = measureExtent(positions);
-  const innerWidth = Math.max(viewport.width - 2 * FIT_MARGIN, FIT_MARGIN);
-  const innerHeight = Math.max(viewport.height - 2 * FIT_MARGIN, FIT_MARGIN);
+  const innerWidth = Math.max(viewport.width - 2 * margin, margin);
+  const innerHeight = Math.max(viewport.height - 2 * margin, margin);
   return { center, zoom: Math.min(maxZoom, Math.log2(Math.min(innerWidth / width, innerHeight / height))) };
 }
 
@@ -112,7 +120,7 @@ export function getFocusCamera(
     case "center":
       return { center: focus.position, zoom: focus.zoom };
     case "fit":
-      return fitPositions(focus.positions, { width, height: visibleHeight }, focus.maxZoom);
+      return fitPositions(focus, { width, height: visibleHeight });
     case "cover":
       // The map shows between the controls at its top, so the bounds must reach that edge too.
       return coverBounds(focus.bounds, focus.position, { width, height: visibleHeight + 2 * padding.top });

@@ -5,6 +5,8 @@ import { getCorners, MAX_ZOOM, measureExtent, type MapBounds, type MapFocus } fr
 const WALKING_MAP_SIZE = 1800;
 /** Keeps a large area close enough to tell its paths apart. */
 const MIN_WALKING_ZOOM = 16;
+/** Keeps both ends of the directions clear of the map's buttons, in points. */
+const DIRECTIONS_MARGIN = 80;
 
 interface MappedArea {
   bounds: MapBounds;
@@ -37,8 +39,8 @@ export function isOnAreaMap(area: MappedArea, { lat, lng }: Position): boolean {
   return lat >= swLat && lat <= neLat && lng >= swLng && lng <= neLng;
 }
 
-export function getFitFocus(area: MappedArea, positions: Position[]): MapFocus {
-  return { type: "fit", positions, maxZoom: getWalkingZoom(area) };
+export function getFitFocus(area: MappedArea, positions: Position[], margin?: number): MapFocus {
+  return { type: "fit", positions, maxZoom: getWalkingZoom(area), margin };
 }
 
 interface GuideScene {
@@ -62,7 +64,7 @@ export function getGuideFocus(area: MappedArea, mode: CameraMode, scene: GuideSc
   if (scene.userPosition && isFollowingUser(area, mode, scene)) {
     return { type: "center", position: scene.userPosition, zoom: getWalkingZoom(area) };
   }
-  if (scene.directionsPath) return getFitFocus(area, scene.directionsPath);
+  if (scene.directionsPath) return getFitFocus(area, scene.directionsPath, DIRECTIONS_MARGIN);
   if (area.mapOverlay) return { type: "cover", bounds: area.mapOverlay, position: scene.startPosition };
   return getFitFocus(area, getCorners(area.bounds));
 }

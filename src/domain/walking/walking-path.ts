@@ -1,4 +1,4 @@
-import type { Link, Node } from "ngraph.graph";
+import type { NodeId } from "ngraph.graph";
 import { nba } from "ngraph.path";
 import { getDistanceM } from "../geo/distance";
 import { getPathLengthM } from "../geo/polyline";
@@ -13,7 +13,7 @@ const AVOIDED_STEPS_COST_PER_M = 1e3;
 /** How much farther a destination may be and still be chosen over one behind avoided steps. */
 const MAX_STEP_FREE_DETOUR_M = 500;
 
-export interface WalkingOptions {
+interface WalkingOptions {
   avoidSteps: boolean;
 }
 
@@ -31,14 +31,13 @@ function getLinkCost({ lengthM, stepsLengthM, extraOffsetM }: PathLink, { avoidS
 }
 
 /** The path finder returns only nodes, and several links can join two of them. */
-function findCheapestLinks(nodes: Node<Position>[], options: WalkingOptions): PathLink[] {
-  return nodes.flatMap((node, index) => {
-    const links: Link<PathLink>[] = [...(node.links ?? [])];
-    return links
-      .filter(({ fromId, toId }) => fromId === node.id && toId === nodes[index + 1]?.id)
-      .map(({ data }) => data)
-      .sort((first, second) => getLinkCost(first, options) - getLinkCost(second, options))
-      .slice(0, 1);
+function findCheapestLinks(junctions: PathGraph["junctions"], nodeIds: NodeId[], options: WalkingOptions): PathLink[] {
+  return nodeIds.flatMap((nodeId, index) => {
+    const links: PathLink[] = [];
+    junctions.forEachLinkedNode(nodeId, (_, { toId, data }) => {
+      if (toId === nodeIds[index + 1]) links.push(data);
+    });
+    return links.sort((first, second) => getLinkCost(first, options) - getLinkCost(second, options)).slice(0, 1);
   });
 }
 
@@ -59,8 +58,8 @@ export function findWalkingPath(
     distance: (_from, _to, link) => getLinkCost(link.data, options),
     heuristic: (from, to) => getDistanceM(from.data, to.data),
   });
-  const nodesFromDestination = pathFinder.find(ORIGIN_ID, DESTINATION_ID);
-  const links = findCheapestLinks([...nodesFromDestination].reverse(), options);
+  const nodeIdsFromDestination = pathFinder.find(ORIGIN_ID, DESTINATION_ID).map(({ id }) => id);
+  const links = findCheapestLinks(junctions, nodeIdsFromDestination.reverse(), options);
 
   junctions.removeNode(ORIGIN_ID);
   junctions.removeNode(DESTINATION_ID);

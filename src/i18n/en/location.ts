@@ -16,7 +16,7 @@ export const location = {
   },
   issues: {
     "permission-needed": {
-      title: "Waytale can’t see where you are",
+      title: "Hear stories as you go",
       message: "Allow location and stories start as you arrive.",
       action: "Enable location",
     },

@@ -16,6 +16,7 @@ export const guide: Translation<"guide"> = {
   audioLength: "讲解 {{length}}",
   recenter: "跟随我的位置",
   showArea: "查看全图",
+  showDirections: "查看全程",
   showList: "查看列表",
   showMap: "查看地图",
   sections: { missed: "路上错过的", spots: "讲解点", facilities: "服务设施", routes: "游览路线" },

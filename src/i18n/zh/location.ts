@@ -17,7 +17,7 @@ export const location: Translation<"location"> = {
   },
   issues: {
     "permission-needed": {
-      title: "Waytale 还不知道你在哪里",
+      title: "边走边听讲解",
       message: "允许定位后，走到哪里就讲到哪里。",
       action: "开启定位",
     },

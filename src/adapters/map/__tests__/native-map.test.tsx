@@ -50,7 +50,7 @@ describe("drawing", () => {
 
     expect(getMapView().props.customMapStyle).toContainEqual({
       elementType: "geometry",
-      stylers: [{ color: "#191e20" }],
+      stylers: [{ color: "#30393b" }],
     });
   });
 
