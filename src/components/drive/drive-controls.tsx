@@ -1,6 +1,8 @@
+import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { playbackFailureAtom } from "@/atoms/playback-atoms";
 import { SPACING } from "@/constants/layout";
 import { DRIVE_TOUCH_SIZE, SEEK_STEP_SEC } from "@/constants/player";
 import type { PlayableTrack } from "@/domain/playback/playable-track";
@@ -15,6 +17,7 @@ interface Props {
 export function DriveControls({ playable }: Props): ReactNode {
   const { t } = useTranslation();
   const { playback } = useServices();
+  const failure = useAtomValue(playbackFailureAtom);
   return (
     <View style={styles.controls}>
       <IconButton
@@ -22,6 +25,7 @@ export function DriveControls({ playable }: Props): ReactNode {
         icon="rewind-15"
         size={DRIVE_TOUCH_SIZE}
         label={t("player.seekBack")}
+        isDisabled={failure !== null}
         onPress={() => playback.seekBy(-SEEK_STEP_SEC)}
       />
       <PlayButton playable={playable} size={104} />

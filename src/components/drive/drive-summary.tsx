@@ -31,7 +31,7 @@ export function DriveSummary({ destinationName, durationSec }: Props): ReactNode
   const doneButton = <Button label={t("common.done")} onPress={() => drive.dismissSummary()} />;
 
   return (
-    <Screen header={<TabHeader title={t("drive.summary.title")} actions={doneButton} />}>
+    <Screen header={<TabHeader title={t("drive.summary.title")} />} footer={doneButton}>
       <SectionList
         sections={sections}
         keyExtractor={(story) => story.id}

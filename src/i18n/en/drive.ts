@@ -1,7 +1,7 @@
 export const drive = {
   tagline: "Drive Companion",
   headline: "Stories for the road",
-  introduction: "Tap once. Each plays as you pass.",
+  introduction: "Tap Start and they play as you pass.",
   start: "Start drive",
   stop: "Stop",
   destination: {

@@ -1,6 +1,9 @@
 import { act, screen } from "@testing-library/react-native";
+import { DeviceEventEmitter } from "react-native";
 import { startPlayerHarness } from "@/test/guide/player-harness";
 import { renderApp } from "@/test/render-app";
+
+jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });
 
 it("shows the time left and the area", async () => {
   const harness = await startPlayerHarness();
@@ -37,4 +40,18 @@ it("closes on Stop listening, even with queued tracks", async () => {
   await user.press(screen.getByRole("button", { name: "Stop listening" }));
 
   expect(screen.queryByTestId("mini-player")).not.toBeOnTheScreen();
+});
+
+describe("with the keyboard open", () => {
+  const keyboardEvent = { endCoordinates: { screenX: 0, screenY: 500, width: 390, height: 344 } };
+
+  afterEach(() => act(() => DeviceEventEmitter.emit("keyboardDidHide", keyboardEvent)));
+
+  it("leaves its space to the form", async () => {
+    await renderApp(await startPlayerHarness());
+
+    await act(() => DeviceEventEmitter.emit("keyboardDidShow", keyboardEvent));
+
+    expect(screen.queryByTestId("mini-player")).not.toBeOnTheScreen();
+  });
 });

@@ -6,6 +6,8 @@ import { createGuideHarness } from "@/test/guide/guide-harness";
 import { startPlayerHarness } from "@/test/guide/player-harness";
 import { renderApp } from "@/test/render-app";
 
+jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });
+
 it("announces a snackbar once, although two screens are mounted", async () => {
   const harness = await createGuideHarness();
   await renderApp(harness, "/player");
