@@ -41,7 +41,7 @@ export async function buildApp(dependencies: AppDependencies): Promise<App> {
 
   registerHealthRoutes(app, database);
 
-  const catalog = createCatalogCache(database, config.CATALOG_REFRESH_INTERVAL_MS);
+  const catalog = createCatalogCache(app, dependencies);
   await registerCatalogRoutes(app, dependencies, catalog);
   const routingEngine = dependencies.routingEngine ?? createValhallaEngine(database, config.DATA_DIRECTORY);
   registerRoutingRoutes(app, routingEngine, catalog);

@@ -47,11 +47,13 @@ const serverConfigSchema = storageConfigSchema.extend({
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(1).default(6000),
   /** Above this mean delay, requests are refused with 503. 0 disables the check. */
   MAX_EVENT_LOOP_DELAY_MS: z.coerce.number().int().min(0).default(1000),
-  /** The longest time for which an instance serves the previous catalog after an import. */
+  /** How often an instance checks for a new catalog version. With 0, every catalog request checks and waits. */
   CATALOG_REFRESH_INTERVAL_MS: z.coerce.number().int().min(0).default(1000),
 });
 
 const productionConfigSchema = serverConfigSchema.extend({
+  /** A request gets 503 after waiting this long for a MySQL connection or for one query. */
+  DATABASE_TIMEOUT_MS: z.coerce.number().int().min(1).default(5000),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: "must be smtps://USER:PASSWORD@HOST:PORT or smtp://..." }),
   MAIL_FROM: z.string("must be a sender such as Waytale <hello@example.com>").includes("@"),
 });

@@ -1,6 +1,5 @@
 import { parseProductionConfig } from "./config.ts";
-import { connectDatabase } from "./database/connection.ts";
-import { assertDatabaseMigrated } from "./database/migrator.ts";
+import { connectMigratedDatabase } from "./database/migrator.ts";
 import { createAppleClient } from "./modules/auth/apple-client.ts";
 import { parseAppleConfig } from "./modules/auth/apple-config.ts";
 import { createSmtpMailer } from "./modules/auth/mailer.ts";
@@ -10,8 +9,7 @@ import { startServer } from "./start-server.ts";
 await runEntryPoint(async () => {
   const config = parseProductionConfig(process.env);
   const appleConfig = parseAppleConfig(process.env);
-  const database = await connectDatabase(config.DATABASE_URL);
-  await assertDatabaseMigrated(database);
+  const database = await connectMigratedDatabase(config.DATABASE_URL, { timeoutMs: config.DATABASE_TIMEOUT_MS });
 
   await startServer({
     config,

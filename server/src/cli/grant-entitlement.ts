@@ -1,7 +1,7 @@
 import { Command, InvalidArgumentError } from "commander";
 import { ApiError } from "../api-error.ts";
 import { parseStorageConfig } from "../config.ts";
-import { connectDatabase } from "../database/connection.ts";
+import { connectMigratedDatabase } from "../database/migrator.ts";
 import { emailSchema } from "../modules/auth/schemas.ts";
 import { grantPlanByEmail, type OperatorGrantOptions } from "../modules/entitlements/operator-grant.ts";
 import { getEntitlement } from "../modules/entitlements/service.ts";
@@ -14,7 +14,7 @@ function parseEmailOption(value: string): string {
 }
 
 async function grantEntitlement(options: OperatorGrantOptions): Promise<void> {
-  await using database = await connectDatabase(parseStorageConfig(process.env).DATABASE_URL);
+  await using database = await connectMigratedDatabase(parseStorageConfig(process.env).DATABASE_URL);
   const { user, isNewAccount } = await grantPlanByEmail(database, options).catch((error: unknown) => {
     throw error instanceof ApiError ? new OperatorError(`${error.message}.`) : error;
   });

@@ -1,20 +1,27 @@
 import { CamelCasePlugin, Kysely, MysqlDialect, sql } from "kysely";
 import { createPool } from "mysql2";
 import { OperatorError } from "../operator-error.ts";
+import { applyPoolTimeouts } from "./pool-timeouts.ts";
 import type { Tables } from "./tables.ts";
 
 const CONNECT_TIMEOUT_MS = 3000;
 
 export type Database = Kysely<Tables>;
 
-/** Opens no connection until the first query. Columns are snake_case in MySQL and camelCase in TypeScript. */
-export function createDatabaseClient(databaseUrl: string): Database {
-  const pool = createPool({ uri: databaseUrl, charset: "utf8mb4", timezone: "Z", connectTimeout: CONNECT_TIMEOUT_MS });
-  return new Kysely<Tables>({ dialect: new MysqlDialect({ pool }), plugins: [new CamelCasePlugin()] });
+export interface DatabaseOptions {
+  /** Limits the wait for a connection and for each query. Operator commands, whose queries can be long, omit it. */
+  timeoutMs?: number;
 }
 
-export async function connectDatabase(databaseUrl: string): Promise<Database> {
-  const database = createDatabaseClient(databaseUrl);
+/** Opens no connection until the first query. Columns are snake_case in MySQL and camelCase in TypeScript. */
+export function createDatabaseClient(databaseUrl: string, { timeoutMs }: DatabaseOptions = {}): Database {
+  const pool = createPool({ uri: databaseUrl, charset: "utf8mb4", timezone: "Z", connectTimeout: CONNECT_TIMEOUT_MS });
+  const dialect = new MysqlDialect({ pool: timeoutMs === undefined ? pool : applyPoolTimeouts(pool, timeoutMs) });
+  return new Kysely<Tables>({ dialect, plugins: [new CamelCasePlugin()] });
+}
+
+export async function connectDatabase(databaseUrl: string, options?: DatabaseOptions): Promise<Database> {
+  const database = createDatabaseClient(databaseUrl, options);
   try {
     await sql`SELECT 1`.execute(database);
     return database;

@@ -2,7 +2,7 @@ import fs from "node:fs/promises";
 import path from "node:path";
 import { FileMigrationProvider, Migrator } from "kysely/migration";
 import { OperatorError } from "../operator-error.ts";
-import type { Database } from "./connection.ts";
+import { connectDatabase, type Database, type DatabaseOptions } from "./connection.ts";
 
 const MIGRATIONS_DIRECTORY = path.join(import.meta.dirname, "..", "..", "migrations");
 
@@ -11,10 +11,13 @@ function createMigrator(database: Database): Migrator {
   return new Migrator({ db: database, provider });
 }
 
-export async function assertDatabaseMigrated(database: Database): Promise<void> {
+export async function connectMigratedDatabase(databaseUrl: string, options?: DatabaseOptions): Promise<Database> {
+  const database = await connectDatabase(databaseUrl, options);
   const migrations = await createMigrator(database).getMigrations();
   const pendingNames = migrations.filter((migration) => !migration.executedAt).map((migration) => migration.name);
-  if (pendingNames.length === 0) return;
+  if (pendingNames.length === 0) return database;
+
+  await database.destroy();
   throw new OperatorError(`The database lacks the migrations ${pendingNames.join(", ")}. Run \`npm run migrate\`.`);
 }
 

@@ -15,12 +15,11 @@ const PRODUCTION_ENVIRONMENT = {
   MAIL_FROM: "Waytale <hello@example.com>",
 };
 
-/** Runs the production entry point in a child process, which is killed when the test ends. */
-export function spawnServer({ databaseUrl, dataDirectory }, environment = {}) {
+/** Runs the production entry point in a child process. The caller must kill it. */
+export function spawnSharedServer({ databaseUrl, dataDirectory }, environment = {}) {
   const env = { ...PRODUCTION_ENVIRONMENT, DATABASE_URL: databaseUrl, DATA_DIRECTORY: dataDirectory, ...environment };
   const child = spawn(process.execPath, [MAIN_PATH], { env });
   const closed = once(child, "close");
-  onTestFinished(() => void child.kill("SIGKILL"));
 
   let output = "";
   for (const stream of [child.stdout, child.stderr]) stream.on("data", (chunk) => (output += chunk));
@@ -34,5 +33,17 @@ export function spawnServer({ databaseUrl, dataDirectory }, environment = {}) {
     return { exitCode, output };
   }
 
-  return { child, waitForUrl, waitForExit };
+  async function killServer() {
+    child.kill("SIGKILL");
+    await closed;
+  }
+
+  return { child, waitForUrl, waitForExit, killServer };
+}
+
+/** Like `spawnSharedServer`, but the process is killed when the test ends. */
+export function spawnServer(storage, environment = {}) {
+  const server = spawnSharedServer(storage, environment);
+  onTestFinished(server.killServer);
+  return server;
 }

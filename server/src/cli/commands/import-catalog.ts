@@ -7,10 +7,10 @@ export function registerImportCatalogCommand(program: Command): void {
     .description("Validate catalog files, then publish them. A running server needs no restart.")
     .argument("<directory>", "a catalog, or one area, city or drive story directory")
     .action(async (directory: string) => {
-      const { connectDatabase } = await import("../../database/connection.ts");
+      const { connectMigratedDatabase } = await import("../../database/migrator.ts");
       const { importCatalog } = await import("../../publishing/catalog-import/import-catalog.ts");
       const config = parseStorageConfig(process.env);
-      await using database = await connectDatabase(config.DATABASE_URL);
+      await using database = await connectMigratedDatabase(config.DATABASE_URL);
 
       const storage = { database, dataDirectory: config.DATA_DIRECTORY };
       const { changes, tileStatus, warnings } = await importCatalog(storage, directory, console.log);

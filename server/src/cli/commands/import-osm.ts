@@ -7,10 +7,10 @@ export function registerImportOsmCommand(program: Command): void {
     .description("Publish the places, facilities and routing tiles of OpenStreetMap extracts. Needs osmium-tool.")
     .argument("<files...>", ".osm.pbf or .osm files")
     .action(async (filePaths: string[]) => {
-      const { connectDatabase } = await import("../../database/connection.ts");
+      const { connectMigratedDatabase } = await import("../../database/migrator.ts");
       const { importOsm } = await import("../../publishing/osm-import/import-osm.ts");
       const config = parseStorageConfig(process.env);
-      await using database = await connectDatabase(config.DATABASE_URL);
+      await using database = await connectMigratedDatabase(config.DATABASE_URL);
 
       const storage = { database, dataDirectory: config.DATA_DIRECTORY };
       const { files, tileStatus, changedAreaCount } = await importOsm(storage, filePaths, console.log);

@@ -18,10 +18,10 @@ export function registerRemoveAreaCommand(program: Command): void {
     .argument("<id>", "the area's id")
     .option("--yes", "do not ask for confirmation")
     .action(async (areaId: string, options: { yes?: true }) => {
-      const { connectDatabase } = await import("../../database/connection.ts");
+      const { connectMigratedDatabase } = await import("../../database/migrator.ts");
       const { removeArea } = await import("../../publishing/catalog-store/remove-area.ts");
       const config = parseStorageConfig(process.env);
-      await using database = await connectDatabase(config.DATABASE_URL);
+      await using database = await connectMigratedDatabase(config.DATABASE_URL);
 
       async function confirmRemoval(unlockedUserCount: number): Promise<boolean> {
         console.log(`Users who have unlocked ${areaId}: ${unlockedUserCount}.`);

@@ -1,5 +1,4 @@
-import { performance } from "node:perf_hooks";
-import type { Database } from "../../database/connection.ts";
+import type { App, AppDependencies } from "../../app-types.ts";
 import { buildCatalogSnapshot, type CatalogSnapshot } from "./catalog-snapshot.ts";
 import { getCatalogVersion, loadCatalogListings } from "./repository.ts";
 
@@ -7,28 +6,33 @@ export interface CatalogCache {
   getSnapshot: () => Promise<CatalogSnapshot>;
 }
 
-/** Compares its version with the database's at most once per `refreshIntervalMs`. Concurrent callers share a load. */
-export function createCatalogCache(database: Database, refreshIntervalMs: number): CatalogCache {
+/**
+ * Polls the catalog version, and serves the previous snapshot while the next one loads. With a
+ * `CATALOG_REFRESH_INTERVAL_MS` of 0, each caller instead waits for the current version.
+ */
+export function createCatalogCache(app: App, { config, database }: AppDependencies): CatalogCache {
+  const isPolling = config.CATALOG_REFRESH_INTERVAL_MS > 0;
   let snapshot: CatalogSnapshot | undefined;
   let pendingRefresh: Promise<CatalogSnapshot> | undefined;
-  let nextRefreshAtMs = 0;
 
-  async function refreshSnapshot(): Promise<CatalogSnapshot> {
-    try {
-      const version = await getCatalogVersion(database);
-      if (snapshot?.version !== version) snapshot = buildCatalogSnapshot(await loadCatalogListings(database));
-      nextRefreshAtMs = performance.now() + refreshIntervalMs;
-      return snapshot;
-    } finally {
-      pendingRefresh = undefined;
-    }
+  async function loadCurrentSnapshot(): Promise<CatalogSnapshot> {
+    const version = await getCatalogVersion(database);
+    if (snapshot?.version !== version) snapshot = await buildCatalogSnapshot(await loadCatalogListings(database));
+    return snapshot;
   }
 
-  function getSnapshot(): Promise<CatalogSnapshot> {
-    if (snapshot && performance.now() < nextRefreshAtMs) return Promise.resolve(snapshot);
-    pendingRefresh ??= refreshSnapshot();
+  /** Concurrent callers share one load. */
+  function refreshSnapshot(): Promise<CatalogSnapshot> {
+    pendingRefresh ??= loadCurrentSnapshot().finally(() => (pendingRefresh = undefined));
     return pendingRefresh;
   }
 
-  return { getSnapshot };
+  if (isPolling) {
+    const timer = setInterval(() => {
+      refreshSnapshot().catch((error: unknown) => app.log.error({ err: error }, "Catalog refresh failed"));
+    }, config.CATALOG_REFRESH_INTERVAL_MS).unref();
+    app.addHook("onClose", () => clearInterval(timer));
+  }
+
+  return { getSnapshot: () => (snapshot && isPolling ? Promise.resolve(snapshot) : refreshSnapshot()) };
 }

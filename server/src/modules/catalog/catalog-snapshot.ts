@@ -1,7 +1,10 @@
+import { setImmediate as yieldToEventLoop } from "node:timers/promises";
+import { chunk } from "es-toolkit";
 import { getDistanceM } from "../../geo/distance.ts";
 import { SpatialIndex } from "../../geo/spatial-index.ts";
 import { NameIndex } from "../search/name-index.ts";
 import type { AreaListing, CatalogListings, CityListing, DriveStoryListing } from "./listings.ts";
+import { LISTING_BATCH_SIZE } from "./repository.ts";
 
 /** Bounds the search box of every route segment, which grows with the largest radius in the index. */
 const MAX_AREA_RADIUS_M = 20_000;
@@ -32,7 +35,18 @@ function getAreaRadiusM({ bounds }: AreaListing): number {
   return Math.min(diagonalM / 2, MAX_AREA_RADIUS_M);
 }
 
-export function buildCatalogSnapshot(listings: CatalogListings): CatalogSnapshot {
+async function buildNameIndex<Listing extends AreaListing | CityListing>(
+  listings: Listing[],
+): Promise<NameIndex<Listing>> {
+  const index = new NameIndex<Listing>();
+  for (const batch of chunk(listings, LISTING_BATCH_SIZE)) {
+    await yieldToEventLoop();
+    index.addItems(batch);
+  }
+  return index;
+}
+
+export async function buildCatalogSnapshot(listings: CatalogListings): Promise<CatalogSnapshot> {
   const { version, driveStories } = listings;
   const areas = sortByPopularity(listings.areas);
   const cities = sortByPopularity(listings.cities);
@@ -43,10 +57,10 @@ export function buildCatalogSnapshot(listings: CatalogListings): CatalogSnapshot
     areasById: new Map(areas.map((area) => [area.id, area])),
     areasByCityId: Map.groupBy(areas, (area) => area.cityId),
     areaPositionIndex: new SpatialIndex(areas, (area) => ({ center: area.center, radiusM: getAreaRadiusM(area) })),
-    areaNameIndex: new NameIndex(areas),
+    areaNameIndex: await buildNameIndex(areas),
     cities,
     citiesById: new Map(cities.map((city) => [city.id, city])),
-    cityNameIndex: new NameIndex(cities),
+    cityNameIndex: await buildNameIndex(cities),
     driveStories,
     driveStoriesByRegion: Map.groupBy(driveStories, (story) => story.regionCode?.toUpperCase()),
     driveStoryPositionIndex: new SpatialIndex(driveStories, ({ anchor, radiusM }) => ({ center: anchor, radiusM })),

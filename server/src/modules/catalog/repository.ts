@@ -2,14 +2,11 @@ import { randomUUID } from "node:crypto";
 import type { Database } from "../../database/connection.ts";
 import type { AreaListing, CatalogListings, CityListing, DriveStoryListing } from "./listings.ts";
 
-const VERSION_QUERY_TIMEOUT_MS = 5000;
+/** Requests are served between batches, so a reload delays them by one batch at most. */
+export const LISTING_BATCH_SIZE = 250;
 
-/** Catalog requests wait for this query, so it times out when the database stops responding. */
 export async function getCatalogVersion(database: Database): Promise<string> {
-  const { version } = await database
-    .selectFrom("catalogVersion")
-    .select("version")
-    .executeTakeFirstOrThrow({ signal: AbortSignal.timeout(VERSION_QUERY_TIMEOUT_MS) });
+  const { version } = await database.selectFrom("catalogVersion").select("version").executeTakeFirstOrThrow();
   return version;
 }
 
@@ -18,12 +15,18 @@ export async function updateCatalogVersion(database: Database): Promise<void> {
   await database.updateTable("catalogVersion").set({ version: randomUUID() }).execute();
 }
 
-async function loadListings<Listing>(
+async function loadListings<Listing extends { id: string }>(
   database: Database,
   table: "areas" | "cities" | "driveStories",
 ): Promise<Listing[]> {
-  const rows = await database.selectFrom(table).select("listingJson").orderBy("id").execute();
-  return rows.map((row) => JSON.parse(row.listingJson) as Listing);
+  const batchQuery = database.selectFrom(table).select("listingJson").orderBy("id").limit(LISTING_BATCH_SIZE);
+  const listings: Listing[] = [];
+  let rows;
+  do {
+    rows = await batchQuery.where("id", ">", listings.at(-1)?.id ?? "").execute();
+    for (const row of rows) listings.push(JSON.parse(row.listingJson) as Listing);
+  } while (rows.length === LISTING_BATCH_SIZE);
+  return listings;
 }
 
 /** Reads in one transaction, so that the listings belong to the returned version. */

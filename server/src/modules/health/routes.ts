@@ -3,8 +3,6 @@ import { z } from "zod";
 import type { App } from "../../app-types.ts";
 import type { Database } from "../../database/connection.ts";
 
-const QUERY_TIMEOUT_MS = 5000;
-
 export function registerHealthRoutes(app: App, database: Database): void {
   app.get(
     "/health",
@@ -16,7 +14,7 @@ export function registerHealthRoutes(app: App, database: Database): void {
       },
     },
     async () => {
-      await sql`SELECT 1`.execute(database, { signal: AbortSignal.timeout(QUERY_TIMEOUT_MS) });
+      await sql`SELECT 1`.execute(database);
       return { status: "ok" as const };
     },
   );

@@ -37,8 +37,8 @@ export class NameIndex<Item extends NamedItem> {
   readonly #entriesByTerm = new SearchableMap<NameEntry<Item>[]>();
   readonly #entriesByJoinedTerms = new SearchableMap<NameEntry<Item>[]>();
 
-  /** `items` has the most popular first. */
-  constructor(items: Item[]) {
+  /** Items must be added with the most popular first. */
+  addItems(items: Item[]): void {
     for (const item of items) {
       const cityTerms = tokenizeText(Object.values(item.cityName ?? {}).join(" "));
       for (const name of new Set(Object.values(item.name))) {
