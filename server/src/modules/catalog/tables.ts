@@ -94,6 +94,8 @@ export interface CatalogTables {
   videos: RecordingTable;
   /** The audio and video files that each owner offers for free. */
   publicRecordings: { ownerId: string; fileName: string };
+  /** The media files that each owner uses. `expiresAt` is set when the owner stops using one. */
+  mediaReferences: { ownerId: string; fileName: string; expiresAt: Date | null };
   places: PlaceTable;
   osmFacilities: OsmFacilityTable;
   plans: PlanTable;

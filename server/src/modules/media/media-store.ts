@@ -4,7 +4,9 @@ import path from "node:path";
 import { writeContentAddressedFile, type FileContent } from "../../content-addressed-file.ts";
 
 /** A private file is served only with a signature. */
-type MediaVisibility = "public" | "private";
+const MEDIA_VISIBILITIES = ["public", "private"] as const;
+
+type MediaVisibility = (typeof MEDIA_VISIBILITIES)[number];
 
 /** Audio and video start private. Publishing makes the free recordings public. */
 const VISIBILITY_BY_EXTENSION = {
@@ -34,6 +36,18 @@ export function storeMediaFile(
 ): Promise<string> {
   const directory = getMediaDirectory(dataDirectory, VISIBILITY_BY_EXTENSION[extension]);
   return writeContentAddressedFile(directory, content, extension);
+}
+
+function listMediaPaths(dataDirectory: string, fileName: string): string[] {
+  return MEDIA_VISIBILITIES.map((visibility) => path.join(getMediaDirectory(dataDirectory, visibility), fileName));
+}
+
+export function isMediaFileStored(dataDirectory: string, fileName: string): boolean {
+  return listMediaPaths(dataDirectory, fileName).some((filePath) => existsSync(filePath));
+}
+
+export async function removeMediaFile(dataDirectory: string, fileName: string): Promise<void> {
+  for (const filePath of listMediaPaths(dataDirectory, fileName)) await fs.rm(filePath, { force: true });
 }
 
 /** Hard-links a private file into the public directory. Returns false if it is already public. */

@@ -4,6 +4,7 @@ import { removePublicRecording } from "../../modules/media/media-store.ts";
 import { removePackagesExcept } from "../../modules/packages/package-store.ts";
 import { listPackageFileNames } from "../../modules/packages/repository.ts";
 import { OperatorError } from "../../operator-error.ts";
+import { removeExpiredMedia } from "./media-references.ts";
 
 const LOCK_TIMEOUT_SEC = 3600;
 /** Lock names are server-wide and have at most 64 characters. */
@@ -41,6 +42,7 @@ async function removeUnreferencedFiles(publication: Publication): Promise<void> 
       .executeTakeFirst();
     if (!reference) await removePublicRecording(dataDirectory, fileName);
   }
+  await removeExpiredMedia(publication);
 }
 
 /**

@@ -6,6 +6,7 @@ import { OperatorError } from "../../operator-error.ts";
 import type { AreaRecord } from "../catalog-records.ts";
 import { buildAreaPackages } from "../packaging/area-packages.ts";
 import { getAreaRecordings, renderAreaContents, toAreaListing, type AreaSource } from "./area-content.ts";
+import { replaceMediaReferences } from "./media-references.ts";
 import { findMissingFacilities } from "./osm-facilities.ts";
 import type { Publication } from "./publication.ts";
 import { hashRecord } from "./record-diff.ts";
@@ -82,6 +83,7 @@ export async function publishArea(publication: Publication, record: AreaRecord):
   else await database.insertInto("areas").values(row).execute();
 
   await replaceRecordings(publication, recordings);
+  await replaceMediaReferences(publication, recordings.ownerId, record);
   if (!arePackagesCurrent) await replaceDocumentsAndPackages(publication, source, updatedAt);
   return true;
 }

@@ -1,5 +1,6 @@
 import type { CityListing } from "../../modules/catalog/listings.ts";
 import type { CityRecord } from "../catalog-records.ts";
+import { replaceMediaReferences } from "./media-references.ts";
 import type { Publication } from "./publication.ts";
 import { hashRecord } from "./record-diff.ts";
 import {
@@ -33,5 +34,6 @@ export async function publishCity(publication: Publication, record: CityRecord):
   const row = { id, listingJson: JSON.stringify(listing), recordHash };
   await database.insertInto("cities").values(row).onDuplicateKeyUpdate(row).execute();
   await replaceRecordings(publication, recordings);
+  await replaceMediaReferences(publication, ownerId, record);
   return true;
 }

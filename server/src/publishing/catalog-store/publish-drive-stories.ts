@@ -1,5 +1,6 @@
 import type { DriveStoryListing, PublishedTrack } from "../../modules/catalog/listings.ts";
 import type { DriveStoryRecord, RecordCollection } from "../catalog-records.ts";
+import { releaseMediaReferences, replaceMediaReferences } from "./media-references.ts";
 import type { Publication } from "./publication.ts";
 import { diffCollection, hashRecord } from "./record-diff.ts";
 import {
@@ -45,11 +46,13 @@ export async function publishDriveStories(
     const row = { id: record.id, collectionId: collection.id, listingJson, recordHash: hashRecord(record) };
     await database.replaceInto("driveStories").values(row).execute();
     await replaceRecordings(publication, getRecordings(record));
+    await replaceMediaReferences(publication, getOwnerId(record.id), record);
   }
 
   for (const id of removedIds) {
     await database.deleteFrom("driveStories").where("id", "=", id).execute();
     await deleteRecordings(publication, getOwnerId(id));
+    await releaseMediaReferences(database, getOwnerId(id));
   }
   return changedRecords.length + removedIds.length;
 }

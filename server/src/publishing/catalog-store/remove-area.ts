@@ -3,6 +3,7 @@ import { updateCatalogVersion } from "../../modules/catalog/repository.ts";
 import { OperatorError } from "../../operator-error.ts";
 import { updateCatalogTiles } from "../routing-tiles/catalog-tiles.ts";
 import { getAreaOwnerId } from "./area-content.ts";
+import { releaseMediaReferences } from "./media-references.ts";
 import { runPublication, type CatalogStorage } from "./publication.ts";
 import { deleteRecordings } from "./recordings.ts";
 
@@ -30,6 +31,7 @@ export async function removeArea(
     publication.affectedAreaIds.add(area.id);
     await publication.database.deleteFrom("areas").where("id", "=", area.id).execute();
     await deleteRecordings(publication, getAreaOwnerId(area.id));
+    await releaseMediaReferences(publication.database, getAreaOwnerId(area.id));
     await updateCatalogVersion(publication.database);
   });
   await updateCatalogTiles(database, dataDirectory, [{ id: `areas/${area.id}`, kind: "paths", lines: [] }]);
