@@ -1,5 +1,5 @@
-/** Expo replaces these with their values at bundle time. */
 declare namespace NodeJS {
+  /** Expo replaces each `EXPO_PUBLIC_` variable with its value at bundle time. */
   interface ProcessEnv {
     EXPO_PUBLIC_API_URL?: string;
     EXPO_PUBLIC_SENTRY_DSN?: string;
@@ -7,5 +7,7 @@ declare namespace NodeJS {
     EXPO_PUBLIC_PRIVACY_URL?: string;
     /** Read only by the dev entries. */
     EXPO_PUBLIC_API_PORT?: string;
+    GOOGLE_MAPS_ANDROID_API_KEY?: string;
+    GOOGLE_MAPS_IOS_API_KEY?: string;
   }
 }
