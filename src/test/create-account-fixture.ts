@@ -1,3 +1,4 @@
+import { setImmediate } from "node:timers/promises";
 import type { Adapters } from "@/adapters/adapters";
 import type { Billing } from "@/adapters/billing/billing";
 import { createServerBilling } from "@/adapters/billing/server-billing";
@@ -16,6 +17,12 @@ export async function createAccountFixture(adapterOverrides: Partial<Adapters> =
   const adapters = Object.assign(createFakeAdapters(), adapterOverrides);
   const server = serveAccounts(adapters);
   const services = await createServices(adapters);
-  const signIn = (email = "ana@example.com") => services.auth.signInWithCode(email, SIGN_IN_CODE);
+
+  /** Also waits for the syncs that sign-in starts. */
+  async function signIn(email = "ana@example.com") {
+    await services.auth.signInWithCode(email, SIGN_IN_CODE);
+    await setImmediate();
+  }
+
   return { ...services, adapters, server, services, signIn };
 }

@@ -7,7 +7,6 @@ import { createAccountFixture, PAID_CONTENT } from "@/test/create-account-fixtur
 async function createSignedInFixture() {
   const fixture = await createAccountFixture();
   await fixture.signIn();
-  await setImmediate();
   return fixture;
 }
 

@@ -9,13 +9,7 @@ const LATER_TIME = "2027-04-10T10:00:00.000Z";
 async function createHistoryFixture() {
   const fixture = await createAccountFixture();
   const getServerEntries = serveHistory(fixture.server);
-
-  async function signIn(email) {
-    await fixture.signIn(email);
-    await setImmediate();
-  }
-
-  return { ...fixture, getServerEntries, repository: createHistoryRepository(fixture.database), signIn };
+  return { ...fixture, getServerEntries, repository: createHistoryRepository(fixture.database) };
 }
 
 function buildEntries(entryCount) {
