@@ -14,6 +14,7 @@ it("grants paid content after an offline restart within 7 days", async () => {
   const { adapters } = await createMemberFixture();
   adapters.network.setCondition("offline");
   adapters.clock.advanceTime(7 * DAY_MS);
+  await setImmediate();
 
   const { entitlement } = await createServices(adapters);
 
