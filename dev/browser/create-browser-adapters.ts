@@ -6,34 +6,32 @@ import { systemClock } from "@/adapters/clock";
 import { openNativeSqlConnection } from "@/adapters/database/native-sql-connection";
 import { createFakeBilling } from "../fakeBilling";
 import { createSimulatedAudio } from "../simulation/simulated-audio";
+import { createSimulatedClock } from "../simulation/simulated-clock";
 import { createSimulatedLocation } from "../simulation/simulated-location";
 import { createSimulatedNetwork } from "../simulation/simulated-network";
 import type { Simulation } from "../simulation/simulation";
+import { getBrowserApiUrl } from "./browser-api-url";
 import { createBrowserFileStorage } from "./browser-file-storage";
 import { browserNotification } from "./browser-notification";
 import { createBrowserScreenReader } from "./browser-screen-reader";
 import { browserShare } from "./browser-share";
 import { browserTokenStore } from "./browser-token-store";
 
-/** End-to-end tests store the URL of their own server. */
-function getApiUrl(): string {
-  return localStorage.getItem("apiUrl") ?? `http://${location.hostname}:${process.env.EXPO_PUBLIC_API_PORT ?? 3000}`;
-}
-
 export function createBrowserAdapters(simulation: Simulation): Adapters {
+  const clock = createSimulatedClock(simulation, systemClock);
   return {
-    appInfo: readNativeAppInfo(getApiUrl()),
+    appInfo: readNativeAppInfo(getBrowserApiUrl()),
     appleSignIn: null,
     appState: nativeAppState,
     // In a browser, expo-audio keeps the pitch only at the high quality.
     audio: createSimulatedAudio(simulation, createNativeAudio(console.error, "high")),
-    clock: systemClock,
+    clock,
     crashReporter: { captureError: console.error },
     createBilling: () => createFakeBilling(simulation),
     fileStorage: createBrowserFileStorage(simulation),
     haptics: { signalArrival: () => Promise.resolve() },
     keepAwake: { setEnabled: () => Promise.resolve() },
-    location: createSimulatedLocation(simulation),
+    location: createSimulatedLocation(simulation, clock),
     network: createSimulatedNetwork(simulation),
     notification: browserNotification,
     openSqlConnection: openNativeSqlConnection,

@@ -1,10 +1,10 @@
-import { registerApp } from "@/app/register-app";
-import { browserPlatformComponents } from "./browser-platform-components";
-import { createBrowserSimulation } from "./browser-simulation";
-import { createBrowserAdapters } from "./create-browser-adapters";
+import { registerRootComponent } from "expo";
+import { PreviewPage } from "./preview/preview-page";
+import { startBrowserApp } from "./start-browser-app";
 
-const simulation = createBrowserSimulation();
-const servicesPromise = registerApp(createBrowserAdapters(simulation), browserPlatformComponents);
+/** Room for the phone frame and one column of the simulation panel. */
+const MIN_PREVIEW_WIDTH_PX = 780;
 
-// End-to-end tests drive the simulation through this handle.
-Object.assign(window, { waytale: { simulation, servicesPromise } });
+// The preview page loads this entry again in its frame, where the window has a phone's width.
+if (window.innerWidth >= MIN_PREVIEW_WIDTH_PX) registerRootComponent(PreviewPage);
+else startBrowserApp();

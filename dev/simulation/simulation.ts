@@ -17,6 +17,10 @@ export interface SimulationState {
   backgroundPermission: SimulatedPermission;
   isLocationPrecise: boolean;
   areLocationServicesEnabled: boolean;
+  /** Simulated seconds per real second, while a journey runs and no narration plays. */
+  timeScale: number;
+  /** How far the simulated clock is ahead of the system clock. */
+  clockOffsetMs: number;
 }
 
 export interface Simulation {
@@ -39,6 +43,8 @@ const DEFAULT_STATE: SimulationState = {
   backgroundPermission: "will-grant",
   isLocationPrecise: true,
   areLocationServicesEnabled: true,
+  timeScale: 10,
+  clockOffsetMs: 0,
 };
 
 export function createSimulation(initialState: Partial<SimulationState> = {}): Simulation {

@@ -1,0 +1,45 @@
+import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
+import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
+import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
+import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
+import { useFonts } from "expo-font";
+import { useState, type ReactNode } from "react";
+import { Logo } from "@/components/layout/logo";
+import "./controls/controls.css";
+import type { Device } from "./device";
+import { PhoneFrame } from "./phone-frame";
+import "./preview.css";
+import { SimulationControls } from "./simulation-controls";
+import { createThemeVariables } from "./theme-variables";
+
+// The API is on the same computer, so it is reachable when the browser reports no network.
+const queryClient = new QueryClient({
+  defaultOptions: { queries: { networkMode: "always", retry: 1 }, mutations: { networkMode: "always" } },
+});
+
+export function PreviewPage(): ReactNode {
+  const [device, setDevice] = useState<Device | null>(null);
+  useFonts({ Inter_400Regular, Inter_600SemiBold, Inter_700Bold });
+
+  return (
+    <main className="preview" style={createThemeVariables()}>
+      <PhoneFrame device={device} onConnect={setDevice} />
+      <aside className="panel" aria-label="Simulation">
+        <header>
+          <Logo size={46} />
+          <div>
+            <h1>Waytale preview</h1>
+            <p className="panel-hint">
+              {device
+                ? "The real app and server, on a simulated phone."
+                : "Waiting for the app. It runs in one browser tab at a time."}
+            </p>
+          </div>
+        </header>
+        <QueryClientProvider client={queryClient}>
+          {device && <SimulationControls device={device} />}
+        </QueryClientProvider>
+      </aside>
+    </main>
+  );
+}
