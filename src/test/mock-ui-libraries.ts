@@ -5,3 +5,4 @@ jest.mock(
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
 jest.mock("@gorhom/bottom-sheet", () => ({ __esModule: true, ...jest.requireActual("@gorhom/bottom-sheet/mock") }));
+jest.mock("react-native-sortables", () => jest.requireActual("./native-modules/react-native-sortables"));

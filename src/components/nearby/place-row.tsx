@@ -1,12 +1,13 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { Divider } from "react-native-paper";
 import type { NearbyPlace } from "@/api/nearby";
 import { SPACING } from "@/constants/layout";
 import { STOP_KIND_ICONS } from "@/constants/stop-kinds";
 import { useFormatters } from "@/hooks/app/useFormatters";
 import { joinCaption } from "@/utils/format";
-import { Button } from "../form/button";
+import { InlineButton } from "../form/inline-button";
 import { AppText } from "../layout/app-text";
 import { Badge } from "../layout/badge";
 import { Card } from "../layout/card";
@@ -25,18 +26,24 @@ export function PlaceRow({ place, isPlanned, onAdd }: Props): ReactNode {
   const { formatDistance } = useFormatters();
   const { kind, name, distanceM, cuisine, stars, openingHours, note, isRecommended } = place;
   const caption = joinCaption(
-    formatDistance(distanceM),
     cuisine !== null && formatCuisine(t, cuisine),
     stars !== null && t("nearby.stars", { count: stars }),
   );
 
   return (
-    <Card style={styles.card}>
+    <Card>
       <View accessible style={styles.summary}>
         <IconCircle icon={STOP_KIND_ICONS[kind]} />
         <View style={styles.text}>
-          <AppText variant="row">{name}</AppText>
-          <AppText variant="caption">{caption}</AppText>
+          <View style={styles.heading}>
+            <AppText variant="row" style={styles.name}>
+              {name}
+            </AppText>
+            <AppText variant="captionStrong" color="onSurfaceVariant">
+              {formatDistance(distanceM)}
+            </AppText>
+          </View>
+          {caption !== "" && <AppText variant="caption">{caption}</AppText>}
           {openingHours !== null && <AppText variant="caption">{formatOpeningHours(t, openingHours)}</AppText>}
           {note !== null && (
             <AppText variant="caption" color="onSurface">
@@ -45,25 +52,33 @@ export function PlaceRow({ place, isPlanned, onAdd }: Props): ReactNode {
           )}
         </View>
       </View>
+      <Divider bold />
       <View style={styles.footer}>
         {isRecommended && <Badge tone="accent" icon="star" label={t("nearby.recommended")} />}
-        <Button
-          variant={isPlanned ? "outlined" : "tonal"}
-          icon={isPlanned ? "check" : "plus"}
-          label={t(isPlanned ? "nearby.addAgain" : "nearby.add")}
-          aria-label={t(isPlanned ? "nearby.addAgainLabel" : "nearby.addLabel", { name })}
-          onPress={onAdd}
-          style={styles.button}
-        />
+        <View style={styles.action}>
+          <InlineButton
+            icon={isPlanned ? "check-circle" : "plus-circle"}
+            label={t(isPlanned ? "nearby.addAgain" : "nearby.add")}
+            aria-label={t(isPlanned ? "nearby.addAgainLabel" : "nearby.addLabel", { name })}
+            onPress={onAdd}
+          />
+        </View>
       </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.sm, padding: SPACING.md },
-  summary: { flexDirection: "row", gap: SPACING.md },
-  text: { flex: 1, gap: 2 },
-  footer: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.xs },
-  button: { marginLeft: "auto", paddingHorizontal: 10 },
+  summary: { flexDirection: "row", gap: SPACING.md, padding: SPACING.md },
+  text: { flex: 1, gap: 2, justifyContent: "center" },
+  heading: { flexDirection: "row", alignItems: "baseline", gap: SPACING.sm },
+  name: { flex: 1 },
+  footer: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.sm,
+  },
+  action: { marginLeft: "auto" },
 });

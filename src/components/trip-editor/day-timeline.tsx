@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from "react";
-import Sortable, { type DragEndParams, type SortableGridProps } from "react-native-sortables";
+import Sortable, { type SortableGridDragEndParams, type SortableGridProps } from "react-native-sortables";
 import { moveStop } from "@/domain/trip/trip-edits";
 import { useRunAction } from "@/hooks/app/useRunAction";
 import { useServices } from "@/hooks/app/useServices";
@@ -20,7 +20,7 @@ export function DayTimeline({ tripId, plan: { dayIndex, entries }, scrollableRef
   const [isDragging, setIsDragging] = useState(false);
   const [failedSaveCount, setFailedSaveCount] = useState(0);
 
-  function handleDragEnd({ key, toIndex }: DragEndParams): void {
+  function handleDragEnd({ key, toIndex }: SortableGridDragEndParams<DayEntry>): void {
     setIsDragging(false);
     const savePromise = trips.editTrip(tripId, (trip) => moveStop(trip, key, { dayIndex, order: toIndex }));
     savePromise.catch(() => setFailedSaveCount((count) => count + 1));

@@ -5,12 +5,12 @@ import { SPACING } from "@/constants/layout";
 import { NEARBY_KINDS, STOP_KIND_ICONS } from "@/constants/stop-kinds";
 import { getDayStops, type Trip, type TripStop } from "@/domain/trip/trip";
 import { useStopActions } from "@/hooks/trip/useStopActions";
+import { InlineButton } from "../form/inline-button";
 import { Card } from "../layout/card";
-import { StopActionButton } from "./stop-action-button";
 
 export type StopAction = (stop: TripStop) => void;
 
-interface GridItem extends Omit<ComponentProps<typeof StopActionButton>, "onPress"> {
+interface GridItem extends Omit<ComponentProps<typeof InlineButton>, "onPress"> {
   action: StopAction;
 }
 
@@ -56,7 +56,7 @@ export function StopActionGrid({ trip, stop: { dayIndex, order, kind }, onMoveTo
     <View style={styles.grid}>
       {items.map(({ action, ...buttonProps }) => (
         <Card key={buttonProps.icon} style={styles.cell}>
-          <StopActionButton {...buttonProps} onPress={() => onSelect(action)} />
+          <InlineButton {...buttonProps} onPress={() => onSelect(action)} />
         </Card>
       ))}
     </View>

@@ -8,11 +8,11 @@ import { isPlannedTooEarly } from "@/domain/trip/schedule";
 import { useColors } from "@/hooks/app/useColors";
 import type { DayEntry } from "@/hooks/trip/useDayPlan";
 import { useStopActions } from "@/hooks/trip/useStopActions";
+import { InlineButton } from "../form/inline-button";
 import { AppText } from "../layout/app-text";
 import { Card } from "../layout/card";
 import { Icon } from "../layout/icon";
 import { ScheduleWarning } from "./schedule-warning";
-import { StopActionButton } from "./stop-action-button";
 import { StopSummary } from "./stop-summary";
 
 interface Props {
@@ -55,7 +55,7 @@ export function StopCard({ tripId, entry: { stop, earliestArrival, legQuery }, o
       {hasNearbyLinks && (
         <View style={[styles.links, { borderColor: colors.outlineVariant }]}>
           {NEARBY_KINDS.map((kind) => (
-            <StopActionButton
+            <InlineButton
               key={kind}
               icon={STOP_KIND_ICONS[kind]}
               label={t(`tripEditor.stop.nearby.${kind}`)}

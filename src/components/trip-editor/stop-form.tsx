@@ -14,9 +14,9 @@ import { useValidationMessages } from "@/hooks/trip/useValidationMessages";
 import { getChangedFields } from "@/utils/changed-fields";
 import { Button } from "../form/button";
 import { DateTimeField } from "../form/date-time-field";
+import { ErrorText } from "../form/error-text";
+import type { SheetForm } from "../form/form-sheet";
 import { TextField } from "../form/text-field";
-import { Banner } from "../status/banner";
-import type { SheetForm } from "../trip/sheet-form";
 import { StopActionGrid, type StopAction } from "./stop-action-grid";
 
 const DEFAULT_PLANNED_TIME = "09:00";
@@ -85,12 +85,10 @@ export function StopForm({ trip, entry: { stop, earliestArrival }, onMoveToDay, 
         style={styles.note}
       />
       {saveMutation.isError && (
-        <Banner
-          tone="warning"
-          icon="alert-circle-outline"
-          message={t("trips.errors.save")}
-          action={{ label: t("trips.form.discard"), onPress: onClose }}
-        />
+        <>
+          <ErrorText message={t("trips.errors.save")} />
+          <Button variant="outlined" label={t("trips.form.discard")} onPress={onClose} />
+        </>
       )}
       <Button label={t("common.done")} onPress={() => saveAndClose()} />
       <Divider bold />

@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import type { Trip, TripStop } from "@/domain/trip/trip";
 import type { DayEntry } from "@/hooks/trip/useDayPlan";
 import { useStopActions } from "@/hooks/trip/useStopActions";
+import { FormSheet, type SheetForm } from "../form/form-sheet";
 import { ModalSheet } from "../layout/modal-sheet";
 import { DayPicker } from "../trip/day-picker";
-import type { SheetForm } from "../trip/sheet-form";
 import { StopForm } from "./stop-form";
 
 interface Props {
@@ -30,11 +30,7 @@ export function StopSheet({ isVisible, trip, dayIndex, entry, onClose }: Props):
 
   return (
     <>
-      <ModalSheet
-        isVisible={isVisible && entry !== undefined}
-        title={t("tripEditor.stop.title")}
-        onDismiss={() => formRef.current?.requestClose()}
-      >
+      <FormSheet isVisible={isVisible && entry !== undefined} title={t("tripEditor.stop.title")} formRef={formRef}>
         {entry && (
           <StopForm
             key={entry.stop.id}
@@ -45,7 +41,7 @@ export function StopSheet({ isVisible, trip, dayIndex, entry, onClose }: Props):
             onClose={onClose}
           />
         )}
-      </ModalSheet>
+      </FormSheet>
       <ModalSheet
         isVisible={movingStop !== null}
         title={t("tripEditor.stop.moveToDayTitle")}

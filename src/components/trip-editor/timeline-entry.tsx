@@ -45,7 +45,7 @@ export function TimelineEntry({ tripId, entry, isLegHidden, onEdit }: Props): Re
         <StopCard tripId={tripId} entry={entry} onEdit={onEdit} />
       </TimelineRow>
       {entry.legQuery && (
-        <View style={isLegHidden && styles.hidden}>
+        <View testID="leg" style={isLegHidden && styles.hidden}>
           <TimelineRow hasLine>
             <LegSummary query={entry.legQuery} />
             <SceneryList areas={entry.scenery} />

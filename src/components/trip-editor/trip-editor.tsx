@@ -9,6 +9,7 @@ import { useRunAction } from "@/hooks/app/useRunAction";
 import { useServices } from "@/hooks/app/useServices";
 import { useSnackbar } from "@/hooks/app/useSnackbar";
 import { useDayPlan } from "@/hooks/trip/useDayPlan";
+import { formatDayName } from "@/services/trip/trip-text";
 import { IconButton } from "../form/icon-button";
 import { ModalSheet } from "../layout/modal-sheet";
 import { Screen } from "../layout/screen";
@@ -25,6 +26,9 @@ import { StopSheet } from "./stop-sheet";
 import { TripHeaderActions } from "./trip-header-actions";
 import { TripHeading } from "./trip-heading";
 
+/** Beyond this scroll offset the day chips are out of view, so the header names the day. */
+const HEADER_TITLE_OFFSET = 130;
+
 interface Props {
   trip: Trip;
   dayIndex: number;
@@ -40,6 +44,7 @@ export function TripEditor({ trip, dayIndex, onDayChange }: Props): ReactNode {
   const plan = useDayPlan(trip, dayIndex);
   const [visibleSheet, setVisibleSheet] = useState<"add-stop" | "stop" | "download" | null>(null);
   const [editedStopId, setEditedStopId] = useState<string | null>(null);
+  const [isScrolled, setIsScrolled] = useState(false);
   const editedEntry = plan.entries.find((entry) => entry.stop.id === editedStopId);
   const closeSheet = (): void => setVisibleSheet(null);
   const openDownloadSheet = (): void => setVisibleSheet("download");
@@ -63,10 +68,19 @@ export function TripEditor({ trip, dayIndex, onDayChange }: Props): ReactNode {
 
   return (
     <Screen
-      header={<ScreenHeader actions={<TripHeaderActions trip={trip} onDownloadPress={openDownloadSheet} />} />}
+      header={
+        <ScreenHeader
+          title={isScrolled ? formatDayName(t, dayIndex) : undefined}
+          actions={<TripHeaderActions trip={trip} onDownloadPress={openDownloadSheet} />}
+        />
+      }
       footer={<DayActions plan={plan} onAddStop={() => setVisibleSheet("add-stop")} />}
     >
-      <Animated.ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
+      <Animated.ScrollView
+        ref={scrollRef}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > HEADER_TITLE_OFFSET)}
+        contentContainerStyle={styles.content}
+      >
         <TripHeading trip={trip} />
         <View style={styles.dayChips}>
           <DayChips trip={trip} selectedDayIndex={dayIndex} onSelect={onDayChange}>

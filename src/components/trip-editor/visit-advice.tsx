@@ -2,7 +2,6 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormatters } from "@/hooks/app/useFormatters";
 import { useArea } from "@/hooks/area/useArea";
-import { joinCaption } from "@/utils/format";
 import { AppText } from "../layout/app-text";
 
 interface Props {
@@ -17,5 +16,10 @@ export function VisitAdvice({ areaId }: Props): ReactNode {
   if (!area) return <AppText variant="caption">{t("tripEditor.kinds.area")}</AppText>;
 
   const duration = t("tripEditor.visitDuration", { duration: formatDuration(area.visitDurationMin * 60) });
-  return <AppText variant="caption">{joinCaption(duration, t(`tripEditor.bestTimes.${area.bestVisitTime}`))}</AppText>;
+  return (
+    <>
+      <AppText variant="caption">{duration}</AppText>
+      <AppText variant="caption">{t(`tripEditor.bestTimes.${area.bestVisitTime}`)}</AppText>
+    </>
+  );
 }

@@ -1,6 +1,5 @@
 import { useRef, type ReactNode } from "react";
-import { ModalSheet } from "../layout/modal-sheet";
-import type { SheetForm } from "./sheet-form";
+import { FormSheet, type SheetForm } from "../form/form-sheet";
 import { TripForm, type TripFormProps } from "./trip-form";
 
 interface Props extends TripFormProps {
@@ -11,8 +10,8 @@ interface Props extends TripFormProps {
 export function TripFormSheet({ isVisible, title, ...formProps }: Props): ReactNode {
   const formRef = useRef<SheetForm>(null);
   return (
-    <ModalSheet isVisible={isVisible} title={title} onDismiss={() => formRef.current?.requestClose()}>
+    <FormSheet isVisible={isVisible} title={title} formRef={formRef}>
       <TripForm ref={formRef} {...formProps} />
-    </ModalSheet>
+    </FormSheet>
   );
 }

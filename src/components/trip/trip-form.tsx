@@ -12,10 +12,10 @@ import { getChangedFields } from "@/utils/changed-fields";
 import { Button } from "../form/button";
 import { ConfirmDialog } from "../form/confirm-dialog";
 import { DateTimeField } from "../form/date-time-field";
+import { ErrorText } from "../form/error-text";
+import type { SheetForm } from "../form/form-sheet";
 import { TextField } from "../form/text-field";
-import { Banner } from "../status/banner";
 import { DayCountField } from "./day-count-field";
-import type { SheetForm } from "./sheet-form";
 
 export interface TripFormProps {
   defaultDetails: TripDetails;
@@ -81,7 +81,7 @@ export function TripForm({ defaultDetails, stops, submitLabel, onSubmit, onClose
         onChange={startDate.onChange}
       />
       <DayCountField startDate={startDate.value} dayCount={days.value} onChange={days.onChange} />
-      {saveMutation.isError && <Banner tone="warning" icon="alert-circle-outline" message={t("trips.errors.save")} />}
+      {saveMutation.isError && <ErrorText message={t("trips.errors.save")} />}
       <Button label={submitLabel} isDisabled={saveMutation.isPending || saveMutation.isSuccess} onPress={submitForm} />
       <ConfirmDialog
         isVisible={confirmation === "shorten"}
@@ -96,6 +96,7 @@ export function TripForm({ defaultDetails, stops, submitLabel, onSubmit, onClose
         title={t("trips.form.discardTitle")}
         message={t("trips.form.discardMessage")}
         confirmLabel={t("trips.form.discard")}
+        cancelLabel={t("trips.form.keepEditing")}
         onConfirm={onClose}
         onCancel={() => setConfirmation(null)}
       />

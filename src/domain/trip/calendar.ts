@@ -3,7 +3,7 @@ import type { Trip, TripDetails } from "./trip";
 
 const DAY_MS = 86_400_000;
 
-export type TripPhase =
+type TripPhase =
   { kind: "upcoming"; daysUntilStart: number } | { kind: "ongoing"; dayIndex: number } | { kind: "past" };
 
 /** Midnight UTC of a YYYY-MM-DD date. Format it in UTC, so that the device's time zone cannot shift it. */

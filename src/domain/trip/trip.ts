@@ -1,7 +1,7 @@
 import type { Position } from "../geo/position";
 
 export type NearbyKind = "food" | "hotel";
-export type StopKind = "area" | "city" | "custom" | NearbyKind;
+type StopKind = "area" | "city" | "custom" | NearbyKind;
 
 export interface StopPlace extends Position {
   kind: StopKind;

@@ -7,7 +7,7 @@ export const tripDownload = {
     ready: "Ready for offline use",
   },
   captions: {
-    missing: "Guides, drives and stories, with no signal",
+    missing: "Guides, drives and stories, offline",
     downloading: "Keep Waytale open until it’s done",
     incomplete: "See what’s still to download",
     ready: "See what’s on this phone",

@@ -26,10 +26,10 @@ export const tripEditor = {
   kinds: { area: "Audio guide", city: "City", food: "Food", hotel: "Hotel", custom: "Your own place" },
   visitDuration: "Allow {{duration}}",
   bestTimes: {
-    morning: "best in the morning",
-    afternoon: "best in the afternoon",
-    evening: "best in the evening",
-    any: "good at any time",
+    morning: "Best in the morning",
+    afternoon: "Best in the afternoon",
+    evening: "Best in the evening",
+    any: "Good at any time",
   },
   leg: {
     loading: "Working out the drive…",
@@ -40,8 +40,8 @@ export const tripEditor = {
   scenery: "Scenery ahead",
   moreScenery: "Show {{count}} more",
   warning: {
-    sameDay: "You can’t get here before {{time}}.",
-    laterDay: "You can’t get here before {{time}} on day {{number}}.",
+    sameDay: "Can’t get here before {{time}}.",
+    laterDay: "Can’t get here before {{time}} on day {{number}}.",
     fix: "Fix",
   },
   stop: {

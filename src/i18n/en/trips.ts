@@ -63,6 +63,7 @@ export const trips = {
     shortenMessage_one: "The days you’re removing have {{count}} stop, which will be deleted.",
     shortenMessage_other: "The days you’re removing have {{count}} stops, which will be deleted.",
     shorten: "Shorten trip",
+    keepEditing: "Keep editing",
     discardTitle: "Discard your changes?",
     discardMessage: "What you’ve entered here hasn’t been saved.",
     discard: "Discard",

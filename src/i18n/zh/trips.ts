@@ -3,7 +3,7 @@ import type { Translation } from "../translation";
 export const trips: Translation<"trips"> = {
   create: "创建行程",
   emptyTitle: "下一站去哪儿？",
-  emptyMessage: "按天排好景点、餐厅和酒店，车程交给我们来算。",
+  emptyMessage: "按天排好景点、餐厅和酒店，车程我们来算。",
   sections: { upcoming: "即将出发", past: "过往行程" },
   startsIn_other: "{{count}} 天后出发",
   ongoing: "今天是第 {{number}} 天",
@@ -56,6 +56,7 @@ export const trips: Translation<"trips"> = {
     shortenTitle: "缩短行程？",
     shortenMessage_other: "去掉的日期里有 {{count}} 个地点，它们会被一并删除。",
     shorten: "缩短行程",
+    keepEditing: "继续编辑",
     discardTitle: "放弃修改？",
     discardMessage: "刚才填写的内容还没有保存。",
     discard: "放弃",

@@ -1,0 +1,23 @@
+import { expect, test } from "@playwright/test";
+import { buyPlan } from "../support/account";
+import { LOCATION_GRANTED, updateSimulation } from "../support/app";
+import { enableAirplaneMode } from "../support/downloads";
+import { DRIVING_PAST_EZE, EZE_TITLE, finishStory } from "../support/drive";
+import { CAP_MARTIN, EZE, openNewTrip, pressSheetButton } from "../support/trips";
+
+test("a downloaded trip shows its legs and plays its stories after a cold start in airplane mode", async ({ page }) => {
+  await openNewTrip(page, [EZE, CAP_MARTIN]);
+  await buyPlan(page, "pass-7-day");
+  await page.getByRole("button", { name: "Download for this trip" }).click();
+  await pressSheetButton(page, "Download everything");
+  await expect(page.getByText("1 drive · 9 stories")).toBeVisible();
+  await enableAirplaneMode(page);
+  await updateSimulation(page, { ...LOCATION_GRANTED, ...DRIVING_PAST_EZE });
+
+  await page.reload();
+
+  await expect(page.getByTestId("leg")).toContainText(/14 km · \d+ min/);
+  await expect(page.getByRole("button", { name: /^Ready for offline use/ })).toBeVisible();
+  await page.getByRole("button", { name: "Drive this day" }).click();
+  await finishStory(page, EZE_TITLE);
+});

@@ -1,0 +1,20 @@
+import { i18n } from "@/i18n/i18n";
+import { formatCuisine, formatOpeningHours } from "../place-text";
+
+it.each([
+  ["en", "steak_house; French", "Steak, French"],
+  ["en", "fish_and_chips", "Fish and chips"],
+  ["en", "pizza;italian;burger;sushi", "Pizza, Italian, Burgers"],
+  ["zh", "hotpot", "火锅"],
+])("in %s formats the cuisine %j", (language, cuisine, expectedText) => {
+  expect(formatCuisine(i18n.getFixedT(language), cuisine)).toBe(expectedText);
+});
+
+it.each([
+  ["en", "Mo-Fr 12:00-14:00,19:00-22:00; Su off", "Mon–Fri 12:00–14:00, 19:00–22:00; Sun closed"],
+  ["en", "24/7", "Always open"],
+  ["en", "Mondays only", "Mondays only"],
+  ["zh", "Sa 09:00-17:00", "周六 09:00–17:00"],
+])("in %s formats the opening hours %j", (language, openingHours, expectedText) => {
+  expect(formatOpeningHours(i18n.getFixedT(language), openingHours)).toBe(expectedText);
+});

@@ -1,0 +1,104 @@
+import { NetworkError } from "@/api/errors";
+import { routeDownloadsAtom, tripTransfersAtom } from "@/atoms/trip-atoms";
+import { getDayDestination } from "@/domain/trip/day-destination";
+import { listLegEndpoints } from "@/domain/trip/legs";
+import { buildArea, buildTrackPlayback } from "@/test/builders/catalog";
+import { buildRoadStory, getRoadPosition } from "@/test/builders/drive-story";
+import type { StopInput } from "@/test/builders/trip";
+import { waitUntilFinished } from "@/test/download-area";
+import { createDriveHarness } from "@/test/guide/drive-harness";
+import { createRestartedAdapters, flushPromises } from "@/test/guide/guide-harness";
+import { servePackages } from "@/test/serve-packages";
+import { serveRoutes } from "@/test/trip/serve-routes";
+import { saveTrip } from "@/test/trip/trip-phone";
+
+const STORIES = [buildRoadStory("A", 3000), buildRoadStory("B", 7000), buildRoadStory("C", 11_000, { isFree: false })];
+const ROAD_DAY = ["Start", "Coffee", { name: "End", ...getRoadPosition(12_000) }];
+
+async function createCar(days: StopInput[][] = [ROAD_DAY]) {
+  const car = await createDriveHarness(STORIES);
+  serveRoutes(car.adapters.network);
+  return { ...car, trip: await saveTrip(car, days) };
+}
+
+it("plays a downloaded trip's stories with the network off from start to finish", async () => {
+  const { adapters, grantMembership, tripDownloads, trip } = await createCar();
+  grantMembership();
+  await tripDownloads.downloadTrip(trip);
+  const offlineAdapters = await createRestartedAdapters(adapters);
+  offlineAdapters.network.setCondition("offline");
+  const car = await createDriveHarness(STORIES, offlineAdapters);
+  car.grantMembership();
+
+  const legs = await Promise.all(listLegEndpoints(trip.stops).map((endpoints) => car.legs.getLeg(endpoints, "en")));
+  await car.drive.startDrive(getDayDestination(trip.stops, legs));
+  await car.driveFor(720);
+  car.drive.stopDrive();
+
+  expect(car.getSummaryIds()).toEqual({ played: ["A", "B", "C"], missed: [], locked: [] });
+});
+
+it("counts the stories that a non-member cannot download", async () => {
+  const { store, tripDownloads, trip } = await createCar();
+
+  await tripDownloads.downloadTrip(trip);
+
+  expect(store.get(routeDownloadsAtom)).toMatchObject([{ storedStoryCount: 2, lockedStoryCount: 1 }]);
+});
+
+it("stores the legs of every day", async () => {
+  const { adapters, legs, tripDownloads, trip } = await createCar([ROAD_DAY, ["Hotel", "Airport"]]);
+
+  await tripDownloads.downloadTrip(trip);
+  adapters.network.setCondition("offline");
+
+  expect(await legs.getLeg(listLegEndpoints(trip.stops).at(-1), "en")).toMatchObject({ distanceM: 11_000 });
+});
+
+it("downloads the trip's areas", async () => {
+  const car = await createCar([[{ name: "Le Rocher", kind: "area", refId: "le-rocher" }]]);
+  servePackages(car.adapters.network, buildArea());
+
+  await car.tripDownloads.downloadTrip(car.trip);
+
+  expect(await waitUntilFinished(car)).toMatchObject({ status: "done" });
+});
+
+it("skips an area that has left the catalog", async () => {
+  const { store, tripDownloads, trip } = await createCar([[{ name: "Closed", kind: "area", refId: "closed" }, "B"]]);
+
+  await tripDownloads.downloadTrip(trip);
+
+  expect(store.get(routeDownloadsAtom)).toMatchObject([{ removedAreaIds: ["closed"] }]);
+});
+
+it("stores the introductions of the scenery", async () => {
+  const { adapters, catalog, tripDownloads, trip } = await createCar();
+  const { track } = buildRoadStory("intro", 0);
+  adapters.network.addRoute("GET", `/tracks/${track.id}/playback`, () => buildTrackPlayback(track));
+  serveRoutes(adapters.network, [buildArea({ introTrack: track })]);
+
+  await tripDownloads.downloadTrip(trip);
+  adapters.network.setCondition("offline");
+
+  expect((await catalog.getTrackPlayback(track.id, "en")).mediaUrl).toMatch(/^file:/);
+});
+
+it("publishes a failure when there is no network", async () => {
+  const { adapters, store, tripDownloads, trip } = await createCar();
+  adapters.network.setCondition("offline");
+
+  await tripDownloads.downloadTrip(trip);
+
+  expect(store.get(tripTransfersAtom)[trip.id]).toEqual({ status: "failed", error: expect.any(NetworkError) });
+});
+
+it("deletes the stories of a deleted trip", async () => {
+  const { adapters, tripDownloads, trips, trip } = await createCar();
+  await tripDownloads.downloadTrip(trip);
+
+  await trips.deleteTrip(trip.id);
+  await flushPromises();
+
+  expect(await adapters.fileStorage.listFiles("tracks")).toEqual([]);
+});
