@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/form/button";
 import { Screen } from "@/components/layout/screen";
 import { ScreenHeader } from "@/components/layout/screen-header";
-import { ROUTE_MAP_HEIGHT } from "@/components/route/route-map";
 import { RouteStops } from "@/components/route/route-stops";
 import { RowListSkeleton } from "@/components/skeletons/row-list-skeleton";
 import { ScreenFallback } from "@/components/status/screen-fallback";
@@ -15,7 +14,7 @@ export function RouteScreen({ navigation, route: { params } }: ScreenProps<"Rout
   const { t } = useTranslation();
   const areaQuery = useArea(params.areaId);
   const area = areaQuery.data;
-  if (!area) return <ScreenFallback query={areaQuery} skeleton={<RowListSkeleton headerHeight={ROUTE_MAP_HEIGHT} />} />;
+  if (!area) return <ScreenFallback query={areaQuery} skeleton={<RowListSkeleton headerHeight={380} />} />;
 
   const route = area.routes.find(({ id }) => id === params.routeId);
   if (!route) return <NotFoundScreen />;

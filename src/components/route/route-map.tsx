@@ -7,8 +7,6 @@ import { getNumberedPinImage } from "@/domain/map/pin-images";
 import { MapCanvas } from "../map/map-canvas";
 import { MapCredit } from "../map/map-credit";
 
-export const ROUTE_MAP_HEIGHT = 300;
-
 interface Props {
   area: Area;
   route: Route;
@@ -46,6 +44,6 @@ export function RouteMap({ area, route, stops }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  map: { height: ROUTE_MAP_HEIGHT },
+  map: { aspectRatio: 0.94 },
   credit: { position: "absolute", right: SPACING.xs, bottom: SPACING.xs },
 });
