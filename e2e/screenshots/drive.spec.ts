@@ -30,6 +30,7 @@ test("drive setup", async ({ page }) => {
 
   await page.getByRole("button", { name: "Choose on the map" }).click();
   await page.getByTestId("map").click({ position: { x: 240, y: 120 } });
+  await page.waitForFunction(() => Array.from(document.images).every((image) => image.complete));
   await captureAtText(page, "Tap again to move the pin", "drive-destination-map");
 });
 
