@@ -35,12 +35,15 @@ export function JourneyStatus({ runner, progress }: Props): ReactNode {
   return (
     <>
       <div className="panel-row">
-        <div className="journey-status">
-          <span role="status">{getStatusText(progress)}</span>
-          <p className="panel-hint">
-            {formatKilometers(distanceM)} of {formatKilometers(lengthM)} km
-          </p>
-        </div>
+        <span role="status" className="journey-status">
+          {getStatusText(progress)}
+        </span>
+        <span className="panel-hint journey-distance">
+          {formatKilometers(distanceM)} of {formatKilometers(lengthM)} km
+        </span>
+      </div>
+      <div className="panel-row">
+        <progress className="journey-progress" aria-label="Distance covered" value={distanceM} max={lengthM} />
         <Button
           label={isPaused ? "Resume" : "Pause"}
           isDisabled={isJourneyFinished(progress)}
@@ -48,7 +51,6 @@ export function JourneyStatus({ runner, progress }: Props): ReactNode {
         />
         <Button label="Stop" onClick={runner.stopJourney} />
       </div>
-      <progress className="journey-progress" aria-label="Distance covered" value={distanceM} max={lengthM} />
       <ol className="journey-narrations" aria-label="Played so far">
         {playedTitles.map((title, index) => (
           <li key={index}>{title}</li>

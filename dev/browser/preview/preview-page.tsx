@@ -5,10 +5,10 @@ import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { useFonts } from "expo-font";
 import { useState, type ReactNode } from "react";
 import { Logo } from "@/components/layout/logo";
-import "./controls/controls.css";
+import { CONTROL_STYLES } from "./controls/control-styles";
 import type { Device } from "./device";
 import { PhoneFrame } from "./phone-frame";
-import "./preview.css";
+import { PREVIEW_STYLES } from "./preview-styles";
 import { SimulationControls } from "./simulation-controls";
 import { createThemeVariables } from "./theme-variables";
 
@@ -23,6 +23,7 @@ export function PreviewPage(): ReactNode {
 
   return (
     <main className="preview" style={createThemeVariables()}>
+      <style>{PREVIEW_STYLES + CONTROL_STYLES}</style>
       <PhoneFrame device={device} onConnect={setDevice} />
       <aside className="panel" aria-label="Simulation">
         <header>
