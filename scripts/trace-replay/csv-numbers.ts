@@ -23,7 +23,7 @@ export function getDecimalMark(rows: CsvRow<"lat" | "lng">[]): DecimalMark {
 
 /** Returns NaN when `text` is not a number. */
 function parseNumber(text: string, decimalMark: DecimalMark): number {
-  const asciiText = text.replace("−", "-");
+  const asciiText = text.normalize("NFKC").replace("−", "-");
   if (asciiText === "" || !NUMBER_PATTERNS[decimalMark].test(asciiText)) return NaN;
   return Number(asciiText.replace(GROUP_SEPARATOR_PATTERNS[decimalMark], "").replace(",", "."));
 }

@@ -16,6 +16,7 @@ it.each([
   ["semicolons and decimal commas", "sep=;\nid;lat;lng;radius_m;duration_sec\nÈze;43,73;-7,36;2.000;60,5"],
   ["grouped thousands and a typographic minus", `${TRIGGER_HEADER}\nÈze,43.73,−7.36,"2,000",60.5`],
   ["scientific notation", `${TRIGGER_HEADER}\nÈze,43.73,-7.36,2.00E+03,60.5`],
+  ["full-width digits", `${TRIGGER_HEADER}\nÈze,４３．７３,-7.36,2000,60.5`],
   ["a title, empty rows and empty columns", `Riviera stories,,\n\n${TRIGGER_HEADER},,\n,,,,\n${TRIGGER_ROW},,\n`],
   ["quotes and padding", `${TRIGGER_HEADER}\n "Èze" , "43.73", -7.36 ,2000,60.5`],
   ["reordered, capitalized and extra columns", "Lng,Lat,Note,ID,Duration sec,RADIUS_M\n-7.36,43.73,view,Èze,60.5,2000"],
