@@ -23,7 +23,7 @@ afterEach(() => {
 async function createCredential(claims: JWTPayload = {}, signingKey?: KeyObject) {
   const sub = claims.sub ?? randomUUID();
   const { nonce } = (await app.inject({ method: "POST", url: "/auth/apple/nonce" })).json();
-  const identityToken = await apple.signIdentityToken({ sub, nonce, ...claims }, signingKey);
+  const identityToken = await apple.signIdentityToken({ sub, nonce, email_verified: true, ...claims }, signingKey);
   return { identityToken, authorizationCode: apple.issueAuthorizationCode(sub) };
 }
 
@@ -46,6 +46,17 @@ describe("accounts", () => {
     const secondSession = await signInWithClaims({ sub: "returning-user" });
 
     expect(secondSession.user).toEqual({ id: firstSession.user.id, provider: "apple", email: "ana@example.com" });
+  });
+
+  it.each([
+    [true, "ana@example.com"],
+    ["true", "ana@example.com"],
+    [false, null],
+    ["false", null],
+  ])("with email_verified %j, stores the address as %j", async (claimValue, expectedEmail) => {
+    const session = await signInWithClaims({ email: "ana@example.com", email_verified: claimValue });
+
+    expect(session.user.email).toBe(expectedEmail);
   });
 
   it("keeps an Apple account separate from the email account of the same address", async () => {

@@ -56,7 +56,13 @@ export async function startFakeAppleServer() {
     if (body.grant_type !== "authorization_code") return reply.code(400).send({ error: "unsupported_grant_type" });
     const subject = subjectByAuthorizationCode.get(body.code);
     if (!subjectByAuthorizationCode.delete(body.code)) return reply.code(400).send({ error: "invalid_grant" });
-    return { refresh_token: `refresh-${subject}`, id_token: await signIdentityToken({ sub: subject }) };
+    return {
+      access_token: `access-${subject}`,
+      token_type: "Bearer",
+      expires_in: 3600,
+      refresh_token: `refresh-${subject}`,
+      id_token: await signIdentityToken({ sub: subject }),
+    };
   });
 
   server.post<{ Body: Record<string, string> }>("/auth/revoke", async ({ body }, reply) => {

@@ -19,6 +19,9 @@ const REQUEST_TIMEOUT_MS = 5000;
 
 const tokenResponseSchema = z.object({ refresh_token: z.string(), id_token: z.string() });
 
+// Apple sends email_verified as a boolean or a string. It can be false for a work or school account.
+const verifiedEmailClaimsSchema = z.object({ email: emailSchema, email_verified: z.literal([true, "true"]) });
+
 interface AppleIdentity {
   subject: string;
   nonce: string;
@@ -89,7 +92,8 @@ export function createAppleClient(config: AppleConfig, baseUrl = APPLE_ISSUER): 
         audience: config.APPLE_CLIENT_ID,
         requiredClaims: ["sub", "exp", "nonce"],
       });
-      return { subject: payload.sub, nonce: payload.nonce, email: emailSchema.safeParse(payload.email).data };
+      const email = verifiedEmailClaimsSchema.safeParse(payload).data?.email;
+      return { subject: payload.sub, nonce: payload.nonce, email };
     } catch (error) {
       if (!(error instanceof errors.JOSEError)) throw error;
       throw new ApiError("apple_token_invalid", `identityToken failed verification: ${error.message}`);
