@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { afterAll, describe, expect, it } from "vitest";
 import { createAccountFixture } from "../support/account-fixture.ts";
 import { publishPlanCatalog } from "../support/plan-catalog.ts";
+import { buildPlan, publishRecords } from "../support/record-builders.ts";
 import { setClock } from "../support/test-clock.ts";
 import { createTestGuest, createTestUser, generateEmail } from "../support/test-users.ts";
 
@@ -98,7 +99,16 @@ describe("POST /purchases", () => {
     expect(response.json().areaIds).toEqual(["park"]);
   });
 
-  it("refuses a receipt that another user redeemed", async () => {
+  it("grants a plan that was withdrawn after the payment", async () => {
+    await publishRecords(fixture, { plans: [buildPlan({ id: "summer-pass" })] });
+    await publishPlanCatalog(fixture);
+
+    const response = await buyPlan(await createTestUser(app, database), "summer-pass");
+
+    expect(response.json().kind).toBe("member");
+  });
+
+  it("refuses a receipt that another account redeemed", async () => {
     const receipt = createReceipt("pass-7-day");
     await postPurchase(await createTestUser(app, database), { receipt });
     const otherUser = await createTestUser(app, database);
@@ -185,5 +195,31 @@ describe("a guest's purchases at sign-in", () => {
     await signIn(generateEmail(), member.token);
 
     expect(await getEntitlement(member)).toMatchObject({ kind: "member" });
+  });
+});
+
+describe("the receipt of a guest who has reinstalled the app", () => {
+  async function buyAsGuest() {
+    const guest = await createTestGuest(app);
+    const purchase = { receipt: createReceipt("area-unlock"), areaId: "park" };
+    await postPurchase(guest, purchase);
+    return { guest, purchase };
+  }
+
+  it("moves its grant to the account that restores it", async () => {
+    const { guest, purchase } = await buyAsGuest();
+
+    const response = await postPurchase(await createTestUser(app, database), purchase);
+
+    expect(response.json().areaIds).toEqual(["park"]);
+    expect(await getEntitlement(guest)).toMatchObject({ areaIds: [] });
+  });
+
+  it("is refused for another guest", async () => {
+    const { purchase } = await buyAsGuest();
+
+    const response = await postPurchase(await createTestGuest(app), purchase);
+
+    expect(response.json().code).toBe("payment_rejected");
   });
 });

@@ -3,7 +3,7 @@ import { buildArea, buildDriveStory, buildPlace, buildPlan, publishRecords } fro
 import { createTestApp } from "../support/test-app.ts";
 
 const testApp = await createTestApp();
-const { app, database, getJson } = testApp;
+const { app, getJson } = testApp;
 afterAll(testApp.destroyApp);
 
 /** `storyIdsByCollection` maps each collection id to its story ids. */
@@ -20,7 +20,7 @@ async function listStoryIds() {
 }
 
 async function listPlanIds() {
-  return (await database.selectFrom("plans").select("id").orderBy("sortOrder").execute()).map((row) => row.id);
+  return (await getJson("/plans")).plans.map((plan) => plan.id);
 }
 
 describe("publishing collections", () => {
@@ -78,6 +78,15 @@ describe("publishing collections", () => {
     await publishRecords(testApp, { plans: [buildPlan({ id: "year" }), buildPlan({ id: "day" })] });
 
     expect(await listPlanIds()).toEqual(["year", "day"]);
+  });
+
+  it("lists a withdrawn plan again when it is republished", async () => {
+    await publishRecords(testApp, { plans: [buildPlan({ id: "day" })] });
+    await publishRecords(testApp, { plans: [buildPlan({ id: "week" })] });
+
+    await publishRecords(testApp, { plans: [buildPlan({ id: "day" })] });
+
+    expect(await listPlanIds()).toEqual(["day"]);
   });
 
   it("keeps the plans when the records have none", async () => {

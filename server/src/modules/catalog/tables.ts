@@ -79,6 +79,8 @@ interface PlanTable extends Omit<PlanRecord, "name" | "description"> {
   /** A LocalizedText. */
   descriptionJson: string;
   sortOrder: number;
+  /** A withdrawn plan is not offered, but its receipts are still redeemed. */
+  status: "listed" | "withdrawn";
 }
 
 export interface CatalogTables {

@@ -1,7 +1,6 @@
 import { ApiError } from "../../api-error.ts";
 import type { Database } from "../../database/connection.ts";
-import { FALLBACK_LANGUAGE } from "../../localized-text.ts";
-import { listPlans } from "../plans/repository.ts";
+import { listPlanTerms } from "../plans/repository.ts";
 import { isAreaPublished } from "./repository.ts";
 import type { EntitlementGrant } from "./tables.ts";
 
@@ -9,7 +8,7 @@ type GrantTerms = Pick<EntitlementGrant, "planId" | "areaId" | "durationDays">;
 
 /** Validates `planId` and `areaId` against the catalog. A membership plan ignores `areaId`. */
 export async function resolveGrantTerms(database: Database, planId: string, areaId?: string): Promise<GrantTerms> {
-  const plans = await listPlans(database, FALLBACK_LANGUAGE);
+  const plans = await listPlanTerms(database);
   const plan = plans.find(({ id }) => id === planId);
   if (!plan) {
     const planIds = plans.map(({ id }) => id).join(", ");

@@ -32,6 +32,15 @@ export async function transferGrants(database: Database, sourceUserId: string, t
     .execute();
 }
 
+export async function updateGrantOwner(database: Database, grant: EntitlementGrant, userId: string): Promise<void> {
+  await database
+    .updateTable("entitlementGrants")
+    .set({ userId })
+    .where("source", "=", grant.source)
+    .where("transactionId", "=", grant.transactionId)
+    .execute();
+}
+
 export async function isAreaPublished(database: Database, areaId: string): Promise<boolean> {
   const area = await database.selectFrom("areas").select("id").where("id", "=", areaId).executeTakeFirst();
   // MySQL ignores trailing spaces when it compares, but the access check does not.

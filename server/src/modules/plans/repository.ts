@@ -6,6 +6,7 @@ export async function listPlans(database: Database, language: string): Promise<P
   const rows = await database
     .selectFrom("plans")
     .select(["id", "kind", "nameJson", "descriptionJson", "durationDays", "price", "currency"])
+    .where("status", "=", "listed")
     .orderBy("sortOrder")
     .execute();
 
@@ -14,4 +15,9 @@ export async function listPlans(database: Database, language: string): Promise<P
     name: localizeText(JSON.parse(nameJson) as LocalizedText, language),
     description: localizeText(JSON.parse(descriptionJson) as LocalizedText, language),
   }));
+}
+
+/** Includes withdrawn plans, because a receipt can arrive long after its payment. */
+export function listPlanTerms(database: Database): Promise<Pick<Plan, "id" | "kind" | "durationDays">[]> {
+  return database.selectFrom("plans").select(["id", "kind", "durationDays"]).orderBy("sortOrder").execute();
 }
