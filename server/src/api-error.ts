@@ -6,6 +6,7 @@ const STATUS_BY_ERROR_CODE = {
   code_expired: 400,
   apple_token_invalid: 400,
   unauthorized: 401,
+  account_deleted: 401,
   payment_rejected: 402,
   account_required: 403,
   content_locked: 403,

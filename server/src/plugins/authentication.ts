@@ -42,7 +42,7 @@ export async function registerAuthentication(app: App, { config, database }: App
     route.schema = { ...route.schema, security: OPENAPI_SECURITY_BY_MODE[mode] };
   });
 
-  app.addHook("onRequest", async (request) => {
+  app.addHook("onRequest", async (request, reply) => {
     const mode = request.routeOptions.config.authentication ?? DEFAULT_MODE;
     const { authorization } = request.headers;
     if (request.is404 || mode === "public") return;
@@ -56,6 +56,8 @@ export async function registerAuthentication(app: App, { config, database }: App
       throw new ApiError("account_required", "This route does not accept a guest token");
     }
     request.userId = user.id;
+    // A phone's HTTP cache is keyed by URL, so it would keep one user's response for the next user.
+    reply.header("cache-control", "private, no-store");
   });
 }
 

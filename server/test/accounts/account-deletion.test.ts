@@ -1,4 +1,5 @@
 import { afterAll, expect, it } from "vitest";
+import { deleteUser } from "../../src/modules/account/repository.ts";
 import { createAccountFixture } from "../support/account-fixture.ts";
 import { createTestUser } from "../support/test-users.ts";
 import { buildHistoryEntry, buildTrip } from "../support/user-data-builders.ts";
@@ -63,6 +64,24 @@ it("answers 401 to a deleted account's token and creates nothing", async () => {
 
   expect(response.statusCode).toBe(401);
   expect(await countUserRows(user.id)).toMatchObject({ users: 0, trips: 0 });
+});
+
+it("reports account_deleted to the account's other phones", async () => {
+  const { headers } = await createTestUser(app, database);
+  await deleteAccount(headers);
+
+  const response = await app.inject({ url: "/entitlement", headers });
+
+  expect(response.json().code).toBe("account_deleted");
+});
+
+it("reports unauthorized for a user that is missing without an account deletion", async () => {
+  const { id, headers } = await createTestUser(app, database);
+  await deleteUser(database, id);
+
+  const response = await app.inject({ url: "/entitlement", headers });
+
+  expect(response.json().code).toBe("unauthorized");
 });
 
 it("leaves no trip from writes that are concurrent with the deletion", async () => {

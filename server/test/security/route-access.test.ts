@@ -59,6 +59,14 @@ it.each(privateRoutes)("answers %s with 401 for a deleted account's token", asyn
   expect(response.statusCode).toBe(401);
 });
 
+it.each(["GET /entitlement", "GET /trips", "GET /history"])("forbids caching the response of %s", async (route) => {
+  const { headers } = await createTestUser(app, database);
+
+  const response = await sendRequest(route, headers);
+
+  expect(response.headers["cache-control"]).toBe("private, no-store");
+});
+
 it("requires a token on a route that declares no authentication mode", async () => {
   const instance = await startInstance();
   instance.get("/undeclared", () => "secret");

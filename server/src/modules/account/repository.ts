@@ -52,6 +52,15 @@ export async function deleteUser(database: Database, userId: string): Promise<vo
   await database.deleteFrom("users").where("id", "=", userId).execute();
 }
 
+export async function insertDeletedAccount(database: Database, userId: string): Promise<void> {
+  await database.insertInto("deletedAccounts").values({ userId }).execute();
+}
+
+export async function isAccountDeleted(database: Database, userId: string): Promise<boolean> {
+  const row = await database.selectFrom("deletedAccounts").selectAll().where("userId", "=", userId).executeTakeFirst();
+  return row !== undefined;
+}
+
 /** Holds the user's row lock until `transaction` ends. */
 export function lockUser(transaction: Database, userId: string): Promise<User | undefined> {
   return transaction.selectFrom("users").select(USER_COLUMNS).where("id", "=", userId).forUpdate().executeTakeFirst();

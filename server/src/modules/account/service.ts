@@ -9,7 +9,9 @@ import {
   deleteUser,
   findEncryptedAppleToken,
   findUser,
+  insertDeletedAccount,
   insertPendingRevocation,
+  isAccountDeleted,
   lockUser,
   runUserTransaction,
   upsertUser,
@@ -25,8 +27,11 @@ export function createGuest(database: Database): Promise<User> {
 
 export async function getUser(database: Database, userId: string): Promise<User> {
   const user = await findUser(database, userId);
-  if (!user) throw new ApiError("unauthorized", "The bearer token's user no longer exists");
-  return user;
+  if (user) return user;
+
+  // The app erases its local rows on account_deleted, so a user lost in a database restore must not receive it.
+  if (await isAccountDeleted(database, userId)) throw new ApiError("account_deleted", "The account has been deleted");
+  throw new ApiError("unauthorized", "The bearer token's user does not exist");
 }
 
 /** Moves the guest's grants to the account and deletes the guest. Does nothing unless `guestId` is a guest's id. */
@@ -64,6 +69,7 @@ export async function deleteAccount(
   const revocation = await runUserTransaction(dependencies.database, userId, async (transaction) => {
     const encryptedAppleToken = await findEncryptedAppleToken(transaction, userId);
     await deleteUser(transaction, userId);
+    await insertDeletedAccount(transaction, userId);
     if (encryptedAppleToken === null) return null;
 
     await insertPendingRevocation(transaction, { userId, encryptedAppleToken });

@@ -13,5 +13,6 @@ export interface AccountTables {
     encryptedAppleToken: string | null;
     createdAt: Date;
   };
+  deletedAccounts: { userId: string };
   pendingAppleRevocations: PendingAppleRevocation;
 }
