@@ -1,4 +1,5 @@
 import { afterAll, expect, it } from "vitest";
+import { upsertHistoryEntries } from "../../src/modules/history/repository.ts";
 import type { HistoryEntry } from "../../src/modules/history/schemas.ts";
 import { createTestApp } from "../support/test-app.ts";
 import { createTestUser } from "../support/test-users.ts";
@@ -11,8 +12,9 @@ const earlierEntry = buildHistoryEntry({ positionSec: 60, updatedAt: "2027-01-01
 const laterEntry = { ...earlierEntry, positionSec: 20, updatedAt: "2027-01-01T10:00:00.002Z" };
 
 async function createHistoryClient() {
-  const { headers } = await createTestUser(app, database);
+  const { id, headers } = await createTestUser(app, database);
   return {
+    userId: id,
     postEntries: (entries: HistoryEntry[]) =>
       app.inject({ method: "POST", url: "/history", headers, body: { entries } }),
     listChanges: async (cursor?: string) =>
@@ -106,6 +108,16 @@ it("accepts concurrent batches from ten users", async () => {
   const responses = await Promise.all(clients.map((client) => client.postEntries(buildEntries(50))));
 
   expect(responses.filter((response) => response.statusCode !== 204)).toEqual([]);
+});
+
+it("drops only the oldest entry when a user has 10,001", async () => {
+  const client = await createHistoryClient();
+  const entries = buildEntries(10_000).map((entry, index) => ({ ...entry, title: `Entry ${index + 1}` }));
+  await upsertHistoryEntries(database, client.userId, entries);
+
+  await client.postEntries([buildHistoryEntry()]);
+
+  expect((await client.listChanges()).entries[0].title).toBe("Entry 2");
 });
 
 it("accepts an empty batch", async () => {

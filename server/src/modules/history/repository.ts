@@ -58,3 +58,22 @@ export async function upsertHistoryEntries(
     .onDuplicateKeyUpdate({ revision: sql`VALUES(revision)`, document: sql`VALUES(document)` })
     .execute();
 }
+
+/** Keeps the `maxEntryCount` entries that changed last. */
+export async function deleteOldestEntries(transaction: Database, userId: string, maxEntryCount: number): Promise<void> {
+  const newestExcessRow = await transaction
+    .selectFrom("historyEntries")
+    .select("revision")
+    .where("userId", "=", userId)
+    .orderBy("revision", "desc")
+    .limit(1)
+    .offset(maxEntryCount)
+    .executeTakeFirst();
+  if (!newestExcessRow) return;
+
+  await transaction
+    .deleteFrom("historyEntries")
+    .where("userId", "=", userId)
+    .where("revision", "<=", newestExcessRow.revision)
+    .execute();
+}

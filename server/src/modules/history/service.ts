@@ -1,7 +1,9 @@
 import type { Database } from "../../database/connection.ts";
 import { runUserTransaction } from "../account/repository.ts";
-import { listHistoryEntries, upsertHistoryEntries } from "./repository.ts";
+import { deleteOldestEntries, listHistoryEntries, upsertHistoryEntries } from "./repository.ts";
 import type { HistoryEntry } from "./schemas.ts";
+
+const MAX_ENTRIES_PER_USER = 10_000;
 
 function isLaterEntry(candidate: HistoryEntry, current: HistoryEntry): boolean {
   if (candidate.updatedAt === current.updatedAt) return candidate.positionSec > current.positionSec;
@@ -23,6 +25,8 @@ export async function saveHistoryEntries(database: Database, userId: string, ent
       if (!current || isLaterEntry(entry, current)) changedById.set(entry.id, entry);
     }
 
-    if (changedById.size > 0) await upsertHistoryEntries(transaction, userId, [...changedById.values()]);
+    if (changedById.size === 0) return;
+    await upsertHistoryEntries(transaction, userId, [...changedById.values()]);
+    await deleteOldestEntries(transaction, userId, MAX_ENTRIES_PER_USER);
   });
 }
