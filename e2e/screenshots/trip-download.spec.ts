@@ -28,5 +28,9 @@ test("trip download in progress", async ({ page }) => {
   await openDownloadSheet(page);
   await pressSheetButton(page, "Download everything");
 
+  await expect(page.getByRole("progressbar", { name: "Drives and road stories" })).toHaveAttribute(
+    "aria-valuenow",
+    "60",
+  );
   await captureScreen(page, "trip-download-progress");
 });

@@ -4,7 +4,16 @@ import { signIn } from "../support/account";
 import { failRequests, stallRequests } from "../support/api-overrides";
 import { openApp, updateSimulation } from "../support/app";
 import { captureScreen } from "../support/capture-screen";
-import { createAccountClient, createTrip, EZE, fetchAreaStop, pressSheetButton, renameTrip } from "../support/trips";
+import { API_URL } from "../support/environment";
+import {
+  createAccountClient,
+  createTrip,
+  EZE,
+  fetchAreaStop,
+  openNewTrip,
+  pressSheetButton,
+  renameTrip,
+} from "../support/trips";
 
 function getDateFromToday(dayOffset: number) {
   return dayjs().add(dayOffset, "day").format("YYYY-MM-DD");
@@ -78,6 +87,24 @@ test("trips offline, then in conflict", async ({ page }) => {
   await updateSimulation(page, { network: "online" });
   await expect(page.getByText("Changed on two phones")).toBeVisible();
   await captureScreen(page, "trips-conflict");
+});
+
+test("a full account, then an expired session", async ({ page }) => {
+  const refuseUploads = (status: number, code: string) =>
+    page.route(`${API_URL}/trips/*`, (route) =>
+      route.fulfill({ status, json: { code, message: "Simulated refusal" } }),
+    );
+  await refuseUploads(409, "trip_limit_reached");
+  const tripId = await openNewTrip(page, [EZE]);
+  await signIn(page);
+  await expect(page.getByText("which may be full")).toBeVisible();
+  await captureScreen(page, "trip-editor-refused");
+
+  await refuseUploads(401, "unauthorized");
+  await renameTrip(page, tripId, "Riviera weekend");
+  await page.getByRole("button", { name: "Back" }).click();
+  await expect(page.getByText("Sign in again to save")).toBeVisible();
+  await captureScreen(page, "trips-expired");
 });
 
 test("add to trip", async ({ page }) => {

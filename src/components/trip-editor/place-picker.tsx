@@ -9,6 +9,7 @@ import { CatalogSearch } from "../search/catalog-search";
 import type { SearchResult } from "../search/search-result";
 import { SearchSuggestions } from "../search/search-suggestions";
 import { CustomPlacePicker } from "./custom-place-picker";
+import { NearbySuggestions } from "./nearby-suggestions";
 
 interface Props {
   trip: Trip;
@@ -19,6 +20,7 @@ interface Props {
 export function PlacePicker({ trip, dayIndex, onSelect }: Props): ReactNode {
   const { t } = useTranslation();
   const [isMapVisible, setIsMapVisible] = useState(false);
+  const previousStop = trip.stops.filter((stop) => stop.dayIndex <= dayIndex).at(-1);
 
   function selectResult(result: SearchResult): void {
     onSelect(result.kind === "area" ? toAreaPlace(result.area) : toCityPlace(result.city));
@@ -43,7 +45,11 @@ export function PlacePicker({ trip, dayIndex, onSelect }: Props): ReactNode {
               onPress={() => setIsMapVisible(true)}
             />
           </Card>
-          <SearchSuggestions onSelect={selectResult} />
+          {previousStop ? (
+            <NearbySuggestions trip={trip} previousStop={previousStop} onSelect={selectResult} />
+          ) : (
+            <SearchSuggestions onSelect={selectResult} />
+          )}
         </>
       }
     />

@@ -14,6 +14,8 @@ import { CoverImage } from "../layout/cover-image";
 import { SyncStatusLabel } from "./sync-status-label";
 import { getTripImage } from "./trip-image";
 
+const MAX_COUNTDOWN_DAYS = 365;
+
 interface Props {
   trip: Trip;
   today: string;
@@ -34,7 +36,7 @@ export function TripCard({ trip, today }: Props): ReactNode {
       <Card>
         <CoverImage url={getTripImage(trip)} style={styles.cover}>
           <View style={[styles.badgeArea, phase.kind === "past" && styles.pastBadgeArea]}>
-            {phase.kind === "upcoming" && (
+            {phase.kind === "upcoming" && phase.daysUntilStart <= MAX_COUNTDOWN_DAYS && (
               <Badge tone="surface" label={t("trips.startsIn", { count: phase.daysUntilStart })} />
             )}
             {phase.kind === "ongoing" && (

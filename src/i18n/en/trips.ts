@@ -32,7 +32,7 @@ export const trips = {
     expired: "Sign in again to save your latest changes to your account.",
   },
   signIn: "Sign in",
-  offline: "You’re offline. Your changes are saved on this phone.",
+  offline: "You’re offline. You can keep planning.",
   refused: "We couldn’t save this trip to your account, which may be full. Deleting an old trip makes room.",
   syncFailed: "We couldn’t sync with your account. Your changes are safe on this phone.",
   conflicts: {

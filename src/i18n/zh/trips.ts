@@ -26,7 +26,7 @@ export const trips: Translation<"trips"> = {
     expired: "请重新登录，把最新修改保存到账号。",
   },
   signIn: "登录",
-  offline: "当前没有网络，修改会先保存在本机。",
+  offline: "当前没有网络，仍可继续规划行程。",
   refused: "这个行程没能保存到账号，可能是行程数量已满。删除旧行程即可腾出位置。",
   syncFailed: "暂时无法与账号同步，你的修改已保存在本机。",
   conflicts: {
