@@ -51,3 +51,17 @@ test("an address that signs in again after deletion has no purchases", async ({ 
 
   await expect(page.getByRole("button", { name: "Membership" })).toContainText("See plans");
 });
+
+test("deleting the account on one phone signs out the other", async ({ browser, page }) => {
+  const email = createEmailAddress();
+  await openApp(page, "/me");
+  await signIn(page, email);
+  await using otherPhone = await browser.newPage();
+  await openApp(otherPhone, "/me");
+  await signIn(otherPhone, email);
+
+  await deleteAccount(page);
+  await otherPhone.reload();
+
+  await expect(otherPhone.getByText("Keep your trips safe")).toBeVisible();
+});

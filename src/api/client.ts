@@ -1,7 +1,7 @@
 import createClient, { type Client } from "openapi-fetch";
 import type { NetworkAdapter } from "@/adapters/network/network-adapter";
 import { createEmitter, type Unsubscribe } from "@/utils/subscription";
-import { ApiError, hasErrorCode, NetworkError, type ErrorResponse } from "./errors";
+import { ApiError, NetworkError, type ErrorResponse } from "./errors";
 import type { paths } from "./schema";
 
 const REQUEST_TIMEOUT_MS = 10_000;
@@ -13,6 +13,11 @@ interface ApiClientOptions {
   findLocalUri?: (url: string) => string | undefined;
   /** Called after each request, with whether the API answered it. */
   onReachabilityChange: (isReachable: boolean) => void;
+}
+
+export interface TokenRejection {
+  token: string;
+  isAccountDeleted: boolean;
 }
 
 export interface ApiClient {
@@ -31,7 +36,7 @@ export interface ApiClient {
   setToken: (token: string | null) => void;
   /** Returns a client that keeps the current token, whatever is set later. */
   bindToken: () => ApiClient;
-  subscribeToTokenRejection: (listener: (token: string) => void) => Unsubscribe;
+  subscribeToTokenRejection: (listener: (rejection: TokenRejection) => void) => Unsubscribe;
 }
 
 async function readJsonText(response: Response): Promise<string> {
@@ -49,7 +54,7 @@ async function bufferJsonResponse(response: Response): Promise<Response> {
 
 export function createApiClient(options: ApiClientOptions): ApiClient {
   const { apiUrl, network, findLocalUri, onReachabilityChange } = options;
-  const tokenRejections = createEmitter<string>();
+  const tokenRejections = createEmitter<TokenRejection>();
   let currentToken: string | null = null;
 
   const sendOnce: ApiClient["sendRequest"] = async (request, readResponse, signal) => {
@@ -82,8 +87,8 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     try {
       return await sendOnce(request, readResponse, signal);
     } catch (error) {
-      if (!hasErrorCode(error, "unauthorized")) throw error;
-      tokenRejections.emit(token);
+      if (!(error instanceof ApiError) || error.status !== 401) throw error;
+      tokenRejections.emit({ token, isAccountDeleted: error.code === "account_deleted" });
       if (request.method !== "GET") throw error;
 
       // The catalog and free tracks need no token.

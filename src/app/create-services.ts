@@ -1,6 +1,8 @@
 import type { Adapters } from "@/adapters/adapters";
 import { createAuthService } from "@/services/account/auth-service";
 import { createSessionService } from "@/services/account/session-service";
+import { clearActivityOnSignOut } from "@/services/account/sign-out-cleanup";
+import { createUserDataRegistry } from "@/services/account/user-data-registry";
 import { createCatalogService } from "@/services/catalog/catalog-service";
 import { createConnectivityService } from "@/services/connectivity/connectivity-service";
 import { createDownloadService } from "@/services/downloads/download-service";
@@ -22,9 +24,10 @@ export async function createServices(adapters: Adapters): Promise<Services> {
   const context = await createServiceContext(adapters);
   const settings = await createSettingsService(context);
   const connectivity = createConnectivityService(context);
-  const session = await createSessionService(context, { connectivity });
+  const userData = createUserDataRegistry();
+  const session = await createSessionService(context, { connectivity, userData });
   const entitlement = await createEntitlementService(context, { session });
-  const auth = createAuthService(context, { entitlement, session });
+  const auth = createAuthService(context, { entitlement, session, userData });
   const purchases = createPurchaseService(context, { auth, entitlement, session });
   const packages = await createPackageStore(context);
   const tracks = await createTrackStore(context);
@@ -37,6 +40,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
   const legs = createLegService(context);
   const { driveStories } = guideServices;
   const tripDownloads = await createTripDownloadService(context, { catalog, downloads, driveStories, legs });
+  clearActivityOnSignOut({ ...guideServices, session });
 
   return {
     ...context,

@@ -24,5 +24,21 @@ export async function createAccountFixture(adapterOverrides: Partial<Adapters> =
     await setImmediate();
   }
 
-  return { ...services, adapters, server, services, signIn };
+  /** Runs `callback` after the server has handled the next request for `pathname`, before the app has the response. */
+  function interceptNextResponse(pathname: string, callback: () => Promise<unknown>) {
+    const originalFetch = adapters.network.fetch;
+    adapters.network.fetch = async (request, options) => {
+      if (new URL(request.url).pathname !== pathname) return originalFetch(request, options);
+      adapters.network.fetch = originalFetch;
+      const response = await originalFetch(request, options);
+      await callback();
+      return response;
+    };
+  }
+
+  function dropNextResponse(pathname: string) {
+    interceptNextResponse(pathname, () => Promise.reject(new TypeError("Network request failed")));
+  }
+
+  return { ...services, adapters, server, services, signIn, interceptNextResponse, dropNextResponse };
 }

@@ -20,14 +20,11 @@ export function serveAccounts({ network, clock }: Pick<ReturnType<typeof createF
   const usersById = new Map<string, FakeUser>();
   const userIdsByToken = new Map<string, string>();
   const userIdsByReceipt = new Map<string, string>();
+  const deletedUserIds = new Set<string>();
   let tokenCount = 0;
 
   function findUser(token: string | undefined) {
     return usersById.get(userIdsByToken.get(token));
-  }
-
-  function getRequestUser(request: Request) {
-    return findUser(request.headers.get("Authorization")?.replace("Bearer ", ""));
   }
 
   function issueToken({ id, provider, email }: Pick<FakeUser, "id" | "provider" | "email">, guestToken?: string) {
@@ -60,7 +57,9 @@ export function serveAccounts({ network, clock }: Pick<ReturnType<typeof createF
 
   function addPrivateRoute(method: string, pathname: string, handler: (user: FakeUser, request: Request) => unknown) {
     network.addRoute(method, pathname, ({ request }) => {
-      const user = getRequestUser(request);
+      const token = request.headers.get("Authorization")?.replace("Bearer ", "");
+      if (deletedUserIds.has(userIdsByToken.get(token))) return buildErrorResponse(401, "account_deleted");
+      const user = findUser(token);
       return user ? handler(user, request) : buildErrorResponse(401, "unauthorized");
     });
   }
@@ -85,6 +84,7 @@ export function serveAccounts({ network, clock }: Pick<ReturnType<typeof createF
   addPrivateRoute("GET", "/entitlement", getEntitlement);
   addPrivateRoute("DELETE", "/account", (user) => {
     usersById.delete(user.id);
+    deletedUserIds.add(user.id);
     return new Response(null, { status: 204 });
   });
   addPrivateRoute("POST", "/purchases", async (user, request) => {

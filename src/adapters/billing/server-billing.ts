@@ -1,6 +1,6 @@
 import uuid from "react-native-uuid";
 import type { ApiClient } from "@/api/client";
-import { hasErrorCode } from "@/api/errors";
+import { hasErrorCode, NetworkError } from "@/api/errors";
 import { fetchEntitlement, fetchPlans, recordPurchase } from "@/api/membership";
 import { EMPTY_BILLING_ENTITLEMENT, type Billing, type BillingEntitlement } from "./billing";
 
@@ -20,7 +20,12 @@ export function createServerBilling(api: ApiClient): Billing {
     getPlans: (language) => fetchPlans(api, language),
     async purchase(planId, areaId) {
       const purchase = { receipt: `order:${planId}:${uuid.v4()}`, areaId: areaId ?? null };
-      await recordPurchase(api, purchase);
+      try {
+        await recordPurchase(api, purchase);
+      } catch (error) {
+        // The server may have accepted the order, so it is stored and resent. A new order could be charged again.
+        if (!(error instanceof NetworkError)) throw error;
+      }
       return purchase;
     },
     restore: async () => ({ purchases: [], entitlement: await getEntitlement() }),

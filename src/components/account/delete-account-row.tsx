@@ -22,7 +22,6 @@ export function DeleteAccountRow(): ReactNode {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const deletion = useMutation({
     mutationFn: auth.deleteAccount,
-    onSuccess: () => showSnackbar({ text: t("account.deletion.succeeded") }),
     onError(error) {
       // An expired session removes this row with its sheet, which must not look like a success.
       if (hasErrorCode(error, "unauthorized")) showSnackbar({ text: t("account.deletion.needsSignIn") });

@@ -1,14 +1,17 @@
 import type { SqlConnection } from "@/adapters/database/sql-connection";
 import { createGuest, renewToken, type IssuedToken } from "@/api/auth";
-import type { ApiClient } from "@/api/client";
+import type { ApiClient, TokenRejection } from "@/api/client";
 import { sessionAtom } from "@/atoms/session-atom";
+import { snackbarAtom } from "@/atoms/snackbar-atom";
 import { createDocumentRepository } from "@/db/document-repository";
 import { ANONYMOUS_SESSION, type Session } from "@/domain/account/session";
 import { getTokenUserId, isTokenRenewalDue } from "@/domain/account/token";
+import { i18n } from "@/i18n/i18n";
 import { createSerialQueue } from "@/utils/serial-queue";
 import { createEmitter, type Unsubscribe } from "@/utils/subscription";
 import type { ConnectivityService } from "../connectivity/connectivity-service";
 import type { ServiceContext } from "../service-context";
+import type { UserDataRegistry } from "./user-data-registry";
 
 const SESSION_KEY = "session";
 
@@ -18,6 +21,9 @@ export interface UserClient {
   api: ApiClient;
 }
 
+/** Exchanges a credential for an account's token. The server moves the purchases of `guestToken` to that account. */
+export type SignInRequest = (guestToken: string | undefined) => Promise<IssuedToken>;
+
 type RowUpdate = (transaction: SqlConnection) => Promise<void>;
 
 export interface SessionService {
@@ -25,12 +31,15 @@ export interface SessionService {
   getUserClient: () => UserClient | null;
   /** For a signed-in account. Otherwise null. */
   getAccountClient: () => UserClient | null;
-  getGuestToken: () => Promise<string | undefined>;
   /** Creates a user on the server for a guest who has none. */
   registerGuest: () => Promise<void>;
-  /** `updateRows` commits together with the new session. */
-  startSession: (issuedToken: IssuedToken, updateRows: RowUpdate) => Promise<void>;
-  endSession: (updateRows?: RowUpdate) => Promise<void>;
+  /** The session cannot change during `sendRequest`: a guest registered meanwhile would lose its purchases. */
+  startSession: (sendRequest: SignInRequest) => Promise<void>;
+  endSession: () => Promise<void>;
+  /** Ends the session of an account that the server has deleted, and deletes its local rows. */
+  deleteLocalAccount: (userId: string) => Promise<void>;
+  /** Calls `listener` when an account signs out, is deleted, or is replaced by another. */
+  subscribeToSignOut: (listener: () => void) => Unsubscribe;
   /** Calls `listener` when the session changes, on reconnect, and on return to the foreground. */
   subscribeToSync: (listener: () => void) => Unsubscribe;
 }
@@ -38,13 +47,15 @@ export interface SessionService {
 /** The session is in SQLite and only its token is in the secure store, which can be locked when the app starts. */
 export async function createSessionService(
   { adapters, api, database, store, reportError }: ServiceContext,
-  { connectivity }: { connectivity: ConnectivityService },
+  { connectivity, userData }: { connectivity: ConnectivityService; userData: UserDataRegistry },
 ): Promise<SessionService> {
   const { clock, tokenStore } = adapters;
   const enqueueTask = createSerialQueue();
+  const signOutEvents = createEmitter();
   const syncEvents = createEmitter();
 
   async function saveSession(session: Session, token: string | null, updateRows?: RowUpdate): Promise<void> {
+    const previousSession = store.get(sessionAtom);
     await (token === null ? tokenStore.deleteToken() : tokenStore.writeToken(token));
     await database.runTransaction(async (transaction) => {
       await updateRows?.(transaction);
@@ -52,12 +63,24 @@ export async function createSessionService(
     });
     api.setToken(token);
     store.set(sessionAtom, session);
+    if (previousSession.status !== "guest" && previousSession.userId !== session.userId) signOutEvents.emit();
     syncEvents.emit();
   }
 
   function expireSession(): Promise<void> {
     const session = store.get(sessionAtom);
     return saveSession(session.status === "guest" ? ANONYMOUS_SESSION : { ...session, status: "expired" }, null);
+  }
+
+  async function deleteLocalAccount(userId: string): Promise<void> {
+    if (store.get(sessionAtom).userId !== userId) return;
+    await saveSession(ANONYMOUS_SESSION, null, (transaction) => userData.deleteRows(transaction, userId));
+    store.set(snackbarAtom, { text: i18n.t("account.deletion.succeeded") });
+  }
+
+  async function handleTokenRejection({ token, isAccountDeleted }: TokenRejection): Promise<void> {
+    if (token !== api.getToken()) return;
+    await (isAccountDeleted ? deleteLocalAccount(getTokenUserId(token)) : expireSession());
   }
 
   /** Rejects, and leaves the session as it is, while the secure store is locked. */
@@ -68,6 +91,16 @@ export async function createSessionService(
     const token = await tokenStore.readToken();
     if (token !== null && getTokenUserId(token) === userId) api.setToken(token);
     else await expireSession();
+  }
+
+  async function startSession(sendRequest: SignInRequest): Promise<void> {
+    await loadToken();
+    const guestToken = store.get(sessionAtom).status === "guest" ? api.getToken() : null;
+    const { token, user } = await sendRequest(guestToken ?? undefined);
+
+    const isAppleAccount = user.provider === "apple";
+    const session: Session = { status: "signed-in", userId: user.id, email: user.email, isAppleAccount };
+    await saveSession(session, token, (transaction) => userData.adoptGuestRows(transaction, user.id));
   }
 
   async function renewTokenIfDue(): Promise<void> {
@@ -98,10 +131,8 @@ export async function createSessionService(
   // The iOS keychain survives a reinstall, so a token without a session belongs to an earlier install.
   await (storedSession ? loadToken() : tokenStore.deleteToken()).catch(reportError);
 
-  api.subscribeToTokenRejection((rejectedToken) => {
-    enqueueTask(async () => {
-      if (api.getToken() === rejectedToken) await expireSession();
-    }).catch(reportError);
+  api.subscribeToTokenRejection((rejection) => {
+    enqueueTask(() => handleTokenRejection(rejection)).catch(reportError);
   });
   connectivity.subscribeToRetry(() => void resumeSession().catch(reportError));
   renewTokenIfDue().catch(reportError);
@@ -109,23 +140,16 @@ export async function createSessionService(
   return {
     getUserClient,
     getAccountClient: () => (store.get(sessionAtom).status === "signed-in" ? getUserClient() : null),
-    getGuestToken: () =>
-      enqueueTask(async () => {
-        await loadToken();
-        const token = api.getToken();
-        return token !== null && store.get(sessionAtom).status === "guest" ? token : undefined;
-      }),
     registerGuest: () =>
       enqueueTask(async () => {
         if (store.get(sessionAtom).userId !== null) return;
         const { token, user } = await createGuest(api);
         await saveSession({ status: "guest", userId: user.id }, token);
       }),
-    startSession({ token, user }, updateRows) {
-      const account = { userId: user.id, email: user.email, isAppleAccount: user.provider === "apple" };
-      return enqueueTask(() => saveSession({ status: "signed-in", ...account }, token, updateRows));
-    },
-    endSession: (updateRows) => enqueueTask(() => saveSession(ANONYMOUS_SESSION, null, updateRows)),
+    startSession: (sendRequest) => enqueueTask(() => startSession(sendRequest)),
+    endSession: () => enqueueTask(() => saveSession(ANONYMOUS_SESSION, null)),
+    deleteLocalAccount: (userId) => enqueueTask(() => deleteLocalAccount(userId)),
+    subscribeToSignOut: signOutEvents.subscribe,
     subscribeToSync: syncEvents.subscribe,
   };
 }

@@ -22,6 +22,7 @@ export interface VisitService {
   hasVisit: (areaId: string) => boolean;
   saveVisit: (areaId: string, visit: Visit) => void;
   removeEndedVisits: () => void;
+  removeAllVisits: () => void;
   setSpotPlayed: (areaId: string, spotId: string, isPlayed: boolean) => void;
   /** Replaces the visit with an empty one, and stops the area's narration. */
   clearVisit: (areaId: string) => void;
@@ -92,6 +93,7 @@ export async function createVisitService(
     hasVisit: (areaId) => areaId in store.get(visitsAtom),
     saveVisit,
     removeEndedVisits,
+    removeAllVisits: () => saveVisits({}),
     setSpotPlayed: (areaId, spotId, isPlayed) => saveSpotState(areaId, spotId, isPlayed ? "played" : undefined),
     clearVisit(areaId) {
       if (store.get(currentTrackAtom)?.areaId === areaId) playback.stopPlayback();

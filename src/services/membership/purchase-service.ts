@@ -1,7 +1,7 @@
 import { hasErrorCode } from "@/api/errors";
 import { recordPurchase, type PlanList, type Purchase } from "@/api/membership";
 import { entitlementAtom } from "@/atoms/entitlement-atom";
-import { hasPendingReceiptAtom } from "@/atoms/purchase-atoms";
+import { hasPendingReceiptAtom, isPurchasingAtom } from "@/atoms/purchase-atoms";
 import { ownerIdAtom } from "@/atoms/session-atom";
 import type { Language } from "@/constants/languages";
 import { createReceiptRepository } from "@/db/receipt-repository";
@@ -45,6 +45,16 @@ export function createPurchaseService(
 
   async function hasPendingReceipt(ownerId: string): Promise<boolean> {
     return (await repository.listPurchases(ownerId)).length > 0;
+  }
+
+  /** Returns the receipt's owner id. A guest who signed in during the payment has become that account. */
+  function storeReceipt(initialOwnerId: string, purchase: Purchase): Promise<string> {
+    // The owner is read inside the transaction, because a sign-in queued before it moves the guest's rows.
+    return database.runTransaction(async (transaction) => {
+      const ownerId = initialOwnerId === GUEST_OWNER_ID ? store.get(ownerIdAtom) : initialOwnerId;
+      await createReceiptRepository(transaction).insertPurchase(ownerId, purchase);
+      return ownerId;
+    });
   }
 
   /** The receipt is deleted only once the cached entitlement includes it, or the server has refused it for good. */
@@ -91,9 +101,7 @@ export function createPurchaseService(
     const purchase = await billing.purchase(planId, areaId);
     if (!purchase) return "cancelled";
 
-    // A guest who signed in during the payment has become that account.
-    const buyerId = ownerId === GUEST_OWNER_ID ? store.get(ownerIdAtom) : ownerId;
-    await repository.insertPurchase(buyerId, purchase);
+    const buyerId = await storeReceipt(ownerId, purchase);
     try {
       return await updateReceipts(() => sendReceipt(buyerId, purchase));
     } catch (error) {
@@ -113,14 +121,17 @@ export function createPurchaseService(
   return {
     getPlans: billing.getPlans,
     purchasePlan(planId, areaId) {
+      store.set(isPurchasingAtom, true);
       currentPurchase ??= runPurchase(planId, areaId).finally(() => {
         currentPurchase = null;
+        store.set(isPurchasingAtom, false);
       });
       return currentPurchase;
     },
     async restorePurchases() {
+      const ownerId = store.get(ownerIdAtom);
       const restored = await billing.restore();
-      for (const purchase of restored.purchases) await repository.insertPurchase(store.get(ownerIdAtom), purchase);
+      for (const purchase of restored.purchases) await storeReceipt(ownerId, purchase);
       await sendStoredReceipts();
       await entitlement.refreshEntitlement();
 

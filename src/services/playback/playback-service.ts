@@ -5,11 +5,9 @@ import {
   playbackStatusAtom,
   positionSecAtom,
 } from "@/atoms/playback-atoms";
-import { ownerIdAtom } from "@/atoms/session-atom";
 import { languageAtom } from "@/atoms/settings-atom";
 import { createDocumentRepository } from "@/db/document-repository";
 import type { Access } from "@/domain/access/access";
-import { GUEST_OWNER_ID } from "@/domain/account/session";
 import type { PlayableTrack, QueueItem } from "@/domain/playback/playable-track";
 import type { Unsubscribe } from "@/utils/subscription";
 import type { CatalogService } from "../catalog/catalog-service";
@@ -83,10 +81,6 @@ export async function createPlaybackService(
   applySpeed((await speedRepository.readDocument()) ?? 1);
   store.sub(playbackStatusAtom, resetIdleLockScreen);
   store.sub(languageAtom, () => void player.applyLanguage().catch(reportError));
-  store.sub(ownerIdAtom, () => {
-    const hasSignedOut = store.get(ownerIdAtom) === GUEST_OWNER_ID;
-    if (hasSignedOut) stopPlayback();
-  });
 
   return {
     playTrack(playable, startPositionSec = 0) {

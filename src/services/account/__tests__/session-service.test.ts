@@ -85,7 +85,7 @@ it("stays signed in offline when the device clock is past the token's expiry", a
   expect(store.get(sessionAtom).status).toBe("signed-in");
 });
 
-describe("when the server rejects the token of an expired session or a deleted account", () => {
+describe("when the server rejects an expired token", () => {
   it("asks for a new sign-in", async () => {
     const { adapters, server, store } = await createSignedInFixture();
     server.expireTokens();

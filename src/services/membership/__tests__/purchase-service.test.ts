@@ -37,6 +37,16 @@ it("fails when the server takes no payments", async () => {
   await expect(purchases.purchasePlan("pass-7-day")).rejects.toMatchObject({ code: "purchases_unavailable" });
 });
 
+it("keeps an order pending, instead of failing it, when the server's response is lost", async () => {
+  const { adapters, interceptNextResponse, purchases } = await createAccountFixture();
+  interceptNextResponse("/purchases", async () => {
+    adapters.network.setCondition("offline");
+    throw new TypeError("Network request failed");
+  });
+
+  expect(await purchases.purchasePlan("pass-7-day")).toBe("pending");
+});
+
 describe("when the server refuses the receipt", () => {
   const billing = overrideBilling({ purchase: async () => ({ receipt: "invalid", areaId: "le-rocher" }) });
 
