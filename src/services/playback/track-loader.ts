@@ -31,6 +31,10 @@ function toFailure(error: unknown): PlaybackFailure {
   return hasErrorCode(error, "content_locked") ? "locked" : "audio";
 }
 
+function toAccessFailure(access: Access): LoadResult {
+  return { status: "failed", failure: access === "locked" ? "locked" : "offline" };
+}
+
 export function createTrackLoader(
   { api, store, reportError }: ServiceContext,
   { catalog, entitlement }: { catalog: CatalogService; entitlement: EntitlementService },
@@ -63,9 +67,12 @@ export function createTrackLoader(
     async loadMedia(playable) {
       // An entitlement can end while a track is queued, and no server checks a downloaded file.
       const access = getTrackAccess(playable);
-      if (access !== "granted") return { status: "failed", failure: access === "locked" ? "locked" : "offline" };
+      if (access !== "granted") return toAccessFailure(access);
       try {
-        return { status: "loaded", media: await fetchMedia(playable) };
+        const media = await fetchMedia(playable);
+        // A history entry's isFree can be out of date, so the loaded track decides.
+        const mediaAccess = getTrackAccess({ ...playable, track: media.track });
+        return mediaAccess === "granted" ? { status: "loaded", media } : toAccessFailure(mediaAccess);
       } catch (error) {
         reportError(error);
         const failure = toFailure(error);

@@ -147,8 +147,10 @@ export function createTrackPlayer(
     },
     resumeTrack() {
       if (!currentAttempt || !isPaused()) return;
-      if (!currentAttempt.media || isUrlExpired(currentAttempt.media)) {
-        startAttempt(currentAttempt.item, false);
+      const { item, media } = currentAttempt;
+      // An entitlement can end during a pause. The new attempt then fails with the reason.
+      if (!media || isUrlExpired(media) || loader.getTrackAccess(item) !== "granted") {
+        startAttempt(item, false);
         return;
       }
       currentAttempt.isStartPending = true;
