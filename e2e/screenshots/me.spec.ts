@@ -91,6 +91,31 @@ test("empty history", async ({ page }) => {
   await captureScreen(page, "history-empty");
 });
 
+// History is read from SQLite, so no API response can select the next two states.
+test("history loading", async ({ page }) => {
+  await openApp(page, "/me");
+  await page.evaluate(async () => {
+    const { history } = await window.waytale.servicesPromise;
+    history.listEntries = () => new Promise(() => undefined);
+  });
+  await page.getByRole("button", { name: "Listening history" }).click();
+
+  await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
+  await captureScreen(page, "history-loading");
+});
+
+test("history error", async ({ page }) => {
+  await openApp(page, "/me");
+  await page.evaluate(async () => {
+    const { history } = await window.waytale.servicesPromise;
+    history.listEntries = () => Promise.reject(new Error("Simulated failure"));
+  });
+  await page.getByRole("button", { name: "Listening history" }).click();
+
+  await expect(page.getByRole("heading", { name: "Something went wrong" })).toBeVisible();
+  await captureScreen(page, "history-error");
+});
+
 test("about", async ({ page }) => {
   await openApp(page, "/about");
 

@@ -61,6 +61,19 @@ test("not purchasable", async ({ page }) => {
   await captureScreen(page, "membership-not-purchasable");
 });
 
+test("payment in progress", async ({ page }) => {
+  await openApp(page, AREA_OFFER_PATH);
+  // fakeBilling's slow outcome and the request timeout would both end before the last capture.
+  await page.evaluate(async () => {
+    const { session } = await window.waytale.servicesPromise;
+    session.registerGuest = () => new Promise(() => undefined);
+  });
+  await getUnlockButton(page).click();
+
+  await expect(page.getByText("Completing your purchase…").first()).toBeVisible();
+  await captureScreen(page, "membership-purchasing");
+});
+
 test("failed payment", async ({ page }) => {
   await openApp(page, AREA_OFFER_PATH, { billingOutcome: "failure" });
   await getUnlockButton(page).click();

@@ -54,7 +54,7 @@ export function RootStack(): ReactNode {
         getId={({ params }) => params.videoId}
         options={{ animation: "fade" }}
       />
-      <Stack.Screen name="Membership" component={MembershipScreen} />
+      <Stack.Screen name="Membership" component={MembershipScreen} options={{ animation: "slide_from_bottom" }} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="History" component={HistoryScreen} />
       <Stack.Screen name="About" component={AboutScreen} />

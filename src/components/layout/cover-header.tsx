@@ -18,11 +18,13 @@ interface Props {
   title: string;
   /** True once the cover has scrolled away: the header turns opaque and shows `title`. */
   isOpaque: boolean;
+  /** Pass false when `actions` has a Close button. */
+  hasBackButton?: boolean;
   actions?: ReactNode;
 }
 
 /** Floats over a cover image, and keeps Back in reach while the screen scrolls. */
-export function CoverHeader({ title, isOpaque, actions }: Props): ReactNode {
+export function CoverHeader({ title, isOpaque, hasBackButton = true, actions }: Props): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -36,7 +38,9 @@ export function CoverHeader({ title, isOpaque, actions }: Props): ReactNode {
       {isFocused && !isOpaque && <StatusBar style="light" />}
       <LinearGradient colors={[colors.backdrop, "transparent"]} style={[styles.layer, { height: insets.top * 1.5 }]} />
       <Animated.View style={[styles.layer, styles.background, colorStyle, fadeStyle]} />
-      <IconButton variant="floating" icon="arrow-left" label={t("common.back")} onPress={() => navigation.goBack()} />
+      {hasBackButton && (
+        <IconButton variant="floating" icon="arrow-left" label={t("common.back")} onPress={() => navigation.goBack()} />
+      )}
       <Animated.View aria-hidden style={[styles.title, fadeStyle]}>
         <AppText variant="section" numberOfLines={1} maxFontSizeMultiplier={1.4}>
           {title}

@@ -1,8 +1,10 @@
+import { useAtomValue } from "jotai";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { Plan } from "@/api/membership";
 import type { Area } from "@/api/types";
+import { isPurchasingAtom } from "@/atoms/purchase-atoms";
 import { SPACING } from "@/constants/layout";
 import { getOfferedPlans } from "@/domain/access/plans";
 import { useAppNavigation } from "@/hooks/app/useAppNavigation";
@@ -31,6 +33,7 @@ export function MembershipOffer({ area }: Props): ReactNode {
   const navigation = useAppNavigation();
   const plansQuery = usePlans();
   const purchase = usePurchase(area?.id);
+  const isPurchasing = useAtomValue(isPurchasingAtom);
   const { areaIds, isMember } = useMembership();
   const [selectedPlanId, setSelectedPlanId] = useState<string>();
 
@@ -45,7 +48,7 @@ export function MembershipOffer({ area }: Props): ReactNode {
         key={plan.id}
         plan={{ ...plan, name }}
         isSelected={plan === selectedPlan}
-        isDisabled={purchase.isPending && plan !== selectedPlan}
+        isDisabled={isPurchasing && plan !== selectedPlan}
         onPress={() => setSelectedPlanId(plan.id)}
       />
     );

@@ -2,7 +2,7 @@ import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { Plan } from "@/api/membership";
-import { hasPendingReceiptAtom } from "@/atoms/purchase-atoms";
+import { hasPendingReceiptAtom, isPurchasingAtom } from "@/atoms/purchase-atoms";
 import { useSession } from "@/hooks/account/useSession";
 import { useSignInAction } from "@/hooks/account/useSignInAction";
 import { useAnnouncement } from "@/hooks/app/useAnnouncement";
@@ -11,6 +11,7 @@ import type { PurchaseMutation } from "@/hooks/membership/usePurchase";
 import { useRestore } from "@/hooks/membership/useRestore";
 import { Button } from "../form/button";
 import { Banner } from "../status/banner";
+import { PurchaseProgress } from "./purchase-progress";
 
 interface Props {
   plan: Plan;
@@ -25,6 +26,7 @@ export function PurchaseFooter({ plan, areaName, purchase }: Props): ReactNode {
   const { isMember } = useMembership();
   const { isRestoring, restorePurchases } = useRestore();
   const hasPendingReceipt = useAtomValue(hasPendingReceiptAtom);
+  const isPurchasing = useAtomValue(isPurchasingAtom);
   const errorMessage = getErrorMessage();
   useAnnouncement(hasPendingReceipt ? t("membership.pending") : errorMessage);
 
@@ -48,7 +50,9 @@ export function PurchaseFooter({ plan, areaName, purchase }: Props): ReactNode {
     );
   }
 
-  if (hasPendingReceipt && !purchase.isPending) {
+  if (isPurchasing) return <PurchaseProgress />;
+
+  if (hasPendingReceipt) {
     return (
       <>
         <Banner icon="cloud-clock-outline" message={t("membership.pending")} />
@@ -65,7 +69,7 @@ export function PurchaseFooter({ plan, areaName, purchase }: Props): ReactNode {
   return (
     <>
       {errorMessage !== null && <Banner tone="warning" icon="alert-circle-outline" message={errorMessage} />}
-      <Button label={getPurchaseLabel()} isLoading={purchase.isPending} onPress={() => purchase.mutate(plan)} />
+      <Button label={getPurchaseLabel()} onPress={() => purchase.mutate(plan)} />
     </>
   );
 }

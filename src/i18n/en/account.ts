@@ -53,7 +53,7 @@ export const account = {
     trips: "All your trips",
     history: "Your listening history",
     access: "Access to your passes and unlocked areas",
-    noRefund: "Store purchases are not refunded, and a store subscription is not cancelled.",
+    noRefund: "Store purchases are not refunded, and can’t be restored to a new account.",
     confirm: "Delete for good",
     needsSignIn: "Sign in again to delete your account.",
     succeeded: "Your account has been deleted.",

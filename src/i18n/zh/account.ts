@@ -54,7 +54,7 @@ export const account: Translation<"account"> = {
     trips: "你的全部行程",
     history: "你的收听记录",
     access: "通行证和已解锁景区的使用权",
-    noRefund: "应用商店的购买不会退款，商店订阅也不会因此取消。",
+    noRefund: "应用商店的购买不会退款，也无法恢复到新账号。",
     confirm: "永久注销",
     needsSignIn: "请重新登录后再注销账号。",
     succeeded: "账号已注销。",
