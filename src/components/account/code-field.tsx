@@ -37,7 +37,7 @@ export function CodeField({ code, errorMessage, onCodeChange }: Props): ReactNod
         <TextInput
           aria-label={t("account.signInForm.code")}
           value={code}
-          onChangeText={(text) => onCodeChange(extractSignInCode(text))}
+          onChangeText={(text) => onCodeChange(extractSignInCode(text, code))}
           inputMode="numeric"
           autoComplete="one-time-code"
           autoFocus

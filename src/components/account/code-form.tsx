@@ -70,10 +70,10 @@ export function CodeForm({ sentCode, onCodeSent, onChangeEmail, onSignedIn }: Pr
         <ResendCodeButton
           key={resendAtMs}
           resendAtMs={resendAtMs}
-          isPending={codeRequest.isPending}
+          isDisabled={codeRequest.isPending || signIn.isPending}
           onPress={() => codeRequest.mutate(email)}
         />
-        <TextButton label={t("account.signInForm.changeEmail")} onPress={onChangeEmail} />
+        <TextButton label={t("account.signInForm.changeEmail")} isDisabled={signIn.isPending} onPress={onChangeEmail} />
       </View>
     </>
   );

@@ -9,11 +9,11 @@ import { AppText } from "../layout/app-text";
 
 interface Props {
   resendAtMs: number;
-  isPending: boolean;
+  isDisabled: boolean;
   onPress: () => void;
 }
 
-export function ResendCodeButton({ resendAtMs, isPending, onPress }: Props): ReactNode {
+export function ResendCodeButton({ resendAtMs, isDisabled, onPress }: Props): ReactNode {
   const { t } = useTranslation();
   const { clock } = useServices().adapters;
   const [nowMs, setNowMs] = useState(clock.getNowMs);
@@ -30,7 +30,7 @@ export function ResendCodeButton({ resendAtMs, isPending, onPress }: Props): Rea
       </View>
     );
   }
-  return <TextButton label={t("account.signInForm.resend")} isDisabled={isPending} onPress={onPress} />;
+  return <TextButton label={t("account.signInForm.resend")} isDisabled={isDisabled} onPress={onPress} />;
 }
 
 const styles = StyleSheet.create({

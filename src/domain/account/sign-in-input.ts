@@ -12,7 +12,10 @@ export function createEmailSchema(errorMessage: string): z.ZodString {
     .regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, errorMessage);
 }
 
-/** Keeps the digits of typed or pasted text, up to the length of a code. */
-export function extractSignInCode(text: string): string {
-  return text.normalize("NFKC").replace(/\D/g, "").slice(0, SIGN_IN_CODE_LENGTH);
+/** Keeps the first digits of the field's text. A whole code pasted after `previousCode` replaces it. */
+export function extractSignInCode(text: string, previousCode: string): string {
+  const digits = text.normalize("NFKC").replace(/\D/g, "");
+  const appendedDigits = digits.startsWith(previousCode) ? digits.slice(previousCode.length) : "";
+  const codeDigits = appendedDigits.length >= SIGN_IN_CODE_LENGTH ? appendedDigits : digits;
+  return codeDigits.slice(0, SIGN_IN_CODE_LENGTH);
 }

@@ -3,9 +3,18 @@ import { createEmailSchema, extractSignInCode } from "../sign-in-input";
 it.each(["123456", " 123 456\n", "123-456", "１２３４５６", "Your code is 123456. It expires in 10 minutes."])(
   "extracts the code from %j",
   (text) => {
-    expect(extractSignInCode(text)).toBe("123456");
+    expect(extractSignInCode(text, "")).toBe("123456");
   },
 );
+
+it.each([
+  ["98", "98123456", "123456"],
+  ["999999", "999999123 456", "123456"],
+  ["12", "123456", "123456"],
+  ["123456", "1234567", "123456"],
+])("after %j, reads the text %j as %j", (previousCode, text, expectedCode) => {
+  expect(extractSignInCode(text, previousCode)).toBe(expectedCode);
+});
 
 it.each([
   [" Ana@Example.com ", "ana@example.com"],
