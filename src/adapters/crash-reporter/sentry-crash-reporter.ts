@@ -1,6 +1,15 @@
-import { captureException, init, type ErrorEvent } from "@sentry/react-native";
+import { captureException, init, type ErrorEvent, type Exception } from "@sentry/react-native";
 import type { CrashReporter } from "./crash-reporter";
 import { redactText } from "./redact-text";
+
+function redactException(exception: Exception): void {
+  exception.value &&= redactText(exception.value);
+  // The SDK parses a message's later lines as stack frames when they contain a URL or a path.
+  for (const frame of exception.stacktrace?.frames ?? []) {
+    frame.function &&= redactText(frame.function);
+    frame.filename &&= redactText(frame.filename);
+  }
+}
 
 function redactEvent(event: ErrorEvent): ErrorEvent {
   // The SDK merges native breadcrumbs into an event whatever `maxBreadcrumbs` is.
@@ -11,7 +20,7 @@ function redactEvent(event: ErrorEvent): ErrorEvent {
   delete event.user;
 
   event.message &&= redactText(event.message);
-  for (const exception of event.exception?.values ?? []) exception.value &&= redactText(exception.value);
+  for (const exception of event.exception?.values ?? []) redactException(exception);
   return event;
 }
 

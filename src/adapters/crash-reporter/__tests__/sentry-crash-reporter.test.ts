@@ -16,7 +16,8 @@ jest.mock("@sentry/react-native", () => {
 const DSN = "https://key@sentry.waytale.test/1";
 const TOKEN = "eyJhbGciOiJIUzI1NiJ9.eyJzdWIiOiJhbmEifQ.c2lnbmF0dXJl";
 const NEARBY_URL = "https://api.waytale.test/nearby?lat=43.73235&lng=7.41971";
-const FAILURE_MESSAGE = `${NEARBY_URL} failed at 43.73235,7.41971 for josé@example.com with code 493817 and ${TOKEN}`;
+const FAILURE_MESSAGE = `Failed at 43.73235,7.41971 for josé@example.com with code 493817 and ${TOKEN} on ${NEARBY_URL}`;
+const PRIVATE_TEXTS = ["43.73235", "7.41971", "lat=", "example.com", " 493817", TOKEN];
 
 /** Returns the envelope that the SDK hands to its native transport. */
 async function captureEnvelope(error) {
@@ -50,20 +51,23 @@ it("reports a caught error with its message", async () => {
   expect(await captureEnvelope(new Error("Disk full"))).toContain('"value":"Disk full"');
 });
 
-it.each(["43.73235", "7.41971", "lat=", "example.com", " 493817", TOKEN])(
-  "keeps %j out of the event for a failing request",
-  async (privateText) => {
-    const error = await sendFailingRequest();
+it.each(PRIVATE_TEXTS)("keeps %j out of the event for a failing request", async (privateText) => {
+  const error = await sendFailingRequest();
 
-    expect(await captureEnvelope(error)).not.toContain(privateText);
-  },
-);
+  expect(await captureEnvelope(error)).not.toContain(privateText);
+});
+
+it.each(PRIVATE_TEXTS)("keeps %j out of the event for a native module's multi-line error", async (privateText) => {
+  const error = new Error(`Call to function 'start' has been rejected.\n→ Caused by: ${FAILURE_MESSAGE}`);
+
+  expect(await captureEnvelope(error)).not.toContain(privateText);
+});
 
 it("keeps the redacted cause of a failing request", async () => {
   const error = await sendFailingRequest();
 
   expect(await captureEnvelope(error)).toContain(
-    "https://api.waytale.test/nearby?[query] failed at [number],[number] for [email] with code [code] and [token]",
+    "Failed at [number],[number] for [email] with code [code] and [token] on https://api.waytale.test/nearby?[query]",
   );
 });
 
