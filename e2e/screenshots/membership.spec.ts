@@ -70,7 +70,7 @@ test("payment in progress", async ({ page }) => {
   });
   await getUnlockButton(page).click();
 
-  await expect(page.getByText("Completing your purchase…").first()).toBeVisible();
+  await expect(page.getByRole("button", { name: "Completing your purchase…" })).toBeVisible();
   await captureScreen(page, "membership-purchasing");
 });
 

@@ -8,12 +8,14 @@ export interface TouchableProps extends Omit<PressableProps, "role" | "style"> {
 
 /** The base of every control: it requires a role, and shows the pressed and disabled states. */
 export function Touchable({ role, style, disabled, ...pressableProps }: TouchableProps): ReactNode {
+  // A busy control's label reports progress, so it keeps its contrast.
+  const isDimmed = disabled && !pressableProps["aria-busy"];
   return (
     <Pressable
       role={role}
       disabled={disabled}
       {...pressableProps}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [style, pressed && styles.pressed, isDimmed && styles.disabled]}
     />
   );
 }

@@ -11,7 +11,6 @@ import type { PurchaseMutation } from "@/hooks/membership/usePurchase";
 import { useRestore } from "@/hooks/membership/useRestore";
 import { Button } from "../form/button";
 import { Banner } from "../status/banner";
-import { PurchaseProgress } from "./purchase-progress";
 
 interface Props {
   plan: Plan;
@@ -25,8 +24,8 @@ export function PurchaseFooter({ plan, areaName, purchase }: Props): ReactNode {
   const signInAction = useSignInAction();
   const { isMember } = useMembership();
   const { isRestoring, restorePurchases } = useRestore();
-  const hasPendingReceipt = useAtomValue(hasPendingReceiptAtom);
   const isPurchasing = useAtomValue(isPurchasingAtom);
+  const hasPendingReceipt = useAtomValue(hasPendingReceiptAtom) && !isPurchasing;
   const errorMessage = getErrorMessage();
   useAnnouncement(hasPendingReceipt ? t("membership.pending") : errorMessage);
 
@@ -36,6 +35,7 @@ export function PurchaseFooter({ plan, areaName, purchase }: Props): ReactNode {
   }
 
   function getPurchaseLabel(): string {
+    if (isPurchasing) return t("membership.purchasing");
     const values = { planName: plan.name, price: plan.price, currency: plan.currency };
     if (plan.kind === "area" && areaName) return t("membership.unlockArea", { ...values, areaName });
     return t(isMember ? "membership.extendPlan" : "membership.buyPlan", values);
@@ -49,8 +49,6 @@ export function PurchaseFooter({ plan, areaName, purchase }: Props): ReactNode {
       </>
     );
   }
-
-  if (isPurchasing) return <PurchaseProgress />;
 
   if (hasPendingReceipt) {
     return (
@@ -69,7 +67,7 @@ export function PurchaseFooter({ plan, areaName, purchase }: Props): ReactNode {
   return (
     <>
       {errorMessage !== null && <Banner tone="warning" icon="alert-circle-outline" message={errorMessage} />}
-      <Button label={getPurchaseLabel()} onPress={() => purchase.mutate(plan)} />
+      <Button label={getPurchaseLabel()} isLoading={isPurchasing} onPress={() => purchase.mutate(plan)} />
     </>
   );
 }

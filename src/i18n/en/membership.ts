@@ -49,5 +49,6 @@ export const membership = {
   unavailableMessage: "Introductions and free spots are yours to enjoy in the meantime.",
   signInToRestore: "Have a pass? Sign in",
   keepExploring: "Keep exploring",
+  confirming: "Confirming your purchase…",
   needsConnection: "Connect to the internet once so that we can confirm your purchase.",
 } as const;

@@ -50,5 +50,6 @@ export const membership: Translation<"membership"> = {
   unavailableMessage: "景区介绍和免费景点现在就可以听。",
   signInToRestore: "已有通行证？去登录",
   keepExploring: "继续逛逛",
+  confirming: "正在确认你的购买…",
   needsConnection: "请连接一次网络，以便确认你的购买。",
 };

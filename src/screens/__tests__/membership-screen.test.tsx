@@ -106,17 +106,20 @@ describe("opened from a locked spot", () => {
   });
 });
 
-it("asks for a connection instead of opening after more than 7 days offline", async () => {
+it.each([
+  ["offline", /^Connect to the internet once/],
+  ["unresponsive", /^Confirming your purchase/],
+])("with a check overdue and the network %s, says %s instead of opening", async (condition, expectedMessage) => {
   const { adapters, purchases, services } = await createAreaFixture();
   await purchases.purchasePlan("area-unlock", "le-rocher");
   const user = await renderApp(services, "/areas/le-rocher");
   const playButton = await screen.findByRole("button", { name: "Play Spot 4" });
-  await act(() => adapters.network.setCondition("offline"));
+  await act(() => adapters.network.setCondition(condition));
   await act(() => adapters.clock.advanceTime(7 * DAY_MS + 60_000));
 
   await user.press(playButton);
 
-  expect(await screen.findByText(/^Connect to the internet once/)).toBeOnTheScreen();
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
 
 it("offers only membership plans when it is opened without an area", async () => {
