@@ -12,7 +12,7 @@ import { nativeHaptics } from "./haptics/native-haptics";
 import { nativeKeepAwake } from "./keep-awake/native-keep-awake";
 import { createNativeLocation } from "./location/native-location";
 import { nativeNetwork } from "./network/native-network";
-import { nativeNotification } from "./notification/native-notification";
+import { createNativeNotification } from "./notification/native-notification";
 import { nativeScreenReader } from "./screen-reader/native-screen-reader";
 import { nativeShare } from "./share/native-share";
 import { nativeTokenStore } from "./token-store/native-token-store";
@@ -32,7 +32,7 @@ export function createNativeAdapters(apiUrl = readApiUrl()): Adapters {
     keepAwake: nativeKeepAwake,
     location: createNativeLocation(),
     network: nativeNetwork,
-    notification: nativeNotification,
+    notification: createNativeNotification(),
     openSqlConnection: openNativeSqlConnection,
     screenReader: nativeScreenReader,
     share: nativeShare,

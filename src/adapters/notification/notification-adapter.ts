@@ -10,7 +10,7 @@ export interface GuideNotification {
 
 /** The notification of Android's location foreground service. iOS shows its own indicator instead. */
 export interface NotificationAdapter {
-  /** A refusal only hides the notification: the service still runs. */
+  /** Prompts at most once a launch. A refusal only hides the notification: the service still runs. */
   requestPermission: () => Promise<void>;
   /** The first call starts the service, and must be made while the app is in the foreground. */
   showNotification: (notification: GuideNotification) => Promise<void>;

@@ -30,7 +30,7 @@ export default {
   onBackgroundEvent(handler: EventHandler) {
     handlers.background = handler;
   },
-  requestPermission: () => Promise.resolve(),
+  requestPermission: jest.fn(() => Promise.resolve()),
   createChannel: () => Promise.resolve(),
   /** Checks the notification with the library's own validator. */
   async displayNotification(notification: Notification) {

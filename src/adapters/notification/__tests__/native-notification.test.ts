@@ -1,9 +1,10 @@
 import { Platform } from "react-native";
-import { mockNotificationSystem } from "@/test/native-modules/notifee";
-import { nativeNotification } from "../native-notification";
+import notifee, { mockNotificationSystem } from "@/test/native-modules/notifee";
+import { createNativeNotification } from "../native-notification";
 
 jest.mock("@notifee/react-native", () => jest.requireActual("@/test/native-modules/notifee"));
 
+const nativeNotification = createNativeNotification();
 const NOTIFICATION = { title: "Le Rocher", body: "Next: Cathedral", stopLabel: "Stop", channelName: "Auto-play" };
 const LOCATION_SERVICE_TYPE = 8;
 
@@ -29,4 +30,13 @@ it("stops the service when it is hidden", async () => {
   await nativeNotification.hideNotification();
 
   expect(mockNotificationSystem.notification).toBeNull();
+});
+
+it("requests the permission once on Android, and never on iOS", async () => {
+  const notification = createNativeNotification();
+  await notification.requestPermission();
+
+  await notification.requestPermission();
+
+  expect(notifee.requestPermission).toHaveBeenCalledTimes(Platform.select({ android: 1, ios: 0 }));
 });
