@@ -7,13 +7,13 @@ export const EZE = { kind: "custom", name: "Èze village", lat: 43.7298, lng: 7.
 export const CAP_MARTIN = { kind: "custom", name: "Cap Martin", lat: 43.7514, lng: 7.4873 };
 
 export async function fetchAreaStop(areaId: string) {
-  const { name, center, coverUrl } = await fetchFromApi(`/areas/${areaId}`);
-  return { kind: "area", refId: areaId, name, ...center, imageUrl: coverUrl };
+  const { name, center, coverUrl, thumbnailUrl } = await fetchFromApi(`/areas/${areaId}`);
+  return { kind: "area", refId: areaId, name, ...center, imageUrl: coverUrl, thumbnailUrl };
 }
 
 /** Creates a trip through the services, on any screen. `stops` are those of its first day. */
 export async function createTrip(page: Page, stops: object[], details: object = {}): Promise<string> {
-  const defaults = { dayIndex: 0, refId: null, plannedTime: null, note: "", imageUrl: null };
+  const defaults = { dayIndex: 0, refId: null, plannedTime: null, note: "", imageUrl: null, thumbnailUrl: null };
   const input = {
     details: { name: "Spring drive", startDate: "2032-04-10", days: 2, ...details },
     stops: stops.map((stop, order) => ({ ...defaults, id: randomUUID(), order, ...stop })),

@@ -17,6 +17,7 @@ export function buildTripStop(overrides: Partial<TripStop> = {}): TripStop {
     plannedTime: null,
     note: "",
     imageUrl: null,
+    thumbnailUrl: null,
     ...overrides,
   };
 }

@@ -49,35 +49,37 @@ export function PlaceList({ trip, stop, kind }: Props): ReactNode {
   }
 
   return (
-    <FlatList
-      data={places}
-      keyExtractor={(place) => place.id}
-      renderItem={({ item }) => (
-        <PlaceRow place={item} isPlanned={plannedIds.has(item.id)} onAdd={() => addPlace(item)} />
-      )}
-      ListEmptyComponent={
-        <QueryContent query={query} skeleton={<RowListSkeleton />}>
-          {() => (
-            <EmptyState
-              icon="map-search-outline"
-              title={t(`nearby.emptyTitles.${kind}`)}
-              message={t("nearby.emptyMessage")}
-              action={{ label: t("nearby.backToTrip"), onPress: openEditor }}
-            />
-          )}
-        </QueryContent>
-      }
-      ListFooterComponent={
-        <AppText variant="caption" style={styles.credits}>
+    <>
+      <FlatList
+        data={places}
+        keyExtractor={(place) => place.id}
+        renderItem={({ item }) => (
+          <PlaceRow place={item} isPlanned={plannedIds.has(item.id)} onAdd={() => addPlace(item)} />
+        )}
+        ListEmptyComponent={
+          <QueryContent query={query} skeleton={<RowListSkeleton />}>
+            {() => (
+              <EmptyState
+                icon="map-search-outline"
+                title={t(`nearby.emptyTitles.${kind}`)}
+                message={t("nearby.emptyMessage")}
+                action={{ label: t("nearby.backToTrip"), onPress: openEditor }}
+              />
+            )}
+          </QueryContent>
+        }
+        contentContainerStyle={styles.content}
+      />
+      {credits.length > 0 && (
+        <AppText variant="caption" maxFontSizeMultiplier={1.2} style={styles.credits}>
           {credits.join("\n")}
         </AppText>
-      }
-      contentContainerStyle={styles.content}
-    />
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACING.md, padding: SCREEN_PADDING, paddingTop: SPACING.sm },
-  credits: { textAlign: "center" },
+  credits: { padding: SPACING.xs, fontSize: 11, textAlign: "center" },
 });

@@ -54,7 +54,11 @@ export function PlaceRow({ place, isPlanned, onAdd }: Props): ReactNode {
       </View>
       <Divider bold />
       <View style={styles.footer}>
-        {isRecommended && <Badge tone="accent" icon="star" label={t("nearby.recommended")} />}
+        {isRecommended && (
+          <View style={styles.badge}>
+            <Badge tone="accent" icon="star" label={t("nearby.recommended")} />
+          </View>
+        )}
         <View style={styles.action}>
           <InlineButton
             icon={isPlanned ? "check-circle" : "plus-circle"}
@@ -80,5 +84,6 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.md,
     paddingRight: SPACING.sm,
   },
+  badge: { paddingVertical: SPACING.sm },
   action: { marginLeft: "auto" },
 });

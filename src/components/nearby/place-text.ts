@@ -15,11 +15,11 @@ export function formatCuisine(t: TFunction, cuisine: string): string {
     .join(", ");
 }
 
-/** Translates the tokens of an OpenStreetMap `opening_hours` value, and leaves its rules as they are. */
+/** Translates the tokens of an OpenStreetMap `opening_hours` value, and puts each rule on its own line. */
 export function formatOpeningHours(t: TFunction, openingHours: string): string {
   const translations = new Map<string, string>(Object.entries(t("nearby.hours", { returnObjects: true })));
   return openingHours
-    .replace(/24\/7|[A-Za-z]+/g, (token) => translations.get(token) ?? token)
-    .replace(/([,;])\s*/g, "$1 ")
-    .replaceAll("-", "–");
+    .replace(/24\/7|-|[A-Za-z]+/g, (token) => translations.get(token) ?? token)
+    .replace(/,\s*/g, ", ")
+    .replace(/;\s*/g, "\n");
 }

@@ -28,7 +28,9 @@ export function CustomPlacePicker({ trip, dayIndex, onSelect, onCancel }: Props)
   }
 
   function confirmPosition(): void {
-    if (position) onSelect({ ...position, kind: "custom", refId: null, name: t("tripEditor.pinName"), imageUrl: null });
+    if (!position) return;
+    const name = t("tripEditor.pinName");
+    onSelect({ ...position, kind: "custom", refId: null, name, imageUrl: null, thumbnailUrl: null });
   }
 
   return (

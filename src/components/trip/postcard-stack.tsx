@@ -9,9 +9,9 @@ import { MediaImage } from "../layout/media-image";
 
 /** In drawing order. */
 const POSTCARDS = [
-  { image: coastImage, transform: "translate(-66px, 20px) rotate(-10deg) scale(0.9)" },
-  { image: templeImage, transform: "translate(66px, 20px) rotate(10deg) scale(0.9)" },
-  { image: openRoadImage, transform: undefined },
+  { image: coastImage, transform: [{ translateX: -66 }, { translateY: 20 }, { rotate: "-10deg" }, { scale: 0.9 }] },
+  { image: templeImage, transform: [{ translateX: 66 }, { translateY: 20 }, { rotate: "10deg" }, { scale: 0.9 }] },
+  { image: openRoadImage, transform: [] },
 ];
 
 export function PostcardStack(): ReactNode {

@@ -11,6 +11,6 @@ interface Props {
 }
 
 export function StopImage({ stop }: Props): ReactNode {
-  if (stop.imageUrl === null) return <IconCircle icon={STOP_KIND_ICONS[stop.kind]} size={IMAGE_SIZE} />;
-  return <Thumbnail url={stop.imageUrl} size={IMAGE_SIZE} />;
+  if (!stop.thumbnailUrl) return <IconCircle icon={STOP_KIND_ICONS[stop.kind]} size={IMAGE_SIZE} />;
+  return <Thumbnail url={stop.thumbnailUrl} size={IMAGE_SIZE} />;
 }

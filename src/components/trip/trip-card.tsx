@@ -34,7 +34,7 @@ export function TripCard({ trip, today }: Props): ReactNode {
       style={styles.card}
     >
       <Card>
-        <CoverImage url={getTripImage(trip)} style={styles.cover}>
+        <CoverImage url={getTripImage(trip, "imageUrl")} style={styles.cover}>
           <View style={[styles.badgeArea, phase.kind === "past" && styles.pastBadgeArea]}>
             {phase.kind === "upcoming" && phase.daysUntilStart <= MAX_COUNTDOWN_DAYS && (
               <Badge tone="surface" label={t("trips.startsIn", { count: phase.daysUntilStart })} />

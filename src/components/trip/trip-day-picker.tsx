@@ -39,7 +39,7 @@ export function TripDayPicker({ trips, onSelect, onCreatePress }: Props): ReactN
           key={trip.id}
           title={trip.name}
           caption={formatTripDates(t, trip)}
-          leading={<Thumbnail url={getTripImage(trip)} />}
+          leading={<Thumbnail url={getTripImage(trip, "thumbnailUrl")} />}
           hasChevron
           onPress={() => setSelectedTripId(trip.id)}
         />

@@ -1,6 +1,7 @@
 import openRoadImage from "@/assets/images/open-road.jpg";
-import { findCoverUrl, type Trip } from "@/domain/trip/trip";
+import type { Trip } from "@/domain/trip/trip";
 
-export function getTripImage(trip: Trip): string | number {
-  return findCoverUrl(trip) ?? openRoadImage;
+/** The image of the first stop that has one. */
+export function getTripImage(trip: Trip, field: "imageUrl" | "thumbnailUrl"): string | number {
+  return trip.stops.find((stop) => stop[field])?.[field] ?? openRoadImage;
 }

@@ -25,8 +25,8 @@ function replaceDayStops(trip: Trip, dayIndex: number, dayStops: UnorderedStop[]
   return { ...trip, stops: [...earlierStops, ...orderedStops, ...laterStops] };
 }
 
-export function createStop(id: string, { kind, refId, name, lat, lng, imageUrl }: StopPlace): UnorderedStop {
-  return { id, kind, refId, name, lat, lng, imageUrl, plannedTime: null, note: "" };
+export function createStop(id: string, place: StopPlace): UnorderedStop {
+  return { ...place, id, plannedTime: null, note: "" };
 }
 
 /** Extends the trip if the target is after its last day. */

@@ -9,6 +9,7 @@ export interface StopPlace extends Position {
   refId: string | null;
   name: string;
   imageUrl: string | null;
+  thumbnailUrl: string | null;
 }
 
 export interface StopDetails {
@@ -57,10 +58,6 @@ export function listDayIndexes(trip: TripDetails): number[] {
 /** `dayIndex` can come from a link, or refer to a day that has since been removed. */
 export function clampDayIndex(trip: TripDetails, dayIndex = 0): number {
   return Number.isInteger(dayIndex) ? Math.min(Math.max(dayIndex, 0), trip.days - 1) : 0;
-}
-
-export function findCoverUrl(trip: Trip): string | null {
-  return trip.stops.find((stop) => stop.imageUrl !== null)?.imageUrl ?? null;
 }
 
 /** Each area once, in visiting order. */

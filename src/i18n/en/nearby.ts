@@ -23,6 +23,7 @@ export const nearby = {
     PH: "holidays",
     off: "closed",
     closed: "closed",
+    "-": "–",
     "24/7": "Always open",
   },
   /** Keyed by the values of OpenStreetMap's `cuisine` tag. */

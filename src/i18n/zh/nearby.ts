@@ -23,6 +23,7 @@ export const nearby: Translation<"nearby"> = {
     PH: "节假日",
     off: "休息",
     closed: "休息",
+    "-": "至",
     "24/7": "全天营业",
   },
   cuisines: {

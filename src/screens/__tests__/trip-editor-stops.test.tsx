@@ -126,7 +126,7 @@ describe("editing a stop", () => {
   ])("performs the accessibility action %s", async (actionName, expectedNames) => {
     await renderTripEditor([["A", "B", "C"]]);
 
-    await fireEvent(screen.getByText("B"), "accessibilityAction", { nativeEvent: { actionName } });
+    await fireEvent(screen.getByRole("button", { name: "B" }), "accessibilityAction", { nativeEvent: { actionName } });
 
     await waitFor(() => expect(getShownStopNames()).toEqual(expectedNames));
   });

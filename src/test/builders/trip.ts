@@ -21,6 +21,7 @@ export function buildStops(days: StopInput[][]): TripStop[] {
     plannedTime: null,
     note: "",
     imageUrl: null,
+    thumbnailUrl: null,
     ...stop,
   }));
 }

@@ -18,6 +18,7 @@ const tripStopSchema = z
     plannedTime: z.iso.time({ precision: -1 }).nullable().describe("HH:mm, with no time zone."),
     note: z.string().max(200),
     imageUrl: imageUrlSchema.nullable().default(null),
+    thumbnailUrl: imageUrlSchema.nullable().default(null),
   })
   .meta({ id: "TripStop" });
 

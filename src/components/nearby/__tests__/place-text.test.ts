@@ -11,10 +11,10 @@ it.each([
 });
 
 it.each([
-  ["en", "Mo-Fr 12:00-14:00,19:00-22:00; Su off", "Mon–Fri 12:00–14:00, 19:00–22:00; Sun closed"],
+  ["en", "Mo-Fr 12:00-14:00,19:00-22:00; Su off", "Mon–Fri 12:00–14:00, 19:00–22:00\nSun closed"],
   ["en", "24/7", "Always open"],
   ["en", "Mondays only", "Mondays only"],
-  ["zh", "Sa 09:00-17:00", "周六 09:00–17:00"],
+  ["zh", "Sa 09:00-17:00", "周六 09:00至17:00"],
 ])("in %s formats the opening hours %j", (language, openingHours, expectedText) => {
   expect(formatOpeningHours(i18n.getFixedT(language), openingHours)).toBe(expectedText);
 });
