@@ -3,7 +3,7 @@ import path from "node:path";
 import sharp from "sharp";
 import { describe, expect, it } from "vitest";
 import { convertImage } from "../../src/publishing/catalog-import/media/image-conversion.ts";
-import { storeImage } from "../../src/publishing/catalog-import/media/image-store.ts";
+import { storeImage } from "../../src/publishing/catalog-import/media/conversion-cache.ts";
 import { readAudioFile, readVideoFile } from "../../src/publishing/catalog-import/media/recordings.ts";
 import { buildSvg, readFixture, writeDirectory, writeFile } from "./catalog-fixture.ts";
 

@@ -1,11 +1,11 @@
-import type { CatalogStorage } from "../catalog-store/publication.ts";
+import { runPublication, type CatalogStorage } from "../catalog-store/publication.ts";
 import { publishCatalog, type CatalogChanges } from "../catalog-store/publish-catalog.ts";
 import { updateCatalogTiles } from "../routing-tiles/catalog-tiles.ts";
 import type { TileStatus } from "../routing-tiles/tile-builder.ts";
 import { getDefinition } from "./definitions/definition-file.ts";
 import { getFileStem } from "./input/directory.ts";
 import { assertImageDecodes } from "./media/image-conversion.ts";
-import { isImageConverted } from "./media/image-store.ts";
+import { isImageConverted } from "./media/conversion-cache.ts";
 import { ProblemReport } from "./problem-report.ts";
 import { buildCatalogRecords } from "./records/build-catalog-records.ts";
 import { readCatalogSource, type CatalogSource } from "./sources/catalog-source.ts";
@@ -51,10 +51,13 @@ export async function importCatalog(
 
   const records = await buildCatalogRecords(source, dataDirectory, reportProgress);
 
-  reportProgress("Publishing");
-  const changes = await publishCatalog(storage, records);
+  return runPublication(storage, async (publication) => {
+    // The tiles come first, so that no catalog row stays locked while they are built.
+    reportProgress("Updating routing tiles");
+    const tileStatus = await updateCatalogTiles(publication.database, dataDirectory, listTileSources(source));
 
-  reportProgress("Updating routing tiles");
-  const tileStatus = await updateCatalogTiles(database, dataDirectory, listTileSources(source));
-  return { changes, tileStatus, warnings: report.getWarnings() };
+    reportProgress("Publishing");
+    const changes = await publishCatalog(publication, records);
+    return { changes, tileStatus, warnings: report.getWarnings() };
+  });
 }

@@ -21,6 +21,10 @@ export interface Publication extends CatalogStorage {
   affectedRecordingFiles: Set<string>;
 }
 
+function isPublication(storage: CatalogStorage): storage is Publication {
+  return "affectedAreaIds" in storage;
+}
+
 async function acquireLock(connection: Database): Promise<void> {
   const query = sql<{ status: number | null }>`SELECT GET_LOCK(${LOCK_NAME}, ${LOCK_TIMEOUT_SEC}) AS status`;
   const { rows } = await query.execute(connection);
@@ -48,11 +52,15 @@ async function removeUnreferencedFiles(publication: Publication): Promise<void> 
 /**
  * Runs `applyChanges` in one transaction, and never beside another publication. Files are only added until the
  * transaction ends, so the previous catalog keeps serving if the process fails or is killed.
+ * If `storage` is itself a publication, the changes join its transaction.
  */
 export function runPublication<Result>(
-  { database, dataDirectory }: CatalogStorage,
+  storage: CatalogStorage,
   applyChanges: (publication: Publication) => Promise<Result>,
 ): Promise<Result> {
+  if (isPublication(storage)) return applyChanges(storage);
+
+  const { database, dataDirectory } = storage;
   const files = { dataDirectory, affectedAreaIds: new Set<string>(), affectedRecordingFiles: new Set<string>() };
 
   return database.connection().execute(async (connection) => {

@@ -32,8 +32,10 @@ export async function removeArea(
     await publication.database.deleteFrom("areas").where("id", "=", area.id).execute();
     await deleteRecordings(publication, getAreaOwnerId(area.id));
     await releaseMediaReferences(publication.database, getAreaOwnerId(area.id));
+    await updateCatalogTiles(publication.database, dataDirectory, [
+      { id: `areas/${area.id}`, kind: "paths", lines: [] },
+    ]);
     await updateCatalogVersion(publication.database);
   });
-  await updateCatalogTiles(database, dataDirectory, [{ id: `areas/${area.id}`, kind: "paths", lines: [] }]);
   return true;
 }

@@ -75,15 +75,15 @@ async function publishExtracts(
   return { files, tileStatus: await publishCurrentExtracts(storage, extracts) };
 }
 
-/** Publishes the places and routing tiles of all of `filePaths` or of none, then adds the facilities to the areas. */
-export async function importOsm(
+/** Publishes the places, facilities and routing tiles of all of `filePaths`, or of none. */
+export function importOsm(
   storage: CatalogStorage,
   filePaths: string[],
   reportProgress: ProgressReporter = () => undefined,
 ): Promise<OsmImport & { changedAreaCount: number }> {
-  const result = await runPublication(storage, (publication) =>
-    publishExtracts(publication, filePaths, reportProgress),
-  );
-  reportProgress("Adding facilities to areas");
-  return { ...result, changedAreaCount: await republishAreas(storage) };
+  return runPublication(storage, async (publication) => {
+    const result = await publishExtracts(publication, filePaths, reportProgress);
+    reportProgress("Adding facilities to areas");
+    return { ...result, changedAreaCount: await republishAreas(publication) };
+  });
 }

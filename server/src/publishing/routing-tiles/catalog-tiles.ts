@@ -2,7 +2,7 @@ import { hash } from "node:crypto";
 import fs from "node:fs/promises";
 import path from "node:path";
 import type { Database } from "../../database/connection.ts";
-import { runPublication, type CatalogStorage } from "../catalog-store/publication.ts";
+import type { CatalogStorage } from "../catalog-store/publication.ts";
 import type { OsmLine } from "../path-network/path-network.ts";
 import { generateOsmXml } from "./osm-xml.ts";
 import { publishTiles, type TileStatus } from "./tile-builder.ts";
@@ -59,14 +59,12 @@ async function publishStoredLines(storage: CatalogStorage): Promise<TileStatus> 
   return publishTiles(storage, { name: "catalog", contentHashes, writeOsmFile });
 }
 
-/** Adds or replaces `sources` by id, and rebuilds the catalog's tiles if any source has changed. */
-export function updateCatalogTiles(
+/** Adds or replaces `sources` by id, and rebuilds the catalog's tiles if any has changed. Call within a publication. */
+export async function updateCatalogTiles(
   database: Database,
   dataDirectory: string,
   sources: RoutingSource[],
 ): Promise<TileStatus> {
-  return runPublication({ database, dataDirectory }, async (publication) => {
-    await saveSources(publication.database, sources);
-    return publishStoredLines(publication);
-  });
+  await saveSources(database, sources);
+  return publishStoredLines({ database, dataDirectory });
 }

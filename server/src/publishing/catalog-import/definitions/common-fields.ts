@@ -54,6 +54,7 @@ export const noteSchema = createLocalizedTextSchema(1000);
 
 export const idSchema = z
   .string()
+  .normalize("NFKC")
   .trim()
   .toLowerCase()
   .max(MAX_ID_LENGTH, `must have at most ${MAX_ID_LENGTH} characters`)

@@ -10,6 +10,7 @@ const MAX_YAML_ALIAS_COUNT = 100;
 
 const YAML_ERROR_MESSAGES: Partial<Record<ErrorCode, string>> = {
   BLOCK_AS_IMPLICIT_KEY: 'a value that contains ": " must be quoted, and the keys of a mapping must be aligned',
+  MULTILINE_IMPLICIT_KEY: 'expected "key: value", with a space after the colon',
   MULTIPLE_DOCS: 'the file must hold one YAML document; remove the "---" line',
   RESOURCE_EXHAUSTION: "values are nested too deeply",
   TAB_AS_INDENT: "indentation must use spaces, received a tab",

@@ -1,8 +1,9 @@
 import fs from "node:fs/promises";
-import { parseBuffer, type IAudioMetadata, type IFormat } from "music-metadata";
+import { parseBuffer, type IAudioMetadata } from "music-metadata";
 import { computeDigest } from "../../narration/synthesis-note.ts";
 import { CatalogFileError } from "../input/catalog-file-error.ts";
 import { assertFileSize } from "../input/text-file.ts";
+import { assertRemuxable, type RecordingExtension } from "./recording-conversion.ts";
 
 const MAX_AUDIO_SIZE_MB = 100;
 const MAX_VIDEO_SIZE_MB = 500;
@@ -15,39 +16,57 @@ const PLAYABLE_AVC_PROFILES = [66, 77, 100];
 export interface SourceRecording {
   path: string;
   /** Follows the content, which can disagree with the file name. */
-  extension: "m4a" | "mp3" | "mp4";
+  extension: RecordingExtension;
   durationSec: number;
 }
 
-async function readRecording(filePath: string, maxSizeMb: number): Promise<IAudioMetadata & { content: Buffer }> {
+interface ParsedRecording extends IAudioMetadata {
+  content: Buffer;
+}
+
+function createMalformedFileError(filePath: string, cause: unknown): CatalogFileError {
+  return new CatalogFileError(filePath, `is truncated or is not a media file (${(cause as Error).message})`);
+}
+
+async function readRecording(filePath: string, maxSizeMb: number): Promise<ParsedRecording> {
   assertFileSize(filePath, maxSizeMb);
   const content = await fs.readFile(filePath);
   try {
     const metadata = await parseBuffer(content, undefined, { duration: true, skipCovers: true });
     return { ...metadata, content };
   } catch (error) {
-    throw new CatalogFileError(filePath, `is truncated or is not a media file (${(error as Error).message})`);
+    throw createMalformedFileError(filePath, error);
   }
 }
 
-function getDurationSec(filePath: string, format: IFormat): number {
+async function validateRecording(
+  filePath: string,
+  { content, format }: ParsedRecording,
+  extension: RecordingExtension,
+): Promise<SourceRecording> {
   if (!format.duration) throw new CatalogFileError(filePath, "duration must be greater than 0 s");
-  return Math.max(1, Math.round(format.duration));
+  try {
+    await assertRemuxable(content, extension);
+  } catch (error) {
+    throw createMalformedFileError(filePath, error);
+  }
+  return { path: filePath, extension, durationSec: Math.max(1, Math.round(format.duration)) };
 }
 
 export async function readAudioFile(filePath: string): Promise<SourceRecording & { digest: string }> {
-  const { content, format } = await readRecording(filePath, MAX_AUDIO_SIZE_MB);
-  const { codec = "no audio", container = "an unknown container" } = format;
+  const recording = await readRecording(filePath, MAX_AUDIO_SIZE_MB);
+  const { codec = "no audio", container = "an unknown container" } = recording.format;
   const isMp3 = container === "MPEG" && codec.endsWith("Layer 3");
   if (codec !== AAC_CODEC && !isMp3) {
     throw new CatalogFileError(filePath, `audio must be AAC (.m4a) or MP3, received ${codec} in ${container}`);
   }
-  const durationSec = getDurationSec(filePath, format);
-  return { path: filePath, extension: isMp3 ? "mp3" : "m4a", durationSec, digest: computeDigest(content) };
+  const audio = await validateRecording(filePath, recording, isMp3 ? "mp3" : "m4a");
+  return { ...audio, digest: computeDigest(recording.content) };
 }
 
 export async function readVideoFile(filePath: string): Promise<SourceRecording> {
-  const { content, format, tracks } = await readRecording(filePath, MAX_VIDEO_SIZE_MB);
+  const recording = await readRecording(filePath, MAX_VIDEO_SIZE_MB);
+  const { content, format, tracks } = recording;
   const videoTrack = tracks.find((track) => track.video);
   if (videoTrack?.codecId !== "avc1") {
     throw new CatalogFileError(filePath, `video must be H.264 in MP4, received ${videoTrack?.codecName ?? "no video"}`);
@@ -59,5 +78,5 @@ export async function readVideoFile(filePath: string): Promise<SourceRecording> 
   if (format.hasAudio && format.codec !== AAC_CODEC) {
     throw new CatalogFileError(filePath, `audio track must be AAC, received ${format.codec ?? "an unknown codec"}`);
   }
-  return { path: filePath, extension: "mp4", durationSec: getDurationSec(filePath, format) };
+  return validateRecording(filePath, recording, "mp4");
 }

@@ -6,7 +6,7 @@ import type { AreaRecord, RouteRecord, SpotRecord } from "../../catalog-records.
 import { serializePathNetwork, type PathNetwork } from "../../path-network/path-network.ts";
 import type { AreaDefinition } from "../definitions/area-definition.ts";
 import { resolveOptionalText, resolveText } from "../definitions/common-fields.ts";
-import { storeImage } from "../media/image-store.ts";
+import { storeImage } from "../media/conversion-cache.ts";
 import type { AreaSource } from "../sources/content-sources.ts";
 import { buildImageRecord, buildTrackRecord, buildVideoRecord, type MediaContext } from "./media-records.ts";
 

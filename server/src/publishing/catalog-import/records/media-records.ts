@@ -1,11 +1,8 @@
 import assert from "node:assert";
-import { createReadStream } from "node:fs";
 import { localizeText } from "../../../localized-text.ts";
-import { storeMediaFile } from "../../../modules/media/media-store.ts";
 import type { ImageRecord, TrackRecord, VideoRecord } from "../../catalog-records.ts";
 import { resolveText, type TextDefinition } from "../definitions/common-fields.ts";
-import { storeImage } from "../media/image-store.ts";
-import type { SourceRecording } from "../media/recordings.ts";
+import { storeImage, storeRecording } from "../media/conversion-cache.ts";
 import type { MediaSource } from "../sources/media-source.ts";
 import type { SourceNarration } from "../sources/narration-source.ts";
 
@@ -22,10 +19,6 @@ interface TitledItem {
   id: string;
   title: TextDefinition;
   isPreview: boolean;
-}
-
-function storeRecording(recording: SourceRecording, { dataDirectory }: MediaContext): Promise<string> {
-  return storeMediaFile(dataDirectory, createReadStream(recording.path), recording.extension);
 }
 
 function getImagePath(id: string, { media }: MediaContext): string {
@@ -57,7 +50,7 @@ export async function buildTrackRecord(
   const narrations: TrackRecord["narrations"] = {};
   for (const narration of context.media.narrations.filter((candidate) => candidate.id === id)) {
     narrations[narration.language] = {
-      audioFile: await storeRecording(narration.audio, context),
+      audioFile: await storeRecording(context.dataDirectory, narration.audio),
       durationSec: narration.audio.durationSec,
       transcript: narration.text,
       cues: narration.cues,
@@ -77,7 +70,7 @@ export async function buildVideoRecord(
     id,
     title: resolveText(title, context.definition.defaultLanguage),
     isPreview,
-    videoFile: await storeRecording(video, context),
+    videoFile: await storeRecording(context.dataDirectory, video),
     posterFile: await storeImage(context.dataDirectory, getImagePath(id, context), "full"),
     durationSec: video.durationSec,
   };
