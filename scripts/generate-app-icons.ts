@@ -1,8 +1,7 @@
 import { mkdir } from "node:fs/promises";
 import path from "node:path";
 import sharp from "sharp";
-import { LOGO_COLORS } from "@/constants/logo-colors";
-import { LOGO_SHAPE } from "@/constants/logo-shape";
+import { LOGO_COLORS, LOGO_SHAPE } from "@/constants/logo";
 
 const OUTPUT_DIRECTORY = "src/assets/app-icons";
 

@@ -2,7 +2,7 @@ import { execFileSync } from "node:child_process";
 import { existsSync } from "node:fs";
 import path from "node:path";
 import sharp from "sharp";
-import { LOGO_COLORS } from "@/constants/logo-colors";
+import { LOGO_COLORS } from "@/constants/logo";
 import { LINKING } from "@/navigation/linking";
 
 const PROJECT_ROOT = path.join(__dirname, "..", "..");

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import Svg, { Path, Rect } from "react-native-svg";
-import { LOGO_COLORS } from "@/constants/logo-colors";
+import { LOGO_COLORS, LOGO_SHAPE } from "@/constants/logo";
 
 interface Props {
   size: number;
@@ -8,13 +8,13 @@ interface Props {
 
 export function Logo({ size }: Props): ReactNode {
   return (
-    <Svg aria-hidden width={size} height={size} viewBox="0 0 96 96">
-      <Rect width={96} height={96} rx={24} fill={LOGO_COLORS.background} />
-      <Path d="M48 82C34 67 22 55 22 41a26 26 0 0 1 52 0c0 14-12 26-26 41Z" fill={LOGO_COLORS.pin} />
+    <Svg aria-hidden width={size} height={size} viewBox={`0 0 ${LOGO_SHAPE.size} ${LOGO_SHAPE.size}`}>
+      <Rect width={LOGO_SHAPE.size} height={LOGO_SHAPE.size} rx={LOGO_SHAPE.size / 4} fill={LOGO_COLORS.background} />
+      <Path d={LOGO_SHAPE.pinPath} fill={LOGO_COLORS.pin} />
       <Path
-        d="M35 38v6M43.7 29v24M52.3 33v16M61 38v6"
+        d={LOGO_SHAPE.waveformPath}
         stroke={LOGO_COLORS.waveform}
-        strokeWidth={5}
+        strokeWidth={LOGO_SHAPE.waveformStrokeWidth}
         strokeLinecap="round"
       />
     </Svg>

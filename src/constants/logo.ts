@@ -1,3 +1,5 @@
+export const LOGO_COLORS = { background: "#124f5c", pin: "#fbf1df", waveform: "#d9622b" };
+
 /** SVG path data in a square of `size` units. */
 export const LOGO_SHAPE = {
   size: 96,
