@@ -1,13 +1,14 @@
 import { spawn, type ChildProcess, type SpawnOptions } from "node:child_process";
 
 const STOP_SIGNALS = ["SIGINT", "SIGTERM", "SIGHUP"];
+const PARENT_CHECK_INTERVAL_MS = 250;
 
 interface ProcessSupervisor {
   startNodeProcess: (args: string[], options: SpawnOptions) => ChildProcess;
   isStopping: () => boolean;
 }
 
-/** Stops every child when this process gets a stop signal, or when one child exits. */
+/** Stops every child when this process gets a stop signal or loses its parent, or when one child exits. */
 export function createProcessSupervisor(): ProcessSupervisor {
   const children: ChildProcess[] = [];
   let isStopping = false;
@@ -20,6 +21,12 @@ export function createProcessSupervisor(): ProcessSupervisor {
   }
 
   for (const signal of STOP_SIGNALS) process.on(signal, () => stopChildren(0));
+
+  // npm forwards a signal only to the script's shell, which exits without passing it on.
+  const parentProcessId = process.ppid;
+  setInterval(() => {
+    if (process.ppid !== parentProcessId) stopChildren(0);
+  }, PARENT_CHECK_INTERVAL_MS).unref();
 
   return {
     startNodeProcess(args, options) {
