@@ -39,7 +39,9 @@ export type Journey = {
 /** Without a `route`, the walk joins all of the area's spots by straight lines. */
 export function createWalk(area: Area, route: Route | undefined): Journey {
   const spots = route?.spotIds.flatMap((spotId) => area.spots.filter(({ id }) => id === spotId)) ?? area.spots;
-  const samples = samplePath(route?.path ?? spots.map(({ lat, lng }) => ({ lat, lng })));
+  // In a museum only the nearest exhibit triggers, so the visitor must leave the path and stand at each one.
+  const isOnRoutePath = route !== undefined && area.type !== "museum";
+  const samples = samplePath(isOnRoutePath ? route.path : spots.map(({ lat, lng }) => ({ lat, lng })));
 
   const stops: JourneyStop[] = [];
   for (const spot of spots) {

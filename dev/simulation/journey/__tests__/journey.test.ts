@@ -19,6 +19,14 @@ it("visits every spot of an area that has no route", () => {
   expect(listStopDistancesM(createWalk(buildArea(), undefined))).toEqual([0, 100, 200, 300]);
 });
 
+it("goes straight to each exhibit of a museum's route", () => {
+  const route = buildRoute({ spotIds: ["spot-2", "spot-4"] });
+
+  const walk = createWalk(buildArea({ type: "museum" }), route);
+
+  expect(listStopDistancesM(walk)).toEqual([0, 200]);
+});
+
 it("does not move past a stop, however long the step", () => {
   const journey = { ...createWalk(buildArea(), buildRoute()), stops: [{ name: "Gate", distanceM: 120 }] };
 
