@@ -9,5 +9,7 @@ declare namespace NodeJS {
     EXPO_PUBLIC_API_PORT?: string;
     GOOGLE_MAPS_ANDROID_API_KEY?: string;
     GOOGLE_MAPS_IOS_API_KEY?: string;
+    /** The directory in which npm was started. */
+    INIT_CWD?: string;
   }
 }

@@ -41,7 +41,7 @@ function parseOptions(): Options {
 
 async function readInputFile(filePath: string): Promise<Buffer> {
   try {
-    // npm runs a script in the package's root, and gives the caller's directory in INIT_CWD.
+    // npm runs a script in the package's root, whatever the caller's directory is.
     return await readFile(path.resolve(process.env.INIT_CWD ?? ".", filePath));
   } catch (error) {
     throw new CommandError(`${filePath}: cannot read the file (${String((error as NodeJS.ErrnoException).code)})`);
