@@ -4,33 +4,33 @@ import { buildLine, buildPoint, buildRectangle, formatGridPoints } from "../supp
 
 const WEST_PATH = buildLine("-50,500 200,500");
 
-function draftFacilityPoints(features) {
-  return formatGridPoints(draftPark(features).facilities);
+function draftFacilityPoints(kind, features) {
+  return formatGridPoints(draftPark(features).facilities.filter((facility) => facility.kind === kind));
 }
 
 describe("a draft's entrances", () => {
   it("lie where paths cross the boundary", () => {
-    expect(draftFacilityPoints([AVENUE])).toBe("-3,500 1003,500");
+    expect(draftFacilityPoints("entrance", [AVENUE])).toBe("-3,500 1003,500");
   });
 
   it("merge crossings within 30 m", () => {
     const paths = [WEST_PATH, buildLine("-50,529 200,529"), buildLine("-50,469 200,469")];
 
-    expect(draftFacilityPoints(paths)).toBe("-3,500 -3,469");
+    expect(draftFacilityPoints("entrance", paths)).toBe("-3,500 -3,469");
   });
 
   it("prefer a tagged gate to the crossing beside it", () => {
-    expect(draftFacilityPoints([WEST_PATH, buildPoint(10, 500, { barrier: "gate" })])).toBe("10,500");
+    expect(draftFacilityPoints("entrance", [WEST_PATH, buildPoint(10, 500, { barrier: "gate" })])).toBe("10,500");
   });
 
   it("exclude a gate deep inside the area", () => {
-    expect(draftFacilityPoints([WEST_PATH, buildPoint(100, 500, { barrier: "gate" })])).toBe("-3,500");
+    expect(draftFacilityPoints("entrance", [WEST_PATH, buildPoint(100, 500, { barrier: "gate" })])).toBe("-3,500");
   });
 
   it("exclude the door of a building beside the boundary", () => {
     const house = [buildRectangle([10, 505, 30, 525], { building: "yes" }), buildPoint(10, 505, { entrance: "main" })];
 
-    expect(draftFacilityPoints([WEST_PATH, ...house])).toBe("-3,500");
+    expect(draftFacilityPoints("entrance", [WEST_PATH, ...house])).toBe("-3,500");
   });
 
   it("take the name of their gatehouse", () => {
@@ -46,7 +46,7 @@ describe("a draft's other facilities", () => {
   it("include ticket offices up to 100 m outside the boundary", () => {
     const offices = [buildPoint(-99, 500, { shop: "ticket" }), buildPoint(1101, 500, { shop: "ticket" })];
 
-    expect(draftFacilityPoints(offices)).toBe("-99,500");
+    expect(draftFacilityPoints("ticket", offices)).toBe("-99,500");
   });
 
   it("exclude toilets outside the boundary", () => {

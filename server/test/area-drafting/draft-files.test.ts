@@ -6,7 +6,7 @@ import { parse as parseYaml } from "yaml";
 import { formatAreaYaml } from "../../src/publishing/area-drafting/area-yaml.ts";
 import { draftArea } from "../../src/publishing/area-drafting/draft-area.ts";
 import { assertNoDraftFiles, copyDraftFiles } from "../../src/publishing/area-drafting/draft-files.ts";
-import { parseOsmId } from "../../src/publishing/area-drafting/draft-input.ts";
+import { assertBoundaryCovered, parseOsmId } from "../../src/publishing/area-drafting/draft-input.ts";
 import { formatDraftReport } from "../../src/publishing/area-drafting/draft-report.ts";
 import { AVENUE, buildSight, draftPark } from "../support/draft-builders.ts";
 import { buildPoint } from "../support/metric-grid.ts";
@@ -86,6 +86,22 @@ describe("an author's files", () => {
     await copyDraftFiles(await createDirectory({ "images/cover.jpg": "" }), outputDirectory);
 
     expect(await fs.readdir(path.join(outputDirectory, "images"))).toEqual(["cover.png"]);
+  });
+});
+
+describe("assertBoundaryCovered", () => {
+  const boundary = { type: "Polygon", coordinates: JSON.parse("[[[7,45],[8,45],[8,46],[7,46],[7,45]]]") };
+
+  it("rejects an extract that holds only a part of the area", () => {
+    const extractBounds = { swLng: 7.745, swLat: 44, neLng: 9, neLat: 47 };
+
+    expect(() => assertBoundaryCovered(boundary, extractBounds)).toThrow("The extract covers 25% of the boundary");
+  });
+
+  it("accepts a boundary that reaches a little beyond the extract", () => {
+    const extractBounds = { swLng: 7.05, swLat: 44, neLng: 9, neLat: 47 };
+
+    expect(() => assertBoundaryCovered(boundary, extractBounds)).not.toThrow();
   });
 });
 

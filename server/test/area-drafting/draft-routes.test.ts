@@ -59,6 +59,13 @@ describe("a draft's routes", () => {
     expect(listIds(findRoute(draft, "family").spots).sort()).toEqual(expectedSpotIds);
   });
 
+  it("give families a walk rather than one sight at a gate", () => {
+    const trail = buildLine("-50,20 980,20 980,500 20,500 20,980 980,980 1050,980");
+    const sights = [buildSight(5, 20, "Pass"), buildSight(700, 980, "Garden", { leisure: "garden" })];
+
+    expect(listIds(findRoute(draftPark([trail, ...sights]), "family").spots)).toEqual(["garden"]);
+  });
+
   it("give seniors more time for the same spots", () => {
     const draft = draftPark([AVENUE, ...SIGHTS]);
 

@@ -26,7 +26,13 @@ describe("a draft's spots", () => {
     ["a sight outside the boundary", buildSight(-20, 500, "Arch")],
     ["a label for the area itself", buildSight(200, 500, "Test Park")],
   ])("exclude %s", (_, feature) => {
-    expect(draftPark([AVENUE, feature]).spots).toEqual([]);
+    expect(listIds(draftPark([AVENUE, POND, feature]).spots)).toEqual(["pond"]);
+  });
+
+  it("are the area itself, beside a path, when no sight is mapped", () => {
+    const { spots } = draftPark([buildLine("-50,200 500,200 1050,200")]);
+
+    expect([listIds(spots), formatGridPoints(spots)]).toEqual([["test-park"], "500,213"]);
   });
 
   it("move the centre of a large sight to within two thirds of the radius from a path", () => {
@@ -61,6 +67,14 @@ describe("a draft's spots", () => {
     const { spots } = draftPark([AVENUE, buildSight(200, 500, "白塔", tags)]);
 
     expect(spots[0].name).toEqual({ en: "White Pagoda", zh: "白塔", fr: "Dagoba blanc" });
+  });
+
+  it("prefer the simplified Chinese name", () => {
+    const tags = { tourism: "attraction", "name:zh": "博物館", "name:zh-Hans": "博物馆" };
+
+    const { spots } = draftPark([AVENUE, buildSight(200, 500, "Museum", tags)]);
+
+    expect(spots[0].name.zh).toBe("博物馆");
   });
 
   it.each([

@@ -1,7 +1,15 @@
 import { bbox } from "@turf/bbox";
 import { describe, expect, it } from "vitest";
 import { convertOsmFeatures } from "../../src/publishing/map-rendering/osm-map-features.ts";
-import { buildBoundary, buildLine, buildPoint, buildPolygon, buildPosition, buildRing } from "./builders.ts";
+import {
+  buildBoundary,
+  buildLine,
+  buildPoint,
+  buildPolygon,
+  buildPosition,
+  buildRing,
+  renderTestMap,
+} from "./builders.ts";
 
 const INSIDE_RING = buildRing(100, 100, 200, 200);
 const OUTSIDE_RING = buildRing(-200, 100, -100, 200);
@@ -57,7 +65,16 @@ describe("clipping", () => {
   it("cuts a large polygon just beyond the overlay's bounds", () => {
     const [forest] = convertFeatures(buildPolygon({ natural: "wood" }, buildRing(-9000, -9000, 9000, 9000)));
 
-    expect(bbox(forest)).toEqual([9.994828, 59.997415, 10.023159, 60.011579]);
+    expect(bbox(forest)).toEqual([9.994868, 59.997434, 10.023119, 60.01156]);
+  });
+
+  it("shows no shallows along the cut of a lake, even around a small area", async () => {
+    const lake = buildPolygon({ natural: "water" }, buildRing(-9000, -9000, 9000, 9000));
+    const { features } = convertOsmFeatures([lake], buildBoundary(100));
+
+    const map = await renderTestMap({ features, sideM: 100 });
+
+    expect(map.getColor(-24.9, 50)).toEqual(map.getColor(-15, 50));
   });
 
   it("omits a polygon beyond the overlay", () => {

@@ -114,6 +114,15 @@ describe("senior routes", () => {
   });
 });
 
+describe("the draft of an area without mapped sights", () => {
+  it.each([
+    { id: "oceanographic-museum", extractName: "monaco", osmId: "way/23715051" },
+    { id: "japanese-garden", extractName: "monaco", osmId: "way/157719658" },
+  ])("publishes $id without a warning", async (area) => {
+    expect(await publishDraft(area)).toMatchObject({ warnings: [] });
+  });
+});
+
 describe("a draft's boundary", () => {
   it("can come from a GeoJSON file", async () => {
     const boundaryFile = path.join(testApp.dataDirectory, "rock.geojson");
@@ -123,6 +132,12 @@ describe("a draft's boundary", () => {
     const { spots } = await draftArea(getRealExtractPath("monaco"), getOptions("rock", { boundaryFile }));
 
     expect(spots[0].id).toBe("princes-palace-of-monaco");
+  });
+
+  it("must not reach far beyond the extract", async () => {
+    const drafting = draftArea(getRealExtractPath("bristol"), getOptions("ashton-court", { osmId: "way/23352525" }));
+
+    await expect(drafting).rejects.toThrow("The extract covers 13% of the boundary");
   });
 
   it("must be in the extract", async () => {

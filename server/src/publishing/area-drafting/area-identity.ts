@@ -14,6 +14,8 @@ const MIN_SETTLEMENT_DISTANCE_M = 3000;
 
 export interface AreaIdentity {
   id: string;
+  /** A museum is one building. An open-air museum is scenic. */
+  type: "scenic" | "museum";
   name: LocalizedText;
   cityId: string;
   /** Null at sea and in disputed territory. */
@@ -67,6 +69,7 @@ export function inferAreaIdentity(boundary: AreaBoundary, features: OsmFeature[]
   const center = getGeometryPosition(boundary.geometry);
   const name = getOsmNames(boundary.properties) ?? { en: directoryName };
   const id = createSlug(directoryName) ?? createSlug(name.en ?? "") ?? "area";
+  const type = boundary.properties.tourism === "museum" && boundary.properties.building ? "museum" : "scenic";
   const cityId = inferCityId(boundary, features, center) ?? id;
-  return { id, name, cityId, countryCode: findCountryCode([center.lng, center.lat], { level: "territory" }) };
+  return { id, type, name, cityId, countryCode: findCountryCode([center.lng, center.lat], { level: "territory" }) };
 }

@@ -49,7 +49,7 @@ export function formatAreaYaml(draft: AreaDraft): string {
   document.commentBefore = ` Drafted from map data ${MAP_CREDIT}, ODbL 1.0.`;
   document.contents = document.createNode({
     id: draft.id,
-    type: draft.boundary.properties.tourism === "museum" && draft.boundary.properties.building ? "museum" : "scenic",
+    type: draft.type,
     name: draft.name,
     cityId: draft.cityId,
     countryCode: draft.countryCode,

@@ -2,12 +2,19 @@ import fs from "node:fs/promises";
 import os from "node:os";
 import path from "node:path";
 import { OperatorError } from "../../operator-error.ts";
-import { convertOsmFeatures } from "../map-rendering/osm-map-features.ts";
 import { getOverlayBounds } from "../map-rendering/overlay-bounds.ts";
 import { prepareExtract } from "../osm-import/extract-file.ts";
 import { buildAreaDraft, type AreaDraft } from "./area-draft.ts";
 import { assertNoDraftFiles, copyDraftFiles, writeDraftFiles } from "./draft-files.ts";
-import { parseOsmId, readAuthoredBoundary, readFeatures, readOsmBoundary, type AreaBoundary } from "./draft-input.ts";
+import {
+  assertBoundaryCovered,
+  parseOsmId,
+  readAuthoredBoundary,
+  readFeatures,
+  readOsmBoundary,
+  type AreaBoundary,
+} from "./draft-input.ts";
+import { buildMapFeatures } from "./draft-map-features.ts";
 
 export interface DraftOptions {
   /** Exactly one of `osmId` and `boundaryFile` is required. */
@@ -36,8 +43,11 @@ export async function draftArea(
   await using workDirectory = await fs.mkdtempDisposable(path.join(os.tmpdir(), "waytale-draft-"));
 
   reportProgress(`Reading ${extractPath}`);
-  const { filePath } = await prepareExtract(extractPath, workDirectory.path);
+  const { filePath, headerBounds } = await prepareExtract(extractPath, workDirectory.path);
   const boundary = await readBoundary(filePath, options, workDirectory.path);
+  if (headerBounds) assertBoundaryCovered(boundary.geometry, headerBounds);
+
+  reportProgress("Collecting the features around the boundary");
   const features = await readFeatures(filePath, getOverlayBounds(boundary.geometry), workDirectory.path);
 
   reportProgress("Planning spots and routes");
@@ -46,7 +56,7 @@ export async function draftArea(
 
   reportProgress("Rendering the map");
   const draftDirectory = path.join(workDirectory.path, "draft");
-  await writeDraftFiles(draft, convertOsmFeatures(features, boundary.geometry).features, draftDirectory);
+  await writeDraftFiles(draft, buildMapFeatures(draft, features), draftDirectory);
   await copyDraftFiles(draftDirectory, outputDirectory);
   return draft;
 }

@@ -1,10 +1,13 @@
 import fs from "node:fs/promises";
 import path from "node:path";
+import { area as getAreaM2 } from "@turf/area";
 import { bbox as getBox } from "@turf/bbox";
-import type { Feature, Polygon } from "geojson";
+import { bboxClip as clipToBox } from "@turf/bbox-clip";
+import type { BBox, Feature, Polygon } from "geojson";
 import type { Bounds } from "../../geo/bounds.ts";
 import { OperatorError } from "../../operator-error.ts";
 import { readBoundaryFile, readFeatureFile } from "../catalog-import/input/geojson-file.ts";
+import { LINE_TAG_KEYS } from "../map-rendering/osm-feature-kinds.ts";
 import { getLargestPolygon } from "../osm-import/osm-features.ts";
 import { runOsmium, streamOsmFeatures, type OsmFeature } from "../osm-import/osmium.ts";
 import type { OsmTags } from "../path-network/way-rules.ts";
@@ -12,10 +15,8 @@ import { isSettlement } from "./area-identity.ts";
 
 /** Matches `way/1`, `w1`, `Relation 1` and an openstreetmap.org address. */
 const OSM_ID_PATTERN = /^(?:https?:\/\/[^/]+\/)?(w|way|r|relation)[\s/:]*(\d+)(?:[/?#].*)?$/;
-/** `osmium extract` takes seconds and gigabytes even on a small file, which is quicker to read whole. */
-const MIN_CROPPED_FILE_BYTES = 15_000_000;
-/** Takes in the peaks around the area, from which the map gets its mountain scenery. */
-const CROP_MARGIN_DEG = 0.03;
+/** Allows for a boundary that is drawn a little beyond the edge of an extract. */
+const MIN_COVERED_AREA_SHARE = 0.9;
 
 export interface AreaBoundary extends Feature<Polygon, OsmTags> {
   /** The other parts of a multipolygon, since an area has one outline. */
@@ -50,22 +51,29 @@ export async function readAuthoredBoundary(filePath: string): Promise<AreaBounda
   return { type: "Feature", geometry, properties: feature?.properties ?? {}, omittedPartCount: 0 };
 }
 
-async function cropExtract(filePath: string, bounds: Bounds, workDirectory: string): Promise<string> {
-  if ((await fs.stat(filePath)).size < MIN_CROPPED_FILE_BYTES) return filePath;
-
-  const croppedPath = path.join(workDirectory, "cropped.osm.pbf");
-  const southWest = [bounds.swLng, bounds.swLat].map((degrees) => Math.max(-180, degrees - CROP_MARGIN_DEG));
-  const northEast = [bounds.neLng, bounds.neLat].map((degrees) => Math.min(180, degrees + CROP_MARGIN_DEG));
-  const box = [...southWest, ...northEast].map((degrees) => degrees.toFixed(6)).join();
-  await runOsmium("extract", filePath, [`--bbox=${box}`, "--strategy", "smart", "--output", croppedPath]);
-  return croppedPath;
+/** An outline can be complete in an extract that holds few of the paths and sights inside it. */
+export function assertBoundaryCovered(boundary: Polygon, { swLng, swLat, neLng, neLat }: Bounds): void {
+  const extractBox: BBox = [swLng, swLat, neLng, neLat];
+  const coveredShare = getAreaM2(clipToBox(boundary, extractBox)) / getAreaM2(boundary);
+  if (coveredShare >= MIN_COVERED_AREA_SHARE) return;
+  throw new OperatorError(
+    `The extract covers ${Math.floor(coveredShare * 100)}% of the boundary. Use one that contains the boundary's box ` +
+      `${getBox(boundary).join()} (west,south,east,north), received ${extractBox.join()}.`,
+  );
 }
 
-/** Returns the features whose box overlaps `bounds`, and the settlements and peaks beyond it. */
+/**
+ * Returns the features whose box overlaps `bounds`, and the settlements and peaks beyond it. It streams the whole file,
+ * because `osmium extract` allocates about 4 GB of id bitmaps, even for one city.
+ */
 export async function readFeatures(filePath: string, bounds: Bounds, workDirectory: string): Promise<OsmFeature[]> {
+  // Without `linear_tags`, every building would be exported a second time as a line.
+  const configPath = path.join(workDirectory, "export-config.json");
+  await fs.writeFile(configPath, JSON.stringify({ linear_tags: LINE_TAG_KEYS, area_tags: true }));
+
   const features: OsmFeature[] = [];
   const distantFeatures: OsmFeature[] = [];
-  for await (const feature of streamOsmFeatures(await cropExtract(filePath, bounds, workDirectory))) {
+  for await (const feature of streamOsmFeatures(filePath, ["--config", configPath])) {
     const [west, south, east, north] = getBox(feature);
     const isInBounds = west <= bounds.neLng && east >= bounds.swLng && south <= bounds.neLat && north >= bounds.swLat;
     if (isInBounds) features.push(feature);

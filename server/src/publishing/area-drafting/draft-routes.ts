@@ -14,6 +14,8 @@ const MAX_SEED_COUNT = 8;
 /** A walk that must omit more than two thirds of the spots is not a tour of the area. */
 const MIN_SENIOR_SPOT_SHARE = 1 / 3;
 const MAX_TOILET_DISTANCE_M = 50;
+/** A shorter tour is one sight at a gate, which the family score would favor over any walk. */
+const MIN_FAMILY_LENGTH_M = 100;
 /** How many metres of a family's walk one point of prominence is worth. */
 const FAMILY_METERS_PER_POINT = 50;
 const DURATION_STEP_MIN = 5;
@@ -67,9 +69,10 @@ function isPastToilet(tour: Tour, toilets: DraftFacility[]): boolean {
 function planFamilyTour(stops: Stop[], toilets: DraftFacility[]): Tour {
   const clusters = stops.map((center) => sortBy(stops, [(stop) => center.legs.get(stop.spot)?.cost]));
   const tours = clusters.map((cluster) => shortenTour(fillTour(cluster, ROUTE_PROFILES.family)));
-  const toursPastToilet = tours.filter((tour) => isPastToilet(tour, toilets));
+  const longEnoughTours = tours.filter((tour) => getTourLengthM(tour) >= MIN_FAMILY_LENGTH_M);
+  const toursPastToilet = longEnoughTours.filter((tour) => isPastToilet(tour, toilets));
   const getScore = (tour: Tour): number => getTourProminence(tour) - getTourLengthM(tour) / FAMILY_METERS_PER_POINT;
-  return maxBy(toursPastToilet, getScore) ?? maxBy(tours, getScore) ?? [];
+  return maxBy(toursPastToilet, getScore) ?? maxBy(longEnoughTours, getScore) ?? maxBy(tours, getScore) ?? [];
 }
 
 /** A two-way gate is listed as an entrance, so the one at which a route ends gets an exit facility as well. */

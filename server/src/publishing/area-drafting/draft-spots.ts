@@ -1,6 +1,6 @@
 import { area as getAreaM2 } from "@turf/area";
 import { booleanPointInPolygon } from "@turf/boolean-point-in-polygon";
-import { minBy } from "es-toolkit";
+import { minBy, uniqBy } from "es-toolkit";
 import { getDistanceM } from "../../geo/distance.ts";
 import { interpolatePosition, listSegments, projectOntoSegment } from "../../geo/segments.ts";
 import { localizeText, type LocalizedText } from "../../localized-text.ts";
@@ -20,6 +20,8 @@ const MAX_TRIGGER_RADIUS_M = 30;
 const MAX_PATH_OFFSET_M = Math.floor(MIN_TRIGGER_RADIUS_M * TRIGGER_RADIUS_SHARE);
 /** A feature that covers more of the area than this is another outline of the area itself. */
 const MAX_AREA_SHARE = 0.6;
+
+export const AREA_FEATURE_ID = "boundary";
 
 export interface Sight extends Position {
   feature: OsmFeature;
@@ -60,6 +62,17 @@ export function rankSights(features: OsmFeature[], boundary: AreaBoundary): Sigh
   return sights.sort((first, second) => second.prominence - first.prominence);
 }
 
+/** An area needs one spot to be valid. Where no sight is mapped, that is the area itself. */
+export function convertAreaToSight({ geometry, properties }: AreaBoundary, name: LocalizedText): Sight {
+  const feature: OsmFeature = {
+    type: "Feature",
+    id: AREA_FEATURE_ID,
+    geometry: { type: "MultiPolygon", coordinates: [geometry.coordinates] },
+    properties,
+  };
+  return { ...getGeometryPosition(geometry), feature, name, prominence: getProminence(feature) };
+}
+
 export function isInArea(position: Position, boundary: AreaBoundary): boolean {
   return booleanPointInPolygon(convertToCoordinate(position), boundary);
 }
@@ -92,6 +105,21 @@ function getTriggerRadiusM(sight: Sight, sights: Sight[]): number {
   return Math.min(MAX_TRIGGER_RADIUS_M, Math.floor(Math.min(...distancesM) / 2));
 }
 
+function convertToSpots(sights: Sight[], getRadiusM: (sight: Sight) => number): DraftSpot[] {
+  const generateId = createIdGenerator(["intro", "cover"]);
+  return sights.map((sight) => ({
+    ...sight,
+    id: generateId(sight.name.en, sight.feature.id.replace(/\W+/g, "-")),
+    triggerRadiusM: getRadiusM(sight),
+  }));
+}
+
+/** Exhibits keep their positions, and their radii may overlap. */
+export function selectExhibits(sights: Sight[], maxSpotCount: number): DraftSpot[] {
+  const exhibits = uniqBy(sights, (sight) => sight.name.en).slice(0, maxSpotCount);
+  return convertToSpots(exhibits, () => MAX_TRIGGER_RADIUS_M);
+}
+
 export function selectSpots(
   sights: Sight[],
   area: { boundary: AreaBoundary; mainNetwork: PathNetwork },
@@ -107,11 +135,6 @@ export function selectSpots(
     else if (!selectedSights.some((other) => hasConflict(movedSight, other))) selectedSights.push(movedSight);
   }
 
-  const generateId = createIdGenerator(["intro", "cover"]);
-  const spots = selectedSights.map((sight) => ({
-    ...sight,
-    id: generateId(sight.name.en, sight.feature.id.replace(/\W+/g, "-")),
-    triggerRadiusM: getTriggerRadiusM(sight, selectedSights),
-  }));
+  const spots = convertToSpots(selectedSights, (sight) => getTriggerRadiusM(sight, selectedSights));
   return { spots, unreachableSights };
 }

@@ -14,6 +14,8 @@ const CATEGORY_SCORES: [...TagRule, score: number][] = [
   ["historic", /^(castle|palace|fort|temple|church|monastery|archaeological_site|ruins|tower|ship)$/, 4],
   ["building", /^(cathedral|palace|castle|temple|pagoda)$/, 4],
   ["tourism", /^(viewpoint|gallery)$/, 3],
+  ["exhibit", ANY_VALUE, 3],
+  ["attraction", ANY_VALUE, 3],
   ["amenity", /^(place_of_worship|monastery|fountain|theatre|planetarium)$/, 3],
   ["man_made", /^(tower|lighthouse|obelisk|observatory|windmill|ceremonial_gate)$/, 3],
   ["natural", /^(peak|volcano|cave_entrance|arch|geyser|hot_spring|glacier|beach)$/, 3],
@@ -28,6 +30,7 @@ const CATEGORY_SCORES: [...TagRule, score: number][] = [
   ["natural", /^(tree|wood|bare_rock)$/, 1],
   ["leisure", /^(park|nature_reserve|bandstand)$/, 1],
   ["building", ANY_VALUE, PLAIN_BUILDING_SCORE],
+  ["indoor", /^room$/, PLAIN_BUILDING_SCORE],
 ];
 
 /** Evidence that others found the feature notable. Every match counts. */

@@ -45,6 +45,8 @@ const LINE_RULES: TagRule<LineKind>[] = [
   ["cableway", "aerialway", ["cable_car", "gondola", "chair_lift"]],
 ];
 
+export const LINE_TAG_KEYS = [...new Set(["highway", ...LINE_RULES.map(([, key]) => key)])];
+
 const POINT_RULES: TagRule<PointKind>[] = [
   ["tree", "natural", ["tree"]],
   ["peak", "natural", ["peak", "volcano"]],

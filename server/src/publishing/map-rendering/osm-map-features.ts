@@ -9,17 +9,21 @@ import type { TaggedFeature, Tags } from "./map-features.ts";
 import { convertBuildings, type OsmBuilding } from "./osm-buildings.ts";
 import { getLineKind, getPointKind, getPolygonKind } from "./osm-feature-kinds.ts";
 import { getOverlayBounds } from "./overlay-bounds.ts";
+import { createProjection } from "./projection.ts";
 import { isOpenAirPath, isUnderground } from "./way-classes.ts";
 
-/** Features are cut beyond the overlay's edge, where the cut does not show as a shore or a facade. */
-const CLIP_MARGIN_RATIO = 0.025;
+/** Features are cut this many scene units beyond the overlay, where the cut does not show as a shore or a facade. */
+const CLIP_MARGIN_UNITS = 40;
 /** Peaks beyond the overlay are kept, since they tell the renderer that the area lies in a mountain range. */
 const MAX_PEAK_DISTANCE_M = 1500;
 
 function getClipBox(boundary: Polygon): Box {
-  const { swLat, swLng, neLat, neLng } = getOverlayBounds(boundary);
-  const lngMargin = (neLng - swLng) * CLIP_MARGIN_RATIO;
-  const latMargin = (neLat - swLat) * CLIP_MARGIN_RATIO;
+  const bounds = getOverlayBounds(boundary);
+  const { swLat, swLng, neLat, neLng } = bounds;
+  const { widthPx, heightPx, pixelsPerUnit } = createProjection(bounds);
+  const marginPx = CLIP_MARGIN_UNITS * pixelsPerUnit;
+  const lngMargin = ((neLng - swLng) * marginPx) / widthPx;
+  const latMargin = ((neLat - swLat) * marginPx) / heightPx;
   return [swLng - lngMargin, swLat - latMargin, neLng + lngMargin, neLat + latMargin];
 }
 

@@ -23,6 +23,8 @@ export interface Extract {
   /** An absolute path to a file that is sorted and has one version of each object, as osmium and Valhalla require. */
   filePath: string;
   bounds: Bounds;
+  /** The box to which the file was cut, if its header says so. Ways that cross the box reach beyond it. */
+  headerBounds: Bounds | undefined;
 }
 
 /** Returns the path of a copy of the sorted file `filePath` that has only the newest version of each object. */
@@ -37,11 +39,12 @@ export async function prepareExtract(inputPath: string, workDirectory: string): 
   const filePath = path.resolve(inputPath);
   const output = await runOsmium("fileinfo", filePath, ["--extended", "--no-crc", "--json"]);
   const { header, data } = fileInfoSchema.parse(JSON.parse(output));
-  const bounds = header.boxes[0] ?? data.bbox;
+  const [headerBounds] = header.boxes;
+  const bounds = headerBounds ?? data.bbox;
   if (!bounds || data.count.nodes === 0) throw new OperatorError(`${filePath} has no nodes.`);
-  if (data.objects_ordered && !data.multiple_versions) return { filePath, bounds };
+  if (data.objects_ordered && !data.multiple_versions) return { filePath, bounds, headerBounds };
 
   const sortedPath = path.join(workDirectory, `${randomUUID()}.osm.pbf`);
   await runOsmium("sort", filePath, ["--output", sortedPath]);
-  return { filePath: await removeOldVersions(sortedPath, workDirectory), bounds };
+  return { filePath: await removeOldVersions(sortedPath, workDirectory), bounds, headerBounds };
 }

@@ -22,8 +22,9 @@ export function getOsmNames(tags: OsmTags): LocalizedText | null {
 
   const localName = tags.name ?? Object.values(translations)[0];
   if (!localName) return null;
-  const chineseName = translations.zh ?? tags["name:zh-Hans"] ?? (HAN_PATTERN.test(localName) ? localName : undefined);
-  return { en: localName, ...(chineseName && { zh: chineseName }), ...translations };
+  // The app's Chinese is simplified, and `name:zh` is often traditional.
+  const chineseName = tags["name:zh-Hans"] ?? translations.zh ?? (HAN_PATTERN.test(localName) ? localName : undefined);
+  return { en: localName, ...translations, ...(chineseName && { zh: chineseName }) };
 }
 
 export function getLargestPolygon({ coordinates }: MultiPolygon): Polygon {
