@@ -2,10 +2,10 @@ import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { driveSummaryAtom } from "@/atoms/drive-atoms";
 import { currentTrackAtom } from "@/atoms/playback-atoms";
 import { SCREEN_PADDING } from "@/constants/layout";
 import type { DriveDestination } from "@/domain/drive/drive-session";
+import { useDriveOutcomes } from "@/hooks/drive/useDriveOutcomes";
 import { useKeepAwake } from "@/hooks/drive/useKeepAwake";
 import { Screen } from "../layout/screen";
 import { ScrollContent } from "../layout/scroll-content";
@@ -26,9 +26,8 @@ interface Props {
 export function ActiveDrive({ destination }: Props): ReactNode {
   const { t } = useTranslation();
   const currentTrack = useAtomValue(currentTrackAtom);
-  const { playedStories, lockedStories } = useAtomValue(driveSummaryAtom);
+  const { played: playedStories, locked: lockedStories } = useDriveOutcomes();
   const lastStory = playedStories.at(-1);
-  const hasLockedStories = lockedStories.length > 0;
   useKeepAwake();
 
   return (
@@ -41,13 +40,13 @@ export function ActiveDrive({ destination }: Props): ReactNode {
           </>
         ) : (
           <>
-            <SilenceCover hasLockedStories={hasLockedStories} />
+            <SilenceCover />
             {lastStory && <ReplayButton storyTitle={lastStory.title} />}
           </>
         )}
         <LocationBanner />
         <NextStoryCard />
-        {hasLockedStories && (
+        {lockedStories.length > 0 && (
           <Banner icon="lock-outline" message={t("drive.lockedSoFar", { count: lockedStories.length })} />
         )}
         <CategoryTiles />

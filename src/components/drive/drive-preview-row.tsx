@@ -26,7 +26,8 @@ export function DrivePreviewRow({ scope }: Props): ReactNode {
     return <ListRow leading={icon} title={t(`drive.preview.${state}`)} caption={t(`drive.preview.${state}Message`)} />;
   }
   if (stories.length === 0) {
-    return <ListRow leading={icon} title={t("drive.preview.none")} caption={t("drive.preview.noneMessage")} />;
+    const emptyTitle = t(scope.kind === "nearby" ? "drive.preview.none" : "drive.preview.noneOnRoute");
+    return <ListRow leading={icon} title={emptyTitle} caption={t("drive.preview.noneMessage")} />;
   }
 
   const title = t(`drive.preview.${scope.kind}`, { count: stories.length });

@@ -6,7 +6,6 @@ import { locationIssueAtom } from "@/atoms/location-atoms";
 import { SPACING } from "@/constants/layout";
 import { AppText } from "../layout/app-text";
 import { Screen } from "../layout/screen";
-import { SectionHeader } from "../layout/section-header";
 import { TabHeader } from "../layout/tab-header";
 import { LocationBanner } from "../location/location-banner";
 import { OfflineBanner } from "../status/offline-banner";
@@ -35,7 +34,6 @@ export function DriveSetup(): ReactNode {
             </DriveCover>
             <DriveStartForm />
             {locationIssue && <LocationBanner />}
-            <SectionHeader title={t("drive.library")} />
           </View>
         }
       />
@@ -44,5 +42,5 @@ export function DriveSetup(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.md },
+  header: { gap: SPACING.md, paddingBottom: SPACING.md },
 });

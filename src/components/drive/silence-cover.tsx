@@ -10,16 +10,12 @@ import { formatPlaybackTime } from "@/utils/format";
 import { AppText } from "../layout/app-text";
 import { DriveCover } from "./drive-cover";
 
-interface Props {
-  hasLockedStories: boolean;
-}
-
 interface SilenceText {
   title: string;
   message: string;
 }
 
-function getSilenceText(t: TFunction, status: DriveStatus, hasLockedStories: boolean): SilenceText {
+function getSilenceText(t: TFunction, status: DriveStatus): SilenceText {
   switch (status.kind) {
     case "permission-needed":
     case "permission-blocked":
@@ -31,11 +27,6 @@ function getSilenceText(t: TFunction, status: DriveStatus, hasLockedStories: boo
         title: t("drive.silence.cooldown.title"),
         message: t("drive.silence.cooldown.message", { time: formatPlaybackTime(status.remainingSec) }),
       };
-    case "no-stories":
-      return {
-        title: t(hasLockedStories ? "drive.noFreeStories" : "drive.silence.no-stories.title"),
-        message: t("drive.silence.no-stories.message"),
-      };
     case "playing":
     case "paused":
       return { title: t(`player.statuses.${status.kind}`), message: "" };
@@ -45,9 +36,9 @@ function getSilenceText(t: TFunction, status: DriveStatus, hasLockedStories: boo
 }
 
 /** Says why no story is playing. */
-export function SilenceCover({ hasLockedStories }: Props): ReactNode {
+export function SilenceCover(): ReactNode {
   const { t } = useTranslation();
-  const { title, message } = getSilenceText(t, useAtomValue(driveStatusAtom), hasLockedStories);
+  const { title, message } = getSilenceText(t, useAtomValue(driveStatusAtom));
   useAnnouncement(title);
 
   return (

@@ -1,9 +1,10 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { StoryCategory } from "@/constants/story-categories";
+import { useSortPosition } from "@/hooks/area/useSortPosition";
 import { useStoryLibrary } from "@/hooks/drive/useStoryLibrary";
-import { useCurrentPosition } from "@/hooks/location/useCurrentPosition";
 import { PagedList } from "../layout/paged-list";
+import { SectionHeader } from "../layout/section-header";
 import { RowListSkeleton } from "../skeletons/row-list-skeleton";
 import { EmptyState } from "../status/empty-state";
 import { CategoryChips } from "./category-chips";
@@ -17,11 +18,15 @@ interface Props {
 
 export function StoryLibrary({ header, initialCategory }: Props): ReactNode {
   const { t } = useTranslation();
-  const { data: userPosition = null, isPending: isPositionPending } = useCurrentPosition();
+  const { position: userPosition, isLocating } = useSortPosition();
   const [category, setCategory] = useState(initialCategory);
   const [hasAllRegions, setHasAllRegions] = useState(false);
   const position = hasAllRegions ? null : userPosition;
-  const query = useStoryLibrary({ position, category }, !isPositionPending);
+  const query = useStoryLibrary({ position, category }, !isLocating);
+  const regionAction = {
+    label: t(hasAllRegions ? "drive.browseNearby" : "drive.allRegions"),
+    onPress: () => setHasAllRegions(!hasAllRegions),
+  };
 
   return (
     <PagedList
@@ -29,6 +34,7 @@ export function StoryLibrary({ header, initialCategory }: Props): ReactNode {
       header={
         <>
           {header}
+          <SectionHeader title={t("drive.library")} action={userPosition ? regionAction : undefined} />
           <CategoryChips selectedCategory={category} onChange={setCategory} />
         </>
       }

@@ -1,9 +1,11 @@
 import type { Position } from "../geo/position";
 import type { DriveStory } from "./drive-story";
 
+export const ACTIVITY_SAVE_INTERVAL_MS = 60_000;
+
 export interface DriveDestination extends Position {
   name: string;
-  /** The planned route. Without it, the route from the car's position is requested. */
+  /** The planned end of the route. The route from the car to its first position is requested. */
   path?: Position[];
 }
 
@@ -11,13 +13,14 @@ export interface DriveSession {
   id: string;
   startedAtMs: number;
   endedAtMs: number | null;
+  /** When the car last drove, up to `ACTIVITY_SAVE_INTERVAL_MS` early. */
   lastActiveAtMs: number;
   lastStoryEndedAtMs: number | null;
   destination: DriveDestination | null;
 }
 
 /**
- * `missed` was left behind while pending, and triggers again if the car returns.
+ * `missed` was left behind while pending or was reached below driving speed, and can still trigger in its radius.
  * `aborted` failed or was skipped before its audio started, and does not trigger again.
  */
 type StoryState = "pending" | "starting" | "played" | "missed" | "aborted" | "locked";

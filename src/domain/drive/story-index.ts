@@ -4,18 +4,19 @@ import { getDistanceM } from "../geo/distance";
 import type { Position } from "../geo/position";
 import type { DriveStory } from "./drive-story";
 
-const NEARBY_DISTANCE_KM = 30;
 /** Bounds the work for one fix, however dense the stories are. */
-const MAX_NEARBY_COUNT = 100;
+const MAX_NEAREST_COUNT = 100;
 
 export interface StoryIndex {
   /** The stories whose radius contains `position`. */
   findInRange: (position: Position) => DriveStory[];
-  /** Up to 100 stories within 30 km, nearest first. */
-  findNearby: (position: Position) => DriveStory[];
+  /** Up to 100 stories, nearest first. */
+  findNearest: (position: Position, maxDistanceM: number) => DriveStory[];
+  hasStory: (storyId: string) => boolean;
 }
 
 export function createStoryIndex(stories: DriveStory[]): StoryIndex {
+  const storyIds = new Set(stories.map((story) => story.id));
   const tree = new KDBush(stories.length);
   let maxRadiusKm = 0;
   for (const { anchor, radiusM } of stories) {
@@ -33,6 +34,8 @@ export function createStoryIndex(stories: DriveStory[]): StoryIndex {
       const candidates = getStories(around(tree, position.lng, position.lat, Infinity, maxRadiusKm));
       return candidates.filter((story) => getDistanceM(position, story.anchor) <= story.radiusM);
     },
-    findNearby: ({ lat, lng }) => getStories(around(tree, lng, lat, MAX_NEARBY_COUNT, NEARBY_DISTANCE_KM)),
+    findNearest: ({ lat, lng }, maxDistanceM) =>
+      getStories(around(tree, lng, lat, MAX_NEAREST_COUNT, maxDistanceM / 1000)),
+    hasStory: (storyId) => storyIds.has(storyId),
   };
 }

@@ -1,8 +1,11 @@
 import { getDistanceM } from "../geo/distance";
 import type { DriveStory } from "./drive-story";
 import type { Motion } from "./motion";
+import type { StoryIndex } from "./story-index";
 
 const RADIANS_PER_DEGREE = Math.PI / 180;
+
+type Pose = Pick<Motion, "position" | "headingDeg">;
 
 export interface RankedStory {
   story: DriveStory;
@@ -12,7 +15,7 @@ export interface RankedStory {
 }
 
 /** True within 90° of the heading, where the offset to the anchor has a positive component along the heading. */
-export function isStoryAhead({ anchor }: DriveStory, { position, headingDeg }: Motion): boolean {
+export function isStoryAhead({ anchor }: DriveStory, { position, headingDeg }: Pose): boolean {
   if (headingDeg === null) return true;
   const lngOffsetDeg = ((anchor.lng - position.lng + 540) % 360) - 180;
   const eastOffset = lngOffsetDeg * Math.cos(position.lat * RADIANS_PER_DEGREE);
@@ -21,18 +24,18 @@ export function isStoryAhead({ anchor }: DriveStory, { position, headingDeg }: M
   return eastOffset * Math.sin(headingRad) + northOffset * Math.cos(headingRad) >= 0;
 }
 
-/** Stories on the route come first, then those ahead of the heading, then the nearest. */
-export function rankStories(stories: DriveStory[], motion: Motion, routeStoryIds: ReadonlySet<string>): RankedStory[] {
+/** Stories ahead of the heading come first, then those on the route, then the nearest. */
+export function rankStories(stories: DriveStory[], pose: Pose, routeIndex: StoryIndex): RankedStory[] {
   const rankedStories = stories.map((story) => ({
     story,
-    distanceM: getDistanceM(motion.position, story.anchor),
-    isAhead: isStoryAhead(story, motion),
-    isOnRoute: routeStoryIds.has(story.id),
+    distanceM: getDistanceM(pose.position, story.anchor),
+    isAhead: isStoryAhead(story, pose),
+    isOnRoute: routeIndex.hasStory(story.id),
   }));
   return rankedStories.sort(
     (first, second) =>
-      Number(second.isOnRoute) - Number(first.isOnRoute) ||
       Number(second.isAhead) - Number(first.isAhead) ||
+      Number(second.isOnRoute) - Number(first.isOnRoute) ||
       first.distanceM - second.distanceM,
   );
 }

@@ -113,6 +113,23 @@ describe("during a drive", () => {
     expect(screen.getByRole("heading", { name: reason })).toBeOnTheScreen();
   });
 
+  it("says why a story failed", async () => {
+    const { adapters } = await renderDriveAfter(6);
+
+    await act(() => adapters.audio.failSource());
+
+    expect(screen.getByText("We couldn’t play this story.")).toBeOnTheScreen();
+  });
+
+  it("stops counting locked stories once the user is a member", async () => {
+    const { grantMembership } = await renderDriveAfter(6, [LOCKED_STORY]);
+    const lockedCountText = screen.getByText("1 locked story skipped so far");
+
+    await act(() => grantMembership());
+
+    expect(lockedCountText).not.toBeOnTheScreen();
+  });
+
   it("leads to Settings when location is blocked", async () => {
     const adapters = createFakeAdapters();
     adapters.location.setPermissions({ foreground: "blocked" });

@@ -47,6 +47,24 @@ it("offers every region when no story is nearby", async () => {
   expect(await screen.findByText("Castle")).toBeOnTheScreen();
 });
 
+it("returns from every region to the nearby stories", async () => {
+  const { user } = await renderLibrary({ hasNearbyStories: false });
+  await user.press(await screen.findByRole("button", { name: "All regions" }));
+
+  await user.press(await screen.findByRole("button", { name: "Near me" }));
+
+  expect(await screen.findByText("No stories around here")).toBeOnTheScreen();
+});
+
+it("lists every region when no position arrives", async () => {
+  const harness = await createDriveHarness(STORIES);
+  harness.adapters.location.getCurrentFix = () => new Promise(() => undefined);
+
+  await renderApp(harness, "/drive/library/story");
+
+  expect(await screen.findByText("Castle")).toBeOnTheScreen();
+});
+
 it("plays a story manually", async () => {
   const { getPlayedTitles, user } = await renderLibrary();
 

@@ -1,15 +1,12 @@
 import { isOnlineAtom } from "@/atoms/connectivity-atom";
-import { driveStatusAtom, nextStoryAtom, storyRecordsAtom } from "@/atoms/drive-atoms";
+import { currentStoryAtom, driveStatusAtom, nextStoryAtom, storyRecordsAtom } from "@/atoms/drive-atoms";
 import { latestFixAtom, locationIssueAtom } from "@/atoms/location-atoms";
 import { playbackStatusAtom } from "@/atoms/playback-atoms";
-import { getMotion, isDriveFixAccurate, type Motion } from "@/domain/drive/motion";
-import { getDriveStatus } from "@/domain/drive/status";
-import {
-  findStoryChanges,
-  findUpcomingStories,
-  selectStoryToStart,
-  type DriveSnapshot,
-} from "@/domain/drive/story-trigger";
+import { ACTIVITY_SAVE_INTERVAL_MS } from "@/domain/drive/drive-session";
+import { getMotion, isDriveFixAccurate, MAX_PREVIOUS_FIX_COUNT, type Motion } from "@/domain/drive/motion";
+import { getDriveStatus, type NoStoryReason } from "@/domain/drive/status";
+import { findStoryChanges, isDrivingSpeed, selectStoryToStart, type DriveSnapshot } from "@/domain/drive/story-trigger";
+import { findUpcomingStories, hasLockedStoryAhead } from "@/domain/drive/upcoming-stories";
 import type { LocationFix } from "@/domain/location/fix";
 import { i18n } from "@/i18n/i18n";
 import type { GuideSession } from "../guide-session/guide-session";
@@ -20,8 +17,7 @@ import type { DriveSessionStore } from "./drive-session-store";
 import type { DriveStoryService } from "./drive-story-service";
 import { createStoryFeed } from "./story-feed";
 
-const LOOKAHEAD_STORY_COUNT = 5;
-const ACTIVITY_SAVE_INTERVAL_MS = 5 * 60_000;
+const FAILURE_DISPLAY_DURATION_MS = 30_000;
 
 export interface DriveGuideDependencies {
   driveStories: DriveStoryService;
@@ -45,6 +41,8 @@ export function createDriveGuide(
   const feed = createStoryFeed(context, driveStories);
   let previousFixes: LocationFix[] = [];
   let lastMotion: Motion | null = null;
+  let noStoryReason: NoStoryReason | null = "loading";
+  let failureShownAtMs: number | null = null;
 
   function getLastStoryEndedAtMs(): number | null {
     return sessionStore.getActiveSession()?.lastStoryEndedAtMs ?? null;
@@ -55,7 +53,7 @@ export function createDriveGuide(
       motion,
       storyIndex: feed.getStoryIndex(),
       records: store.get(storyRecordsAtom),
-      routeStoryIds: feed.getRouteStoryIds(),
+      routeIndex: feed.getRouteIndex(),
       isStoryAccessible: driveStories.isStoryAccessible,
       isPlaybackBusy: playback.isBusy(),
       lastStoryEndedAtMs: getLastStoryEndedAtMs(),
@@ -76,7 +74,7 @@ export function createDriveGuide(
       fix: store.get(latestFixAtom),
       speedMps: lastMotion?.speedMps ?? 0,
       lastStoryEndedAtMs: getLastStoryEndedAtMs(),
-      hasNextStory: store.get(nextStoryAtom) !== null,
+      noStoryReason,
       isOnline: store.get(isOnlineAtom),
       nowMs: adapters.clock.getNowMs(),
     });
@@ -84,37 +82,61 @@ export function createDriveGuide(
     guideSession.setNotificationText({ title: i18n.t("notification.driveTitle"), body: getNotificationBody() });
   }
 
-  function handleMotion(motion: Motion): void {
-    lastMotion = motion;
+  function triggerStories(motion: Motion): void {
     sessionStore.saveStoryRecords(findStoryChanges(getSnapshot(motion)));
 
     const story = selectStoryToStart(getSnapshot(motion));
-    if (story) {
-      sessionStore.saveStoryRecords([{ story, state: "starting" }]);
-      playback.enqueueItem({ ...toStoryTrack(story), trigger: "drive" });
-    }
+    if (!story) return;
+    sessionStore.saveStoryRecords([{ story, state: "starting" }]);
+    playback.enqueueItem({ ...toStoryTrack(story), trigger: "drive" });
+  }
 
-    const upcomingStories = findUpcomingStories(getSnapshot(motion), LOOKAHEAD_STORY_COUNT);
+  function getNoStoryReason(snapshot: DriveSnapshot): NoStoryReason {
+    if (!feed.hasNearbyResponse()) return "loading";
+    return hasLockedStoryAhead(snapshot) ? "locked" : "no-stories";
+  }
+
+  function updateUpcomingStories(snapshot: DriveSnapshot): void {
+    const upcomingStories = findUpcomingStories(snapshot);
+    noStoryReason = upcomingStories.length === 0 ? getNoStoryReason(snapshot) : null;
     store.set(nextStoryAtom, upcomingStories[0] ?? null);
     feed.prefetchStories(upcomingStories.map((upcoming) => upcoming.story));
   }
 
+  function recordActivity(): void {
+    const nowMs = adapters.clock.getNowMs();
+    const lastActiveAtMs = sessionStore.getActiveSession()?.lastActiveAtMs ?? nowMs;
+    if (nowMs - lastActiveAtMs >= ACTIVITY_SAVE_INTERVAL_MS) sessionStore.updateSession({ lastActiveAtMs: nowMs });
+  }
+
   function handleAccurateFix(fix: LocationFix): void {
-    const motion = getMotion(fix, previousFixes, lastMotion?.headingDeg ?? null);
-    previousFixes = [fix, ...previousFixes.slice(0, 1)];
-    if (motion) handleMotion(motion);
+    const motion = getMotion(fix, previousFixes, lastMotion);
+    previousFixes = [fix, ...previousFixes].slice(0, MAX_PREVIOUS_FIX_COUNT);
+    if (!motion) return;
+
+    lastMotion = motion;
+    if (isDrivingSpeed(motion.speedMps)) recordActivity();
+    triggerStories(motion);
+    updateUpcomingStories(getSnapshot(motion));
+  }
+
+  /** A driver cannot dismiss a failed story, which would hide the status until the next story starts. */
+  function dismissExpiredFailure(): void {
+    if (store.get(playbackStatusAtom) !== "failed" || !store.get(currentStoryAtom)) {
+      failureShownAtMs = null;
+      return;
+    }
+    failureShownAtMs ??= adapters.clock.getNowMs();
+    if (adapters.clock.getNowMs() - failureShownAtMs >= FAILURE_DISPLAY_DURATION_MS) playback.stopPlayback();
   }
 
   return {
     handleFix(fix) {
       const session = sessionStore.getActiveSession();
       if (!session) return;
-      const nowMs = adapters.clock.getNowMs();
-      if (nowMs - session.lastActiveAtMs >= ACTIVITY_SAVE_INTERVAL_MS)
-        sessionStore.updateSession({ lastActiveAtMs: nowMs });
-
       feed.updateStories(fix, session.destination);
       if (isDriveFixAccurate(fix)) handleAccurateFix(fix);
+      dismissExpiredFailure();
       updateStatus();
     },
     updateStatus,

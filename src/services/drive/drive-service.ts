@@ -2,7 +2,7 @@ import uuid from "react-native-uuid";
 import { currentStoryAtom, driveSummaryAtom, nextStoryAtom, storyRecordsAtom } from "@/atoms/drive-atoms";
 import { locationIssueAtom } from "@/atoms/location-atoms";
 import { playbackStatusAtom } from "@/atoms/playback-atoms";
-import { listStoriesInStates, type DriveDestination } from "@/domain/drive/drive-session";
+import { ACTIVITY_SAVE_INTERVAL_MS, listStoriesInStates, type DriveDestination } from "@/domain/drive/drive-session";
 import { STATIONARY_TIMEOUT_MS } from "@/domain/location/movement";
 import type { LocationService } from "../location/location-service";
 import { toStoryTrack } from "../playback/playable-tracks";
@@ -31,12 +31,18 @@ export async function createDriveService(
   const sessionStore = await createDriveSessionStore(context);
   let guide: DriveGuide | null = null;
 
-  function endSession(endedAtMs: number): void {
+  /** The time parked after the last driving is not part of the drive. */
+  function getEndTimeMs(): number {
+    const lastActiveAtMs = sessionStore.getActiveSession()?.lastActiveAtMs ?? Infinity;
+    return Math.min(clock.getNowMs(), lastActiveAtMs + ACTIVITY_SAVE_INTERVAL_MS);
+  }
+
+  function endSession(): void {
     guide?.closeGuide();
     guide = null;
     const unplayedStories = listStoriesInStates(store.get(storyRecordsAtom), ["pending", "starting"]);
     sessionStore.saveStoryRecords(unplayedStories.map((story) => ({ story, state: "missed" })));
-    sessionStore.updateSession({ endedAtMs });
+    sessionStore.updateSession({ endedAtMs: getEndTimeMs() });
     store.set(nextStoryAtom, null);
     driveStories.releaseStories(DRIVE_OWNER_KEY).catch(reportError);
   }
@@ -47,17 +53,21 @@ export async function createDriveService(
       mode: "drive",
       handleFix: guide.handleFix,
       handleTick: guide.updateStatus,
-      handleStop: () => endSession(clock.getNowMs()),
+      handleStop: endSession,
     });
     guide.updateStatus();
   }
 
   function startSession(destination: DriveDestination | null): void {
-    // A paused track would keep every story from starting.
-    if (store.get(playbackStatusAtom) !== "playing") playback.stopPlayback();
+    // A paused track would keep every story from starting, and a failed one would hide the status.
+    const playbackStatus = store.get(playbackStatusAtom);
+    if (playbackStatus === "paused" || playbackStatus === "failed") playback.stopPlayback();
+
     const nowMs = clock.getNowMs();
     const times = { startedAtMs: nowMs, lastActiveAtMs: nowMs, endedAtMs: null, lastStoryEndedAtMs: null };
     sessionStore.replaceSession({ id: uuid.v4(), destination, ...times });
+    const currentStory = store.get(currentStoryAtom);
+    if (currentStory) sessionStore.saveStoryRecords([{ story: currentStory, state: "starting" }]);
     startGuide();
   }
 
@@ -65,7 +75,7 @@ export async function createDriveService(
     const session = sessionStore.getActiveSession();
     if (!session) return;
     if (clock.getNowMs() - session.lastActiveAtMs < STATIONARY_TIMEOUT_MS) startGuide();
-    else endSession(session.lastActiveAtMs);
+    else endSession();
   }
 
   function handlePlaybackEvent(event: PlaybackEvent): void {
@@ -98,7 +108,7 @@ export async function createDriveService(
       if (!guide) return;
       if (store.get(currentStoryAtom)) playback.stopPlayback();
       guideSession.stopSession();
-      endSession(clock.getNowMs());
+      endSession();
     },
     replayLastStory() {
       const story = store.get(driveSummaryAtom).playedStories.at(-1);

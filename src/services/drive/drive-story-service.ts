@@ -106,7 +106,9 @@ export function createDriveStoryService(
     },
     findNearbyStories: ({ lat, lng }) => fetchAllStories({ lat, lng, radiusM: NEARBY_RADIUS_M }),
     async findStoriesToDestination(from, destination) {
-      return fetchStoriesAlongPaths([destination.path ?? (await fetchDrivingPath(from, destination))]);
+      const plannedPath = destination.path ?? [];
+      const approachPath = await fetchDrivingPath(from, plannedPath[0] ?? destination);
+      return fetchStoriesAlongPaths([approachPath, plannedPath]);
     },
     isStoryAccessible,
     async storeStoriesAlongPaths(ownerKey, paths) {

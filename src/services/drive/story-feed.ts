@@ -15,13 +15,32 @@ const REFETCH_DISTANCE_M = 10_000;
 
 interface StoryFeed {
   getStoryIndex: () => StoryIndex;
-  getRouteStoryIds: () => ReadonlySet<string>;
+  getRouteIndex: () => StoryIndex;
+  hasNearbyResponse: () => boolean;
   /** Fetches whatever is out of date for this position, destination and narration language. */
   updateStories: (position: Position, destination: DriveDestination | null) => void;
   /** Downloads the audio of `stories`, so that they play where there is no signal. */
   prefetchStories: (stories: DriveStory[]) => void;
   /** Keeps a late response from being stored after the drive. */
   closeFeed: () => void;
+}
+
+interface StoryQuery {
+  position: Position;
+  destination: DriveDestination | null;
+  language: Language;
+}
+
+function isNearbyQueryStale(lastQuery: StoryQuery | null, query: StoryQuery): boolean {
+  if (lastQuery?.language !== query.language) return true;
+  return getDistanceM(lastQuery.position, query.position) > REFETCH_DISTANCE_M;
+}
+
+/** A route from the car is requested again as the car moves, since the driver can take another road. */
+function isRouteQueryStale(lastQuery: StoryQuery | null, query: StoryQuery): boolean {
+  if (lastQuery?.language !== query.language || lastQuery.destination !== query.destination) return true;
+  const isRoutedFromCar = query.destination !== null && query.destination.path === undefined;
+  return isRoutedFromCar && isNearbyQueryStale(lastQuery, query);
 }
 
 /** The stories that one drive can play: the stored ones, those around the car and those along its route. */
@@ -32,10 +51,10 @@ export function createStoryFeed(context: ServiceContext, driveStories: DriveStor
   const runPrefetchTask = createTaskThrottle(context);
   const prefetchedLanguagesByStoryId = new Map<string, Language>();
   const storyLists: Record<"stored" | "route" | "nearby", DriveStory[]> = { stored: [], route: [], nearby: [] };
-  let nearbyQuery: { position: Position; language: Language } | null = null;
-  let routeQuery: { destination: DriveDestination | null; language: Language } | null = null;
+  let nearbyQuery: StoryQuery | null = null;
+  let routeQuery: StoryQuery | null = null;
   let storyIndex = createStoryIndex([]);
-  let routeStoryIds = new Set<string>();
+  let routeIndex = createStoryIndex([]);
   let isClosed = false;
 
   function setStoryList(source: keyof typeof storyLists, stories: DriveStory[]): void {
@@ -43,38 +62,37 @@ export function createStoryFeed(context: ServiceContext, driveStories: DriveStor
     storyIndex = createStoryIndex(
       deduplicateStories([...storyLists.stored, ...storyLists.route, ...storyLists.nearby]),
     );
-    routeStoryIds = new Set(storyLists.route.map((story) => story.id));
+    routeIndex = createStoryIndex(storyLists.route);
   }
 
-  async function loadNearbyStories(position: Position, language: Language): Promise<void> {
-    setStoryList("nearby", await driveStories.findNearbyStories(position));
-    nearbyQuery = { position, language };
+  async function loadNearbyStories(query: StoryQuery): Promise<void> {
+    setStoryList("nearby", await driveStories.findNearbyStories(query.position));
+    nearbyQuery = query;
     // Stored for a restart of the process where there is no signal.
     if (!isClosed) await driveStories.storeStoryList(DRIVE_OWNER_KEY, storyLists.nearby);
   }
 
-  async function loadRouteStories(
-    from: Position,
-    destination: DriveDestination | null,
-    language: Language,
-  ): Promise<void> {
-    setStoryList("route", destination ? await driveStories.findStoriesToDestination(from, destination) : []);
-    routeQuery = { destination, language };
+  async function loadRouteStories(query: StoryQuery): Promise<void> {
+    const { position, destination } = query;
+    // The previous destination's stories must lose their priority even if the request fails.
+    if (destination !== routeQuery?.destination) {
+      routeQuery = null;
+      setStoryList("route", []);
+    }
+    if (destination) setStoryList("route", await driveStories.findStoriesToDestination(position, destination));
+    routeQuery = query;
   }
 
   driveStories.listStoredStories().then((stories) => setStoryList("stored", stories), reportError);
 
   return {
     getStoryIndex: () => storyIndex,
-    getRouteStoryIds: () => routeStoryIds,
+    getRouteIndex: () => routeIndex,
+    hasNearbyResponse: () => nearbyQuery !== null,
     updateStories(position, destination) {
-      const language = store.get(languageAtom);
-      if (nearbyQuery?.language !== language || getDistanceM(nearbyQuery.position, position) > REFETCH_DISTANCE_M) {
-        runNearbyTask(() => loadNearbyStories(position, language));
-      }
-      if (routeQuery?.language !== language || routeQuery.destination !== destination) {
-        runRouteTask(() => loadRouteStories(position, destination, language));
-      }
+      const query = { position, destination, language: store.get(languageAtom) };
+      if (isNearbyQueryStale(nearbyQuery, query)) runNearbyTask(() => loadNearbyStories(query));
+      if (isRouteQueryStale(routeQuery, query)) runRouteTask(() => loadRouteStories(query));
     },
     prefetchStories(stories) {
       const language = store.get(languageAtom);

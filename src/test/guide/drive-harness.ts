@@ -7,9 +7,9 @@ import { createFakeAdapters } from "../create-fake-adapters";
 import { serveMediaFiles } from "../serve-packages";
 import { createGuideHarness, type FakeAdapters } from "./guide-harness";
 
-const SPEED_60_KMH_MPS = 60 / 3.6;
+export const SPEED_60_KMH_MPS = 60 / 3.6;
 
-function serveRoadStories(network: FakeAdapters["network"], stories: DriveStory[]) {
+export function serveRoadStories(network: FakeAdapters["network"], stories: DriveStory[]) {
   network.addRoute("GET", "/drive-stories", () => ({ stories, nextCursor: null }));
   serveMediaFiles(network);
   for (const { track } of stories) {

@@ -26,3 +26,12 @@ it("splits a long route into sections that share their end points", () => {
 it("encodes nothing for a single point", () => {
   expect(encodeRouteSections([{ lat: 43, lng: 7 }])).toEqual([]);
 });
+
+it.each([
+  { scenario: "splits a route longer than 5,000 km", secondPosition: { lat: 10, lng: 40 }, expectedStartLngs: [0, 40] },
+  { scenario: "omits a segment longer than 5,000 km", secondPosition: { lat: 10, lng: 70 }, expectedStartLngs: [70] },
+])("$scenario", ({ secondPosition, expectedStartLngs }) => {
+  const sections = encodeRouteSections([{ lat: 0, lng: 0 }, secondPosition, { lat: 0, lng: 80 }]);
+
+  expect(sections.map((section) => decode(section)[0][1])).toEqual(expectedStartLngs);
+});

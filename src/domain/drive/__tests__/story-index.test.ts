@@ -42,7 +42,7 @@ it.each([
   const property = fc.property(positionArbitrary, bearingArbitrary, (position, headingDeg) => {
     const story = { ...buildRoadStory("A", 0), anchor: offsetPosition(position, 5000, headingDeg + angleDeg) };
 
-    expect(isStoryAhead(story, { position, headingDeg, speedMps: 20 })).toBe(expectedIsAhead);
+    expect(isStoryAhead(story, { position, headingDeg })).toBe(expectedIsAhead);
   });
 
   fc.assert(property, PROPERTY_OPTIONS);
