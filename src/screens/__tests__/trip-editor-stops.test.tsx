@@ -126,7 +126,9 @@ describe("editing a stop", () => {
   ])("performs the accessibility action %s", async (actionName, expectedNames) => {
     await renderTripEditor([["A", "B", "C"]]);
 
-    await fireEvent(screen.getByRole("button", { name: "B" }), "accessibilityAction", { nativeEvent: { actionName } });
+    await fireEvent(screen.getByRole("button", { name: /B ?Your own place/ }), "accessibilityAction", {
+      nativeEvent: { actionName },
+    });
 
     await waitFor(() => expect(getShownStopNames()).toEqual(expectedNames));
   });

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { driveSessionAtom } from "@/atoms/drive-atoms";
+import { buildErrorResponse } from "@/test/fakes/fake-network";
 import { renderApp } from "@/test/render-app";
 import { createSignedInPhone, createSyncedPhones, createTripPhone, saveTrip } from "@/test/trip/trip-phone";
 import { createTripScreenFixture, renderTripEditor } from "@/test/trip/trip-screen-fixture";
@@ -32,6 +33,17 @@ describe("the list", () => {
     await renderApp(phone, "/trips");
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it("offers sign-in, not a retry, when the token expires during a sync", async () => {
+    const phone = await createSignedInPhone();
+    phone.adapters.network.addRoute("PUT", "/trips/:id", () => buildErrorResponse(401, "unauthorized"));
+    await saveTrip(phone);
+
+    await renderApp(phone, "/trips");
+
+    expect(await screen.findByText("Sign in")).toBeOnTheScreen();
+    expect(screen.queryByText("Try again")).not.toBeOnTheScreen();
   });
 
   it("tells the user that an edit lost to a later one", async () => {

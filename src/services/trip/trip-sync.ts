@@ -68,7 +68,7 @@ export function startTripSync(
       await syncAccount(client);
       store.set(lastSyncResultAtom, "succeeded");
     } catch (error) {
-      // After a sign-out or an expiry there is nothing to retry: the next sign-in syncs.
+      // After a sign-out there is nothing to retry: the next sign-in syncs.
       if (session.getAccountClient()?.userId !== client.userId) return;
       store.set(lastSyncResultAtom, "failed");
       throw error;
