@@ -6,6 +6,8 @@ import { createCuePlayer } from "./cue-player";
 import { createInterruptionWatch } from "./interruption-watch";
 
 const LOCK_SCREEN_OPTIONS = {
+  // Otherwise iOS treats a source that is still loading as live, and hides its duration and seek bar.
+  isLiveStream: false,
   showSeekBackward: true,
   showSeekForward: true,
   seekBackwardIntervalSeconds: 15,
@@ -80,7 +82,7 @@ export function createNativeAudio(
     if (isPlayRequested(source)) await startSource(source);
   }
 
-  function handleStatus({ didJustFinish, error }: AudioStatus): void {
+  function handleStatus({ didJustFinish, duration, error }: AudioStatus): void {
     const source = current;
     if (!source) return;
 
@@ -89,7 +91,9 @@ export function createNativeAudio(
     } else if (source.phase === "loading" && player.isLoaded) {
       prepareSource(source).catch(() => failSource(source));
     } else if (source.phase === "ready") {
-      const event: AudioEvent = didJustFinish ? { type: "finished" } : readProgressEvent(player);
+      // Android also reports a finish, with no duration, for unloading the previous source.
+      const hasFinished = didJustFinish && duration > 0;
+      const event: AudioEvent = hasFinished ? { type: "finished" } : readProgressEvent(player);
       if (event.type === "paused" && source.shouldPlay) interruptionWatch.startWatch();
       source.listener(event);
     }
@@ -105,7 +109,6 @@ export function createNativeAudio(
   function unloadSource(): void {
     if (!current) return;
     current = null;
-    // Without the pause, Android would start the next source by itself, with no audio focus.
     releaseFocus();
     player.replace(null);
   }
@@ -129,6 +132,8 @@ export function createNativeAudio(
   return {
     playSource({ uri, metadata, startPositionSec, hasChime }, listener) {
       unloadSource();
+      // After Play on an idle lock screen or headset, Android would start the source by itself, over the chime.
+      if (Platform.OS === "android") player.pause();
       current = { listener, phase: "loading", startPositionSec, isChimePending: hasChime, shouldPlay: true };
       player.replace({ uri });
       setLockScreen(metadata);
@@ -153,6 +158,8 @@ export function createNativeAudio(
     prepareBackgroundPlayback(metadata) {
       // On Android this starts the media foreground service, which cannot be started from the background.
       if (!isLockScreenActive) setLockScreen(metadata);
+      // Setting Android's mode switches the speakerphone on, so it must not wait for a spot reached during a call.
+      if (Platform.OS === "android") session.activateSession().catch(onError);
       // iOS can refuse a background start to an app that has played nothing in the foreground.
       if (Platform.OS === "ios" && !current) playCue("chime");
     },

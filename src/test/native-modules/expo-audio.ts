@@ -2,6 +2,8 @@ import { Platform } from "react-native";
 
 type StatusListener = (status: object) => void;
 
+const SOURCE_DURATION_SEC = 60;
+
 /** What the operating system knows about the app's audio. */
 export const mockAudioSystem = {
   players: [] as MockAudioPlayer[],
@@ -18,6 +20,7 @@ export const mockAudioSystem = {
 class MockAudioPlayer {
   source: { uri?: string } | number | null = null;
   lockScreen: object | null = null;
+  lockScreenOptions: object | null = null;
   currentTime = 0;
   isLoaded = false;
   playing = false;
@@ -35,7 +38,8 @@ class MockAudioPlayer {
 
   get currentStatus() {
     const { currentTime, isLoaded, playing } = this;
-    return { currentTime, isLoaded, playing, isBuffering: false, didJustFinish: false, error: null };
+    const duration = isLoaded ? SOURCE_DURATION_SEC : 0;
+    return { currentTime, duration, isLoaded, playing, isBuffering: false, didJustFinish: false, error: null };
   }
 
   addListener(_eventName: string, listener: StatusListener) {
@@ -44,6 +48,8 @@ class MockAudioPlayer {
 
   replace(source: MockAudioPlayer["source"]) {
     Object.assign(this, { source, currentTime: 0, isLoaded: false });
+    // ExoPlayer enters its ended state when its media items are cleared.
+    if (source === null && Platform.OS === "android") this.emitStatus({ didJustFinish: true });
     if (source !== null && mockAudioSystem.isLoadingInstant) void Promise.resolve().then(() => this.finishLoading());
   }
 
@@ -68,7 +74,8 @@ class MockAudioPlayer {
     this.playbackRate = rate;
   }
 
-  setActiveForLockScreen(_isActive: boolean, metadata: object) {
+  setActiveForLockScreen(_isActive: boolean, metadata: object, options: object) {
+    this.lockScreenOptions = options;
     this.lockScreen = metadata;
   }
 

@@ -1,81 +1,10 @@
 import { Platform } from "react-native";
-import { mockAppState } from "@/test/native-modules/app-state";
-import { getMockPlayers, mockAudioSystem } from "@/test/native-modules/expo-audio";
-import type { AudioEvent, AudioSource } from "../audio-adapter";
-import { createNativeAudio } from "../native-audio";
-
-jest.mock("expo-audio", () => jest.requireActual("@/test/native-modules/expo-audio"));
-jest.useFakeTimers();
-afterEach(() => jest.clearAllTimers());
-
-const SOURCE = { uri: "file:///a.m4a", metadata: { title: "A" }, startPositionSec: 0, hasChime: false };
-
-function advanceOneSecond() {
-  return jest.advanceTimersByTimeAsync(1000);
-}
-
-function getInterruptionModes() {
-  return mockAudioSystem.modes.map((mode) => mode.interruptionMode);
-}
-
-function createFixture() {
-  const setAppState = mockAppState();
-  const audio = createNativeAudio(jest.fn());
-  const events: AudioEvent[] = [];
-
-  async function playSource(overrides: Partial<AudioSource> = {}, waitMs = 1000) {
-    events.length = 0;
-    audio.playSource({ ...SOURCE, ...overrides }, (event) => events.push(event));
-    await jest.advanceTimersByTimeAsync(waitMs);
-  }
-
-  return { audio, events, playSource, setAppState, ...getMockPlayers() };
-}
-
-describe("the audio mode", () => {
-  it("plays in silent mode and in the background, and pauses other audio", async () => {
-    const { playSource } = createFixture();
-
-    await playSource();
-
-    expect(mockAudioSystem.modes).toEqual([
-      { playsInSilentMode: true, shouldPlayInBackground: true, interruptionMode: "doNotMix" },
-    ]);
-  });
-
-  it("ducks other audio for a background start on iOS, and is set only once on Android", async () => {
-    const { playSource, setAppState } = createFixture();
-    await playSource();
-    setAppState("background");
-
-    await playSource();
-
-    expect(getInterruptionModes()).toEqual(Platform.select({ ios: ["doNotMix", "duckOthers"], android: ["doNotMix"] }));
-  });
-
-  it("mixes with other audio on iOS while nothing is loaded", async () => {
-    const { audio, playSource } = createFixture();
-    await playSource();
-
-    audio.unloadSource();
-    await advanceOneSecond();
-
-    expect(getInterruptionModes().at(-1)).toBe(Platform.select({ ios: "mixWithOthers", android: "doNotMix" }));
-  });
-
-  it("is set again after a video", async () => {
-    const { audio, playSource } = createFixture();
-    await playSource();
-
-    await audio.restoreAudioMode();
-
-    expect(getInterruptionModes()).toEqual(["doNotMix", "doNotMix"]);
-  });
-});
+import { advanceOneSecond, createAudioFixture } from "@/test/native-audio-fixture";
+import { mockAudioSystem } from "@/test/native-modules/expo-audio";
 
 describe("starting a source", () => {
   it("waits for the previous deactivation on iOS, and uses no timer on Android", async () => {
-    const { narrationPlayer, playSource } = createFixture();
+    const { narrationPlayer, playSource } = createAudioFixture();
     await playSource();
 
     await playSource({ uri: "file:///b.m4a" }, 0);
@@ -84,7 +13,7 @@ describe("starting a source", () => {
   });
 
   it("applies the start position, the speed and full volume", async () => {
-    const { audio, narrationPlayer, playSource } = createFixture();
+    const { audio, narrationPlayer, playSource } = createAudioFixture();
     audio.setSpeed(1.5);
     narrationPlayer.volume = 0.5;
 
@@ -94,7 +23,7 @@ describe("starting a source", () => {
   });
 
   it("takes no audio focus until the source has loaded", async () => {
-    const { cuePlayer, playSource } = createFixture();
+    const { cuePlayer, playSource } = createAudioFixture();
     mockAudioSystem.isLoadingInstant = false;
 
     await playSource({ hasChime: true });
@@ -104,15 +33,26 @@ describe("starting a source", () => {
   });
 
   it("plays the chime first", async () => {
-    const { cuePlayer, narrationPlayer, playSource } = createFixture();
+    const { cuePlayer, narrationPlayer, playSource } = createAudioFixture();
 
     await playSource({ hasChime: true });
 
     expect([cuePlayer.playing, narrationPlayer.playing]).toEqual([true, false]);
   });
 
+  if (Platform.OS === "android") {
+    it("waits for the chime after Play was pressed on the idle lock screen", async () => {
+      const { narrationPlayer, playSource } = createAudioFixture();
+      narrationPlayer.play();
+
+      await playSource({ hasChime: true });
+
+      expect(narrationPlayer.playing).toBe(false);
+    });
+  }
+
   it("overlaps the end of the chime, so audio focus is kept", async () => {
-    const { cuePlayer, narrationPlayer, playSource } = createFixture();
+    const { cuePlayer, narrationPlayer, playSource } = createAudioFixture();
     await playSource({ hasChime: true });
 
     cuePlayer.advancePlayback(0.7);
@@ -122,7 +62,7 @@ describe("starting a source", () => {
   });
 
   it("is cancelled by a pause during the chime", async () => {
-    const { audio, cuePlayer, narrationPlayer, playSource } = createFixture();
+    const { audio, cuePlayer, narrationPlayer, playSource } = createAudioFixture();
     await playSource({ hasChime: true });
     cuePlayer.advancePlayback(0.7);
 
@@ -133,7 +73,7 @@ describe("starting a source", () => {
   });
 
   it("fails on iOS, and emits nothing on Android, when the system refuses it", async () => {
-    const { events, playSource } = createFixture();
+    const { events, playSource } = createAudioFixture();
     mockAudioSystem.isFocusRefused = true;
 
     await playSource();
@@ -149,7 +89,7 @@ describe("events", () => {
     [{ type: "finished" }, (player) => player.finishPlayback()],
     [{ type: "failed" }, (player) => player.emitStatus({ error: "Source error" })],
   ])("include %j", async (expectedEvent, changePlayer) => {
-    const { events, narrationPlayer, playSource } = createFixture();
+    const { events, narrationPlayer, playSource } = createAudioFixture();
     await playSource();
 
     changePlayer(narrationPlayer);
@@ -159,7 +99,7 @@ describe("events", () => {
   });
 
   it("of the previous source do not reach the next one", async () => {
-    const { events, narrationPlayer, playSource } = createFixture();
+    const { events, narrationPlayer, playSource } = createAudioFixture();
     await playSource();
     narrationPlayer.advancePlayback(60);
     narrationPlayer.finishPlayback();
@@ -168,10 +108,21 @@ describe("events", () => {
 
     expect(events).toEqual([{ type: "playing", positionSec: 0 }]);
   });
+
+  it("do not finish a source that loads before the previous source's events arrive", async () => {
+    const { events, narrationPlayer, playSource } = createAudioFixture();
+    await playSource();
+
+    const secondPlay = playSource({ uri: "file:///b.m4a" });
+    narrationPlayer.finishLoading();
+    await secondPlay;
+
+    expect(events).not.toContainEqual({ type: "finished" });
+  });
 });
 
 it("resumes a ducking narration after a call on iOS, and leaves that to the system on Android", async () => {
-  const { narrationPlayer, playSource } = createFixture();
+  const { narrationPlayer, playSource } = createAudioFixture();
   await playSource();
   narrationPlayer.volume = 0.5;
   narrationPlayer.pause();
@@ -184,7 +135,7 @@ it("resumes a ducking narration after a call on iOS, and leaves that to the syst
 });
 
 it("stays paused after headphones disconnect", async () => {
-  const { narrationPlayer, playSource } = createFixture();
+  const { narrationPlayer, playSource } = createAudioFixture();
   await playSource();
 
   narrationPlayer.pause();
@@ -194,39 +145,11 @@ it("stays paused after headphones disconnect", async () => {
 });
 
 it("seeks with no tolerance", async () => {
-  const { audio, narrationPlayer, playSource } = createFixture();
+  const { audio, narrationPlayer, playSource } = createAudioFixture();
   await playSource();
   const seekTo = jest.spyOn(narrationPlayer, "seekTo");
 
   audio.seekTo(12);
 
   expect(seekTo).toHaveBeenCalledWith(12, 0, 0);
-});
-
-describe("the lock screen", () => {
-  it("shows each source's title and artwork", async () => {
-    const { narrationPlayer, playSource } = createFixture();
-    await playSource();
-
-    await playSource({ metadata: { title: "B", artworkUrl: "file:///b.jpg" } });
-
-    expect(narrationPlayer.lockScreen).toEqual({ title: "B", artworkUrl: "file:///b.jpg" });
-  });
-
-  it("is activated when background playback is prepared", () => {
-    const { audio, narrationPlayer } = createFixture();
-
-    audio.prepareBackgroundPlayback({ title: "Le Rocher" });
-
-    expect(narrationPlayer.lockScreen).toEqual({ title: "Le Rocher" });
-  });
-
-  it("keeps the playing source's title when background playback is prepared", async () => {
-    const { audio, narrationPlayer, playSource } = createFixture();
-    await playSource();
-
-    audio.prepareBackgroundPlayback({ title: "Le Rocher" });
-
-    expect(narrationPlayer.lockScreen).toEqual({ title: "A" });
-  });
 });
