@@ -11,6 +11,8 @@ const SIGNAL_CHECK_INTERVAL_MS = 5000;
 
 export interface LocationService extends PermissionFlow {
   /** Null without permission or without a fix. Never shows a prompt. */
+  getCurrentFix: () => Promise<LocationFix | null>;
+  /** The coordinates of `getCurrentFix`. */
   getCurrentPosition: () => Promise<Position | null>;
   /** Keeps `latestFixAtom` current in the foreground until the result is called. */
   watchFixes: () => Unsubscribe;
@@ -43,6 +45,14 @@ export async function createLocationService(
       permissionFlow.refreshPermissions().catch(reportError);
   }
 
+  async function getCurrentFix(): Promise<LocationFix | null> {
+    if (!store.get(isLocationAvailableAtom)) return null;
+    const latestFix = store.get(latestFixAtom);
+    if (latestFix && isFixFresh(latestFix, clock.getNowMs())) return latestFix;
+    const reportedFix = await location.getCurrentFix();
+    return reportedFix && normalizeFix(reportedFix);
+  }
+
   const addFixWatch = createSharedWatch(context, () => location.watchFixes(handleFix));
   const addHeadingWatch = createSharedWatch(context, () =>
     location.watchHeading((headingDeg) => store.set(headingDegAtom, Math.round(headingDeg))),
@@ -57,10 +67,9 @@ export async function createLocationService(
 
   return {
     ...permissionFlow,
+    getCurrentFix,
     async getCurrentPosition() {
-      if (!store.get(isLocationAvailableAtom)) return null;
-      const latestFix = store.get(latestFixAtom);
-      const fix = latestFix && isFixFresh(latestFix, clock.getNowMs()) ? latestFix : await location.getCurrentFix();
+      const fix = await getCurrentFix();
       return fix && { lat: fix.lat, lng: fix.lng };
     },
     watchFixes() {

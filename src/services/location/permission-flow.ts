@@ -23,12 +23,21 @@ export async function createPermissionFlow(
   { settings }: { settings: SettingsService },
 ): Promise<PermissionFlow> {
   const { appState, location } = adapters;
-  // Stored, because iOS reports a refused background permission as undetermined again after a relaunch.
   const answerRepository = createDocumentRepository<boolean>(database, "has-answered-location-disclosure");
+  const requestRepository = createDocumentRepository<boolean>(database, "has-requested-background-location");
   let hasAnsweredDisclosure = (await answerRepository.readDocument()) ?? false;
+  const wasRequestedBeforeLaunch = (await requestRepository.readDocument()) ?? false;
 
   async function refreshPermissions(): Promise<void> {
-    store.set(locationPermissionsAtom, await location.getPermissions());
+    const permissions = await location.getPermissions();
+    // After a relaunch iOS reports a refused background permission as undetermined, but shows no second prompt.
+    const isBlocked = wasRequestedBeforeLaunch && permissions.background === "undetermined";
+    store.set(locationPermissionsAtom, isBlocked ? { ...permissions, background: "blocked" } : permissions);
+  }
+
+  async function requestBackgroundPermission(): Promise<void> {
+    await requestRepository.writeDocument(true);
+    await location.requestBackgroundPermission();
   }
 
   function updateDisclosure(): void {
@@ -71,7 +80,7 @@ export async function createPermissionFlow(
       await setDisclosureAnswered(true);
       if (!isAccepted) return;
       if (store.get(locationPermissionsAtom).background === "blocked") await location.openSettings("app");
-      else await location.requestBackgroundPermission();
+      else await requestBackgroundPermission();
       await refreshPermissions();
     },
   };

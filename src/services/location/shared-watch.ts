@@ -5,7 +5,8 @@ import type { ServiceContext } from "../service-context";
 
 /**
  * Shares one native subscription. The returned function adds a user of it, and the subscription runs
- * while it has a user and location is available. It starts only in the foreground.
+ * while it has a user, location is available and the app is in the foreground.
+ * Each foreground gets a new subscription, because iOS silently ends one after a location error.
  */
 export function createSharedWatch(
   { adapters, store, reportError }: ServiceContext,
@@ -17,11 +18,11 @@ export function createSharedWatch(
 
   function syncWatch(): void {
     enqueueTask(async () => {
-      if (users.size === 0 || !store.get(isLocationAvailableAtom)) {
+      if (users.size > 0 && store.get(isLocationAvailableAtom) && adapters.appState.isActive()) {
+        stopWatch ??= await startWatch();
+      } else {
         stopWatch?.();
         stopWatch = null;
-      } else if (adapters.appState.isActive()) {
-        stopWatch ??= await startWatch();
       }
     }).catch(reportError);
   }

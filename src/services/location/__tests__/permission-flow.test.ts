@@ -78,6 +78,18 @@ describe("background permission", () => {
     expect(walk.adapters.location.openedSettingsPages).toEqual(["app"]);
   });
 
+  it("leads to Settings when a refused permission reads as undetermined after a restart", async () => {
+    const { adapters, location } = await openGuideAt(INSIDE_POSITION);
+    adapters.location.setPromptAnswers({ background: "denied" });
+    await location.answerDisclosure(true);
+    const walk = await openGuideAt(INSIDE_POSITION, "undetermined", await createRestartedAdapters(adapters));
+    await walk.location.enableBackgroundLocation();
+
+    await walk.location.answerDisclosure(true);
+
+    expect(walk.adapters.location.openedSettingsPages).toEqual(["app"]);
+  });
+
   it("is not used while the setting is off", async () => {
     const walk = await openGuideAt(INSIDE_POSITION, "granted");
 
@@ -113,6 +125,16 @@ it("starts watching when the user returns from Settings with the permission", as
   await walk.setAppActive(true);
 
   expect(adapters.location.getWatchCount()).toBe(1);
+});
+
+it("ends the watch in the background, and starts a new one in the foreground", async () => {
+  const walk = await createWalkHarness();
+
+  await walk.setAppActive(false);
+  const watchCountInBackground = walk.adapters.location.getWatchCount();
+  await walk.setAppActive(true);
+
+  expect([watchCountInBackground, walk.adapters.location.getWatchCount()]).toEqual([0, 1]);
 });
 
 it("gives no current position without permission", async () => {
