@@ -15,7 +15,7 @@ export async function createGuideServices(
 ): Promise<GuideServices> {
   const location = await createLocationService(context, { settings });
   const playback = await createPlaybackService(context, { catalog, entitlement });
-  const visits = await createVisitService(context, { catalog, playback });
+  const visits = await createVisitService(context, { catalog, location, playback });
   const historyRecorder = await createHistoryRecorder(context, { playback, visits });
   const guideSession = createGuideSession(context, { location, playback });
   const driveStories = createDriveStoryService(context, { downloads, entitlement });

@@ -2,6 +2,7 @@ import { isPointInPolygon } from "geolib";
 import { getDistanceM } from "../geo/distance";
 import { projectOntoPath } from "../geo/polyline";
 import type { Position } from "../geo/position";
+import type { LocationFix } from "../location/fix";
 import type { MapBounds } from "../map/camera";
 
 /** A visitor who queues at a gate is just outside the boundary. */
@@ -16,13 +17,24 @@ export function isNearBounds(position: Position, { swLat, swLng, neLat, neLng }:
   return getDistanceM(position, nearestPosition) <= BOUNDARY_MARGIN_M;
 }
 
-function isNearOutline(position: Position, boundary: Position[]): boolean {
+/** Returns 0 inside `boundary`. */
+function getDistanceOutsideM(position: Position, boundary: Position[]): number {
+  if (isPointInPolygon(position, boundary)) return 0;
   const outline = [...boundary, ...boundary.slice(0, 1)];
-  return projectOntoPath(position, outline).offsetM <= BOUNDARY_MARGIN_M;
+  return projectOntoPath(position, outline).offsetM;
+}
+
+export function isWithinBoundaryMargin(position: Position, boundary: Position[]): boolean {
+  return getDistanceOutsideM(position, boundary) <= BOUNDARY_MARGIN_M;
+}
+
+/** A fix whose error reaches into the area is no evidence of leaving: indoors, most fixes are like that. */
+export function isFixOutsideBoundary(fix: LocationFix, boundary: Position[]): boolean {
+  return fix.accuracyM !== null && getDistanceOutsideM(fix, boundary) > fix.accuracyM;
 }
 
 /** The first of `areas` that contains `position`, otherwise the first whose boundary is within the margin. */
 export function findCurrentArea<Area extends { boundary: Position[] }>(position: Position, areas: Area[]): Area | null {
   const containingArea = areas.find(({ boundary }) => isPointInPolygon(position, boundary));
-  return containingArea ?? areas.find(({ boundary }) => isNearOutline(position, boundary)) ?? null;
+  return containingArea ?? areas.find(({ boundary }) => isWithinBoundaryMargin(position, boundary)) ?? null;
 }

@@ -35,7 +35,10 @@ export const guide = {
     "needs-connection": { message: "Connect to the internet to confirm your pass and hear this story." },
     "no-fix": { title: "Finding your location…", message: "It’s quickest under open sky." },
     "weak-gps": { title: "Weak GPS signal", message: "Until it improves, tap a story to play it." },
-    "outside-area": { title: "Stories start when you arrive", message: "The nearest is {{distance}} away." },
+    "outside-area": {
+      title: "Stories start when you arrive",
+      message: "The nearest is {{distance}} away. Have this screen open when you get there.",
+    },
     off: { title: "Auto-play is off", message: "Stories play only when you tap.", action: "Turn on" },
     stopped: { title: "Auto-play has stopped", message: "Pick up where you left off.", action: "Restart" },
     "drive-active": { title: "Your drive is still running", message: "End it to hear stories here.", action: "Switch" },

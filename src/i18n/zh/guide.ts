@@ -35,7 +35,7 @@ export const guide: Translation<"guide"> = {
     "needs-connection": { message: "请联网确认你的会员权益后收听。" },
     "no-fix": { title: "正在定位…", message: "在开阔处定位更快。" },
     "weak-gps": { title: "GPS 信号较弱", message: "信号恢复后才会自动播放，你也可以手动播放。" },
-    "outside-area": { title: "到达后自动开始讲解", message: "最近的讲解点距你 {{distance}}。" },
+    "outside-area": { title: "到达后自动开始讲解", message: "最近的讲解点距你 {{distance}}。到达时请打开此页面。" },
     off: { title: "自动播放已关闭", message: "讲解只在你点按时播放。", action: "开启" },
     stopped: { title: "自动播放已停止", message: "可以从上次的位置继续。", action: "继续" },
     "drive-active": { title: "自驾讲解还在进行", message: "结束自驾后即可收听这里的讲解。", action: "切换" },

@@ -7,6 +7,7 @@ import { isFixAccurate, measureProximity } from "@/domain/auto-play/proximity";
 import { evaluateSpotTriggers, isManualOverrideActive, type TriggerConditions } from "@/domain/auto-play/spot-trigger";
 import { getAutoPlayStatus, type AutoPlayStatus, type DisabledReason } from "@/domain/auto-play/status";
 import { recordPresence } from "@/domain/auto-play/visit";
+import { isFixOutsideBoundary, isWithinBoundaryMargin } from "@/domain/catalog/area-presence";
 import type { EntitlementService } from "../membership/entitlement-service";
 import { toSpotTrack } from "../playback/playable-tracks";
 import type { PlaybackService } from "../playback/playback-service";
@@ -23,7 +24,10 @@ export interface AreaTrackerDependencies {
 export interface AreaTracker {
   area: Area;
   routeId: string | null;
-  isUserInArea: () => boolean;
+  /** In the area, or as close to it as Home's "You're here" allows. */
+  isUserAtArea: () => boolean;
+  /** False for a fix that is too inaccurate to tell. */
+  isUserOutside: () => boolean;
   updatePresence: () => void;
   triggerSpots: () => void;
   getStatus: (disabledReason: DisabledReason | null) => AutoPlayStatus;
@@ -58,15 +62,23 @@ export function createAreaTracker(
     if (spot) playback.enqueueItem({ ...toSpotTrack(area, spot), trigger: "proximity" });
   }
 
+  function isUserOutside(): boolean {
+    const proximity = store.get(proximityAtom);
+    return proximity !== null && !proximity.isInArea && isFixOutsideBoundary(proximity.fix, area.boundary);
+  }
+
   return {
     area,
     routeId,
-    isUserInArea: () => store.get(proximityAtom)?.isInArea ?? false,
+    isUserAtArea() {
+      const proximity = store.get(proximityAtom);
+      return proximity !== null && (proximity.isInArea || isWithinBoundaryMargin(proximity.fix, area.boundary));
+    },
+    isUserOutside,
     updatePresence() {
       const proximity = store.get(proximityAtom);
       if (!proximity || !visits.hasVisit(area.id)) return;
-      // An inaccurate fix outside the boundary is no evidence of leaving: indoors, most fixes are like that.
-      if (!proximity.isInArea && !isFixAccurate(proximity.fix)) return;
+      if (!proximity.isInArea && !isUserOutside()) return;
       visits.saveVisit(area.id, recordPresence(visits.getVisit(area.id), proximity.isInArea, clock.getNowMs()));
     },
     triggerSpots() {

@@ -16,7 +16,7 @@ import { createWalkGuide, type WalkGuideDependencies } from "./walk-guide";
 export interface AutoPlayService {
   /**
    * Declares that the area's guide is on screen, until the result is called.
-   * Auto-play starts on the first fix in the area, and then outlives the screen.
+   * Auto-play starts on the first fix at the area, and then outlives the screen.
    */
   openArea: (area: Area, routeId: string | null) => Unsubscribe;
   /** Stores the setting. Turning it on also undoes a Stop and, from an area's guide, ends a drive. */
@@ -52,15 +52,17 @@ export async function createAutoPlayService(
     if (visibleTracker) store.set(autoPlayStatusAtom, visibleTracker.getStatus(getDisabledReason()));
   }
 
-  function startIfInArea(tracker: AreaTracker): void {
+  function startIfAtArea(tracker: AreaTracker): void {
     visits.removeEndedVisits();
     tracker.updatePresence();
     const canStart = getDisabledReason() === null && store.get(locationIssueAtom) === null;
-    if (canStart && tracker.isUserInArea()) walkGuide.startGuide(tracker);
+    // In the background only a running walk can move to another area. A walk that has just ended stays ended.
+    const hasLocationUpdates = adapters.appState.isActive() || walkGuide.getRunningAreaId() !== null;
+    if (canStart && hasLocationUpdates && tracker.isUserAtArea()) walkGuide.startGuide(tracker);
   }
 
   location.subscribeToFixes(() => {
-    if (visibleTracker && visibleTracker.area.id !== walkGuide.getRunningAreaId()) startIfInArea(visibleTracker);
+    if (visibleTracker && visibleTracker.area.id !== walkGuide.getRunningAreaId()) startIfAtArea(visibleTracker);
     updateStatus();
   });
   store.sub(settingsAtom, () => {

@@ -16,9 +16,12 @@ export function getNotificationBody(status: AutoPlayStatus): string {
       return i18n.t("notification.outsideArea");
     case "no-fix":
     case "weak-gps":
+      return i18n.t("notification.waitingForGps");
     case "approximate":
     case "location-off":
-      return i18n.t("notification.waitingForGps");
+      return i18n.t(`location.issues.${status.kind}.message`);
+    case "needs-connection":
+      return i18n.t("guide.status.needs-connection.message");
     default:
       return i18n.t("notification.walking");
   }

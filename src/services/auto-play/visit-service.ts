@@ -1,5 +1,5 @@
 import uuid from "react-native-uuid";
-import { currentTrackAtom } from "@/atoms/playback-atoms";
+import { currentTrackAtom, queueAtom } from "@/atoms/playback-atoms";
 import { languageAtom } from "@/atoms/settings-atom";
 import { visitsAtom } from "@/atoms/visit-atoms";
 import { createDocumentRepository } from "@/db/document-repository";
@@ -7,11 +7,14 @@ import {
   createVisit,
   hasVisitEnded,
   isSpotConsumed,
+  recordPresence,
   setSpotState,
   type SpotState,
   type Visit,
 } from "@/domain/auto-play/visit";
+import { isFixOutsideBoundary } from "@/domain/catalog/area-presence";
 import type { CatalogService } from "../catalog/catalog-service";
+import type { LocationService } from "../location/location-service";
 import type { PlaybackEvent } from "../playback/playback-events";
 import type { PlaybackService } from "../playback/playback-service";
 import type { ServiceContext } from "../service-context";
@@ -23,6 +26,7 @@ export interface VisitService {
   saveVisit: (areaId: string, visit: Visit) => void;
   removeEndedVisits: () => void;
   removeAllVisits: () => void;
+  /** A spot that is marked as played also leaves the queue. */
   setSpotPlayed: (areaId: string, spotId: string, isPlayed: boolean) => void;
   /** Replaces the visit with an empty one, and stops the area's narration. */
   clearVisit: (areaId: string) => void;
@@ -38,7 +42,7 @@ function getSpotState(event: PlaybackEvent): SpotState | null {
 
 export async function createVisitService(
   { adapters: { appState, clock }, database, store, reportError }: ServiceContext,
-  { catalog, playback }: { catalog: CatalogService; playback: PlaybackService },
+  { catalog, location, playback }: { catalog: CatalogService; location: LocationService; playback: PlaybackService },
 ): Promise<VisitService> {
   const repository = createDocumentRepository<Record<string, Visit>>(database, "visits");
 
@@ -63,8 +67,27 @@ export async function createVisitService(
     return visit && !hasVisitEnded(visit, clock.getNowMs()) ? visit : createVisit(uuid.v4(), clock.getNowMs());
   }
 
+  /** Lets a visit end when its spots are only previewed from elsewhere, so that they still play on arrival. */
+  async function verifyPresence(areaId: string): Promise<void> {
+    const fix = await location.getCurrentFix();
+    if (!fix) return;
+    const { boundary } = await catalog.getArea(areaId, store.get(languageAtom));
+    if (!isFixOutsideBoundary(fix, boundary)) return;
+    saveVisit(areaId, recordPresence(getVisit(areaId), false, clock.getNowMs()));
+  }
+
   function saveSpotState(areaId: string, spotId: string, state: SpotState | undefined): void {
-    saveVisit(areaId, setSpotState(getVisit(areaId), spotId, state, clock.getNowMs()));
+    const visit = getVisit(areaId);
+    const wasUserPresent = visit === store.get(visitsAtom)[areaId] && visit.outsideSinceMs === null;
+    saveVisit(areaId, setSpotState(visit, spotId, state, clock.getNowMs()));
+    if (!wasUserPresent) verifyPresence(areaId).catch(reportError);
+  }
+
+  function removeQueuedSpot(areaId: string, spotId: string): void {
+    for (const { areaId: itemAreaId, subject, track } of store.get(queueAtom)) {
+      const isMatch = itemAreaId === areaId && subject.kind === "spot" && subject.spotId === spotId;
+      if (isMatch) playback.removeFromQueue(track.id);
+    }
   }
 
   async function markTrackPlayed(areaId: string, trackId: string): Promise<void> {
@@ -94,7 +117,10 @@ export async function createVisitService(
     saveVisit,
     removeEndedVisits,
     removeAllVisits: () => saveVisits({}),
-    setSpotPlayed: (areaId, spotId, isPlayed) => saveSpotState(areaId, spotId, isPlayed ? "played" : undefined),
+    setSpotPlayed(areaId, spotId, isPlayed) {
+      saveSpotState(areaId, spotId, isPlayed ? "played" : undefined);
+      if (isPlayed) removeQueuedSpot(areaId, spotId);
+    },
     clearVisit(areaId) {
       if (store.get(currentTrackAtom)?.areaId === areaId) playback.stopPlayback();
       saveVisit(areaId, createVisit(uuid.v4(), clock.getNowMs()));

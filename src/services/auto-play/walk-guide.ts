@@ -29,6 +29,8 @@ export async function createWalkGuide(
   const { catalog, guideSession, visits } = dependencies;
   const repository = createDocumentRepository<ResumableVisit | null>(database, "resumable-visit");
   let runningTracker: AreaTracker | null = null;
+  /** The area that the running one replaced, such as the old town around a museum. */
+  let suspendedTracker: AreaTracker | null = null;
 
   function setRunningTracker(tracker: AreaTracker | null): void {
     runningTracker = tracker;
@@ -47,7 +49,15 @@ export async function createWalkGuide(
     setRunningTracker(null);
   }
 
+  /** Does nothing unless the user is at the suspended area and its visit is still in progress. */
+  function resumeSuspendedArea(): void {
+    if (!suspendedTracker?.isUserAtArea() || !visits.hasVisit(suspendedTracker.area.id)) return;
+    setRunningTracker(suspendedTracker);
+    suspendedTracker = null;
+  }
+
   function stopIfVisitEnded(): void {
+    if (runningTracker && !visits.hasVisit(runningTracker.area.id)) resumeSuspendedArea();
     const resumableVisit = store.get(resumableVisitAtom);
     if (resumableVisit && !visits.hasVisit(resumableVisit.areaId)) stopGuide();
   }
@@ -61,6 +71,8 @@ export async function createWalkGuide(
   function handleFix(): void {
     visits.removeEndedVisits();
     runningTracker?.updatePresence();
+    suspendedTracker?.updatePresence();
+    if (runningTracker?.isUserOutside() && !runningTracker.isUserAtArea()) resumeSuspendedArea();
     runningTracker?.triggerSpots();
     updateNotification();
   }
@@ -94,7 +106,9 @@ export async function createWalkGuide(
       visits.saveVisit(tracker.area.id, visits.getVisit(tracker.area.id));
       setRunningTracker(tracker);
       if (!previousTracker) guideSession.startSession({ mode: "walk", handleFix, handleTick, handleStop });
-      if (previousTracker?.area.id !== tracker.area.id) handleFix();
+      if (previousTracker?.area.id === tracker.area.id) return;
+      suspendedTracker = previousTracker;
+      handleFix();
     },
     stopGuide,
   };

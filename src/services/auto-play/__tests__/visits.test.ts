@@ -48,6 +48,32 @@ it("does not trigger a spot that is marked as played", async () => {
   expect(walk.getPlayedTitles()).toEqual([]);
 });
 
+it("removes a spot from the queue when it is marked as played", async () => {
+  const walk = await createWalkHarness();
+  walk.playback.playInOrder([1, 2, 3].map(walk.getSpotTrack));
+
+  walk.visits.setSpotPlayed("le-rocher", "spot-2", true);
+
+  expect(walk.getQueuedTitles()).toEqual(["Spot 3"]);
+});
+
+it.each([
+  ["outside the area", OUTSIDE_POSITION, ["Spot 1", "Spot 1"]],
+  ["inside the area", INSIDE_POSITION, ["Spot 1"]],
+])("applies the visit's end to a spot played by hand %s with no guide open", async (_, position, expectedTitles) => {
+  const walk = await createWalkHarness();
+  walk.closeArea();
+  await walk.sendFix(position);
+  await walk.playSpot(1);
+  await walk.advanceSeconds(60);
+  await walk.advanceSeconds(30 * 60);
+
+  walk.autoPlay.openArea(walk.area, null);
+  await walk.walkToSpots(1);
+
+  expect(walk.getPlayedTitles()).toEqual(expectedTitles);
+});
+
 it("unmarks a spot without triggering it where the user stands", async () => {
   const walk = await createVisitWithPlayedSpot();
 
@@ -91,13 +117,22 @@ describe("leaving the area", () => {
     expect(walk.getSpotStates()).toEqual({ "spot-1": "played" });
   });
 
-  it("is not inferred from an inaccurate fix", async () => {
+  it("is not inferred from a fix whose error reaches into the area", async () => {
     const walk = await createVisitWithPlayedSpot();
 
     await walk.sendFix(OUTSIDE_POSITION, { accuracyM: 3000 });
     await walk.advanceSeconds(31 * 60);
 
     expect(walk.getSpotStates()).toEqual({ "spot-1": "played" });
+  });
+
+  it("is inferred from a fix 2 km outside with an accuracy of 100 m", async () => {
+    const walk = await createVisitWithPlayedSpot();
+
+    await walk.sendFix(OUTSIDE_POSITION, { accuracyM: 100 });
+    await walk.advanceSeconds(31 * 60);
+
+    expect(walk.getSpotStates()).toEqual({});
   });
 
   it("for 30 minutes stops location updates", async () => {

@@ -127,6 +127,18 @@ describe("the notification", () => {
     expect(walk.adapters.notification.getNotification()).toMatchObject({ title: "Le Rocher", body: "Next: Spot 2" });
   });
 
+  it("says that location has been switched off", async () => {
+    const walk = await startWalk();
+    walk.adapters.location.setPermissions({ areServicesEnabled: false });
+
+    await walk.advanceSeconds(10);
+    await walk.advanceSeconds(1);
+
+    expect(walk.adapters.notification.getNotification()).toMatchObject({
+      body: "Stories can’t start while the phone’s location is off.",
+    });
+  });
+
   it("follows a change of language", async () => {
     const walk = await startWalk();
     const chineseArea = buildArea({ name: "摩纳哥岩", spots: [buildSpot({ name: "亲王宫" })] });
