@@ -1,8 +1,24 @@
-import { callbackify, promisify } from "node:util";
+import { callbackify } from "node:util";
 import type { MysqlPool, MysqlPoolConnection } from "kysely";
 import type { Pool, PoolConnection, ResultSetHeader } from "mysql2";
-import pTimeout from "p-timeout";
 import { QUERY_TIMEOUT_ERROR_CODE } from "./errors.ts";
+
+function waitForConnection(pool: Pool, timeoutMs: number): Promise<PoolConnection> {
+  return new Promise((resolve, reject) => {
+    let isTimedOut = false;
+    const timer = setTimeout(() => {
+      isTimedOut = true;
+      reject(new DOMException(`No pooled connection was available within ${timeoutMs} ms`, "TimeoutError"));
+    }, timeoutMs);
+
+    pool.getConnection((error, connection) => {
+      clearTimeout(timer);
+      if (error) reject(error);
+      else if (isTimedOut) connection.release();
+      else resolve(connection);
+    });
+  });
+}
 
 function applyQueryTimeout(connection: PoolConnection, timeoutMs: number): MysqlPoolConnection {
   return {
@@ -22,17 +38,8 @@ function applyQueryTimeout(connection: PoolConnection, timeoutMs: number): Mysql
 
 /** Limits the wait for a connection, and each query, to `timeoutMs`. The result cannot stream rows. */
 export function applyPoolTimeouts(pool: Pool, timeoutMs: number): MysqlPool {
-  const getConnection = promisify(pool.getConnection.bind(pool));
-
   async function acquireConnection(): Promise<MysqlPoolConnection> {
-    const pendingConnection = getConnection();
-    try {
-      return applyQueryTimeout(await pTimeout(pendingConnection, { milliseconds: timeoutMs }), timeoutMs);
-    } catch (error) {
-      // The pool cannot cancel a queued request, so a connection that arrives after the timeout is released.
-      pendingConnection.then((connection) => connection.release()).catch(() => undefined);
-      throw error;
-    }
+    return applyQueryTimeout(await waitForConnection(pool, timeoutMs), timeoutMs);
   }
 
   return { getConnection: callbackify(acquireConnection), end: (callback) => pool.end(callback) };

@@ -36,6 +36,8 @@ describe("GET /search", () => {
     ["an extra word", "the forbidden city", "forbidden-city"],
     ["a missing space", "forbiddencity", "forbidden-city"],
     ["a missing letter", "forbiden", "forbidden-city"],
+    ["a misspelling and a missing space", "forbidencity", "forbidden-city"],
+    ["two incorrect letters", "forbitten", "forbidden-city"],
     ["transposed letters", "frobidden", "forbidden-city"],
     ["another language without accents", "musee oceanographique", "oceanographic"],
     ["a missing apostrophe", "princes", "palace"],

@@ -1,9 +1,12 @@
 import type { App } from "../../app-types.ts";
 import type { Database } from "../../database/connection.ts";
+import { createPlaceFinder } from "./place-finder.ts";
 import { nearbyPlacesSchema, nearbyQuerySchema } from "./schemas.ts";
 import { listNearbyPlaces } from "./service.ts";
 
 export function registerNearbyRoutes(app: App, database: Database): void {
+  const findPlaces = createPlaceFinder(database);
+
   app.get(
     "/nearby",
     {
@@ -14,6 +17,6 @@ export function registerNearbyRoutes(app: App, database: Database): void {
         response: { 200: nearbyPlacesSchema },
       },
     },
-    async ({ query }) => ({ places: await listNearbyPlaces(database, query) }),
+    async ({ query }) => ({ places: await listNearbyPlaces(findPlaces, query) }),
   );
 }

@@ -1,12 +1,10 @@
-import type { Database } from "../../database/connection.ts";
 import { getDistanceM } from "../../geo/distance.ts";
 import { localizeText, parseLocalizedText } from "../../localized-text.ts";
 import { tokenizeText } from "../search/tokenizer.ts";
-import { findNearestPlaces, type PlaceRow } from "./repository.ts";
+import type { PlaceFinder } from "./place-finder.ts";
+import type { PlaceRow } from "./repository.ts";
 import type { NearbyQuery, Place } from "./schemas.ts";
 
-/** The search widens in steps, because a wide box holds thousands of places in a city center. */
-const SEARCH_RADII_M = [250, 1000, 4000, 16_000, 50_000];
 const DUPLICATE_DISTANCE_M = 100;
 const OSM_CREDIT = "© OpenStreetMap contributors";
 
@@ -45,16 +43,8 @@ function toPlace(row: PlaceRow, query: NearbyQuery): Place {
   };
 }
 
-export async function listNearbyPlaces(database: Database, query: NearbyQuery): Promise<Place[]> {
-  const { kind, limit } = query;
-  let rows: PlaceRow[] = [];
-  for (const radiusM of SEARCH_RADII_M) {
-    const candidates = await findNearestPlaces(database, { center: query, radiusM, kind, maxCount: limit });
-    rows = candidates.filter((row) => getDistanceM(query, row) <= radiusM);
-    if (rows.length === limit) break;
-  }
-
-  return removeOsmDuplicates(rows)
+export async function listNearbyPlaces(findPlaces: PlaceFinder, query: NearbyQuery): Promise<Place[]> {
+  return removeOsmDuplicates(await findPlaces(query))
     .map((row) => toPlace(row, query))
     .sort((first, second) => first.distanceM - second.distanceM);
 }

@@ -1,10 +1,11 @@
+import { flatten, sumBy } from "es-toolkit";
 import SearchableMap from "minisearch/SearchableMap";
 import type { LocalizedText } from "../../localized-text.ts";
 import { getEditSimilarity, scoreTermMatches, scoreWholeNameMatch } from "./scoring.ts";
-import type { IndexedName, TermMatches } from "./scoring.ts";
+import type { IndexedName, QueryTerm } from "./scoring.ts";
+import { TermIndex } from "./term-index.ts";
 import { tokenizeText } from "./tokenizer.ts";
 
-const PREFIX_SIMILARITY = 0.8;
 /** A text tolerates one edit for each of this many characters. */
 const CHARACTERS_PER_EDIT = 3;
 /** Of the names that match a broad query, only this many of the most popular are ranked. */
@@ -20,21 +21,44 @@ interface NameEntry<Item> extends IndexedName {
   item: Item;
 }
 
+/** A query term with the names that it matches. Each list has the most popular first. */
+interface ExpandedTerm<Item> extends QueryTerm {
+  entryLists: NameEntry<Item>[][];
+  entryCount: number;
+}
+
+interface NameMatch<Item> {
+  item: Item;
+  score: number;
+}
+
 export interface SearchTolerance {
-  maxEditCount: number;
+  maxTermEditCount: number;
+  /** For the whole name, without its spaces. */
+  maxNameEditCount: number;
   maxUnmatchedTermCount: number;
 }
 
-function getAllowedEditCount(text: string, { maxEditCount }: SearchTolerance): number {
+function getAllowedEditCount(text: string, maxEditCount: number): number {
   return Math.min(maxEditCount, Math.floor(text.length / CHARACTERS_PER_EDIT));
 }
 
+/** A name that lacks at most N query terms has one of the N + 1 rarest. Returns the most popular first. */
+function listCandidates<Item>(terms: ExpandedTerm<Item>[], tolerance: SearchTolerance): NameEntry<Item>[] {
+  const entryLists = terms
+    .toSorted((first, second) => first.entryCount - second.entryCount)
+    .slice(0, tolerance.maxUnmatchedTermCount + 1)
+    .flatMap((term) => term.entryLists);
+  if (entryLists.length <= 1) return entryLists[0] ?? [];
+  return flatten(entryLists).sort((first, second) => second.popularity - first.popularity);
+}
+
 /**
- * An inverted index on MiniSearch's radix tree. Unlike `MiniSearch.search`, it scores only the names that contain the
- * query's rarest term, so a common term such as "museum" does not make a query slower as the catalog grows.
+ * Unlike `MiniSearch.search`, this scores only the names that contain the query's rarest term, so a common term such as
+ * "museum" does not make a query slower as the catalog grows.
  */
 export class NameIndex<Item extends NamedItem> {
-  readonly #entriesByTerm = new SearchableMap<NameEntry<Item>[]>();
+  readonly #termIndex = new TermIndex<NameEntry<Item>>();
   readonly #entriesByJoinedTerms = new SearchableMap<NameEntry<Item>[]>();
 
   /** Items must be added with the most popular first. */
@@ -45,7 +69,7 @@ export class NameIndex<Item extends NamedItem> {
         const terms = tokenizeText(name);
         const entry = { item, terms, joinedTerms: terms.join(""), cityTerms, popularity: item.popularity };
         this.#entriesByJoinedTerms.fetch(entry.joinedTerms, () => []).push(entry);
-        for (const term of new Set([...terms, ...cityTerms])) this.#entriesByTerm.fetch(term, () => []).push(entry);
+        for (const term of new Set([...terms, ...cityTerms])) this.#termIndex.addEntry(term, entry);
       }
     }
   }
@@ -58,59 +82,47 @@ export class NameIndex<Item extends NamedItem> {
   }
 
   /** Also finds a name whose spaces are missing or misplaced in the query. */
-  #matchWholeName(queryTerms: string[], tolerance: SearchTolerance): { item: Item; score: number }[] {
+  #matchWholeName(queryTerms: string[], { maxNameEditCount }: SearchTolerance): NameMatch<Item>[] {
     const joinedQuery = queryTerms.join("");
-    const results = this.#entriesByJoinedTerms.fuzzyGet(joinedQuery, getAllowedEditCount(joinedQuery, tolerance));
+    const results = this.#entriesByJoinedTerms.fuzzyGet(
+      joinedQuery,
+      getAllowedEditCount(joinedQuery, maxNameEditCount),
+    );
     return [...results.values()].flatMap(([entries, editCount]) => {
       const similarity = getEditSimilarity(joinedQuery, editCount);
       return entries.map((entry) => ({ item: entry.item, score: scoreWholeNameMatch(entry, similarity) }));
     });
   }
 
-  #matchTerms(queryTerms: string[], tolerance: SearchTolerance): { item: Item; score: number }[] {
+  #matchTerms(queryTerms: string[], tolerance: SearchTolerance): NameMatch<Item>[] {
     const joinedQuery = queryTerms.join("");
-    const matchesByQueryTerm = queryTerms.map((term, index) => {
+    const expandedTerms = queryTerms.map((text, index) => {
       const isLastTerm = index === queryTerms.length - 1;
-      const editCount = getAllowedEditCount(term, tolerance);
-      return this.#expandTerm(term, { editCount, isPrefix: isLastTerm || editCount > 0 });
+      const maxEditCount = getAllowedEditCount(text, tolerance.maxTermEditCount);
+      return this.#expandTerm(text, { maxEditCount, isPrefix: isLastTerm || maxEditCount > 0 });
     });
 
     const matches = [];
-    for (const entry of this.#findCandidates(matchesByQueryTerm, tolerance)) {
-      const { score, unmatchedTermCount } = scoreTermMatches(entry, matchesByQueryTerm, joinedQuery);
+    for (const entry of listCandidates(expandedTerms, tolerance)) {
+      const { score, unmatchedTermCount } = scoreTermMatches(entry, expandedTerms, joinedQuery);
       if (unmatchedTermCount <= tolerance.maxUnmatchedTermCount) matches.push({ item: entry.item, score });
       if (matches.length === MAX_RANKED_COUNT) break;
     }
     return matches;
   }
 
-  #expandTerm(queryTerm: string, options: { editCount: number; isPrefix: boolean }): TermMatches {
-    const matches: TermMatches = new Map();
-    for (const [term, [, editCount]] of this.#entriesByTerm.fuzzyGet(queryTerm, options.editCount)) {
-      matches.set(term, getEditSimilarity(queryTerm, editCount));
+  #expandTerm(
+    text: string,
+    { maxEditCount, isPrefix }: { maxEditCount: number; isPrefix: boolean },
+  ): ExpandedTerm<Item> {
+    const termIndex = this.#termIndex;
+    const entryLists = [isPrefix ? termIndex.getEntriesByPrefix(text) : termIndex.getEntriesByTerm(text)];
+    const editCountsByTerm = new Map<string, number>();
+    for (const { term, editCount } of termIndex.findSimilarTerms(text, maxEditCount)) {
+      if (term.startsWith(text)) continue;
+      editCountsByTerm.set(term, editCount);
+      entryLists.push(termIndex.getEntriesByTerm(term));
     }
-    if (!options.isPrefix) return matches;
-
-    for (const term of this.#entriesByTerm.atPrefix(queryTerm).keys()) {
-      if (term !== queryTerm) matches.set(term, PREFIX_SIMILARITY);
-    }
-    return matches;
-  }
-
-  /** A name that lacks at most N query terms has one of the N + 1 rarest. Returns the most popular first. */
-  #findCandidates(matchesByQueryTerm: TermMatches[], { maxUnmatchedTermCount }: SearchTolerance): NameEntry<Item>[] {
-    return matchesByQueryTerm
-      .map((matches) => this.#getPostings(matches))
-      .sort((first, second) => first.entryCount - second.entryCount)
-      .slice(0, maxUnmatchedTermCount + 1)
-      .flatMap(({ entryLists }) => entryLists.flat())
-      .sort((first, second) => second.popularity - first.popularity);
-  }
-
-  #getPostings(matches: TermMatches): { entryLists: NameEntry<Item>[][]; entryCount: number } {
-    const entryLists = [...matches.keys()].map((term) => this.#entriesByTerm.get(term) ?? []);
-    let entryCount = 0;
-    for (const entries of entryLists) entryCount += entries.length;
-    return { entryLists, entryCount };
+    return { text, isPrefix, editCountsByTerm, entryLists, entryCount: sumBy(entryLists, (entries) => entries.length) };
   }
 }

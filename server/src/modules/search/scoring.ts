@@ -1,3 +1,4 @@
+const PREFIX_SIMILARITY = 0.8;
 const CITY_TERM_FACTOR = 0.8;
 const PHRASE_BONUS = 0.3;
 const BONUS_PER_POPULARITY_POINT = 0.002;
@@ -12,33 +13,46 @@ export interface IndexedName {
   popularity: number;
 }
 
-/** The indexed terms that one query term matches, each with a similarity between 0 and 1. */
-export type TermMatches = Map<string, number>;
+export interface QueryTerm {
+  text: string;
+  /** Whether it also matches the indexed terms that start with `text`. */
+  isPrefix: boolean;
+  /** The indexed terms of which it can be a misspelling. */
+  editCountsByTerm: Map<string, number>;
+}
 
-function getBestSimilarity(matches: TermMatches, terms: string[]): number {
+/** Between 0 and 1. */
+function getSimilarity({ text, isPrefix, editCountsByTerm }: QueryTerm, term: string): number {
+  if (term === text) return 1;
+  if (isPrefix && term.startsWith(text)) return PREFIX_SIMILARITY;
+  const editCount = editCountsByTerm.get(term);
+  return editCount === undefined ? 0 : getEditSimilarity(text, editCount);
+}
+
+function getBestSimilarity(queryTerm: QueryTerm, terms: string[]): number {
   let similarity = 0;
-  for (const term of terms) similarity = Math.max(similarity, matches.get(term) ?? 0);
+  for (const term of terms) similarity = Math.max(similarity, getSimilarity(queryTerm, term));
   return similarity;
 }
 
 /** Adds how much of the query the name covers to how much of the name the query covers. */
 export function scoreTermMatches(
   name: IndexedName,
-  matchesByQueryTerm: TermMatches[],
+  queryTerms: QueryTerm[],
   joinedQuery: string,
 ): { score: number; unmatchedTermCount: number } {
   let nameSimilaritySum = 0;
   let querySimilaritySum = 0;
   let unmatchedTermCount = 0;
-  for (const matches of matchesByQueryTerm) {
-    const nameSimilarity = getBestSimilarity(matches, name.terms);
-    const similarity = nameSimilarity || CITY_TERM_FACTOR * getBestSimilarity(matches, name.cityTerms);
+  for (const queryTerm of queryTerms) {
+    const nameSimilarity = getBestSimilarity(queryTerm, name.terms);
+    const similarity = nameSimilarity || CITY_TERM_FACTOR * getBestSimilarity(queryTerm, name.cityTerms);
     nameSimilaritySum += nameSimilarity;
     querySimilaritySum += similarity;
     if (similarity === 0) unmatchedTermCount += 1;
   }
 
-  const queryCoverage = querySimilaritySum / matchesByQueryTerm.length;
+  const queryCoverage = querySimilaritySum / queryTerms.length;
   const nameCoverage = Math.min(1, nameSimilaritySum / name.terms.length);
   const phraseBonus = name.joinedTerms.includes(joinedQuery) ? PHRASE_BONUS : 0;
   const score = queryCoverage + nameCoverage + phraseBonus + name.popularity * BONUS_PER_POPULARITY_POINT;

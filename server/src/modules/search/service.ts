@@ -9,13 +9,19 @@ const MAX_AREA_COUNT = 20;
 const MAX_CITY_COUNT = 5;
 const MIN_TERM_COUNT_FOR_PARTIAL_MATCH = 3;
 
+const FULL_MATCH_TOLERANCES = [
+  { maxTermEditCount: 0, maxNameEditCount: 0, maxUnmatchedTermCount: 0 },
+  { maxTermEditCount: 1, maxNameEditCount: 0, maxUnmatchedTermCount: 0 },
+  { maxTermEditCount: 0, maxNameEditCount: 1, maxUnmatchedTermCount: 0 },
+  { maxTermEditCount: 2, maxNameEditCount: 2, maxUnmatchedTermCount: 0 },
+];
+const PARTIAL_MATCH_TOLERANCE = { maxTermEditCount: 1, maxNameEditCount: 0, maxUnmatchedTermCount: 1 };
+
 /** Strictest first, so that a correctly spelled query returns no approximate matches. */
 function listTolerances(termCount: number): SearchTolerance[] {
   if (termCount === 0) return [];
-
-  const tolerances = [0, 1, 2].map((maxEditCount) => ({ maxEditCount, maxUnmatchedTermCount: 0 }));
-  if (termCount >= MIN_TERM_COUNT_FOR_PARTIAL_MATCH) tolerances.push({ maxEditCount: 1, maxUnmatchedTermCount: 1 });
-  return tolerances;
+  if (termCount < MIN_TERM_COUNT_FOR_PARTIAL_MATCH) return FULL_MATCH_TOLERANCES;
+  return [...FULL_MATCH_TOLERANCES, PARTIAL_MATCH_TOLERANCE];
 }
 
 export function searchCatalog(snapshot: CatalogSnapshot, queryText: string, language: string): SearchResults {
