@@ -49,12 +49,14 @@ export function createTrackLoader(
       playable.track.id,
       language,
     );
+    // A stored track keeps the title of its package's language, while the API's title is in `language`.
+    const isTitleCurrent = mediaUrl.startsWith("/") || track.language !== playable.track.language;
     return {
       track,
       transcript: { text: transcript, cues },
       uri: api.resolveMediaUrl(mediaUrl),
       metadata: {
-        title: track.language === playable.track.language ? playable.title : track.title,
+        title: isTitleCurrent ? track.title : playable.title,
         artist: playable.subtitle ?? undefined,
         artworkUrl: playable.imageUrl === null ? undefined : api.resolveMediaUrl(playable.imageUrl),
       },

@@ -170,7 +170,11 @@ export function createTrackPlayer(
       const result = await loader.loadMedia(attempt.item);
       // The current narration continues when the other language is missing or out of reach.
       if (attempt !== currentAttempt || result.status === "failed") return;
-      if (result.media.track.language === attempt.item.track.language) return;
+      if (result.media.track.language === attempt.item.track.language) {
+        showMedia(attempt, result.media);
+        audio.setLockScreen(result.media.metadata);
+        return;
+      }
 
       store.set(positionSecAtom, 0);
       playMedia(replaceAttempt(attempt.item), result.media, false);

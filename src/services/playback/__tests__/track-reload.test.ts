@@ -105,6 +105,17 @@ describe("a change of narration language", () => {
     expect(walk.adapters.audio.getState().isPlaying).toBe(false);
   });
 
+  it("translates the title of a track that falls back to its default language", async () => {
+    const translatedPlayback = buildTrackPlayback(buildTrack({ title: "亲王宫" }));
+    const walk = await playFor20Seconds((language) => (language === "zh" ? translatedPlayback : englishPlayback));
+
+    await walk.settings.updateSettings({ language: "zh" });
+    await flushPromises();
+
+    expect(walk.store.get(currentTrackAtom)?.title).toBe("亲王宫");
+    expect(walk.adapters.audio.getState().lockScreen?.title).toBe("亲王宫");
+  });
+
   it("does not interrupt a track that falls back to its default language", async () => {
     const walk = await playFor20Seconds(() => englishPlayback);
 
