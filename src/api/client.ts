@@ -63,6 +63,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     const timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
     signal?.addEventListener("abort", abortRequest);
     try {
+      if (signal?.aborted) throw new Error("signal was aborted before the request started");
       const response = await network.fetch(request, { signal: abortController.signal });
       if (!response.ok) throw new ApiError(response.status, JSON.parse(await readJsonText(response)) as ErrorResponse);
       const body = await readResponse(response);
@@ -74,6 +75,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
       throw error instanceof ApiError ? error : new NetworkError("The API did not answer", { cause: error });
     } finally {
       clearTimeout(timer);
+      signal?.removeEventListener("abort", abortRequest);
     }
   };
 

@@ -23,7 +23,8 @@ function serializeConnection(connection: SqlConnection): Database {
           await connection.execAsync("COMMIT");
           return result;
         } catch (error) {
-          await connection.execAsync("ROLLBACK");
+          // After some errors, such as a full disk, SQLite has already rolled back, and ROLLBACK would hide `error`.
+          await connection.execAsync("ROLLBACK").catch(() => undefined);
           throw error;
         }
       }),

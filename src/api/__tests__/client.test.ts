@@ -44,6 +44,15 @@ it("times out after 10 s without a response", async () => {
   expect(await result).toBeInstanceOf(NetworkError);
 });
 
+it("sends no request whose signal is already aborted", async () => {
+  const { api, network } = createTestClient();
+  const request = new Request("https://api.waytale.test/media/cover.jpg");
+
+  await api.sendRequest(request, (response) => response.text(), AbortSignal.abort()).catch(() => undefined);
+
+  expect(network.requestLog).toEqual([]);
+});
+
 it("reports the API as reachable when it refuses a request", async () => {
   const { api, onReachabilityChange } = createTestClient();
 

@@ -32,3 +32,13 @@ it("keeps a concurrent write out of a transaction that rolls back", async () => 
 
   expect(await repository.readDocument()).toBe("committed");
 });
+
+it("rejects with the original error when SQLite has already rolled back", async () => {
+  const database = await openDatabase(createNodeSqlConnection());
+
+  const result = database.runTransaction((transaction) =>
+    transaction.execAsync("INSERT OR ROLLBACK INTO documents (key, json) VALUES ('note', NULL)"),
+  );
+
+  await expect(result).rejects.toMatchObject({ message: "NOT NULL constraint failed: documents.json" });
+});

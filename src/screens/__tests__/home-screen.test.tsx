@@ -117,6 +117,22 @@ describe("offline", () => {
     expect(headings).toEqual(["Waytale", "Your downloads", "Near me", "City guides"]);
   });
 
+  it.each([
+    [true, ["GET /areas"]],
+    [false, []],
+  ])("with isActive %s retries %j after 15 s", async (isActive, expectedRequests) => {
+    const adapters = createCatalogAdapters(catalog);
+    adapters.network.setCondition("offline");
+    await renderApp(await createServices(adapters));
+    await act(() => adapters.appState.setActive(isActive));
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+    adapters.network.requestLog.length = 0;
+
+    await act(() => jest.advanceTimersByTimeAsync(15_000));
+
+    expect(adapters.network.requestLog).toEqual(expectedRequests);
+  });
+
   it("loads the catalog when the connection returns", async () => {
     const adapters = createCatalogAdapters(catalog);
     adapters.network.setCondition("offline");

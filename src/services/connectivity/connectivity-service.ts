@@ -1,3 +1,4 @@
+import { focusManager } from "@tanstack/react-query";
 import { isOnlineAtom } from "@/atoms/connectivity-atom";
 import { createEmitter, type Unsubscribe } from "@/utils/subscription";
 import type { ServiceContext } from "../service-context";
@@ -12,6 +13,8 @@ export function createConnectivityService({ adapters, queryClient, store }: Serv
 
   adapters.network.subscribe((isConnected) => store.set(isOnlineAtom, isConnected));
   adapters.appState.subscribe((isActive) => {
+    // A guide keeps the app running in the background, where failed queries must not keep polling.
+    focusManager.setFocused(isActive);
     if (isActive) retryEvents.emit();
   });
   store.sub(isOnlineAtom, () => {
