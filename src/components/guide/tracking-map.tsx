@@ -6,6 +6,7 @@ import type { MapAdapterProps } from "@/adapters/map/map-adapter";
 import type { Area, Route } from "@/api/types";
 import { guidanceAtom } from "@/atoms/walking-atoms";
 import { SCREEN_PADDING, SPACING } from "@/constants/layout";
+import { isBaseMapAligned } from "@/domain/map/base-map";
 import { getCorners } from "@/domain/map/camera";
 import { getFitFocus, getGuideFocus, isFollowingUser, isOnAreaMap, type CameraMode } from "@/domain/map/guide-focus";
 import type { Guidance } from "@/domain/walking/guidance";
@@ -52,7 +53,7 @@ export function TrackingMap({ area, route, cameraMode, onCameraModeChange, ...ma
         {...mapProps}
         focus={getGuideFocus(area, cameraMode, scene)}
         overlay={area.mapOverlay}
-        countryCode={area.countryCode}
+        hasBaseMap={isBaseMapAligned(area.countryCode)}
         lines={getLines(route, guidance)}
         userFix={fix}
         onGestureStart={() => onCameraModeChange({ type: "manual", focus: null })}

@@ -7,7 +7,6 @@ import type { MapAdapterProps, MapOverlay, MapStroke } from "@/adapters/map/map-
 import { MAP_COLORS } from "@/constants/map-colors";
 import { BASE_MAP_COLORS } from "@/constants/map-styles";
 import type { Position } from "@/domain/geo/position";
-import { isBaseMapAligned } from "@/domain/map/base-map";
 import { getFocusCamera, type MapFocus, type MapPadding, type ViewportSize } from "@/domain/map/camera";
 import { usePlatformComponents } from "@/hooks/app/usePlatformComponents";
 import { useMediaUri } from "@/hooks/downloads/useMediaUri";
@@ -32,15 +31,13 @@ export interface MapLine {
 
 interface Props extends Pick<
   MapAdapterProps,
-  "pins" | "onPinPress" | "onMapPress" | "onGestureStart" | "onZoomChange"
+  "hasBaseMap" | "pins" | "onPinPress" | "onMapPress" | "onGestureStart" | "onZoomChange"
 > {
   /** The camera moves when the view that this describes changes. Null leaves it where it is. */
   focus: MapFocus | null;
   lines?: MapLine[];
   overlay?: MapOverlay | null;
   userFix?: (Position & { accuracyM: number | null }) | null;
-  /** The base map is hidden in a country where it is offset from GPS. */
-  countryCode?: string;
   padding?: MapPadding;
   /** False for a map inside a scrolling view. */
   isInteractive?: boolean;
@@ -55,13 +52,14 @@ function createStrokes({ id, kind, path }: MapLine): MapStroke[] {
   ];
 }
 
+/** Draws positions as given. A map that may show the base map of mainland China must use `StreetMap`. */
 export function MapCanvas({
   focus,
   pins,
   lines = NO_LINES,
   overlay,
   userFix,
-  countryCode,
+  hasBaseMap,
   padding = NO_PADDING,
   isInteractive = true,
   style,
@@ -89,7 +87,7 @@ export function MapCanvas({
         camera={focus && camera}
         isCameraAnimated={!isMotionReduced}
         padding={padding}
-        hasBaseMap={countryCode === undefined || isBaseMapAligned(countryCode)}
+        hasBaseMap={hasBaseMap}
         isDark={isDark}
         isInteractive={isInteractive}
         overlay={overlay && overlayUri ? { ...overlay, imageUrl: overlayUri } : null}

@@ -6,7 +6,7 @@ import { SPACING } from "@/constants/layout";
 import type { Position } from "@/domain/geo/position";
 import { Badge } from "../layout/badge";
 import { Card } from "../layout/card";
-import { MapCanvas } from "./map-canvas";
+import { StreetMap } from "./street-map";
 
 const MAX_INITIAL_ZOOM = 13;
 
@@ -44,8 +44,9 @@ export function PositionPicker({
 
   return (
     <Card style={[styles.picker, style]}>
-      <MapCanvas
-        focus={{ type: "fit", positions: initialPositions, maxZoom: MAX_INITIAL_ZOOM }}
+      <StreetMap
+        focusPositions={initialPositions}
+        maxFocusZoom={MAX_INITIAL_ZOOM}
         pins={[...referencePins, ...chosenPins]}
         onMapPress={onPositionChange}
         style={StyleSheet.absoluteFill}

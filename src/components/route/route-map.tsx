@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Area, Route, Spot } from "@/api/types";
 import { SPACING } from "@/constants/layout";
+import { isBaseMapAligned } from "@/domain/map/base-map";
 import { MAX_ZOOM } from "@/domain/map/camera";
 import { getNumberedPinImage } from "@/domain/map/pin-images";
 import { MapCanvas } from "../map/map-canvas";
@@ -29,7 +30,7 @@ export function RouteMap({ area, route, stops }: Props): ReactNode {
         style={styles.map}
         focus={{ type: "fit", positions: [...route.path, ...stops], maxZoom: MAX_ZOOM }}
         overlay={area.mapOverlay}
-        countryCode={area.countryCode}
+        hasBaseMap={isBaseMapAligned(area.countryCode)}
         lines={[{ id: route.id, kind: "route", path: route.path }]}
         pins={pins}
         isInteractive={false}

@@ -4,8 +4,9 @@ import { StyleSheet, View } from "react-native";
 import { SPACING } from "@/constants/layout";
 import { fillMissingLegs } from "@/domain/trip/legs";
 import type { DayPlan } from "@/hooks/trip/useDayPlan";
-import { MapCanvas, type MapLine } from "../map/map-canvas";
+import type { MapLine } from "../map/map-canvas";
 import { MapCredit } from "../map/map-credit";
+import { StreetMap } from "../map/street-map";
 import { createStopPins } from "../trip/stop-pins";
 
 interface Props {
@@ -21,13 +22,11 @@ export function DayMap({ plan: { stops, legs }, selectedStopId, onSelect }: Prop
     kind: durationSec === null ? "straight" : "route",
     path,
   }));
-  const firstArea = legs.flatMap((leg) => leg?.areas ?? [])[0];
 
   return (
     <View style={styles.fill}>
-      <MapCanvas
-        focus={{ type: "fit", positions: [...stops, ...lines.flatMap((line) => line.path)] }}
-        countryCode={firstArea?.countryCode}
+      <StreetMap
+        focusPositions={stops}
         lines={lines}
         pins={createStopPins(stops, selectedStopId)}
         onPinPress={onSelect}

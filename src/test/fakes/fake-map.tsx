@@ -14,6 +14,7 @@ export function FakeMap({ pins, onPinPress, ...mapProps }: MapAdapterProps) {
           testID="map-pin"
           role="button"
           aria-label={pin.label}
+          position={{ lat: pin.lat, lng: pin.lng }}
           onPress={() => onPinPress?.(pin.id)}
         />
       ))}
