@@ -43,6 +43,19 @@ export interface Trip extends TripDetails {
 
 export type TripEdit = (trip: Trip) => Trip;
 
+function isJsonEqual(first: unknown, second: unknown): boolean {
+  return first === second || JSON.stringify(first) === JSON.stringify(second);
+}
+
+/** Compares stop by stop, because an edit keeps the identity of most of the up to 600 stops. */
+export function areTripsEqual(first: Trip, second: Trip): boolean {
+  return (
+    isJsonEqual({ ...first, stops: [] }, { ...second, stops: [] }) &&
+    first.stops.length === second.stops.length &&
+    first.stops.every((stop, index) => isJsonEqual(stop, second.stops[index]))
+  );
+}
+
 export function findStop(trip: Trip, stopId: string): TripStop | undefined {
   return trip.stops.find((stop) => stop.id === stopId);
 }

@@ -1,5 +1,12 @@
 import uuid from "react-native-uuid";
-import type { StopPlace, Trip, TripDetails, TripEdit, TripStop } from "@/domain/trip/trip";
+import {
+  areTripsEqual,
+  type StopPlace,
+  type Trip,
+  type TripDetails,
+  type TripEdit,
+  type TripStop,
+} from "@/domain/trip/trip";
 import { createStop, duplicateStop, insertStop, type StopTarget } from "@/domain/trip/trip-edits";
 import { appendNameSuffix, assertTripLimits } from "@/domain/trip/trip-limits";
 import { applyLocalChange, type TripConflict } from "@/domain/trip/trip-versions";
@@ -56,7 +63,7 @@ export async function createTripService(
       const trip = getChangedTrip(record.trip);
       if (trip) assertTripLimits(trip);
       // A new version without a change would win over a real edit from another phone.
-      if (JSON.stringify(trip) === JSON.stringify(record.trip)) return { record };
+      if (trip && areTripsEqual(trip, record.trip)) return { record };
       return { record: applyLocalChange(record, trip, clock.getNowMs()) };
     });
     void syncTrips();
