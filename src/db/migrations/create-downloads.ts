@@ -9,6 +9,7 @@ export const CREATE_DOWNLOADS = `
     requested_language TEXT NOT NULL,
     media_urls_json TEXT NOT NULL,
     playback_json TEXT NOT NULL,
+    checked_at_ms INTEGER NOT NULL,
     PRIMARY KEY (track_id, owner_key)
   );
 `;

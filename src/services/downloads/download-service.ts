@@ -127,7 +127,7 @@ export async function createDownloadService(
   packages.deleteUnusedFiles().catch(reportError);
   connectivity.subscribeToRetry(queue.startNextJob);
   queue.startNextJob();
-  startVersionChecks(context, { connectivity, packages });
+  startVersionChecks(context, { connectivity, packages, tracks });
 
   return {
     findDownload: (areaId) => store.get(downloadsAtom).find((download) => download.areaId === areaId),

@@ -1,18 +1,16 @@
-import { fetchByteRange } from "@/api/byte-range";
 import { ApiError } from "@/api/errors";
 import { fetchTrackPlayback } from "@/api/tracks";
 import type { TrackPlayback } from "@/api/types";
 import type { Language } from "@/constants/languages";
-import { createStoredTrackRepository, type StoredTrack } from "@/db/stored-track-repository";
-import { assertFreeSpace } from "@/domain/download/free-space";
-import { MAX_RANGE_BYTES } from "@/domain/download/range-plan";
+import { createStoredTrackRepository, type StoredTrack, type StoredTrackKey } from "@/db/stored-track-repository";
 import { createSerialQueue } from "@/utils/serial-queue";
 import type { ServiceContext } from "../service-context";
 import { isTransientError } from "./download-failure";
 import { deleteFilesExcept, registerLocalMedia, type LocalPlayback } from "./local-files";
+import { ChecksumError } from "./package-files";
+import { fetchMediaFile, getMediaPath, removeSignature, TRACK_DIRECTORY } from "./track-files";
 
-const TRACK_DIRECTORY = "tracks";
-const FILE_NAME_PATTERN = /\/([\w-]+\.[a-z0-9]+)$/;
+const UPDATE_INTERVAL_MS = 24 * 3_600_000;
 
 interface TrackRequest {
   trackId: string;
@@ -21,22 +19,22 @@ interface TrackRequest {
 
 /** Single tracks outside any package, such as drive stories. A track stays until its last owner releases it. */
 export interface TrackStore {
-  /** Skips stored tracks. If the server refuses a track, it stores the others before it rejects. */
+  /** Skips stored tracks. If a track is refused or corrupt, it stores the others before it rejects. */
   storeTracks: (ownerKey: string, tracks: TrackRequest[], language: Language) => Promise<void>;
   /** Also ends the owner's unfinished `storeTracks` calls, which then resolve. */
   releaseTracks: (ownerKey: string) => Promise<void>;
+  /** Replaces each stored track that the catalog has changed. A track is checked at most once a day. */
+  updateTracks: () => Promise<void>;
   findPlayback: (trackId: string, language: Language) => Promise<LocalPlayback | null>;
 }
 
-function removeSignature(url: string): string {
-  return url.replace(/\?.*/, "");
+/** Such an error concerns one track, so the others are still worth a request. */
+function isTrackError(error: unknown): error is Error {
+  return error instanceof ChecksumError || (error instanceof ApiError && !isTransientError(error));
 }
 
-function getMediaPath(url: string): string {
-  const unsignedUrl = removeSignature(url);
-  const fileName = FILE_NAME_PATTERN.exec(unsignedUrl)?.[1];
-  if (fileName === undefined) throw new Error(`url must end with a file name, received ${unsignedUrl}`);
-  return `${TRACK_DIRECTORY}/${fileName}`;
+function toStoredPlayback(playback: TrackPlayback): TrackPlayback {
+  return { ...playback, mediaUrl: removeSignature(playback.mediaUrl), expiresAt: null };
 }
 
 function isStoredInLanguage({ requestedLanguage, playback }: StoredTrack, language: Language): boolean {
@@ -44,8 +42,8 @@ function isStoredInLanguage({ requestedLanguage, playback }: StoredTrack, langua
 }
 
 export async function createTrackStore(context: ServiceContext): Promise<TrackStore> {
-  const { adapters, api, database } = context;
-  const { fileStorage } = adapters;
+  const { adapters, api, database, reportError } = context;
+  const { clock, fileStorage } = adapters;
   const repository = createStoredTrackRepository(database);
   const abortControllersByOwnerKey = new Map<string, AbortController>();
   // One task is one track, so that the next story of a drive does not wait for a whole trip.
@@ -60,31 +58,17 @@ export async function createTrackStore(context: ServiceContext): Promise<TrackSt
     await deleteFilesExcept(fileStorage, TRACK_DIRECTORY, [...pathsByMediaUrl.values()]);
   }
 
-  async function storeMediaFile(url: string, signal: AbortSignal): Promise<void> {
-    const path = getMediaPath(url);
-    if ([...pathsByMediaUrl.values()].includes(path)) return;
-
-    await fileStorage.deleteFile(path);
-    const buffer = new Uint8Array(MAX_RANGE_BYTES);
-    let storedBytes = 0;
-    let remainingBytes = Infinity;
-    while (remainingBytes > 0) {
-      const range = { start: storedBytes, end: storedBytes + buffer.length };
-      const { bytes, fileBytes } = await fetchByteRange(api, { url, range, buffer, signal });
-      assertFreeSpace(await fileStorage.getFreeBytes(), fileBytes - storedBytes);
-      await fileStorage.appendBytes(path, bytes);
-      storedBytes += bytes.length;
-      remainingBytes = fileBytes - storedBytes;
+  /** Fetches the missing files of `urls`, and then calls `writeRows`. A failure leaves no file that no row needs. */
+  async function storeMedia(urls: string[], writeRows: () => Promise<void>, signal?: AbortSignal): Promise<void> {
+    const storedPaths = new Set(pathsByMediaUrl.values());
+    try {
+      for (const url of new Set(urls)) {
+        if (!storedPaths.has(getMediaPath(url))) await fetchMediaFile(context, url, signal);
+      }
+      await writeRows();
+    } finally {
+      if (!urls.every((url) => pathsByMediaUrl.has(removeSignature(url)))) await synchronizeFiles();
     }
-  }
-
-  async function storeAudio(trackId: string, language: Language, signal: AbortSignal): Promise<TrackPlayback> {
-    const storedTrack = (await repository.findTracks(trackId)).find((track) => isStoredInLanguage(track, language));
-    if (storedTrack) return storedTrack.playback;
-
-    const playback = await fetchTrackPlayback(api, trackId, language);
-    await storeMediaFile(playback.mediaUrl, signal);
-    return { ...playback, mediaUrl: removeSignature(playback.mediaUrl), expiresAt: null };
   }
 
   async function storeTrack(
@@ -94,16 +78,29 @@ export async function createTrackStore(context: ServiceContext): Promise<TrackSt
     signal: AbortSignal,
   ): Promise<void> {
     if (signal.aborted) return;
+    const storedTrack = (await repository.findTracks(trackId)).find((track) => isStoredInLanguage(track, language));
+    const playback = storedTrack?.playback ?? (await fetchTrackPlayback(api, trackId, language));
+    const urls = [playback.mediaUrl, ...imageUrls];
+    const track = {
+      requestedLanguage: language,
+      mediaUrls: urls.map(removeSignature),
+      playback: toStoredPlayback(playback),
+      checkedAtMs: storedTrack?.checkedAtMs ?? clock.getNowMs(),
+    };
+    await storeMedia(urls, () => repository.writeTrack(ownerKey, track), signal);
+  }
+
+  async function updateTrack(key: StoredTrackKey): Promise<void> {
     try {
-      const playback = await storeAudio(trackId, language, signal);
-      for (const url of new Set(imageUrls)) await storeMediaFile(url, signal);
-      const mediaUrls = [playback.mediaUrl, ...imageUrls];
-      await repository.writeTrack(ownerKey, { requestedLanguage: language, mediaUrls, playback });
-      if (!mediaUrls.every((url) => pathsByMediaUrl.has(url))) await synchronizeFiles();
+      const playback = await fetchTrackPlayback(api, key.trackId, key.requestedLanguage);
+      const writeRows = (): Promise<void> => repository.updatePlayback(key, toStoredPlayback(playback));
+      await enqueueTask(() => storeMedia([playback.mediaUrl], writeRows));
     } catch (error) {
-      await synchronizeFiles();
-      throw error;
+      // The stored version of a track that is now locked, removed or corrupt keeps working.
+      if (!isTrackError(error)) throw error;
+      reportError(error);
     }
+    await repository.updateCheckTime(key, clock.getNowMs());
   }
 
   function getOwnerSignal(ownerKey: string): AbortSignal {
@@ -121,17 +118,17 @@ export async function createTrackStore(context: ServiceContext): Promise<TrackSt
   return {
     async storeTracks(ownerKey, tracks, language) {
       const signal = getOwnerSignal(ownerKey);
-      let refusal: ApiError | null = null;
+      let trackError: Error | null = null;
       for (const track of tracks) {
         try {
           await enqueueTask(() => storeTrack(ownerKey, track, language, signal));
         } catch (error) {
           if (signal.aborted) return;
-          if (!(error instanceof ApiError) || isTransientError(error)) throw error;
-          refusal ??= error;
+          if (!isTrackError(error)) throw error;
+          trackError ??= error;
         }
       }
-      if (refusal) throw refusal;
+      if (trackError) throw trackError;
     },
     releaseTracks(ownerKey) {
       abortControllersByOwnerKey.get(ownerKey)?.abort();
@@ -140,6 +137,11 @@ export async function createTrackStore(context: ServiceContext): Promise<TrackSt
         await repository.deleteOwnerTracks(ownerKey);
         await synchronizeFiles();
       });
+    },
+    async updateTracks() {
+      for (const key of await repository.listKeysCheckedBy(clock.getNowMs() - UPDATE_INTERVAL_MS)) {
+        await updateTrack(key);
+      }
     },
     async findPlayback(trackId, language) {
       const storedTracks = await repository.findTracks(trackId);

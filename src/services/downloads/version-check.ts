@@ -4,6 +4,7 @@ import { isNewerVersion } from "@/domain/download/download-state";
 import type { ConnectivityService } from "../connectivity/connectivity-service";
 import type { ServiceContext } from "../service-context";
 import type { PackageStore } from "./package-store";
+import type { TrackStore } from "./track-store";
 
 const CHECK_INTERVAL_MS = 3_600_000;
 
@@ -14,10 +15,10 @@ export async function recordCatalogVersion(packages: PackageStore, areaId: strin
   }
 }
 
-/** Finds stale downloads that the user has not opened: at start-up, then at most hourly on reconnect or foreground. */
+/** Marks stale areas and updates stored tracks: at start-up, on reconnect and on return to the foreground. */
 export function startVersionChecks(
   { adapters, api, reportError }: ServiceContext,
-  { connectivity, packages }: { connectivity: ConnectivityService; packages: PackageStore },
+  { connectivity, packages, tracks }: { connectivity: ConnectivityService; packages: PackageStore; tracks: TrackStore },
 ): void {
   const checkTimesByAreaId = new Map<string, number>();
   let isChecking = false;
@@ -42,6 +43,7 @@ export function startVersionChecks(
       for (const { area, installed } of packages.listRecords()) {
         if (installed) await checkVersion(area.id, area.language);
       }
+      await tracks.updateTracks();
     } catch (error) {
       reportError(error);
     } finally {

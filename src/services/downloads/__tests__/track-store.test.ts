@@ -1,3 +1,5 @@
+import { hash } from "node:crypto";
+import { setImmediate } from "node:timers/promises";
 import { NetworkError } from "@/api/errors";
 import { buildTrack, buildTrackPlayback } from "@/test/builders/catalog";
 import { createDownloadFixture, createInterruptedBody } from "@/test/download-fixture";
@@ -16,7 +18,14 @@ async function createStoryFixture() {
       expiresAt: "2027-04-10T09:15:00.000Z",
     }),
   );
-  return { ...fixture, downloads: fixture.services.downloads };
+  return {
+    ...fixture,
+    downloads: fixture.services.downloads,
+    publishAudio(trackId: string, mediaUrl: string) {
+      const playback = buildTrackPlayback(buildTrack({ id: trackId }), { mediaUrl });
+      fixture.adapters.network.addRoute("GET", `/tracks/${trackId}/playback`, () => playback);
+    },
+  };
 }
 
 it("serves a stored track, without its signature, after a cold start in airplane mode", async () => {
@@ -133,4 +142,97 @@ it("streams a track whose file is missing at start-up", async () => {
   const { mediaUrl } = await catalog.getTrackPlayback("story-1", "en");
 
   expect(mediaUrl).toBe("/media/story-1-en.m4a?expires=1&signature=abc");
+});
+
+describe("a file named by its content hash", () => {
+  const mediaUrl = `/media/${hash("sha256", "audio").slice(0, 32)}.m4a`;
+
+  async function serveAudioContent(content: string) {
+    const fixture = await createStoryFixture();
+    const init = { status: 206, headers: { "Content-Range": "bytes 0-4/5" } };
+    fixture.publishAudio("story-1", mediaUrl);
+    fixture.adapters.network.addRoute("GET", mediaUrl, () => new Response(content, init));
+    return fixture;
+  }
+
+  it("is stored when its content matches", async () => {
+    const { downloads, readTrackAudio } = await serveAudioContent("audio");
+
+    await downloads.storeTracks("drive", [FIRST_STORY], "en");
+
+    expect(await readTrackAudio("story-1")).toBe("audio");
+  });
+
+  it("is the only one refused when its content has the right length but differs", async () => {
+    const { adapters, downloads } = await serveAudioContent("noise");
+
+    const result = downloads.storeTracks("drive", [FIRST_STORY, SECOND_STORY], "en");
+
+    await expect(result).rejects.toMatchObject({ name: "ChecksumError" });
+    expect(await adapters.fileStorage.listFiles("tracks")).toEqual(["tracks/story-2-en.m4a", "tracks/road.jpg"]);
+  });
+});
+
+describe("a newer recording", () => {
+  async function createOutdatedStory() {
+    const fixture = await createStoryFixture();
+    await fixture.downloads.storeTracks("trip:1", [FIRST_STORY, SECOND_STORY], "en");
+    await fixture.downloads.storeTracks("trip:2", [SECOND_STORY], "en");
+    fixture.publishAudio("story-2", "/media/new.m4a");
+    return fixture;
+  }
+
+  async function enterForegroundAfter({ appState, clock }, elapsedHours: number) {
+    clock.advanceTime(elapsedHours * 3_600_000);
+    appState.setActive(true);
+    await setImmediate();
+  }
+
+  it.each([
+    [23, "Content of /media/story-2-en.m4a"],
+    [24, "Content of /media/new.m4a"],
+  ])("gives, on a foreground %d hours after the download, %j", async (elapsedHours, expectedAudio) => {
+    const { adapters, readTrackAudio } = await createOutdatedStory();
+
+    await enterForegroundAfter(adapters, elapsedHours);
+
+    expect(await readTrackAudio("story-2")).toBe(expectedAudio);
+  });
+
+  it("replaces the old file for every owner", async () => {
+    const { adapters } = await createOutdatedStory();
+
+    await enterForegroundAfter(adapters, 24);
+
+    const expectedPaths = ["tracks/story-1-en.m4a", "tracks/road.jpg", "tracks/new.m4a"];
+    expect(await adapters.fileStorage.listFiles("tracks")).toEqual(expectedPaths);
+  });
+
+  it("leaves the old recording when its download fails", async () => {
+    const { adapters, readTrackAudio } = await createOutdatedStory();
+    adapters.network.addRoute("GET", "/media/new.m4a", () => new Response("<h1>Log in</h1>"));
+
+    await enterForegroundAfter(adapters, 24);
+
+    expect(await readTrackAudio("story-2")).toBe("Content of /media/story-2-en.m4a");
+  });
+
+  it("is fetched although another stored track has left the catalog", async () => {
+    const { adapters, readTrackAudio } = await createOutdatedStory();
+    adapters.network.addRoute("GET", "/tracks/story-1/playback", () => buildErrorResponse(404, "not_found"));
+
+    await enterForegroundAfter(adapters, 24);
+
+    expect(await readTrackAudio("story-2")).toBe("Content of /media/new.m4a");
+  });
+
+  it("is not checked again within a day", async () => {
+    const { adapters } = await createOutdatedStory();
+    await enterForegroundAfter(adapters, 24);
+    adapters.network.requestLog.length = 0;
+
+    await enterForegroundAfter(adapters, 23);
+
+    expect(adapters.network.requestLog).toEqual([]);
+  });
 });
