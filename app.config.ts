@@ -89,6 +89,7 @@ const config: ExpoConfig = {
       "expo-build-properties",
       { android: { extraMavenRepos: ["../../node_modules/@notifee/react-native/android/libs"] } },
     ],
+    "./plugins/with-backup-exclusion.ts",
     "./plugins/with-location-service-type.ts",
     ["./plugins/with-notification-icon.ts", { imagePath: `${ICON_DIRECTORY}/notification.png` }],
     "./plugins/without-background-fetch.ts",
