@@ -10,12 +10,12 @@ import { toSpotTrack } from "@/services/playback/playable-tracks";
 import { Button } from "../form/button";
 import { getFacilityName } from "../guide/facility-name";
 import { IconCircle } from "../layout/icon-circle";
-import { LocationBanner } from "../location/location-banner";
 import { LabelledPlayButton } from "../player/labelled-play-button";
 import { Banner } from "../status/banner";
 import { AvoidStepsSwitch } from "./avoid-steps-switch";
 import { BearingPointer } from "./bearing-pointer";
 import { GuidanceText } from "./guidance-text";
+import { SignalBanner } from "./signal-banner";
 
 const ICON_STYLE = { size: 52, color: "onImage", backgroundColor: "navigationPath" } as const;
 
@@ -48,7 +48,7 @@ export function NavigationPanel({ area, onEnd }: Props): ReactNode {
         <Button variant="tonal" label={t(hasArrived ? "common.done" : "walking.end")} onPress={onEnd} />
       </View>
       {facility?.isCustomersOnly && <Banner icon="information-outline" message={t("guide.customersOnly")} />}
-      {guidance.kind === "locating" && <LocationBanner />}
+      {!hasArrived && <SignalBanner />}
       {guidance.kind === "straight-line" && (
         <Banner
           icon={guidance.needsConnection ? "cloud-off-outline" : "compass-outline"}

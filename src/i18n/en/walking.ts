@@ -13,6 +13,7 @@ export const walking = {
   stepsUnavoidable: "We know no way there without steps. This one has the fewest.",
   noPath: "We know no path from here, so the arrow points straight there.",
   needsConnection: "Needs connection to find a path. The arrow points straight there.",
+  weakSignal: "Weak GPS signal. Directions carry on when it improves.",
   end: "End",
   compass: {
     north: "north",

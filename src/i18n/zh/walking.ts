@@ -15,6 +15,7 @@ export const walking: Translation<"walking"> = {
   stepsUnavoidable: "没有找到无台阶的路线，这条路台阶最少。",
   noPath: "没有找到从这里出发的路线，箭头直指目的地。",
   needsConnection: "需要网络连接才能规划路线，箭头直指目的地。",
+  weakSignal: "GPS 信号较弱，信号恢复后会继续导航。",
   end: "结束",
   compass: {
     north: "正北",

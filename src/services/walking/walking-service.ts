@@ -35,6 +35,8 @@ interface Navigation {
   area: Area;
   destinations: WalkingDestination[];
   plan: WalkPlan | null;
+  /** The plan starts from an inaccurate fix, so the first accurate one replaces it. */
+  isPlanProvisional: boolean;
   isPlanning: boolean;
 }
 
@@ -69,8 +71,9 @@ export function createWalkingService(
     if (navigation !== activeNavigation) return;
 
     navigation.plan = plan;
+    navigation.isPlanProvisional = !isFixAccurate(fix);
     // Rerouting keeps the destination, even when another has become nearer.
-    navigation.destinations = [plan.destination];
+    if (!navigation.isPlanProvisional) navigation.destinations = [plan.destination];
     store.set(walkingDestinationIdAtom, plan.destination.id);
     updateGuidance(plan, getFreshFix() ?? fix);
   }
@@ -79,20 +82,25 @@ export function createWalkingService(
     if (activeNavigation) planNavigation(activeNavigation).catch(reportError);
   }
 
-  function handleFix(): void {
-    const plan = activeNavigation?.plan;
-    const fix = getFreshFix();
-    if (!plan) requestPlan();
-    if (!plan || !fix || !isFixAccurate(fix)) return;
-
+  function followPlan(plan: WalkPlan, fix: LocationFix): void {
     updateGuidance(plan, fix);
     // Without a route, moving away from the origin may have brought a path into range.
     if (hasLeftPath(plan.route?.path ?? [plan.origin], fix)) requestPlan();
   }
 
+  function handleFix(): void {
+    const fix = getFreshFix();
+    if (!activeNavigation || !fix) return;
+    const { plan, isPlanProvisional } = activeNavigation;
+    if (plan && !isFixAccurate(fix)) return;
+
+    if (!plan || isPlanProvisional) requestPlan();
+    else followPlan(plan, fix);
+  }
+
   function startNavigation(area: Area, destinations: WalkingDestination[]): void {
     const [onlyDestination] = destinations.length === 1 ? destinations : [];
-    activeNavigation = { area, destinations, plan: null, isPlanning: false };
+    activeNavigation = { area, destinations, plan: null, isPlanProvisional: false, isPlanning: false };
     store.set(walkingDestinationIdAtom, onlyDestination?.id ?? null);
     store.set(guidanceAtom, { kind: "locating" });
     requestPlan();

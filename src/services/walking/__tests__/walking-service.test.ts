@@ -191,6 +191,23 @@ describe("starting and stopping", () => {
     expect(navigation.store.get(walkingDestinationIdAtom)).toBe("nearer-toilet");
   });
 
+  it.each([
+    { accuracyM: 500, expectedId: "toilet" },
+    { accuracyM: 5, expectedId: "east-toilet" },
+  ])(
+    "ends with $expectedId after choosing from a fix with accuracy $accuracyM m",
+    async ({ accuracyM, expectedId }) => {
+      const navigation = await createNavigationHarness();
+      await navigation.moveTo(550, 0, { accuracyM });
+      navigation.walking.startNavigation(navigation.area, [TOILET, { id: "east-toilet", ...getGridPosition(600, 0) }]);
+      await navigation.flushRequests();
+
+      await navigation.moveTo(300, 200);
+
+      expect(navigation.store.get(walkingDestinationIdAtom)).toBe(expectedId);
+    },
+  );
+
   it("plans again when avoidSteps is turned on", async () => {
     const navigation = await createNavigationHarness();
     await navigation.startAt(0, 0, [TOILET]);
