@@ -19,7 +19,7 @@ export const GUIDE_AREA = buildArea({
     buildFacility({ id: "exit", kind: "exit", name: null, ...getGridPosition(300, 100) }),
   ],
 });
-const GUIDE_PATHS = buildPathNetwork([{ points: "-300,0 300,0 300,100 0,100" }]);
+export const GUIDE_PATHS = buildPathNetwork([{ points: "-300,0 300,0 300,100 0,100" }]);
 
 /** On the lane, 100 m before the first spot. */
 export const LANE_POSITION = getGridPosition(-100, 0);

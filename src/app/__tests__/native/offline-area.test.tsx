@@ -1,59 +1,67 @@
-import { fireEvent, screen, waitFor, within } from "@testing-library/react-native";
+import { fireEvent, screen, within } from "@testing-library/react-native";
 import { File } from "expo-file-system";
-import { createNativeAudio } from "@/adapters/audio/native-audio";
-import { createNativeFileStorage } from "@/adapters/file-storage/native-file-storage";
-import { NativeMap } from "@/adapters/map/native-map";
-import { createServices } from "@/app/create-services";
-import { buildArea } from "@/test/builders/catalog";
-import { createFakeAdapters } from "@/test/create-fake-adapters";
 import { downloadArea } from "@/test/download-area";
-import { fakePlatformComponents } from "@/test/fake-platform-components";
-import { mockAppState } from "@/test/native-modules/app-state";
+import { GUIDE_AREA, GUIDE_PATHS, LANE_POSITION, withinPanel } from "@/test/guide/render-guide-map";
+import { startNativeApp } from "@/test/native-app";
 import { mockAudioSystem } from "@/test/native-modules/expo-audio";
-import { mockFileDigest } from "@/test/native-modules/expo-file-system";
-import { renderApp } from "@/test/render-app";
+import { getMockNetwork } from "@/test/native-modules/expo-network";
 import { servePackages } from "@/test/serve-packages";
+import { saveTrip } from "@/test/trip/trip-phone";
 
-jest.mock("expo-audio", () => jest.requireActual("@/test/native-modules/expo-audio"));
-jest.mock("react-native-maps", () => jest.requireActual("@/test/native-modules/react-native-maps"));
-jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask"] });
+async function downloadAndRestartOffline() {
+  servePackages(getMockNetwork(), GUIDE_AREA, { files: { "/media/paths.json": JSON.stringify(GUIDE_PATHS) } });
+  await downloadArea(await startNativeApp(), GUIDE_AREA);
+  getMockNetwork().setCondition("offline");
+  return startNativeApp();
+}
 
-/** Downloads the area, and then starts the app again in airplane mode. */
 async function openGuideMapOffline() {
-  mockAppState();
-  mockFileDigest();
-  const area = buildArea();
-  const adapters = { ...createFakeAdapters(), fileStorage: createNativeFileStorage() };
-  servePackages(adapters.network, area);
-  await downloadArea(await createServices(adapters), area);
-  adapters.network.setCondition("offline");
-
-  const services = await createServices({ ...adapters, audio: createNativeAudio(adapters.crashReporter.captureError) });
-  return renderApp(services, "/areas/le-rocher/map?spotId=spot-1", { ...fakePlatformComponents, MapView: NativeMap });
+  const app = await downloadAndRestartOffline();
+  const user = await app.renderScreen("/areas/le-rocher/map");
+  return { ...app, user, map: within(await screen.findByTestId("MapView")) };
 }
 
 it("draws the overlay from its downloaded file", async () => {
   await openGuideMapOffline();
 
-  const overlay = await screen.findByTestId("Overlay");
+  const { uri } = screen.getByTestId("Overlay").props.image;
 
-  expect(new File(overlay.props.image.uri).textSync()).toBe("Content of /media/overlay.jpg");
+  expect(new File(uri).textSync()).toBe("Content of /media/overlay.jpg");
 });
 
-it("shows the pin of every spot", async () => {
+it("shows the pin of every spot and facility", async () => {
   await openGuideMapOffline();
 
-  const map = await screen.findByTestId("MapView");
+  const pinIds = screen.getAllByTestId("Marker").map((marker) => marker.props.identifier);
 
-  expect(within(map).getAllByLabelText(/Spot \d/)).toHaveLength(4);
+  expect(pinIds).toEqual(["spot-1", "spot-2", "spot-3", "spot-4", "garden-toilets", "gate-toilets", "exit"]);
 });
 
 it("plays a tapped spot from its downloaded file", async () => {
-  const user = await openGuideMapOffline();
-  await fireEvent.press(within(await screen.findByTestId("MapView")).getByLabelText(/Spot 2/));
+  const { advanceSeconds, map, user } = await openGuideMapOffline();
+  await fireEvent.press(map.getByLabelText("Spot 2"));
 
-  await user.press(within(screen.getByTestId("guide-panel")).getByRole("button", { name: /^Play/ }));
+  await user.press(withinPanel().getByRole("button", { name: "Play" }));
+  await advanceSeconds(1);
 
-  await waitFor(() => expect(mockAudioSystem.playedUris).toHaveLength(1));
-  expect(new File(mockAudioSystem.playedUris[0]).textSync()).toBe("Content of /media/track-2.m4a");
+  expect(mockAudioSystem.playedUris.map((uri) => new File(uri).textSync())).toEqual(["Content of /media/track-2.m4a"]);
+});
+
+it("gives directions over the downloaded paths", async () => {
+  const { map, sendFix, user } = await openGuideMapOffline();
+  await sendFix(LANE_POSITION);
+  await fireEvent.press(map.getByLabelText("Garden toilets"));
+
+  await user.press(withinPanel().getByRole("button", { name: "Navigate" }));
+
+  expect(await withinPanel().findByText("800 m")).toBeOnTheScreen();
+});
+
+it("shows Needs connection in Nearby", async () => {
+  const app = await downloadAndRestartOffline();
+  const trip = await saveTrip(app, [["A"]]);
+
+  await app.renderScreen(`/trips/${trip.id}/stops/A/nearby/food`);
+
+  expect(await screen.findByRole("heading", { name: "Needs connection" })).toBeOnTheScreen();
 });
