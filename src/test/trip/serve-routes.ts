@@ -1,7 +1,7 @@
 import type { AreaSummary } from "@/api/types";
 import type { createFakeNetwork } from "../fakes/fake-network";
 
-function parsePosition(text: string) {
+function parsePosition(text = "") {
   const [lat, lng] = text.split(",").map(Number);
   return { lat, lng };
 }
