@@ -14,7 +14,7 @@ export interface RoutingTables {
   /** `id` is the SHA-256 of the imported file. */
   osmExtracts: Bounds & { id: string };
   /** The paths of one area or the lines of one roads file. `linesJson` is an OsmLine[]. */
-  routingSources: { id: string; contentHash: string; linesJson: string };
+  routingSources: Bounds & { id: string; contentHash: string; linesJson: string };
   /** The tiles being served. */
   routingTileSets: TileSet;
 }

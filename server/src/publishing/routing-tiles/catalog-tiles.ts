@@ -1,11 +1,19 @@
 import { hash } from "node:crypto";
+import { existsSync } from "node:fs";
 import fs from "node:fs/promises";
 import path from "node:path";
+import { sortBy, xorBy } from "es-toolkit";
 import type { Database } from "../../database/connection.ts";
-import type { CatalogStorage } from "../catalog-store/publication.ts";
+import { getBounds } from "../../geo/bounds.ts";
+import type { RoutingTables } from "../../modules/routing/tables.ts";
+import { getTileDirectory } from "../../modules/routing/valhalla.ts";
+import { convertToPosition } from "../path-network/coordinates.ts";
 import type { OsmLine } from "../path-network/path-network.ts";
 import { generateOsmXml } from "./osm-xml.ts";
-import { publishTiles, type TileStatus } from "./tile-builder.ts";
+import { getTileSet, publishTiles, type TileStatus } from "./tile-builder.ts";
+import { findAffectedCells, linkTilesOutsideCells } from "./tile-cells.ts";
+
+type StoredSource = Omit<RoutingTables["routingSources"], "linesJson">;
 
 interface RoutingSource {
   /** `areas/<id>` or `roads/<file>`. */
@@ -22,49 +30,78 @@ function restrictToWalkers(line: OsmLine): OsmLine {
   return { ...line, properties };
 }
 
-async function readContentHashes(database: Database): Promise<Map<string, string>> {
-  const rows = await database.selectFrom("routingSources").select(["id", "contentHash"]).execute();
-  return new Map(rows.map((row) => [row.id, row.contentHash]));
+function listStoredSources(database: Database): Promise<StoredSource[]> {
+  return database
+    .selectFrom("routingSources")
+    .select(["id", "contentHash", "swLat", "swLng", "neLat", "neLng"])
+    .execute();
 }
 
-async function saveSources(database: Database, sources: RoutingSource[]): Promise<void> {
-  const storedHashes = await readContentHashes(database);
+function getContentHash(source: StoredSource): string {
+  return source.contentHash;
+}
+
+/** Returns every stored source, including those that `sources` does not name. */
+async function saveSources(
+  database: Database,
+  sources: RoutingSource[],
+  storedSources: StoredSource[],
+): Promise<StoredSource[]> {
+  const storedById = new Map(storedSources.map((source) => [source.id, source]));
   for (const { id, kind, lines } of sources) {
     const linesJson = JSON.stringify(kind === "paths" ? lines.map(restrictToWalkers) : lines);
     const contentHash = hash("sha256", linesJson);
     if (lines.length === 0) {
       await database.deleteFrom("routingSources").where("id", "=", id).execute();
-    } else if (storedHashes.get(id) !== contentHash) {
-      await database.replaceInto("routingSources").values({ id, contentHash, linesJson }).execute();
+      storedById.delete(id);
+    } else if (storedById.get(id)?.contentHash !== contentHash) {
+      const bounds = getBounds(lines.flatMap((line) => line.geometry.coordinates.map(convertToPosition)));
+      await database
+        .replaceInto("routingSources")
+        .values({ id, contentHash, ...bounds, linesJson })
+        .execute();
+      storedById.set(id, { id, contentHash, ...bounds });
     }
   }
+  return [...storedById.values()];
 }
 
-async function* streamStoredLines(database: Database): AsyncGenerator<OsmLine> {
-  for await (const { linesJson } of database.selectFrom("routingSources").select("linesJson").stream(1)) {
-    yield* JSON.parse(linesJson) as OsmLine[];
+/** The order is fixed, so that the same sources always get the same node numbers in their tiles. */
+async function* readStoredLines(database: Database, sources: StoredSource[]): AsyncGenerator<OsmLine> {
+  for (const { id } of sortBy(sources, ["id"])) {
+    const row = await database
+      .selectFrom("routingSources")
+      .select("linesJson")
+      .where("id", "=", id)
+      .executeTakeFirstOrThrow();
+    yield* JSON.parse(row.linesJson) as OsmLine[];
   }
 }
 
-async function publishStoredLines(storage: CatalogStorage): Promise<TileStatus> {
-  const { database } = storage;
-
-  async function writeOsmFile(workDirectory: string): Promise<string> {
-    const filePath = path.join(workDirectory, "catalog.osm");
-    await fs.writeFile(filePath, generateOsmXml(streamStoredLines(database)));
-    return filePath;
-  }
-
-  const contentHashes = [...(await readContentHashes(database)).values()];
-  return publishTiles(storage, { name: "catalog", contentHashes, writeOsmFile });
-}
-
-/** Adds or replaces `sources` by id, and rebuilds the catalog's tiles if any has changed. Call within a publication. */
+/** Adds or replaces `sources` by id, and rebuilds the tiles around those that changed. Call within a publication. */
 export async function updateCatalogTiles(
   database: Database,
   dataDirectory: string,
   sources: RoutingSource[],
 ): Promise<TileStatus> {
-  await saveSources(database, sources);
-  return publishStoredLines({ database, dataDirectory });
+  const previousSources = await listStoredSources(database);
+  const currentSources = await saveSources(database, sources, previousSources);
+
+  const previousDirectory = getTileDirectory(dataDirectory, getTileSet("catalog", previousSources.map(getContentHash)));
+  const hasPreviousTiles = existsSync(previousDirectory);
+  const changedSources = hasPreviousTiles ? xorBy(previousSources, currentSources, getContentHash) : currentSources;
+  const { cellIds, affectedSources } = findAffectedCells(changedSources, currentSources);
+
+  async function writeOsmFile(workDirectory: string): Promise<string> {
+    const filePath = path.join(workDirectory, "catalog.osm");
+    await fs.writeFile(filePath, generateOsmXml(readStoredLines(database, affectedSources)));
+    return filePath;
+  }
+
+  function addUnchangedTiles(tileDirectory: string): void {
+    if (hasPreviousTiles) linkTilesOutsideCells(previousDirectory, tileDirectory, cellIds);
+  }
+
+  const contentHashes = currentSources.map(getContentHash);
+  return publishTiles({ database, dataDirectory }, { name: "catalog", contentHashes, writeOsmFile, addUnchangedTiles });
 }

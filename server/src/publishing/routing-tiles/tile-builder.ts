@@ -1,6 +1,6 @@
 import { execFile } from "node:child_process";
 import { hash } from "node:crypto";
-import { existsSync } from "node:fs";
+import { existsSync, rmSync } from "node:fs";
 import fs from "node:fs/promises";
 import { createRequire } from "node:module";
 import path from "node:path";
@@ -22,6 +22,12 @@ interface TileInput {
   contentHashes: string[];
   /** Writes an OSM file in `workDirectory` and resolves to its path. */
   writeOsmFile: (workDirectory: string) => Promise<string>;
+  /** Adds the tiles of the regions that the OSM file omits. */
+  addUnchangedTiles?: (tileDirectory: string) => void;
+}
+
+export function getTileSet(name: TileSet["name"], contentHashes: string[]): TileSet {
+  return { name, version: hash("sha256", contentHashes.toSorted().join()) };
 }
 
 /** Runs the binary itself, because the package's `valhalla` command exits with 0 when the builder aborts. */
@@ -45,13 +51,14 @@ async function buildTiles(input: TileInput, tileDirectory: string): Promise<void
   await using workDirectory = await fs.mkdtempDisposable(`${tileDirectory}-`);
   const stagingDirectory = path.join(workDirectory.path, "tiles");
   await runTileBuilder(await input.writeOsmFile(workDirectory.path), stagingDirectory);
+  input.addUnchangedTiles?.(stagingDirectory);
   await fs.rename(stagingDirectory, tileDirectory);
 }
 
 export async function removeOtherEntries(directory: string, retainedPaths: string[]): Promise<void> {
   for (const name of await fs.readdir(directory)) {
     const entryPath = path.join(directory, name);
-    if (!retainedPaths.includes(entryPath)) await fs.rm(entryPath, { recursive: true, force: true });
+    if (!retainedPaths.includes(entryPath)) rmSync(entryPath, { recursive: true, force: true });
   }
 }
 
@@ -60,7 +67,7 @@ export async function publishTiles({ database, dataDirectory }: CatalogStorage, 
   if (input.contentHashes.length === 0) return (await deleteTileSet(database, input.name)) ? "built" : "unchanged";
   if (!(await loadValhalla())) return "unavailable";
 
-  const tileSet = { name: input.name, version: hash("sha256", input.contentHashes.toSorted().join()) };
+  const tileSet = getTileSet(input.name, input.contentHashes);
   const tileDirectory = getTileDirectory(dataDirectory, tileSet);
   const isBuilt = existsSync(tileDirectory);
   if (!isBuilt) await buildTiles(input, tileDirectory);
