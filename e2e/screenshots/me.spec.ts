@@ -70,9 +70,10 @@ test("history", async ({ page }) => {
   const entries = area.spots.slice(0, 6).map((spot, index) => {
     const { durationSec, isFree, language } = area.tracks.find((track) => track.id === spot.audioId);
     const playedAt = new Date(Date.now() - Math.floor(index / 2) * 24 * HOUR_MS - index * 1000).toISOString();
-    const track = { trackId: spot.audioId, title: spot.name, imageUrl: spot.imageUrl, durationSec, isFree, language };
+    const track = { trackId: spot.audioId, title: spot.name, durationSec, isFree, language };
+    const images = { imageUrl: spot.imageUrl, thumbnailUrl: spot.thumbnailUrl };
     const play = { id: spot.id, positionSec: index === 0 ? 20 : durationSec, playedAt, updatedAt: playedAt };
-    return { ...track, ...play, areaId: area.id, subtitle: area.name, heardInVisitId: null };
+    return { ...track, ...images, ...play, areaId: area.id, subtitle: area.name, heardInVisitId: null };
   });
   await page.route(`${API_URL}/history`, (route) =>
     route.fulfill({ json: { entries, nextCursor: "1", hasMore: false } }),

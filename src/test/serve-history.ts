@@ -12,6 +12,7 @@ export function buildHistoryEntry(order: number, overrides: Partial<HistoryEntry
     title: `Spot ${order}`,
     subtitle: "Le Rocher",
     imageUrl: null,
+    thumbnailUrl: null,
     durationSec: 60,
     positionSec: 60,
     playedAt: "2027-04-10T09:00:00.000Z",

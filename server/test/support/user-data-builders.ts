@@ -47,6 +47,7 @@ export function buildHistoryEntry(overrides: Partial<HistoryEntry> = {}): Histor
     title: "Prince's Palace",
     subtitle: "Le Rocher",
     imageUrl: "/media/public/palace.jpg",
+    thumbnailUrl: "/media/public/palace-thumbnail.jpg",
     durationSec: 90,
     positionSec: 12.5,
     playedAt: "2027-01-01T09:00:00.000Z",

@@ -43,7 +43,7 @@ export async function createHistoryRecorder(
   }
 
   function recordStart(item: QueueItem): void {
-    const { track, subtitle, imageUrl, areaId, subject } = item;
+    const { track, subtitle, imageUrl, thumbnailUrl, areaId, subject } = item;
     const progress = readProgress(item);
     entry = {
       ...progress,
@@ -52,6 +52,7 @@ export async function createHistoryRecorder(
       areaId,
       subtitle,
       imageUrl,
+      thumbnailUrl,
       isFree: track.isFree,
       playedAt: progress.updatedAt,
       heardInVisitId: areaId !== null && subject.kind === "spot" ? visits.getVisit(areaId).id : null,

@@ -46,8 +46,8 @@ export function toStoryTrack(story: DriveStory): PlayableTrack {
 }
 
 export function toHistoryTrack(entry: Schemas["HistoryEntry"]): PlayableTrack {
-  const { trackId, title, subtitle, imageUrl, areaId, durationSec, language, isFree } = entry;
+  const { trackId, title, subtitle, imageUrl, thumbnailUrl, areaId, durationSec, language, isFree } = entry;
   const track = { id: trackId, title, durationSec, language, isFree, isPreview: false, credit: null };
   const kind = entry.heardInVisitId === null ? "other" : "history-spot";
-  return { track, title, subtitle, imageUrl, thumbnailUrl: imageUrl, areaId, subject: { kind } };
+  return { track, title, subtitle, imageUrl, thumbnailUrl, areaId, subject: { kind } };
 }

@@ -13,6 +13,7 @@ const historyEntrySchema = z
     title: textSchema,
     subtitle: textSchema.nullable(),
     imageUrl: imageUrlSchema.nullable(),
+    thumbnailUrl: imageUrlSchema.nullable().default(null),
     durationSec: z.number().min(0),
     positionSec: z.number().min(0),
     playedAt: timestampSchema,
