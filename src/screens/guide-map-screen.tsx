@@ -1,5 +1,5 @@
 import { useAtomValue } from "jotai";
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { locationPermissionsAtom } from "@/atoms/location-atoms";
 import { GuideMap } from "@/components/guide/guide-map";
 import { GuideSpotList } from "@/components/guide/guide-spot-list";
@@ -14,8 +14,14 @@ export function GuideMapScreen({ navigation, route: { params } }: ScreenProps<"G
   const areaQuery = useArea(params.areaId);
   const hasLocationPermission = useAtomValue(locationPermissionsAtom).foreground === "granted";
   const activeRoute = areaQuery.data?.routes.find(({ id }) => id === params.routeId);
+  const isMapShown = areaQuery.data !== undefined && hasLocationPermission;
 
-  if (areaQuery.data && hasLocationPermission) {
+  // The map has selected the linked spot by now. Without the parameter, a later link to the same spot is a change.
+  useEffect(() => {
+    if (isMapShown && params.spotId !== undefined) navigation.setParams({ spotId: undefined });
+  }, [isMapShown, navigation, params.spotId]);
+
+  if (isMapShown) {
     return (
       <GuideMap
         key={params.areaId}

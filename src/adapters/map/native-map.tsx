@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import MapView, { Circle, Overlay, Polyline, type MapPressEvent, type Region } from "react-native-maps";
+import useLatestCallback from "use-latest-callback";
 import { MAP_COLORS } from "@/constants/map-colors";
 import { BASE_MAP_STYLES } from "@/constants/map-styles";
 import { WORLD_SIZE } from "@/domain/map/camera";
@@ -40,6 +41,9 @@ export function NativeMap({
     if (isCameraAnimated) mapRef.current?.animateCamera(target);
     else mapRef.current?.setCamera(target);
   }, [canMoveCamera, isCameraAnimated, lat, lng, zoom]);
+
+  // A handler with a new identity would render every pin again.
+  const handlePinPress = useLatestCallback((pinId: string) => onPinPress?.(pinId));
 
   function handlePress({ nativeEvent }: MapPressEvent): void {
     if (nativeEvent.action !== "marker-press") onMapPress?.(convertToPosition(nativeEvent.coordinate));
@@ -99,7 +103,7 @@ export function NativeMap({
         />
       ))}
       {pins.map((pin) => (
-        <NativeMapPin key={pin.id} {...pin} onPress={onPinPress} />
+        <NativeMapPin key={pin.id} {...pin} onPress={onPinPress && handlePinPress} />
       ))}
       {userLocation && userLocation.accuracyM !== null && (
         <Circle

@@ -1,5 +1,6 @@
 import type { Area, Facility, Route } from "@/api/types";
 import { FACILITY_KINDS, type FacilityKind } from "@/constants/facilities";
+import type { SpotStates } from "@/domain/auto-play/visit";
 import { getDistanceM } from "@/domain/geo/distance";
 import type { Position } from "@/domain/geo/position";
 import type { GuideSpot } from "@/hooks/guide/useGuideSpots";
@@ -17,6 +18,7 @@ export type GuideListItem = { key: string } & (
 interface ListOptions {
   filter: FacilityKind | null;
   userPosition: Position | null;
+  spotStates: SpotStates;
 }
 
 function createSection(section: SectionName, items: GuideListItem[]): GuideListItem[] {
@@ -55,7 +57,7 @@ function createRouteSection(routes: Route[]): GuideListItem[] {
 export function listGuideItems(area: Area, spots: GuideSpot[], options: ListOptions): GuideListItem[] {
   if (options.filter) return createFacilitySection(area.facilities, options);
 
-  const missedSpots = spots.filter((spot) => spot.isMissed);
+  const missedSpots = spots.filter(({ id }) => options.spotStates[id] === "missed");
   return [
     ...createSpotSection("missed", missedSpots),
     ...createSpotSection("spots", spots),

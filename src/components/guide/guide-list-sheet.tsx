@@ -9,6 +9,7 @@ import { useColors } from "@/hooks/app/useColors";
 import { useServices } from "@/hooks/app/useServices";
 import type { GuideMapState } from "@/hooks/guide/useGuideMap";
 import type { GuideSpot } from "@/hooks/guide/useGuideSpots";
+import { useSpotStates } from "@/hooks/visit/useSpotStates";
 import { Button } from "../form/button";
 import { listGuideItems, type GuideListItem } from "./guide-list-items";
 import { GuideListRow } from "./guide-list-row";
@@ -30,6 +31,7 @@ export function GuideListSheet({ area, route, spots, state, onRouteChange }: Pro
   const { t } = useTranslation();
   const { store } = useServices();
   const colors = useColors();
+  const spotStates = useSpotStates(area.id);
   // Read once, so that rows do not change places while the list is open.
   const [userPosition] = useState(() => store.get(latestFixAtom));
 
@@ -58,7 +60,7 @@ export function GuideListSheet({ area, route, spots, state, onRouteChange }: Pro
     >
       <View testID="guide-list" style={styles.content}>
         <BottomSheetFlatList
-          data={listGuideItems(area, spots, { filter: state.filter, userPosition })}
+          data={listGuideItems(area, spots, { filter: state.filter, userPosition, spotStates })}
           contentContainerStyle={styles.list}
           renderItem={({ item }: ListRenderItemInfo<GuideListItem>) => (
             <ListItemFrame>

@@ -9,6 +9,8 @@ import { getWalkingZoom } from "@/domain/map/guide-focus";
 import { layoutPins } from "@/domain/map/pin-layout";
 import type { GuideMapState } from "@/hooks/guide/useGuideMap";
 import type { GuideSpot } from "@/hooks/guide/useGuideSpots";
+import { useAccess } from "@/hooks/membership/useAccess";
+import { useSpotStates } from "@/hooks/visit/useSpotStates";
 import { createGuidePins } from "./guide-pins";
 import { TrackingMap } from "./tracking-map";
 
@@ -31,6 +33,8 @@ export function GuideMapView({ area, route, spots, state, padding }: Props): Rea
   const [zoom, setZoom] = useState(getWalkingZoom(area));
   const destinationId = useAtomValue(walkingDestinationIdAtom);
   const playingSubject = useAtomValue(currentTrackAtom)?.subject;
+  const spotStates = useSpotStates(area.id);
+  const isAreaLocked = useAccess({ isFree: false, areaId: area.id }) === "locked";
   const highlightedIds = [selectedId, destinationId, playingSubject?.kind === "spot" ? playingSubject.spotId : null];
   const layout = layoutPins(spots, area.facilities, { zoom, filter, highlightedIds });
 
@@ -48,7 +52,7 @@ export function GuideMapView({ area, route, spots, state, padding }: Props): Rea
     <TrackingMap
       area={area}
       route={route}
-      pins={createGuidePins(t, layout, highlightedIds)}
+      pins={createGuidePins(t, layout, { highlightedIds, spotStates, isAreaLocked })}
       padding={padding}
       cameraMode={cameraMode}
       onCameraModeChange={setCameraMode}

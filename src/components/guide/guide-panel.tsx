@@ -40,5 +40,5 @@ export function GuidePanel({ area, route, spots, state }: Props): ReactNode {
     );
   }
   if (isNavigating) return <NavigationPanel area={area} onEnd={endNavigation} />;
-  return <StatusPanel area={area} missedCount={spots.filter(({ isMissed }) => isMissed).length} state={state} />;
+  return <StatusPanel area={area} state={state} />;
 }

@@ -1,6 +1,7 @@
 import type { TFunction } from "i18next";
 import type { MapPin } from "@/adapters/map/map-adapter";
 import type { Facility } from "@/api/types";
+import type { SpotStates } from "@/domain/auto-play/visit";
 import { getClusterPinImage, getNumberedPinImage, type PinImageName } from "@/domain/map/pin-images";
 import type { PinLayout } from "@/domain/map/pin-layout";
 import type { GuideSpot } from "@/hooks/guide/useGuideSpots";
@@ -9,19 +10,29 @@ import { getFacilityName } from "./facility-name";
 
 const Z_INDEXES = { facility: 1, spot: 2, highlighted: 3 };
 
-function getSpotImage(spot: GuideSpot, isHighlighted: boolean): PinImageName {
-  if (isHighlighted) return getNumberedPinImage(spot.number, true);
-  if (spot.isPlayed) return "spot-played";
-  return spot.isLocked ? "spot-locked" : getNumberedPinImage(spot.number);
+interface PinConditions {
+  highlightedIds: (string | null)[];
+  spotStates: SpotStates;
+  isAreaLocked: boolean;
 }
 
-function createSpotPin(t: TFunction, spot: GuideSpot, isHighlighted: boolean): MapPin {
+function createSpotPin(t: TFunction, spot: GuideSpot, conditions: PinConditions): MapPin {
+  const isHighlighted = conditions.highlightedIds.includes(spot.id);
+  const isPlayed = conditions.spotStates[spot.id] === "played";
+  const isLocked = conditions.isAreaLocked && !spot.playable.track.isFree;
+
+  function getImage(): PinImageName {
+    if (isHighlighted) return getNumberedPinImage(spot.number, true);
+    if (isPlayed) return "spot-played";
+    return isLocked ? "spot-locked" : getNumberedPinImage(spot.number);
+  }
+
   return {
     id: spot.id,
     lat: spot.lat,
     lng: spot.lng,
-    image: getSpotImage(spot, isHighlighted),
-    label: joinCaption(spot.name, spot.isPlayed && t("guide.played"), spot.isLocked && t("guide.locked")),
+    image: getImage(),
+    label: joinCaption(spot.name, isPlayed && t("guide.played"), isLocked && t("guide.locked")),
     zIndex: isHighlighted ? Z_INDEXES.highlighted : Z_INDEXES.spot,
   };
 }
@@ -40,16 +51,16 @@ function createFacilityPin(t: TFunction, facility: Facility, isHighlighted: bool
 export function createGuidePins(
   t: TFunction,
   { spots, clusters, facilities }: PinLayout<GuideSpot, Facility>,
-  highlightedIds: (string | null)[],
+  conditions: PinConditions,
 ): MapPin[] {
   return [
-    ...spots.map((spot) => createSpotPin(t, spot, highlightedIds.includes(spot.id))),
+    ...spots.map((spot) => createSpotPin(t, spot, conditions)),
     ...clusters.map(({ spots: members, ...cluster }) => ({
       ...cluster,
       image: getClusterPinImage(members.length),
       label: t("guide.cluster", { count: members.length }),
       zIndex: Z_INDEXES.spot,
     })),
-    ...facilities.map((facility) => createFacilityPin(t, facility, highlightedIds.includes(facility.id))),
+    ...facilities.map((facility) => createFacilityPin(t, facility, conditions.highlightedIds.includes(facility.id))),
   ];
 }

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import type { Area } from "@/api/types";
 import { useDistanceText } from "@/hooks/guide/useDistanceText";
 import type { GuideSpot } from "@/hooks/guide/useGuideSpots";
+import { useIsSpotPlayed } from "@/hooks/visit/useIsSpotPlayed";
 import { joinCaption } from "@/utils/format";
 import { TrackRow } from "../player/track-row";
 import { SpotVideoButton } from "./spot-video-button";
@@ -17,12 +18,13 @@ interface Props {
 export function GuideSpotRow({ area, spot, onPress }: Props): ReactNode {
   const { t } = useTranslation();
   const distanceText = useDistanceText(spot);
+  const isPlayed = useIsSpotPlayed(spot);
   const numberText = spot.number === null ? null : t("guide.spotNumber", { number: spot.number });
 
   return (
     <TrackRow
       playable={spot.playable}
-      caption={joinCaption(spot.isPlayed ? t("guide.played") : numberText, distanceText)}
+      caption={joinCaption(isPlayed ? t("guide.played") : numberText, distanceText)}
       actions={<SpotVideoButton area={area} spot={spot} />}
       onPress={onPress}
     />

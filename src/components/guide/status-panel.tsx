@@ -6,6 +6,7 @@ import { FACILITY_ICONS } from "@/constants/facilities";
 import { SPACING } from "@/constants/layout";
 import { findExits } from "@/domain/walking/exits";
 import type { GuideMapState } from "@/hooks/guide/useGuideMap";
+import { useSpotStates } from "@/hooks/visit/useSpotStates";
 import { ForegroundOnlyBanner } from "../location/foreground-only-banner";
 import { Banner } from "../status/banner";
 import { ShortcutButton } from "./shortcut-button";
@@ -13,13 +14,14 @@ import { StatusLine } from "./status-line";
 
 interface Props {
   area: Area;
-  missedCount: number;
   state: GuideMapState;
 }
 
-export function StatusPanel({ area, missedCount, state }: Props): ReactNode {
+export function StatusPanel({ area, state }: Props): ReactNode {
   const { t } = useTranslation();
   const { setIsListOpen, selectPlace, applyFilter, startNavigation } = state;
+  const spotStates = useSpotStates(area.id);
+  const missedCount = area.spots.filter(({ id }) => spotStates[id] === "missed").length;
   const toilets = area.facilities.filter(({ kind }) => kind === "toilet");
   const exits = findExits(area.facilities);
 

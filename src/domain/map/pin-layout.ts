@@ -52,7 +52,8 @@ function clusterSpots<Spot extends Place>(spots: Spot[], zoom: number): SpotClus
     if (!("cluster_id" in properties)) return [];
     const [lng = 0, lat = 0] = geometry.coordinates;
     const members = index.getLeaves(properties.cluster_id, Infinity).map((leaf) => leaf.properties.spot);
-    return { id: `cluster-${properties.cluster_id}`, lat, lng, spots: members };
+    // `cluster_id` depends on the number of spots, so as a key it would remount every cluster for each highlight.
+    return { id: `cluster-${members.map(({ id }) => id).join()}`, lat, lng, spots: members };
   });
 }
 

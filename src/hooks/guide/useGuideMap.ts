@@ -61,9 +61,9 @@ export function useGuideMap(area: Area, linkedSpotId: string | undefined): Guide
   }
 
   // A link opens the screen at a spot, and the Player can return to it with another.
-  if (linkedSpotId !== undefined && linkedSpotId !== handledLinkedSpotId) {
+  if (linkedSpotId !== handledLinkedSpotId) {
     setHandledLinkedSpotId(linkedSpotId);
-    selectPlace(linkedSpotId);
+    if (linkedSpotId !== undefined) selectPlace(linkedSpotId);
   }
 
   useEffect(() => walking.preloadPaths(area), [walking, area]);

@@ -39,5 +39,5 @@ it("returns to within a meter of any position in mainland China", () => {
     expect(getDistanceM(fromBaseMapPosition(toBaseMapPosition(position)), position)).toBeLessThan(1);
   });
 
-  fc.assert(property, { seed: 1 });
+  return fc.assert(property, { seed: 1 });
 });

@@ -18,6 +18,15 @@ it("merges spots into a cluster when zoomed out", () => {
   expect(clusters.map((cluster) => getIds(cluster.spots))).toEqual([["spot-1", "spot-2", "spot-3"]]);
 });
 
+it("keeps the id of a cluster when a spot outside it is highlighted", () => {
+  const spots = [buildSpot({ order: 100 }), ...buildSpots(3)];
+  const initialIds = getIds(layoutPins(spots, [], CITY_ZOOM).clusters);
+
+  const { clusters } = layoutPins(spots, [], { ...CITY_ZOOM, highlightedIds: ["spot-100"] });
+
+  expect(getIds(clusters)).toEqual(initialIds);
+});
+
 it("keeps a highlighted spot out of clusters", () => {
   const layout = layoutPins(buildSpots(3), [], { ...CITY_ZOOM, highlightedIds: ["spot-2"] });
 
@@ -58,5 +67,5 @@ it("puts every spot in exactly one pin at any zoom", () => {
     expect(getIds(shownSpots).sort()).toEqual(getIds(spots).sort());
   });
 
-  fc.assert(property, { seed: 1, numRuns: 100 });
+  return fc.assert(property, { seed: 1, numRuns: 100 });
 });
