@@ -1,12 +1,18 @@
 import { useEventListener } from "expo";
 import { useVideoPlayer, VideoView, type VideoPlayerStatus } from "expo-video";
 import { useEffect, useEffectEvent, useRef, type ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { AppState, StyleSheet } from "react-native";
 import type { VideoAdapterProps } from "./video-adapter";
 
 const POSITION_UPDATE_INTERVAL_SEC = 1;
 
-export function NativeVideo({ uri, startPositionSec, onReady, onError }: VideoAdapterProps): ReactNode {
+export function NativeVideo({
+  uri,
+  startPositionSec,
+  onReady,
+  onPlayingChange,
+  onError,
+}: VideoAdapterProps): ReactNode {
   const viewRef = useRef<VideoView>(null);
   const hasStartedRef = useRef(false);
   const isFullscreenRef = useRef(false);
@@ -23,7 +29,8 @@ export function NativeVideo({ uri, startPositionSec, onReady, onError }: VideoAd
     if (hasStartedRef.current) return;
     hasStartedRef.current = true;
     if (startPositionSec > 0) player.seekBy(startPositionSec);
-    player.play();
+    // The library pauses a video only at the moment that the app leaves the foreground.
+    if (AppState.currentState !== "background") player.play();
     onReady();
   }
 
@@ -45,6 +52,9 @@ export function NativeVideo({ uri, startPositionSec, onReady, onError }: VideoAd
     return () => subscription.remove();
   }, [player]);
 
+  useEventListener(player, "playingChange", ({ isPlaying }) =>
+    onPlayingChange(isPlaying || player.status === "loading"),
+  );
   useEventListener(player, "timeUpdate", ({ currentTime }) => {
     if (currentTime > 0) positionSecRef.current = currentTime;
   });

@@ -1,8 +1,9 @@
-import { useEffect, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { VideoPlayback } from "@/api/types";
 import { usePlatformComponents } from "@/hooks/app/usePlatformComponents";
 import { useServices } from "@/hooks/app/useServices";
+import { useNarrationSuspension } from "@/hooks/video/useNarrationSuspension";
 import { VideoLoading } from "./video-loading";
 
 interface Props {
@@ -13,10 +14,9 @@ interface Props {
 
 export function VideoPlayer({ source, startPositionSec, onError }: Props): ReactNode {
   const { VideoView } = usePlatformComponents();
-  const { api, playback } = useServices();
+  const { api } = useServices();
   const [isReady, setIsReady] = useState(false);
-
-  useEffect(() => playback.suspendPlayback(), [playback]);
+  const handlePlayingChange = useNarrationSuspension();
 
   return (
     <View style={styles.player}>
@@ -24,6 +24,7 @@ export function VideoPlayer({ source, startPositionSec, onError }: Props): React
         uri={api.resolveMediaUrl(source.mediaUrl)}
         startPositionSec={startPositionSec}
         onReady={() => setIsReady(true)}
+        onPlayingChange={handlePlayingChange}
         onError={onError}
       />
       {!isReady && <VideoLoading posterUrl={source.video.posterUrl} />}

@@ -4,8 +4,10 @@ import { playbackStatusAtom } from "@/atoms/playback-atoms";
 import { toIntroTrack } from "@/services/playback/playable-tracks";
 import { buildArea } from "@/test/builders/catalog";
 import { buildVideo, buildVideoPlayback } from "@/test/builders/city";
+import { buildRoadStory } from "@/test/builders/drive-story";
 import { createCatalogAdapters } from "@/test/create-catalog-adapters";
 import { buildErrorResponse } from "@/test/fakes/fake-network";
+import { startDriveHarness } from "@/test/guide/drive-harness";
 import { renderApp } from "@/test/render-app";
 
 jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });
@@ -54,6 +56,42 @@ it("restores the audio mode when it closes", async () => {
   await user.press(screen.getByRole("button", { name: "Back" }));
 
   expect(adapters.audio.getState().modeRestoreCount).toBe(1);
+});
+
+describe("during a drive", () => {
+  async function renderPlayingVideo() {
+    const harness = await startDriveHarness([buildRoadStory("A", 1000)], createCatalogAdapters({ areas: [area] }));
+    await renderApp(harness, VIDEO_PATH);
+    const videoView = await screen.findByTestId("video");
+    const setVideoPlaying = (isPlaying: boolean) => fireEvent(videoView, "playingChange", isPlaying);
+    await setVideoPlaying(true);
+    return { ...harness, setVideoPlaying };
+  }
+
+  it.each([
+    { isAppActive: true, isVideoPlaying: true, expectedTitles: [] },
+    { isAppActive: true, isVideoPlaying: false, expectedTitles: [] },
+    { isAppActive: false, isVideoPlaying: true, expectedTitles: [] },
+    { isAppActive: false, isVideoPlaying: false, expectedTitles: ["A"] },
+  ])("with isAppActive $isAppActive and isVideoPlaying $isVideoPlaying, plays $expectedTitles", async (testCase) => {
+    const { driveFor, getPlayedTitles, setAppActive, setVideoPlaying } = await renderPlayingVideo();
+    await act(() => setAppActive(testCase.isAppActive));
+    await setVideoPlaying(testCase.isVideoPlaying);
+
+    await act(() => driveFor(3));
+
+    expect(getPlayedTitles()).toEqual(testCase.expectedTitles);
+  });
+
+  it("plays a story when the phone is locked after the video has ended", async () => {
+    const { driveFor, getPlayedTitles, setAppActive, setVideoPlaying } = await renderPlayingVideo();
+    await setVideoPlaying(false);
+    await act(() => setAppActive(false));
+
+    await act(() => driveFor(3));
+
+    expect(getPlayedTitles()).toEqual(["A"]);
+  });
 });
 
 it("asks for a connection when offline", async () => {

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { mockAppState } from "@/test/native-modules/app-state";
 import { getInitialStatus, videoViewCommands } from "@/test/native-modules/expo-video";
 import { NativeVideo } from "../native-video";
 
@@ -7,12 +8,13 @@ jest.mock("expo-video", () => jest.requireActual("@/test/native-modules/expo-vid
 const URI = "https://api.waytale.test/media/video.mp4";
 
 async function renderVideo(startPositionSec = 0) {
-  const handlers = { onReady: jest.fn(), onError: jest.fn() };
+  const setAppState = mockAppState();
+  const handlers = { onReady: jest.fn(), onPlayingChange: jest.fn(), onError: jest.fn() };
   await render(<NativeVideo uri={URI} startPositionSec={startPositionSec} {...handlers} />);
   const videoView = screen.getByTestId("VideoView");
   const { player } = videoView.props;
   const emitStatus = (status: string) => act(() => player.emit("statusChange", { status }));
-  return { ...handlers, videoView, player, emitStatus };
+  return { ...handlers, videoView, player, emitStatus, setAppState };
 }
 
 it("streams the URI without mixing with other audio", async () => {
@@ -33,6 +35,28 @@ it("starts playback only the first time that the player is ready", async () => {
   for (const status of ["readyToPlay", "loading", "readyToPlay"]) await emitStatus(status);
 
   expect(player.play).toHaveBeenCalledTimes(1);
+});
+
+it("does not start a video that becomes ready in the background", async () => {
+  const { player, emitStatus, setAppState } = await renderVideo();
+  setAppState("background");
+
+  await emitStatus("readyToPlay");
+
+  expect(player.play).not.toHaveBeenCalled();
+});
+
+it.each([
+  { isPlaying: true, status: "readyToPlay", expectedIsPlaying: true },
+  { isPlaying: false, status: "loading", expectedIsPlaying: true },
+  { isPlaying: false, status: "readyToPlay", expectedIsPlaying: false },
+])("reports isPlaying $isPlaying with status $status as $expectedIsPlaying", async (testCase) => {
+  const { player, onPlayingChange } = await renderVideo();
+  player.status = testCase.status;
+
+  player.emit("playingChange", { isPlaying: testCase.isPlaying });
+
+  expect(onPlayingChange).toHaveBeenCalledWith(testCase.expectedIsPlaying);
 });
 
 it("seeks to the start position", async () => {
