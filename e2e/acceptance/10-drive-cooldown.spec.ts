@@ -1,6 +1,6 @@
 import { expect, test, type Page } from "@playwright/test";
 import { offsetPosition } from "../../src/test/builders/catalog";
-import { LOCATION_GRANTED, openApp, updateSimulation } from "../support/app";
+import { fetchFromApi, LOCATION_GRANTED, openApp, updateSimulation } from "../support/app";
 import {
   DRIVING_PAST_EZE,
   expectStoryPlaying,
@@ -16,16 +16,14 @@ const SECOND_TITLE = "Three roads on one cliff";
 
 /** No two sample anchors are one minute apart, so this keeps two of the server's stories and moves the second. */
 async function placeStoriesOneKilometerApart(page: Page) {
-  await page.route("**/drive-stories?*", async (route) => {
-    const response = await route.fetch({ url: route.request().url().split("?")[0] });
-    const { stories }: { stories: { title: string }[] } = await response.json();
-    const firstStory = stories.find(({ title }) => title === EZE_TITLE);
-    const secondStory = {
-      ...stories.find(({ title }) => title === SECOND_TITLE),
-      anchor: offsetPosition(EZE_ANCHOR, 1000),
-    };
-    await route.fulfill({ response, json: { stories: [firstStory, secondStory], nextCursor: null } });
-  });
+  const { stories }: { stories: { title: string }[] } = await fetchFromApi("/drive-stories");
+  const firstStory = stories.find(({ title }) => title === EZE_TITLE);
+  const secondStory = {
+    ...stories.find(({ title }) => title === SECOND_TITLE),
+    anchor: offsetPosition(EZE_ANCHOR, 1000),
+  };
+  const json = { stories: [firstStory, secondStory], nextCursor: null };
+  await page.route("**/drive-stories?*", (route) => route.fulfill({ json }));
 }
 
 /** The position changes first, because the app ignores fixes until the fixed clock has advanced. */
