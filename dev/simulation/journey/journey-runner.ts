@@ -49,7 +49,7 @@ export function createJourneyRunner(
   function isGuideReady(journey: Journey): boolean {
     const isGuideRunning = store.get(guideModeAtom) === journey.mode;
     if (journey.mode === "drive") {
-      return !isGuideRunning || !["no-fix", "no-stories"].includes(store.get(driveStatusAtom).kind);
+      return !isGuideRunning || !["no-fix", "loading"].includes(store.get(driveStatusAtom).kind);
     }
     if (!store.get(settingsAtom).autoPlay) return true;
     return isGuideRunning && store.get(resumableVisitAtom)?.areaId === journey.areaId;
