@@ -88,6 +88,15 @@ module.exports = defineConfig(
   {
     files: JEST_FILES,
     extends: [jest.configs["flat/recommended"], jest.configs["flat/style"]],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "ExpressionStatement > CallExpression[callee.object.name='fc'][callee.property.name='assert']",
+          message: "fc.assert returns a promise. Await it or return it.",
+        },
+      ],
+    },
   },
   {
     files: ["**/__tests__/**/*.tsx"],

@@ -25,5 +25,17 @@ export default defineConfig(
       ],
     },
   },
-  { files: ["test/**/*.ts"], extends: [vitest.configs.recommended] },
+  {
+    files: ["test/**/*.ts"],
+    extends: [vitest.configs.recommended],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "ExpressionStatement > CallExpression[callee.object.name='fc'][callee.property.name='assert']",
+          message: "fc.assert returns a promise. Await it or return it.",
+        },
+      ],
+    },
+  },
 );

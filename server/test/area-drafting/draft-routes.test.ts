@@ -105,7 +105,7 @@ describe("a draft's routes", () => {
       tags: fc.record({ highway: fc.constantFrom("footway", "steps", "path"), oneway: fc.constantFrom("no", "yes") }),
     });
 
-    fc.assert(
+    return fc.assert(
       fc.property(fc.array(sidePath, { minLength: 1 }), (sidePaths) => {
         const features = sidePaths.flatMap(({ junctionX, x, y, sightOffsetM, tags }, index) => [
           buildLine(`${junctionX},500 ${x},${y}`, tags),

@@ -20,7 +20,7 @@ function classifyPositions(features, ...positions) {
 }
 
 it("puts the sea on the right of a coastline in any direction", () => {
-  fc.assert(
+  return fc.assert(
     fc.property(fc.integer({ min: 0, max: 359 }), (degrees) => {
       const [x, y] = [Math.cos((degrees * Math.PI) / 180), Math.sin((degrees * Math.PI) / 180)];
       const coastline = [-20, 20].map((distance) => [5 + distance * x, 5 + distance * y]);

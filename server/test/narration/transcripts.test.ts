@@ -71,7 +71,7 @@ describe("readTimedTranscript", () => {
 
   it("reads back any cue that formatWebVtt writes", () => {
     const texts = fc.stringMatching(/^[!-~]{1,8}( [!-~]{1,8}){0,4}$/);
-    fc.assert(
+    return fc.assert(
       fc.property(texts, fc.nat(7_200_000), (text, startMs) => {
         const cues = [{ startSec: startMs / 1000, endSec: (startMs + 1) / 1000, text }];
 

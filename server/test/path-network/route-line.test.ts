@@ -87,7 +87,7 @@ describe("computeRouteLine", () => {
     const network = buildPathNetwork([STEPS, DETOUR]);
     const spot = fc.tuple(fc.integer({ min: 0, max: 200 }), fc.constantFrom(-15, 5, 90, 110));
 
-    fc.assert(
+    return fc.assert(
       fc.property(fc.array(spot, { maxLength: 6 }), (points) => {
         const spots = points.map(([x, y]) => buildSpot(x, y));
 

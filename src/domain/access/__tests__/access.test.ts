@@ -58,7 +58,7 @@ it("gives the same answer whatever the device clock's offset from the server's",
   const offsets = fc.integer({ min: -400 * DAY_MS, max: 400 * DAY_MS });
   const times = fc.integer({ min: CHECKED_AT_MS - DAY_MS, max: CHECKED_AT_MS + 9 * DAY_MS });
 
-  fc.assert(
+  return fc.assert(
     fc.property(offsets, times, (offsetMs, nowMs) => {
       const offsetEntitlement = { ...entitlement, receivedAtMs: CHECKED_AT_MS + offsetMs };
 

@@ -30,7 +30,7 @@ it("finds the same stories in range as a full scan", () => {
     expect(foundStories.map(({ id }) => id).sort()).toEqual(expectedStories.map(({ id }) => id).sort());
   });
 
-  fc.assert(property, PROPERTY_OPTIONS);
+  return fc.assert(property, PROPERTY_OPTIONS);
 });
 
 it.each([
@@ -45,5 +45,5 @@ it.each([
     expect(isStoryAhead(story, { position, headingDeg })).toBe(expectedIsAhead);
   });
 
-  fc.assert(property, PROPERTY_OPTIONS);
+  return fc.assert(property, PROPERTY_OPTIONS);
 });

@@ -46,5 +46,5 @@ it("accepts every prefix of a printed number", () => {
     expect(isNumberPrefix(buildExhibits(exhibitNumber), exhibitNumber.slice(0, digitCount))).toBe(true);
   });
 
-  fc.assert(property, { seed: 1 });
+  return fc.assert(property, { seed: 1 });
 });

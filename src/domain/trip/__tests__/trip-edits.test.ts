@@ -79,7 +79,7 @@ describe("after any sequence of moves", () => {
       expect(getStopNamesByDay(trip).flat().sort()).toEqual(["A", "B", "C", "D"]);
     });
 
-    fc.assert(property, { seed: 5 });
+    return fc.assert(property, { seed: 5 });
   });
 
   it("gives each stop the order of its index in the day", () => {
@@ -87,6 +87,6 @@ describe("after any sequence of moves", () => {
       for (const stop of trip.stops) expect(getDayStops(trip, stop.dayIndex)[stop.order]).toBe(stop);
     });
 
-    fc.assert(property, { seed: 5 });
+    return fc.assert(property, { seed: 5 });
   });
 });

@@ -34,7 +34,7 @@ it("finds the Manhattan distance between crossing streets of a grid", () => {
     },
   );
 
-  fc.assert(property, SETTINGS);
+  return fc.assert(property, SETTINGS);
 });
 
 it("gives the same result after an earlier query on the graph", () => {
@@ -48,5 +48,5 @@ it("gives the same result after an earlier query on the graph", () => {
     );
   });
 
-  fc.assert(property, SETTINGS);
+  return fc.assert(property, SETTINGS);
 });
