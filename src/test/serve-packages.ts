@@ -1,24 +1,26 @@
 import { hash } from "node:crypto";
-import type { Area } from "@/api/types";
+import type { Area, TrackPlayback } from "@/api/types";
 import { buildTrackPlayback } from "./builders/catalog";
 import type { createFakeNetwork } from "./fakes/fake-network";
 
 type FakeNetwork = ReturnType<typeof createFakeNetwork>;
 
 /** Turns the bytes of a range into the response's body. A test replaces it to delay, cut or corrupt them. */
-type BodyFactory = (bytes: Buffer) => Promise<Buffer | ReadableStream> | Buffer | ReadableStream;
+type BodyFactory = (bytes: Buffer<ArrayBuffer>) => Promise<BodyInit> | BodyInit;
 
 interface PublishOptions {
   /** Content by media URL. Any other file holds the text "Content of <URL>". */
   files?: Record<string, string | Buffer>;
   /** The area in its other languages. */
   translations?: Area[];
+  /** The text of every track in the package. */
+  narration?: Pick<TrackPlayback, "transcript" | "cues">;
 }
 
 const TAR_BLOCK_BYTES = 512;
 
 function parseRange(request: Request, fileBytes: number) {
-  const [start, last] = request.headers.get("Range").match(/\d+/g).map(Number);
+  const [start = 0, last = Infinity] = request.headers.get("Range")?.match(/\d+/g)?.map(Number) ?? [];
   const end = Math.min(last + 1, fileBytes);
   return { start, end, init: { status: 206, headers: { "Content-Range": `bytes ${start}-${end - 1}/${fileBytes}` } } };
 }
@@ -31,17 +33,21 @@ function buildPlaybacks(area: Area) {
 }
 
 /** Has the layout of a tar archive, with empty headers. */
-function buildPackage(area: Area, access: string, files: PublishOptions["files"] = {}) {
-  const playbacks = buildPlaybacks(area).filter(({ track }) => track.isFree || access === "full");
+function buildPackage(area: Area, access: string, { files = {}, narration }: PublishOptions) {
+  const playbacks = buildPlaybacks(area)
+    .filter(({ track }) => track.isFree || access === "full")
+    .map((playback) => ({ ...playback, ...narration }));
   const mediaUrls = [
-    ...[area.coverUrl, area.thumbnailUrl, area.mapOverlay?.imageUrl, area.pathNetworkUrl].filter(Boolean),
+    ...[area.coverUrl, area.thumbnailUrl, area.mapOverlay?.imageUrl, area.pathNetworkUrl].filter(
+      (url) => typeof url === "string",
+    ),
     ...area.spots.flatMap((spot) => [spot.imageUrl, spot.thumbnailUrl]),
     ...playbacks.map((playback) => playback.mediaUrl),
   ];
-  const contentsByName = new Map([
+  const contentsByName = new Map<string, string | Buffer>([
     ["area.json", JSON.stringify(area)],
     ["tracks.json", JSON.stringify(playbacks)],
-    ...mediaUrls.map((url) => [url.slice(1), files[url] ?? `Content of ${url}`]),
+    ...mediaUrls.map((url) => [url.slice(1), files[url] ?? `Content of ${url}`] as const),
   ]);
 
   const blocks = [];
@@ -75,14 +81,16 @@ export function servePackages(network: FakeNetwork, initialArea: Area, initialOp
   let createBody: BodyFactory = (bytes) => bytes;
   let requestedBytes = 0;
 
-  function publishArea(area: Area, { files, translations = [] }: PublishOptions = {}) {
+  function publishArea(area: Area, { translations = [], ...contents }: PublishOptions = {}) {
     const packagesByKey = new Map<string, ReturnType<typeof buildPackage>>();
-    const getArea = (language: string) => translations.find((translation) => translation.language === language) ?? area;
+    const getArea = (language?: string) =>
+      translations.find((translation) => translation.language === language) ?? area;
 
-    function getPackage({ language, access }: Record<string, string>) {
+    function getPackage({ language, access = "free" }: Record<string, string>) {
       const key = `${language}/${access}`;
-      if (!packagesByKey.has(key)) packagesByKey.set(key, buildPackage(getArea(language), access, files));
-      return packagesByKey.get(key);
+      const builtPackage = packagesByKey.get(key) ?? buildPackage(getArea(language), access, contents);
+      packagesByKey.set(key, builtPackage);
+      return builtPackage;
     }
 
     network.addRoute("GET", `/areas/${area.id}`, ({ query }) => getArea(query.language));

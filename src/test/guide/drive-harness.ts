@@ -11,10 +11,10 @@ export const SPEED_60_KMH_MPS = 60 / 3.6;
 
 export function serveRoadStories(network: FakeAdapters["network"], stories: DriveStory[]) {
   network.addRoute("GET", "/drive-stories", () => ({ stories, nextCursor: null }));
-  serveMediaFiles(network);
   for (const { track } of stories) {
     network.addRoute("GET", `/tracks/${track.id}/playback`, () => buildTrackPlayback(track));
   }
+  serveMediaFiles(network);
 }
 
 /** A car at the start of a road with `stories`. The drive has not been started. */
