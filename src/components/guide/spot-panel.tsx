@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import type { Area, Route } from "@/api/types";
 import { useDistanceText } from "@/hooks/guide/useDistanceText";
 import type { GuideSpot } from "@/hooks/guide/useGuideSpots";
+import { useIsSpotPlayed } from "@/hooks/visit/useIsSpotPlayed";
 import { formatPlaybackTime, joinCaption } from "@/utils/format";
 import { Button } from "../form/button";
 import { ButtonRow } from "../form/button-row";
@@ -22,6 +23,7 @@ interface Props {
 export function SpotPanel({ area, route, spot, onNavigate, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const distanceText = useDistanceText(spot);
+  const isPlayed = useIsSpotPlayed(spot);
   const lengthText = t("guide.audioLength", { length: formatPlaybackTime(spot.playable.track.durationSec) });
   const spotCount = route ? route.spotIds.length : area.spots.length;
   const label =
@@ -35,7 +37,7 @@ export function SpotPanel({ area, route, spot, onNavigate, onClose }: Props): Re
         leading={<Thumbnail url={spot.thumbnailUrl} size={72} />}
         label={label}
         name={spot.name}
-        caption={joinCaption(distanceText, lengthText, spot.isPlayed && t("guide.played"))}
+        caption={joinCaption(distanceText, lengthText, isPlayed && t("guide.played"))}
         onClose={onClose}
       />
       <ButtonRow>

@@ -23,6 +23,15 @@ describe("pins", () => {
     expect(getPinLabels().slice(0, 4)).toEqual(["Spot 1 · Heard", "Spot 2", "Spot 3", "Spot 4 · Locked"]);
   });
 
+  it("marks a heard spot in its sheet", async () => {
+    const guide = await renderGuideMap({ query: "?spotId=spot-1" });
+
+    await guide.sendFix(GUIDE_AREA.spots[0]);
+    await guide.advanceSeconds(2);
+
+    expect(withinPanel().getByText(/· Heard$/)).toBeOnTheScreen();
+  });
+
   it("shows only toilets under the toilet filter", async () => {
     const { user } = await renderGuideMap();
 

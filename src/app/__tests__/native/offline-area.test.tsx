@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { File } from "expo-file-system";
 import { downloadArea } from "@/test/download-area";
 import { GUIDE_AREA, GUIDE_PATHS, LANE_POSITION, withinPanel } from "@/test/guide/render-guide-map";
@@ -18,7 +18,8 @@ async function downloadAndRestartOffline() {
 async function openGuideMapOffline() {
   const app = await downloadAndRestartOffline();
   const user = await app.renderScreen("/areas/le-rocher/map");
-  return { ...app, user, map: within(await screen.findByTestId("MapView")) };
+  await screen.findByTestId("MapView");
+  return { ...app, user };
 }
 
 it("draws the overlay from its downloaded file", async () => {
@@ -38,8 +39,8 @@ it("shows the pin of every spot and facility", async () => {
 });
 
 it("plays a tapped spot from its downloaded file", async () => {
-  const { advanceSeconds, map, user } = await openGuideMapOffline();
-  await fireEvent.press(map.getByLabelText("Spot 2"));
+  const { advanceSeconds, user } = await openGuideMapOffline();
+  await fireEvent.press(screen.getByLabelText("Spot 2"));
 
   await user.press(withinPanel().getByRole("button", { name: "Play" }));
   await advanceSeconds(1);
@@ -48,9 +49,9 @@ it("plays a tapped spot from its downloaded file", async () => {
 });
 
 it("gives directions over the downloaded paths", async () => {
-  const { map, sendFix, user } = await openGuideMapOffline();
+  const { sendFix, user } = await openGuideMapOffline();
   await sendFix(LANE_POSITION);
-  await fireEvent.press(map.getByLabelText("Garden toilets"));
+  await fireEvent.press(screen.getByLabelText("Garden toilets"));
 
   await user.press(withinPanel().getByRole("button", { name: "Navigate" }));
 
