@@ -15,6 +15,7 @@ import type { EntitlementService } from "../membership/entitlement-service";
 import type { ServiceContext } from "../service-context";
 import type { PlaybackEvent } from "./playback-events";
 import { createPlaybackQueue } from "./playback-queue";
+import { translateTrackLabels } from "./track-labels";
 import { createTrackLoader } from "./track-loader";
 
 export interface PlaybackService {
@@ -80,7 +81,10 @@ export async function createPlaybackService(
 
   applySpeed((await speedRepository.readDocument()) ?? 1);
   store.sub(playbackStatusAtom, resetIdleLockScreen);
-  store.sub(languageAtom, () => void player.applyLanguage().catch(reportError));
+  store.sub(languageAtom, () => {
+    player.applyLanguage().catch(reportError);
+    translateTrackLabels(context, { catalog: dependencies.catalog, player }).catch(reportError);
+  });
 
   return {
     playTrack(playable, startPositionSec = 0) {

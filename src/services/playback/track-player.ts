@@ -32,6 +32,8 @@ export interface TrackPlayer {
   seekTo: (positionSec: number) => void;
   /** Restarts the track in the narration language, since positions do not correspond between languages. */
   applyLanguage: () => Promise<void>;
+  /** Changes how the current track is shown, without interrupting it. */
+  updateItem: (update: (item: QueueItem) => QueueItem) => void;
   checkStall: () => void;
 }
 
@@ -178,6 +180,11 @@ export function createTrackPlayer(
 
       store.set(positionSecAtom, 0);
       playMedia(replaceAttempt(attempt.item), result.media, false);
+    },
+    updateItem(update) {
+      if (!currentAttempt) return;
+      currentAttempt.item = update(currentAttempt.item);
+      store.set(currentTrackAtom, currentAttempt.item);
     },
     checkStall: stallDetector.checkDeadline,
   };

@@ -1,5 +1,5 @@
 import { currentTrackAtom, playbackStatusAtom, transcriptAtom } from "@/atoms/playback-atoms";
-import { buildTrack, buildTrackPlayback } from "@/test/builders/catalog";
+import { buildArea, buildSpot, buildTrack, buildTrackPlayback } from "@/test/builders/catalog";
 import { flushPromises } from "@/test/guide/guide-harness";
 import { createWalkHarness } from "@/test/guide/walk-harness";
 
@@ -114,6 +114,19 @@ describe("a change of narration language", () => {
 
     expect(walk.store.get(currentTrackAtom)?.title).toBe("亲王宫");
     expect(walk.adapters.audio.getState().lockScreen?.title).toBe("亲王宫");
+  });
+
+  it("translates the area's name and the queued titles", async () => {
+    const walk = await createWalkHarness();
+    await walk.walkToSpots(1, 2);
+    const spots = [buildSpot(), buildSpot({ order: 2, name: "大教堂" })];
+    walk.adapters.network.addRoute("GET", "/areas/le-rocher", () => buildArea({ name: "摩纳哥岩", spots }));
+
+    await walk.settings.updateSettings({ language: "zh" });
+    await flushPromises();
+
+    expect(walk.store.get(currentTrackAtom)?.subtitle).toBe("摩纳哥岩");
+    expect(walk.getQueuedTitles()).toEqual(["大教堂"]);
   });
 
   it("does not interrupt a track that falls back to its default language", async () => {
