@@ -10,8 +10,8 @@ const DAY_MS = 24 * 3_600_000;
 type FixedPlan = Omit<Plan, "name" | "description"> & Record<"name" | "description", Record<Language, string>>;
 
 const MEMBER_PLAN_DESCRIPTION = {
-  en: "Every area, city guide and drive story",
-  zh: "畅听所有景区、城市导览和自驾故事",
+  en: "Every place, city guide and road story",
+  zh: "畅听所有景点、城市导览和沿途故事",
 };
 
 /** The ids match the sample catalog's plans, since the dev server grants by plan id. */
@@ -19,7 +19,7 @@ const PLANS: FixedPlan[] = [
   {
     id: "area-unlock",
     kind: "area",
-    name: { en: "This area only", zh: "单个景区" },
+    name: { en: "This place only", zh: "单个景点" },
     description: { en: "One payment, yours to keep", zh: "一次购买，永久收听" },
     durationDays: null,
     price: 3.99,

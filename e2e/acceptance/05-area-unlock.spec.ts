@@ -13,7 +13,7 @@ test("buying one area plays all of its spots and leaves another area locked", as
 
   await test.step("the purchase returns to the tapped spot and plays it", async () => {
     await page.getByRole("button", { name: `Play ${firstLockedSpot.name}, locked` }).click();
-    await page.getByRole("button", { name: `Unlock ${area.name} · $3.99` }).click();
+    await page.getByRole("button", { name: `Unlock ${area.name} · US$3.99` }).click();
     await expect(getPlayingRow(page, firstLockedSpot.name)).toBeVisible();
   });
 
@@ -28,7 +28,7 @@ test("buying one area plays all of its spots and leaves another area locked", as
   await test.step("a paid spot of another area opens Membership", async () => {
     await page.goto("/areas/le-rocher");
     await page.getByRole("button", { name: "Play Fontvieille lookout, locked" }).click();
-    await expect(page.getByRole("button", { name: "Unlock Le Rocher · $3.99" })).toBeVisible();
+    await expect(page.getByRole("button", { name: "Unlock Le Rocher · US$3.99" })).toBeVisible();
   });
 
   await test.step("the server withholds that spot from the buyer", async () => {

@@ -89,7 +89,7 @@ test("stale download and failed update", async ({ page }) => {
 
   await failRequests(page, "/areas/le-rocher/package/manifest");
   await page.getByRole("button", { name: "Update", exact: true }).click();
-  await expect(page.getByText("The version you saved earlier still works")).toBeVisible();
+  await expect(page.getByText("The version you downloaded earlier still works")).toBeVisible();
   await captureScreen(page, "download-update-failed");
 });
 

@@ -92,7 +92,7 @@ test("drive offline", async ({ page }) => {
 test("drive with poor GPS", async ({ page }) => {
   await openApp(page, "/drive", { ...LOCATION_GRANTED, position: null });
   await startDrive(page);
-  await captureAtText(page, "Finding your position", "drive-no-fix");
+  await captureAtText(page, "Finding your location", "drive-no-fix");
 
   await updateSimulation(page, { position: EZE_ANCHOR, accuracyM: 300 });
   await captureAtText(page, "Weak GPS signal", "drive-weak-gps");
@@ -118,6 +118,21 @@ test("drive loading", async ({ page }) => {
   await openApp(page, "/drive", PARKED_AT_EZE);
 
   await captureAtText(page, "Looking for stories…", "drive-setup-loading");
+});
+
+test("drive before its stories have loaded", async ({ page }) => {
+  await failRequests(page, "/drive-stories");
+  await openApp(page, "/drive", PARKED_AT_EZE);
+  await startDrive(page);
+
+  await captureAtText(page, /^Looking for stories$/, "drive-loading");
+});
+
+test("drive with only locked stories ahead", async ({ page }) => {
+  await openApp(page, "/drive", { ...LOCATION_GRANTED, ...DRIVING_PAST_EZE, position: LOCKED_STORY_ANCHOR });
+  await startDrive(page);
+
+  await captureAtText(page, "No free stories ahead", "drive-no-free-stories");
 });
 
 test("drive library", async ({ page }) => {

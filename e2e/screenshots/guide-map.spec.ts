@@ -66,7 +66,7 @@ for (const { name, state, text } of [
 test("whole area with auto-play off", async ({ page }) => {
   await openGuideMap(page);
   await page.getByRole("switch", { name: "Auto-play" }).click();
-  await page.getByRole("button", { name: "Show the whole area" }).click();
+  await page.getByRole("button", { name: "Show the whole map" }).click();
   await expect(getGuidePanel(page)).toContainText("Auto-play is off");
   await captureScreen(page, "guide-map-clusters");
 });

@@ -16,6 +16,7 @@ export interface Settings {
 
 export interface DeviceLocale {
   languageCode: string | null;
+  regionCode: string | null;
   usesMiles: boolean;
 }
 
@@ -29,4 +30,12 @@ export function getDefaultSettings({ languageCode, usesMiles }: DeviceLocale): S
     appearance: "system",
     distanceUnit: usesMiles ? "miles" : "kilometers",
   };
+}
+
+/**
+ * The BCP 47 tag that formats dates, numbers and prices. Chinese ignores the region, because TW and HK would select
+ * Traditional characters.
+ */
+export function getLocaleTag(language: Language, { regionCode }: DeviceLocale): string {
+  return language === "en" && regionCode ? `en-${regionCode}` : language;
 }

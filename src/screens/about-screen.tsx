@@ -29,7 +29,7 @@ export function AboutScreen(): ReactNode {
         <View style={styles.brand}>
           <Logo size={88} />
           <AppText variant="title" style={styles.name}>
-            {t("about.name")}
+            {t("common.appName")}
           </AppText>
           <AppText color="onSurfaceVariant" style={styles.tagline}>
             {t("about.tagline")}

@@ -28,7 +28,7 @@ export function CityListScreen({ navigation }: ScreenProps<"CityList">): ReactNo
           <EmptyState
             icon="city-variant-outline"
             title={t("city.emptyListTitle")}
-            message={t("city.emptyMessage")}
+            message={t("area.emptyMessage")}
             action={{ label: t("city.browseAreas"), onPress: () => navigation.navigate("AreaList") }}
           />
         }

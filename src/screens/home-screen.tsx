@@ -32,7 +32,7 @@ export function HomeScreen(): ReactNode {
 
   const header = (
     <TabHeader
-      title={t("home.title")}
+      title={t("common.appName")}
       leading={<Logo size={34} />}
       actions={isOnline && areasQuery.data && <CurrentCityButton homeAreas={areasQuery.data} />}
     />

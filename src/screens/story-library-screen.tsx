@@ -8,7 +8,7 @@ import type { ScreenProps } from "@/constants/routes";
 export function StoryLibraryScreen({ route }: ScreenProps<"StoryLibrary">): ReactNode {
   const { t } = useTranslation();
   return (
-    <Screen header={<ScreenHeader title={t("drive.tagline")} />}>
+    <Screen header={<ScreenHeader title={t("drive.title")} />}>
       <StoryLibrary initialCategory={route.params.category} />
     </Screen>
   );

@@ -24,7 +24,11 @@ export function createFakeAdapters() {
   const appState = createFakeAppState();
   const clock = createFakeClock();
   return {
-    appInfo: { apiUrl: "https://api.waytale.test", version: "1.0.0", locale: { languageCode: "en", usesMiles: false } },
+    appInfo: {
+      apiUrl: "https://api.waytale.test",
+      version: "1.0.0",
+      locale: { languageCode: "en", regionCode: "US", usesMiles: false },
+    },
     appleSignIn: null,
     appState,
     audio: createFakeAudio(clock),

@@ -37,8 +37,9 @@ export function formatDuration(t: TFunction, durationSec: number): string {
   return minutes === 0 ? t("units.hours", { hours }) : t("units.hoursAndMinutes", { hours, minutes });
 }
 
+/** Only zero bytes are shown as "0 MB". */
 export function formatBytes(t: TFunction, byteCount: number): string {
-  const megabytes = roundForDisplay(byteCount / BYTES_PER_MEGABYTE);
+  const megabytes = byteCount === 0 ? 0 : Math.max(0.1, roundForDisplay(byteCount / BYTES_PER_MEGABYTE));
   if (megabytes < 1000) return t("units.megabytes", { value: megabytes });
   return t("units.gigabytes", { value: roundForDisplay(megabytes / 1000) });
 }

@@ -2,8 +2,8 @@ plans:
   - id: area-unlock
     kind: area
     name:
-      en: This area only
-      zh: 单个景区
+      en: This place only
+      zh: 单个景点
     description:
       en: One payment, yours to keep
       zh: 一次购买，永久收听
@@ -15,8 +15,8 @@ plans:
       en: 7-day pass
       zh: 7 天通行证
     description:
-      en: Every area, city guide and drive story
-      zh: 畅听所有景区、城市导览和自驾故事
+      en: Every place, city guide and road story
+      zh: 畅听所有景点、城市导览和沿途故事
     durationDays: 7
     price: 7.99
     currency: USD
@@ -26,8 +26,8 @@ plans:
       en: 1-year pass
       zh: 全年通行证
     description:
-      en: Every area, city guide and drive story
-      zh: 畅听所有景区、城市导览和自驾故事
+      en: Every place, city guide and road story
+      zh: 畅听所有景点、城市导览和沿途故事
     durationDays: 365
     price: 29.99
     currency: USD

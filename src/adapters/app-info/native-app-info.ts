@@ -11,11 +11,11 @@ export function readApiUrl(): string {
 }
 
 export function readNativeAppInfo(apiUrl: string): AppInfo {
-  const [{ languageCode, measurementSystem }] = getLocales();
+  const [{ languageCode, regionCode, measurementSystem }] = getLocales();
   return {
     apiUrl,
     version: Constants.expoConfig?.version ?? null,
-    locale: { languageCode, usesMiles: measurementSystem === "us" || measurementSystem === "uk" },
+    locale: { languageCode, regionCode, usesMiles: measurementSystem === "us" || measurementSystem === "uk" },
     termsUrl: process.env.EXPO_PUBLIC_TERMS_URL,
     privacyUrl: process.env.EXPO_PUBLIC_PRIVACY_URL,
   };

@@ -63,7 +63,7 @@ export function CityDetail({ city }: Props): ReactNode {
         <EmptyState
           icon="city-variant-outline"
           title={t("city.emptyTitle")}
-          message={t("city.emptyMessage")}
+          message={t("area.emptyMessage")}
           action={{ label: t("city.browseAreas"), onPress: () => navigation.navigate("AreaList") }}
         />
       )}

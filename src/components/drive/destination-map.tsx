@@ -22,7 +22,7 @@ export function DestinationMap({ onSelect, onCancel }: Props): ReactNode {
     : [];
 
   function confirmPosition(): void {
-    if (position) onSelect({ ...position, name: t("drive.destination.pinName") });
+    if (position) onSelect({ ...position, name: t("map.pinName") });
   }
 
   return (
@@ -34,7 +34,7 @@ export function DestinationMap({ onSelect, onCancel }: Props): ReactNode {
         referencePins={userPins}
       />
       <ButtonRow>
-        <Button variant="outlined" label={t("drive.destination.backToSearch")} onPress={onCancel} />
+        <Button variant="outlined" label={t("map.backToSearch")} onPress={onCancel} />
         <Button label={t("drive.destination.confirmPin")} isDisabled={position === null} onPress={confirmPosition} />
       </ButtonRow>
     </>

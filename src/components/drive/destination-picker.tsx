@@ -31,7 +31,7 @@ export function DestinationPicker({ hasDestination, onChange }: Props): ReactNod
         <>
           <RowGroup>
             <ListRow
-              title={t("drive.destination.chooseOnMap")}
+              title={t("map.chooseOnMap")}
               leading={<IconCircle icon="map-marker-outline" />}
               hasChevron
               onPress={() => setIsMapVisible(true)}

@@ -31,7 +31,7 @@ export function DriveHeader({ destination }: Props): ReactNode {
         style={styles.destination}
       >
         <AppText variant="row" color="onSurfaceVariant" maxFontSizeMultiplier={1.4} numberOfLines={1}>
-          {destination ? <DestinationDistance /> : t("drive.tagline")}
+          {destination ? <DestinationDistance /> : t("drive.title")}
         </AppText>
         <View style={styles.row}>
           <AppText variant="section" maxFontSizeMultiplier={1.4} numberOfLines={1} style={styles.name}>

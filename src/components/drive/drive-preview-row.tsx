@@ -41,7 +41,7 @@ export function DrivePreviewRow({ scope }: Props): ReactNode {
       leading={icon}
       title={title}
       caption={t("drive.preview.locked", { count: lockedStories.length })}
-      trailing={<Badge tone="accent" icon="lock-open-variant" label={t("player.unlock")} />}
+      trailing={<Badge tone="accent" icon="lock-open-variant" label={t("common.unlock")} />}
       onPress={() => openMembership(null)}
     />
   );

@@ -27,7 +27,7 @@ export function DriveSummary({ destinationName, durationSec }: Props): ReactNode
   const openMembership = useOpenMembership();
   const outcomes = useDriveOutcomes();
   const sections = SECTION_ORDER.map((key) => ({ key, data: outcomes[key] })).filter(({ data }) => data.length > 0);
-  const unlockAction = { label: t("player.unlock"), onPress: () => openMembership(null) };
+  const unlockAction = { label: t("common.unlock"), onPress: () => openMembership(null) };
   const doneButton = <Button label={t("common.done")} onPress={() => drive.dismissSummary()} />;
 
   return (

@@ -32,7 +32,7 @@ function createSpotPin(t: TFunction, spot: GuideSpot, conditions: PinConditions)
     lat: spot.lat,
     lng: spot.lng,
     image: getImage(),
-    label: joinCaption(spot.name, isPlayed && t("guide.played"), isLocked && t("guide.locked")),
+    label: joinCaption(spot.name, isPlayed && t("area.played"), isLocked && t("area.access.locked")),
     zIndex: isHighlighted ? Z_INDEXES.highlighted : Z_INDEXES.spot,
   };
 }

@@ -19,12 +19,12 @@ export function GuideSpotRow({ area, spot, onPress }: Props): ReactNode {
   const { t } = useTranslation();
   const distanceText = useDistanceText(spot);
   const isPlayed = useIsSpotPlayed(spot);
-  const numberText = spot.number === null ? null : t("guide.spotNumber", { number: spot.number });
+  const numberText = spot.number === null ? null : t("area.spotNumber", { number: spot.number });
 
   return (
     <TrackRow
       playable={spot.playable}
-      caption={joinCaption(isPlayed ? t("guide.played") : numberText, distanceText)}
+      caption={joinCaption(isPlayed ? t("area.played") : numberText, distanceText)}
       actions={<SpotVideoButton area={area} spot={spot} />}
       onPress={onPress}
     />

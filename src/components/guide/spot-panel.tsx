@@ -28,7 +28,7 @@ export function SpotPanel({ area, route, spot, onNavigate, onClose }: Props): Re
   const spotCount = route ? route.spotIds.length : area.spots.length;
   const label =
     spot.number === null
-      ? t("guide.offRoute")
+      ? t("route.offRoute")
       : joinCaption(t("guide.spotOfCount", { number: spot.number, spotCount }), route?.name);
 
   return (
@@ -37,7 +37,7 @@ export function SpotPanel({ area, route, spot, onNavigate, onClose }: Props): Re
         leading={<Thumbnail url={spot.thumbnailUrl} size={72} />}
         label={label}
         name={spot.name}
-        caption={joinCaption(distanceText, lengthText, isPlayed && t("guide.played"))}
+        caption={joinCaption(distanceText, lengthText, isPlayed && t("area.played"))}
         onClose={onClose}
       />
       <ButtonRow>

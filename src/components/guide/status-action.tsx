@@ -43,7 +43,7 @@ export function StatusAction({ areaId, statusKind }: Props): ReactNode {
     case "paused":
       return <TextButton label={t("guide.status.paused.action")} onPress={() => playback.resumePlayback()} />;
     case "locked":
-      return <Button label={t("guide.status.locked.action")} onPress={() => openMembership(areaId)} />;
+      return <Button label={t("common.unlock")} onPress={() => openMembership(areaId)} />;
     case "all-played":
       return <RestartVisitButton areaId={areaId} />;
     default:

@@ -57,7 +57,7 @@ export function MembershipOffer({ area }: Props): ReactNode {
   const footer = selectedPlan ? (
     <PurchaseFooter plan={selectedPlan} areaName={area?.name} purchase={purchase} />
   ) : (
-    plansQuery.isSuccess && <Button label={t("membership.keepExploring")} onPress={() => navigation.goBack()} />
+    plansQuery.isSuccess && <Button label={t("common.keepExploring")} onPress={() => navigation.goBack()} />
   );
 
   return (

@@ -45,7 +45,7 @@ export function Keypad({ onDigitPress, onDeletePress, onPlayPress }: Props): Rea
       {renderDigitKey("0")}
       <Touchable
         role="button"
-        aria-label={t("museum.keypad.play")}
+        aria-label={t("player.actions.play")}
         disabled={!onPlayPress}
         onPress={onPlayPress}
         style={[styles.key, { backgroundColor: colors.primary, borderColor: colors.primary }]}

@@ -12,7 +12,7 @@ export function formatCuisine(t: TFunction, cuisine: string): string {
       (name) =>
         translations.get(name.toLowerCase()) ?? name.charAt(0).toUpperCase() + name.slice(1).replaceAll("_", " "),
     )
-    .join(", ");
+    .join(t("common.listSeparator"));
 }
 
 /** Translates the tokens of an OpenStreetMap `opening_hours` value, and puts each rule on its own line. */

@@ -22,7 +22,7 @@ export function IdlePlayer({ lastTrack }: Props): ReactNode {
         icon="headphones"
         title={t("player.emptyTitle")}
         message={t("player.emptyMessage")}
-        action={{ label: t("player.emptyAction"), onPress: () => navigation.goBack() }}
+        action={{ label: t("common.keepExploring"), onPress: () => navigation.goBack() }}
       />
       {lastTrack && (
         <View>

@@ -18,7 +18,7 @@ export function PlaybackFailureBanner({ playable, failure }: Props): ReactNode {
   const { t } = useTranslation();
   const { action, performAction } = usePlayTrack(playable);
   const message = t(`player.failures.${failure}`);
-  const actionLabel = t(action === "unlock" ? "player.unlock" : "common.retry");
+  const actionLabel = t(action === "unlock" ? "common.unlock" : "common.retry");
   useAnnouncement(message);
 
   return (

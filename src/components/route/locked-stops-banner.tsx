@@ -22,7 +22,7 @@ export function LockedStopsBanner({ area, stops }: Props): ReactNode {
     <Banner
       icon="lock-outline"
       message={t("route.lockedStops", { count: paidStops.length })}
-      action={{ label: t("route.unlock"), onPress: () => openMembership(area.id) }}
+      action={{ label: t("common.unlock"), onPress: () => openMembership(area.id) }}
     />
   );
 }

@@ -32,7 +32,7 @@ export function RouteList({ routes }: Props): ReactNode {
             caption={joinCaption(
               t(`route.audiences.${route.audience}`),
               formatDuration(route.durationMin * 60),
-              t("route.stopCount", { count: route.spotIds.length }),
+              t("area.spotCount", { count: route.spotIds.length }),
             )}
             leading={<IconCircle icon={AUDIENCE_ICONS[route.audience]} />}
             hasChevron

@@ -18,7 +18,7 @@ export function RouteStops({ area, route }: Props): ReactNode {
   const omittedSpots = area.spots.filter((spot) => !route.spotIds.includes(spot.id));
   const sections = [
     { title: t("route.stopsTitle"), data: stops },
-    { title: t("route.omittedTitle"), data: omittedSpots },
+    { title: t("route.offRoute"), data: omittedSpots },
   ];
 
   return (
@@ -35,7 +35,7 @@ export function RouteStops({ area, route }: Props): ReactNode {
         <SpotRow
           area={area}
           spot={spot}
-          caption={route.spotIds.includes(spot.id) ? t("route.stopNumber", { number: index + 1 }) : null}
+          caption={route.spotIds.includes(spot.id) ? t("area.spotNumber", { number: index + 1 }) : null}
         />
       )}
     />

@@ -21,7 +21,7 @@ export function RouteSummary({ area, route, stops }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatDistance, formatDuration } = useFormatters();
   const facts = [
-    { label: t("route.stops"), value: String(stops.length) },
+    { label: t("area.spots"), value: String(stops.length) },
     { label: t("area.duration"), value: formatDuration(route.durationMin * 60) },
     { label: t("area.walk"), value: formatDistance(route.distanceM) },
     { label: t("route.audio"), value: formatDuration(getNarrationDurationSec(stops, area.tracks)) },

@@ -48,7 +48,7 @@ export function SettingsList(): ReactNode {
     <RowGroup>
       <SwitchRow
         icon="motion-play-outline"
-        title={t("settings.autoPlay")}
+        title={t("guide.autoPlay")}
         caption={t("settings.autoPlayCaption")}
         isOn={settings.autoPlay}
         onChange={(isOn) => runAction(services.autoPlay.setAutoPlay(isOn))}

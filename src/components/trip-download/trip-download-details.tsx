@@ -43,7 +43,7 @@ export function TripDownloadDetails({ trip }: Props): ReactNode {
         <Banner
           icon="lock-outline"
           message={t("tripDownload.lockedStories", { count: lockedStoryCount })}
-          action={{ label: t("tripDownload.unlock"), onPress: () => openMembership(null, startDownload) }}
+          action={{ label: t("common.unlock"), onPress: () => openMembership(null, startDownload) }}
         />
       )}
       {status !== "ready" && transfer?.status === "failed" && (

@@ -29,7 +29,7 @@ export function CustomPlacePicker({ trip, dayIndex, onSelect, onCancel }: Props)
 
   function confirmPosition(): void {
     if (!position) return;
-    const name = t("tripEditor.pinName");
+    const name = t("map.pinName");
     onSelect({ ...position, kind: "custom", refId: null, name, imageUrl: null, thumbnailUrl: null });
   }
 
@@ -42,7 +42,7 @@ export function CustomPlacePicker({ trip, dayIndex, onSelect, onCancel }: Props)
         referencePins={createStopPins(dayStops)}
       />
       <ButtonRow>
-        <Button variant="outlined" label={t("tripEditor.backToSearch")} onPress={onCancel} />
+        <Button variant="outlined" label={t("map.backToSearch")} onPress={onCancel} />
         <Button label={t("tripEditor.confirmPin")} isDisabled={position === null} onPress={confirmPosition} />
       </ButtonRow>
     </>

@@ -38,7 +38,7 @@ export function PlacePicker({ trip, dayIndex, onSelect }: Props): ReactNode {
         <>
           <Card>
             <ListRow
-              title={t("tripEditor.chooseOnMap")}
+              title={t("map.chooseOnMap")}
               caption={t("tripEditor.chooseOnMapCaption")}
               leading={<IconCircle icon="map-marker-plus-outline" size={52} />}
               hasChevron

@@ -37,7 +37,7 @@ export function StopForm({ trip, entry: { stop, earliestArrival }, onMoveToDay, 
   const [initialDetails] = useState<StopDetails>({ name: stop.name, plannedTime: stop.plannedTime, note: stop.note });
   const { control, handleSubmit } = useForm({ defaultValues: initialDetails, resolver: zodResolver(schema) });
   const { field: plannedTime } = useController({ control, name: "plannedTime" });
-  const hasDefaultName = initialDetails.name === t("tripEditor.pinName");
+  const hasDefaultName = initialDetails.name === t("map.pinName");
   const clearTimeAction = { label: t("tripEditor.stop.clearTime"), onPress: () => plannedTime.onChange(null) };
   const saveMutation = useMutation({
     mutationFn: (changes: Partial<StopDetails>) =>

@@ -17,7 +17,7 @@ export function SignInPrompt(): ReactNode {
       tone={status === "expired" ? "warning" : "info"}
       icon="cloud-upload-outline"
       message={t(`trips.signInPrompts.${status}`)}
-      action={{ label: t("trips.signIn"), onPress: () => navigation.navigate("SignIn") }}
+      action={{ label: t("account.signIn"), onPress: () => navigation.navigate("SignIn") }}
     />
   );
 }

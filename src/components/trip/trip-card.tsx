@@ -27,6 +27,10 @@ export function TripCard({ trip, today }: Props): ReactNode {
   const phase = getTripPhase(trip, today);
   const dayIndex = phase.kind === "ongoing" ? phase.dayIndex : 0;
 
+  function formatCountdown(dayCount: number): string {
+    return dayCount === 1 ? t("trips.startsTomorrow") : t("trips.startsIn", { count: dayCount });
+  }
+
   return (
     <Touchable
       role="button"
@@ -37,7 +41,7 @@ export function TripCard({ trip, today }: Props): ReactNode {
         <CoverImage url={getTripImage(trip, "imageUrl")} style={styles.cover}>
           <View style={[styles.badgeArea, phase.kind === "past" && styles.pastBadgeArea]}>
             {phase.kind === "upcoming" && phase.daysUntilStart <= MAX_COUNTDOWN_DAYS && (
-              <Badge tone="surface" label={t("trips.startsIn", { count: phase.daysUntilStart })} />
+              <Badge tone="surface" label={formatCountdown(phase.daysUntilStart)} />
             )}
             {phase.kind === "ongoing" && (
               <Badge tone="accent" icon="steering" label={t("trips.ongoing", { number: dayIndex + 1 })} />

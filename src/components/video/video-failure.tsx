@@ -35,7 +35,7 @@ export function VideoFailure({ requestError, areaId, onRetry }: Props): ReactNod
         icon="lock"
         title={t("video.lockedTitle")}
         message={t("video.lockedMessage")}
-        action={{ label: t("video.unlock"), icon: "lock-open-variant", onPress: () => runAction(unlockVideo()) }}
+        action={{ label: t("common.unlock"), icon: "lock-open-variant", onPress: () => runAction(unlockVideo()) }}
       />
     );
   }

@@ -1,6 +1,5 @@
 export const about = {
   title: "About Waytale",
-  name: "Waytale",
   tagline: "Stories that start when you arrive.",
   version: "Version {{version}}",
   terms: "Terms",
@@ -12,7 +11,7 @@ export const about = {
       title: "Paths, places and illustrated maps",
       caption: "© OpenStreetMap contributors, Open Database License",
     },
-    baseMap: { title: "Base map", caption: "Google Maps" },
+    baseMap: { title: "Street map", caption: "Google Maps" },
     routing: { title: "Directions", caption: "Valhalla, MIT License" },
     typeface: { title: "Typeface", caption: "Inter, SIL Open Font License" },
     icons: { title: "Icons", caption: "Material Design Icons, Apache License 2.0" },

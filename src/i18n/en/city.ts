@@ -6,6 +6,5 @@ export const city = {
   audioGuide: "Audio guide",
   emptyListTitle: "No city guides yet",
   emptyTitle: "No guides here yet",
-  emptyMessage: "New guides will appear here as they are published.",
   browseAreas: "Browse other places",
 } as const;

@@ -1,4 +1,5 @@
 export const common = {
+  appName: "Waytale",
   back: "Back",
   close: "Close",
   cancel: "Cancel",
@@ -8,6 +9,8 @@ export const common = {
   delete: "Delete",
   undo: "Undo",
   retry: "Try again",
+  unlock: "Unlock",
+  keepExploring: "Keep exploring",
   seeAll: "See all",
   loading: "Loading",
   loadMoreFailed: "We couldn’t load more.",
@@ -20,5 +23,6 @@ export const common = {
   notFoundTitle: "We can’t find that page",
   notFoundMessage: "The link may be out of date, or this guide is no longer available.",
   goHome: "Go to Home",
+  listSeparator: ", ",
   tabs: { Home: "Home", Drive: "Drive", Trips: "Trips", Me: "Me" },
 } as const;

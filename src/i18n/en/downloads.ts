@@ -11,7 +11,7 @@ export const downloads = {
   button: {
     waiting: "Waiting",
     paused: "Paused",
-    done: "Saved",
+    done: "Downloaded",
     failed: "Stopped",
     update: "Update",
     getRest: "Get all",
@@ -24,7 +24,7 @@ export const downloads = {
     done: "Downloaded",
     access: "More stories to download",
     version: "Update available",
-    language: "Saved in another language",
+    language: "Downloaded in another language",
     space: "Needs {{size}} more space",
     corrupt: "Some files are damaged",
     removed: "No longer available",
@@ -39,13 +39,13 @@ export const downloads = {
     doneFreePart:
       "The map, directions, pictures and free stories work with no signal. Unlock this place to add the rest.",
     access: "You’ve unlocked this place. Download the rest of its stories to hear them with no signal.",
-    version: "This guide has changed since you saved it. Only the new parts are downloaded.",
+    version: "This guide has changed since you downloaded it. Updating gets only the new parts.",
     language: "Update it to use your language offline, wherever this guide has it.",
     space: "There isn’t enough space on your phone. Free up {{size}} and try again.",
     corrupt: "Some files are missing or damaged. Try again to replace them.",
     removed: "This guide can no longer be downloaded.",
     unknown: "Something went wrong along the way. Please try again.",
-    oldVersionWorks: "The version you saved earlier still works offline.",
+    oldVersionWorks: "The version you downloaded earlier still works offline.",
   },
   actions: {
     pause: "Pause",

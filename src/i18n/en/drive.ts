@@ -1,5 +1,5 @@
 export const drive = {
-  tagline: "Drive Companion",
+  title: "Drive Companion",
   headline: "Stories for the road",
   introduction: "Tap Start and they play as you pass.",
   start: "Start drive",
@@ -11,10 +11,7 @@ export const drive = {
     change: "Change destination",
     clear: "Remove destination",
     searchHint: "Search for a city or a sight, or drop a pin anywhere.",
-    chooseOnMap: "Choose on the map",
-    backToSearch: "Search instead",
     confirmPin: "Drive here",
-    pinName: "Your pin",
   },
   preview: {
     loading: "Looking for stories…",
@@ -55,7 +52,7 @@ export const drive = {
   lockedSoFar_other: "{{count}} locked stories skipped so far",
   locationIssueMessage: "Sort this out when you’re safely parked.",
   silence: {
-    "no-fix": { title: "Finding your position", message: "Stories start once GPS has found you." },
+    "no-fix": { title: "Finding your location", message: "Stories start once GPS has found you." },
     "weak-gps": { title: "Weak GPS signal", message: "Stories carry on when the signal is back." },
     "too-slow": { title: "Ready when you are", message: "Stories start once you’re driving." },
     approaching: { title: "Enjoy the road", message: "The next story starts by itself as you get close." },

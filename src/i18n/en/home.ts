@@ -1,5 +1,4 @@
 export const home = {
-  title: "Waytale",
   nearMe: "Near me",
   popular: "Popular places",
   seeAllAreas: "See all places",

@@ -24,11 +24,11 @@ export const membership = {
   endedTitle: "Your pass has ended",
   endedOn: "It ran until {{date, datetime(year: numeric; month: short; day: numeric)}}",
   yoursToKeep: "Unlocked, yours to keep",
-  unlockedArea: "Unlocked area",
+  unlockedArea: "Unlocked place",
   summary: {
     until: "Until {{date, datetime(year: numeric; month: short; day: numeric)}}",
-    areas_one: "{{count}} area",
-    areas_other: "{{count}} areas",
+    areas_one: "{{count}} place",
+    areas_other: "{{count}} places",
     ended: "Ended",
     none: "See plans",
   },
@@ -48,7 +48,6 @@ export const membership = {
   unavailableTitle: "Passes aren’t on sale yet",
   unavailableMessage: "Introductions and free spots are yours to enjoy in the meantime.",
   signInToRestore: "Have a pass? Sign in",
-  keepExploring: "Keep exploring",
   confirming: "Confirming your purchase…",
   needsConnection: "Connect to the internet once so that we can confirm your purchase.",
 } as const;

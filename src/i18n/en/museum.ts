@@ -17,6 +17,5 @@ export const museum = {
     incomplete: "Keep typing…",
     noMatch: "No exhibit here has the number {{digits}}.",
     deleteDigit: "Delete digit",
-    play: "Play",
   },
 } as const;

@@ -6,8 +6,7 @@ export const notification = {
   paused: "Paused. Press play to carry on.",
   waitingForGps: "Waiting for a better GPS signal",
   allPlayed: "You’ve heard everything here",
-  outsideArea: "Stories carry on when you’re back in the area",
+  outsideArea: "Stories carry on when you’re back",
   walking: "Stories play as you reach each spot",
-  driveTitle: "Drive Companion",
   driving: "Stories play as you drive past them",
 } as const;

@@ -15,7 +15,6 @@ export const player = {
   lastPlayed: "Just played",
   spotOfCount: "{{order}} of {{spotCount}}",
   showOnMap: "Show on the map",
-  unlock: "Unlock",
   triggers: { proximity: "Started when you arrived", drive: "Started as you drove by", playlist: "Playing in order" },
   fallbackLanguages: { en: "In English only", zh: "In Chinese only", other: "In its original language" },
   position: "Position",
@@ -37,7 +36,7 @@ export const player = {
   removeFromQueue: "Remove {{title}}",
   moreInQueue_one: "And {{count}} more",
   moreInQueue_other: "And {{count}} more",
-  emptyQueue: "Nothing is waiting. Places you reach while listening line up here.",
+  emptyQueue: "Nothing is waiting. Spots you reach while listening line up here.",
   failures: {
     offline: "This story needs a connection. Download a guide to hear it anywhere.",
     locked: "This story is locked. Unlock it to keep listening.",
@@ -45,5 +44,4 @@ export const player = {
   },
   emptyTitle: "Nothing is playing",
   emptyMessage: "Pick a story, or open a guide map and start walking.",
-  emptyAction: "Keep exploring",
 } as const;

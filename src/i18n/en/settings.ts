@@ -1,6 +1,5 @@
 export const settings = {
   title: "Settings",
-  autoPlay: "Auto-play",
   autoPlayCaption: "Start each story as you reach its spot",
   radius: "Auto-play distance",
   radiusOptions: { nearest: "Nearest", near: "Near", normal: "Normal", far: "Far", farthest: "Farthest" },

@@ -37,5 +37,4 @@ export const tripDownload = {
   },
   lockedStories_one: "{{count}} more story on the way needs a pass.",
   lockedStories_other: "{{count}} more stories on the way need a pass.",
-  unlock: "Unlock",
 } as const;

@@ -18,11 +18,8 @@ export const tripEditor = {
   emptyDayMessage: "Add a sight, a city or a place of your own. Then find food and hotels near it.",
   planDay: "Plan this day",
   addStopTitle: "Add to day {{number}}",
-  chooseOnMap: "Choose on the map",
   chooseOnMapCaption: "Home, a viewpoint or any other place",
-  backToSearch: "Back to search",
   confirmPin: "Add this place",
-  pinName: "Place on the map",
   kinds: { area: "Audio guide", city: "City", food: "Food", hotel: "Hotel", custom: "Your own place" },
   visitDuration: "Allow {{duration}}",
   bestTimes: {
@@ -38,7 +35,8 @@ export const tripEditor = {
     straight: "{{distance}} in a straight line",
   },
   scenery: "Scenery ahead",
-  moreScenery: "Show {{count}} more",
+  moreScenery_one: "Show {{count}} more",
+  moreScenery_other: "Show {{count}} more",
   warning: {
     sameDay: "Can’t get here before {{time}}.",
     laterDay: "Can’t get here before {{time}} on day {{number}}.",

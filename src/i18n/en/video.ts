@@ -6,7 +6,6 @@ export const video = {
   watchShort: "Watch the video",
   lockedTitle: "This video is locked",
   lockedMessage: "Unlock it and it starts right away.",
-  unlock: "Unlock",
   offlineMessage: "Videos play over the internet. Check your connection and try again.",
   errorTitle: "This video won’t play",
   errorMessage: "It may be a weak connection. Please try again.",

@@ -8,6 +8,5 @@ export const city: Translation<"city"> = {
   audioGuide: "语音导览",
   emptyListTitle: "还没有城市导览",
   emptyTitle: "这里还没有导览",
-  emptyMessage: "新的导览上线后会出现在这里。",
   browseAreas: "看看其他景点",
 };

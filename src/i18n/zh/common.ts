@@ -1,6 +1,7 @@
 import type { Translation } from "../translation";
 
 export const common: Translation<"common"> = {
+  appName: "Waytale",
   back: "返回",
   close: "关闭",
   cancel: "取消",
@@ -10,6 +11,8 @@ export const common: Translation<"common"> = {
   delete: "删除",
   undo: "撤销",
   retry: "重试",
+  unlock: "解锁",
+  keepExploring: "继续逛逛",
   seeAll: "查看全部",
   loading: "加载中",
   loadMoreFailed: "没能加载更多内容。",
@@ -22,5 +25,6 @@ export const common: Translation<"common"> = {
   notFoundTitle: "找不到这个页面",
   notFoundMessage: "链接可能已失效，或该导览已下架。",
   goHome: "回到首页",
+  listSeparator: "、",
   tabs: { Home: "首页", Drive: "自驾", Trips: "行程", Me: "我的" },
 };

@@ -1,22 +1,19 @@
 import type { Translation } from "../translation";
 
 export const drive: Translation<"drive"> = {
-  tagline: "自驾伴游",
+  title: "自驾伴游",
   headline: "一路风景，一路故事",
-  introduction: "点一下开始，开到哪里就讲到哪里。",
+  introduction: "点按“开始自驾”，开到哪里就讲到哪里。",
   start: "开始自驾",
   stop: "结束",
   destination: {
     title: "要去哪里？",
     add: "添加目的地",
-    optional: "可不填。填写后优先播放沿途故事。",
+    optional: "可不填。填写后可查看沿途故事。",
     change: "更改目的地",
     clear: "移除目的地",
     searchHint: "搜索城市或景点，也可以在地图上任选一点。",
-    chooseOnMap: "在地图上选点",
-    backToSearch: "改用搜索",
     confirmPin: "就去这里",
-    pinName: "地图选点",
   },
   preview: {
     loading: "正在查找故事…",
@@ -70,7 +67,7 @@ export const drive: Translation<"drive"> = {
     quietHeadline: "一段安静的旅程",
     emptyMessage: "这次没有途经任何故事。下次添加目的地，就能提前看看沿途有什么。",
     duration: "用时",
-    played: "已收听",
+    played: "已听",
     missed: "已错过",
     locked: "未解锁",
   },

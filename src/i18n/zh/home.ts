@@ -1,8 +1,7 @@
 import type { Translation } from "../translation";
 
 export const home: Translation<"home"> = {
-  title: "Waytale",
-  nearMe: "我的附近",
+  nearMe: "附近景点",
   popular: "热门景点",
   seeAllAreas: "查看全部景点",
   seeAllCities: "查看全部城市导览",

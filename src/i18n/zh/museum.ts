@@ -19,6 +19,5 @@ export const museum: Translation<"museum"> = {
     incomplete: "请继续输入…",
     noMatch: "这里没有编号为 {{digits}} 的展品。",
     deleteDigit: "删除一位",
-    play: "播放",
   },
 };

@@ -2,11 +2,10 @@ import type { Translation } from "../translation";
 
 export const settings: Translation<"settings"> = {
   title: "设置",
-  autoPlay: "自动讲解",
-  autoPlayCaption: "走到景点附近时自动播放",
-  radius: "自动讲解距离",
+  autoPlayCaption: "走到讲解点附近时自动播放",
+  radius: "自动播放距离",
   radiusOptions: { nearest: "最近", near: "较近", normal: "标准", far: "较远", farthest: "最远" },
-  radiusCaption: "{{scale, number}} 倍 · 距多数景点约 {{distance}}",
+  radiusCaption: "{{scale, number}} 倍 · 距多数讲解点约 {{distance}}",
   language: "讲解语言",
   languageNote: "界面文字会一起切换。没有该语言的导览会用原语言播放。",
   backgroundLocation: "锁屏时继续讲解",

@@ -31,6 +31,5 @@ export const tripDownload: Translation<"tripDownload"> = {
   storyCount_zero: "暂无故事",
   storyCount_other: "{{count}} 个故事",
   staleReasons: { route: "下载后路线有了变化", access: "你已解锁更多故事", language: "已下载的是其他语言" },
-  lockedStories_other: "沿途还有 {{count}} 个故事，开通会员即可收听。",
-  unlock: "解锁",
+  lockedStories_other: "沿途还有 {{count}} 个故事，购买通行证即可收听。",
 };

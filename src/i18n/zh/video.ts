@@ -8,7 +8,6 @@ export const video: Translation<"video"> = {
   watchShort: "观看视频",
   lockedTitle: "这个视频尚未解锁",
   lockedMessage: "解锁后立即开始播放。",
-  unlock: "解锁",
   offlineMessage: "视频需要联网播放，请检查网络后重试。",
   errorTitle: "视频无法播放",
   errorMessage: "可能是网络不稳定，请重试。",

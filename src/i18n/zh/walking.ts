@@ -3,7 +3,7 @@ import type { Translation } from "../translation";
 export const walking: Translation<"walking"> = {
   navigate: "导航",
   navigateTo: "导航到{{name}}",
-  nearestToilet: "最近的洗手间",
+  nearestToilet: "最近的卫生间",
   nearestExit: "最近的出口",
   locating: "正在定位…",
   routing: "正在规划路线…",
@@ -15,7 +15,7 @@ export const walking: Translation<"walking"> = {
   stepsUnavoidable: "没有找到无台阶的路线，这条路台阶最少。",
   noPath: "没有找到从这里出发的路线，箭头直指目的地。",
   needsConnection: "需要网络连接才能规划路线，箭头直指目的地。",
-  weakSignal: "GPS 信号较弱，信号恢复后会继续导航。",
+  weakSignal: "GPS 信号弱，信号恢复后会继续导航。",
   end: "结束",
   compass: {
     north: "正北",

@@ -104,7 +104,7 @@ describe("routes", () => {
   it("shows a route's audience and duration", async () => {
     await renderArea(area);
 
-    expect(await screen.findByText("Slow pace · 45 min · 2 stops")).toBeOnTheScreen();
+    expect(await screen.findByText("Slow pace · 45 min · 2 spots")).toBeOnTheScreen();
   });
 
   it("opens a route with its stops on the map in walking order", async () => {
@@ -133,7 +133,7 @@ describe("routes", () => {
   it("counts the locked stops", async () => {
     await renderArea(buildArea({ routes: [route], freeSpotCount: 1 }), routePath);
 
-    expect(await screen.findByText("1 stop on this route is locked.")).toBeOnTheScreen();
+    expect(await screen.findByText("1 spot on this route is locked.")).toBeOnTheScreen();
   });
 
   it("sums the narration of the stops only", async () => {

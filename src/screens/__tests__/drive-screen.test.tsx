@@ -66,7 +66,11 @@ describe("before a drive", () => {
 
     await user.press(await screen.findByRole("button", { name: "Start drive" }));
 
-    expect(harness.store.get(driveSessionAtom)?.destination).toEqual({ name: "Your pin", lat: 43.75, lng: 7.48 });
+    expect(harness.store.get(driveSessionAtom)?.destination).toEqual({
+      name: "Place on the map",
+      lat: 43.75,
+      lng: 7.48,
+    });
   });
 });
 

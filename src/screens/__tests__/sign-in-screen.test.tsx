@@ -97,7 +97,7 @@ it("signs in with Apple", async () => {
 
   await fireEvent.press(screen.getByTestId("AppleAuthenticationButton"));
 
-  expect(await screen.findByText("Apple account")).toBeOnTheScreen();
+  expect(await screen.findByText("Apple Account")).toBeOnTheScreen();
 });
 
 it("shows no error when the user cancels Apple's sheet", async () => {

@@ -79,7 +79,7 @@ export function createDriveGuide(
       nowMs: adapters.clock.getNowMs(),
     });
     store.set(driveStatusAtom, status);
-    guideSession.setNotificationText({ title: i18n.t("notification.driveTitle"), body: getNotificationBody() });
+    guideSession.setNotificationText({ title: i18n.t("drive.title"), body: getNotificationBody() });
   }
 
   function triggerStories(motion: Motion): void {

@@ -37,7 +37,7 @@ export function toStoryTrack(story: DriveStory): PlayableTrack {
   return {
     track: story.track,
     title: story.title,
-    subtitle: i18n.t("notification.driveTitle"),
+    subtitle: i18n.t("drive.title"),
     imageUrl: story.imageUrl,
     thumbnailUrl: story.thumbnailUrl,
     areaId: null,

@@ -1,6 +1,6 @@
 import { settingsAtom } from "@/atoms/settings-atom";
 import { createDocumentRepository } from "@/db/document-repository";
-import { getDefaultSettings, type Settings } from "@/domain/settings";
+import { getDefaultSettings, getLocaleTag, type Settings } from "@/domain/settings";
 import { i18n } from "@/i18n/i18n";
 import { createSerialQueue } from "@/utils/serial-queue";
 import type { ServiceContext } from "../service-context";
@@ -16,7 +16,8 @@ export async function createSettingsService({ adapters, database, store }: Servi
 
   async function applyOverrides(overrides: Partial<Settings> | null): Promise<void> {
     const settings = { ...getDefaultSettings(adapters.appInfo.locale), ...overrides };
-    if (i18n.language !== settings.language) await i18n.changeLanguage(settings.language);
+    const localeTag = getLocaleTag(settings.language, adapters.appInfo.locale);
+    if (i18n.language !== localeTag) await i18n.changeLanguage(localeTag);
     store.set(settingsAtom, settings);
   }
 

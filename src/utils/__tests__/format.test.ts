@@ -33,6 +33,8 @@ it.each([
 });
 
 it.each([
+  [0, "0 MB"],
+  [20_000, "0.1 MB"],
   [4_240_000, "4.2 MB"],
   [1_500_000_000, "1.5 GB"],
 ])("formats %d bytes as %s", (byteCount, expectedText) => {

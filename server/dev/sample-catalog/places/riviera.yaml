@@ -43,7 +43,7 @@ places:
   cuisine: french
   note:
     en: A Paris-style brasserie on Port Hercule.
-    zh: 赫库勒斯港边的巴黎风格餐馆。
+    zh: 赫丘利港边的巴黎风格餐馆。
 - id: le-louis-xv
   kind: food
   name:
@@ -54,7 +54,7 @@ places:
   cuisine: french
   note:
     en: Alain Ducasse's formal dining room in the Hôtel de Paris.
-    zh: 阿兰·杜卡斯在巴黎大酒店内的高级餐厅。
+    zh: 阿兰·杜卡斯在巴黎大饭店内的高级餐厅。
 - id: rampoldi
   kind: food
   name:
@@ -147,7 +147,7 @@ places:
   kind: hotel
   name:
     en: Hôtel de Paris Monte-Carlo
-    zh: 蒙特卡洛巴黎大酒店
+    zh: 蒙特卡洛巴黎大饭店
   lat: 43.73901
   lng: 7.42747
   stars: 5

@@ -5,7 +5,7 @@ it.each([
   ["en", "steak_house; French", "Steak, French"],
   ["en", "fish_and_chips", "Fish and chips"],
   ["en", "pizza;italian;burger;sushi", "Pizza, Italian, Burgers"],
-  ["zh", "hotpot", "火锅"],
+  ["zh", "hotpot;noodle", "火锅、面食"],
 ])("in %s formats the cuisine %j", (language, cuisine, expectedText) => {
   expect(formatCuisine(i18n.getFixedT(language), cuisine)).toBe(expectedText);
 });
@@ -14,6 +14,7 @@ it.each([
   ["en", "Mo-Fr 12:00-14:00,19:00-22:00; Su off", "Mon–Fri 12:00–14:00, 19:00–22:00\nSun closed"],
   ["en", "24/7", "Always open"],
   ["en", "Mondays only", "Mondays only"],
+  ["zh", "Apr-Oct 09:00-sunset", "4月至10月 09:00至日落"],
   ["zh", "Sa 09:00-17:00", "周六 09:00至17:00"],
 ])("in %s formats the opening hours %j", (language, openingHours, expectedText) => {
   expect(formatOpeningHours(i18n.getFixedT(language), openingHours)).toBe(expectedText);

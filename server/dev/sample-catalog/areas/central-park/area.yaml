@@ -198,70 +198,70 @@ facilities:
   kind: toilet
   name:
     en: Heckscher Playground restrooms
-    zh: 赫克舍游乐场洗手间
+    zh: 赫克舍游乐场卫生间
   lat: 40.768365
   lng: -73.977112
 - id: sheep-meadow-toilets
   kind: toilet
   name:
     en: Sheep Meadow restrooms
-    zh: 绵羊草坪洗手间
+    zh: 绵羊草坪卫生间
   lat: 40.773033
   lng: -73.974534
 - id: bethesda-toilets
   kind: toilet
   name:
     en: Bethesda Terrace restrooms
-    zh: 毕士达露台洗手间
+    zh: 毕士达露台卫生间
   lat: 40.773519
   lng: -73.971231
 - id: boathouse-toilets
   kind: toilet
   name:
     en: Boathouse restrooms
-    zh: 船屋洗手间
+    zh: 船屋卫生间
   lat: 40.775104
   lng: -73.968659
 - id: conservatory-water-toilets
   kind: toilet
   name:
     en: Conservatory Water restrooms
-    zh: 模型船池洗手间
+    zh: 模型船池卫生间
   lat: 40.773884
   lng: -73.966608
 - id: delacorte-toilets
   kind: toilet
   name:
     en: Delacorte Theater restrooms
-    zh: 戴拉寇特剧院洗手间
+    zh: 戴拉寇特剧院卫生间
   lat: 40.780411
   lng: -73.969148
 - id: tennis-center-toilets
   kind: toilet
   name:
     en: Tennis Center restrooms
-    zh: 网球中心洗手间
+    zh: 网球中心卫生间
   lat: 40.789385
   lng: -73.962049
 - id: north-meadow-toilets
   kind: toilet
   name:
     en: North Meadow restrooms
-    zh: 北草坪洗手间
+    zh: 北草坪卫生间
   lat: 40.791208
   lng: -73.959899
 - id: conservatory-garden-toilets
   kind: toilet
   name:
     en: Conservatory Garden restrooms
-    zh: 温室花园洗手间
+    zh: 温室花园卫生间
   lat: 40.793714
   lng: -73.9531
 - id: harlem-meer-toilets
   kind: toilet
   name:
     en: Harlem Meer restrooms
-    zh: 哈莱姆湖洗手间
+    zh: 哈莱姆湖卫生间
   lat: 40.797157
   lng: -73.951451
 routes:
