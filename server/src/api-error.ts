@@ -12,6 +12,7 @@ const STATUS_BY_ERROR_CODE = {
   content_locked: 403,
   media_url_invalid: 403,
   not_found: 404,
+  trip_changed: 409,
   trip_limit_reached: 409,
   payload_too_large: 413,
   range_not_satisfiable: 416,

@@ -5,11 +5,15 @@ export function fetchTripChanges(api: ApiClient, cursor: string | undefined): Pr
   return api.callOperation((http) => http.GET("/trips", { params: { query: { cursor } } }));
 }
 
+/** Rejects with `trip_changed` if the upload would replace a version stored after `cursor`. */
 export function uploadTripVersion(
   api: ApiClient,
   { id, updatedAt, trip }: Schemas["TripVersion"],
+  cursor: string,
 ): Promise<Schemas["TripWriteResult"]> {
   const path = { id };
-  if (trip) return api.callOperation((http) => http.PUT("/trips/{id}", { params: { path }, body: trip }));
-  return api.callOperation((http) => http.DELETE("/trips/{id}", { params: { path, query: { updatedAt } } }));
+  if (trip) {
+    return api.callOperation((http) => http.PUT("/trips/{id}", { params: { path, query: { cursor } }, body: trip }));
+  }
+  return api.callOperation((http) => http.DELETE("/trips/{id}", { params: { path, query: { updatedAt, cursor } } }));
 }

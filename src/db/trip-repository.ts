@@ -5,7 +5,7 @@ import type { TripConflict, TripRecord } from "@/domain/trip/trip-versions";
 import { createDocumentRepository } from "./document-repository";
 
 const SELECT_RECORDS = `
-  SELECT id, updated_at AS updatedAt, sync_state AS syncState, exchanged_updated_at AS exchangedUpdatedAt, json
+  SELECT id, updated_at AS updatedAt, sync_state AS syncState, exchanged_version_key AS exchangedVersionKey, json
   FROM trips WHERE owner_id = ?`;
 
 type TripRow = Omit<TripRecord, "trip"> & { json: string | null };
@@ -48,11 +48,11 @@ export function createTripRepository(connection: SqlConnection, ownerId: string)
       );
       return rows.map((row) => row.id);
     },
-    async writeRecord({ id, updatedAt, syncState, exchangedUpdatedAt, trip }) {
+    async writeRecord({ id, updatedAt, syncState, exchangedVersionKey, trip }) {
       await connection.runAsync(
-        `INSERT OR REPLACE INTO trips (owner_id, id, updated_at, sync_state, exchanged_updated_at, json)
+        `INSERT OR REPLACE INTO trips (owner_id, id, updated_at, sync_state, exchanged_version_key, json)
          VALUES (?, ?, ?, ?, ?, ?)`,
-        [ownerId, id, updatedAt, syncState, exchangedUpdatedAt, trip && JSON.stringify(trip)],
+        [ownerId, id, updatedAt, syncState, exchangedVersionKey, trip && JSON.stringify(trip)],
       );
     },
     async listConflicts() {

@@ -7,10 +7,10 @@ export const clientIdSchema = z.uuid().toLowerCase();
 
 export const imageUrlSchema = z.string().max(500);
 
+export const cursorSchema = z.string().regex(/^\d{1,15}$/, "must be the nextCursor of an earlier response");
+
 export const changeQuerySchema = z.object({
-  cursor: z
-    .string()
-    .regex(/^\d{1,15}$/, "must be the nextCursor of an earlier response")
+  cursor: cursorSchema
     .default("0")
     .describe("The nextCursor of an earlier response. Omit it to read from the beginning."),
 });

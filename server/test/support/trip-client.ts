@@ -11,8 +11,10 @@ export async function createTripClient(app: App, database: Database) {
     userId,
     putTrip: (trip: Trip, instance = app) =>
       instance.inject({ method: "PUT", url: `/trips/${trip.id}`, headers, body: trip }),
-    deleteTrip: (tripId: string, updatedAt: string) =>
-      app.inject({ method: "DELETE", url: `/trips/${tripId}`, headers, query: { updatedAt } }),
+    putTripAfterPull: (trip: Trip, cursor: string) =>
+      app.inject({ method: "PUT", url: `/trips/${trip.id}`, headers, query: { cursor }, body: trip }),
+    deleteTrip: (tripId: string, updatedAt: string, query: { cursor?: string } = {}) =>
+      app.inject({ method: "DELETE", url: `/trips/${tripId}`, headers, query: { updatedAt, ...query } }),
     getTrip: (tripId: string) => app.inject({ url: `/trips/${tripId}`, headers }),
     listChanges: async (cursor?: string) =>
       (await app.inject({ url: "/trips", headers, query: cursor ? { cursor } : {} })).json(),

@@ -4,7 +4,7 @@ export const CREATE_TRIP_TABLES = `
     id TEXT NOT NULL,
     updated_at TEXT NOT NULL,
     sync_state TEXT NOT NULL,
-    exchanged_updated_at TEXT,
+    exchanged_version_key TEXT,
     json TEXT, -- NULL for a tombstone
     PRIMARY KEY (owner_id, id)
   );

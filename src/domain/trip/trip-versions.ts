@@ -12,8 +12,8 @@ export interface TripVersion {
 export interface TripRecord extends TripVersion {
   /** `refused` means that the server would not store the trip, as when the account is full. */
   syncState: "pending" | "refused" | "synced";
-  /** The `updatedAt` last sent to or received from the server. Any other server version is from another phone. */
-  exchangedUpdatedAt: string | null;
+  /** The version last sent to or received from the server. Any other server version is from another phone. */
+  exchangedVersionKey: string | null;
 }
 
 /** Two phones changed a trip independently. The earlier change lost, and is kept until the user has seen this. */
@@ -42,8 +42,12 @@ export function applyLocalChange(record: TripRecord, trip: Trip | null, nowMs: n
   return { ...record, updatedAt, trip: trip && { ...trip, updatedAt }, syncState: "pending" };
 }
 
-function toSyncedRecord({ id, updatedAt, trip }: TripVersion): TripRecord {
-  return { id, updatedAt, trip, syncState: "synced", exchangedUpdatedAt: updatedAt };
+export function getVersionKey({ updatedAt, trip }: TripVersion): string {
+  return `${updatedAt}:${trip?.editId ?? ""}`;
+}
+
+function toSyncedRecord(version: TripVersion): TripRecord {
+  return { ...version, syncState: "synced", exchangedVersionKey: getVersionKey(version) };
 }
 
 function createConflict(kind: TripConflict["kind"], tripName: string, loser: TripVersion): TripConflict {
@@ -66,8 +70,8 @@ export function mergeServerVersion(local: TripRecord | null, server: TripVersion
   if (!local || local.syncState === "synced") return { record: toSyncedRecord(server) };
   if (server.updatedAt > local.updatedAt) return replaceUnsyncedRecord(local, server);
 
-  const record = { ...local, exchangedUpdatedAt: server.updatedAt };
-  const isFromOtherPhone = server.updatedAt !== local.exchangedUpdatedAt;
+  const record = { ...local, exchangedVersionKey: getVersionKey(server) };
+  const isFromOtherPhone = getVersionKey(server) !== local.exchangedVersionKey;
   if (!isFromOtherPhone || !server.trip) return { record };
   return { record, conflict: createConflict("remote-edit-replaced", (local.trip ?? server.trip).name, server) };
 }
@@ -81,5 +85,5 @@ export function mergeUploadResult(
   const isUnchanged = local.updatedAt === sent.updatedAt;
   if (isAccepted) return { record: isUnchanged ? toSyncedRecord(local) : local };
   if (isUnchanged) return replaceUnsyncedRecord(local, version);
-  return mergeServerVersion({ ...local, exchangedUpdatedAt: null }, version);
+  return mergeServerVersion(local, version);
 }

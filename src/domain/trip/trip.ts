@@ -39,6 +39,8 @@ export interface Trip extends TripDetails {
   updatedAt: string;
   /** Sorted by `dayIndex`, then by `order`. */
   stops: TripStop[];
+  /** Random for each edit, since two phones can produce the same `updatedAt`. Absent before the first edit. */
+  editId?: string;
 }
 
 export type TripEdit = (trip: Trip) => Trip;

@@ -50,7 +50,7 @@ export async function createTripService(
     const trip = { id, name, startDate, days, createdAt: updatedAt, updatedAt, stops };
     assertTripLimits(trip);
     await tripStore.updateRecord(id, () => ({
-      record: { id, updatedAt, trip, syncState: "pending", exchangedUpdatedAt: null },
+      record: { id, updatedAt, trip, syncState: "pending", exchangedVersionKey: null },
     }));
     void syncTrips();
     return trip;
@@ -64,7 +64,7 @@ export async function createTripService(
       if (trip) assertTripLimits(trip);
       // A new version without a change would win over a real edit from another phone.
       if (trip && areTripsEqual(trip, record.trip)) return { record };
-      return { record: applyLocalChange(record, trip, clock.getNowMs()) };
+      return { record: applyLocalChange(record, trip && { ...trip, editId: uuid.v4() }, clock.getNowMs()) };
     });
     void syncTrips();
   }

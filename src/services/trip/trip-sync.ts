@@ -2,7 +2,13 @@ import { hasErrorCode } from "@/api/errors";
 import { fetchTripChanges, uploadTripVersion } from "@/api/trips";
 import { ownerIdAtom } from "@/atoms/session-atom";
 import { lastSyncResultAtom } from "@/atoms/trip-atoms";
-import { mergeServerVersion, mergeUploadResult, type RecordUpdate, type TripRecord } from "@/domain/trip/trip-versions";
+import {
+  getVersionKey,
+  mergeServerVersion,
+  mergeUploadResult,
+  type RecordUpdate,
+  type TripRecord,
+} from "@/domain/trip/trip-versions";
 import type { SessionService, UserClient } from "../account/session-service";
 import type { ServiceContext } from "../service-context";
 import { createSyncScheduler } from "./sync-scheduler";
@@ -18,18 +24,19 @@ export function startTripSync(
 ): () => Promise<void> {
   const { store } = context;
 
-  /** Returns whether another page follows. The cursor is written last, so an interrupted page is pulled again. */
-  async function pullPage({ api, userId }: UserClient): Promise<boolean> {
+  /** Returns the new cursor. It is written after each page, so an interrupted page is pulled again. */
+  async function pullChanges(client: UserClient): Promise<string> {
+    const { api, userId } = client;
     const cursor = await tripStore.runTransaction((repository) => repository.readCursor(), userId);
     const { versions, nextCursor, hasMore } = await fetchTripChanges(api, cursor ?? undefined);
     for (const version of versions) {
       await tripStore.updateRecord(version.id, (record) => mergeServerVersion(record, version), userId);
     }
     await tripStore.runTransaction((repository) => repository.writeCursor(nextCursor), userId);
-    return hasMore;
+    return hasMore ? pullChanges(client) : nextCursor;
   }
 
-  async function pushTrip({ api, userId }: UserClient, tripId: string): Promise<void> {
+  async function pushTrip({ api, userId }: UserClient, tripId: string, cursor: string): Promise<void> {
     function updateRecord(getUpdate: (record: TripRecord) => RecordUpdate): Promise<TripRecord> {
       return tripStore.updateRecord(
         tripId,
@@ -42,11 +49,18 @@ export function startTripSync(
     }
 
     // Recorded before the request, so that this version is recognized as our own even if the response is lost.
-    const sent = await updateRecord((record) => ({ record: { ...record, exchangedUpdatedAt: record.updatedAt } }));
+    const sent = await updateRecord((record) => ({
+      record: { ...record, exchangedVersionKey: getVersionKey(record) },
+    }));
     try {
-      const result = await uploadTripVersion(api, sent);
+      const result = await uploadTripVersion(api, sent, cursor);
       await updateRecord((record) => mergeUploadResult(record, sent, result));
     } catch (error) {
+      if (hasErrorCode(error, "trip_changed")) {
+        // Another phone wrote after the pull. The trip stays pending, and the next run pulls that version first.
+        void syncTrips();
+        return;
+      }
       if (!TRIP_REFUSAL_CODES.some((code) => hasErrorCode(error, code))) throw error;
       await updateRecord((record) => ({ record: { ...record, syncState: "refused" } }));
     }
@@ -54,11 +68,9 @@ export function startTripSync(
 
   /** Pulls first, so that another phone's edit is kept as a conflict before an upload overwrites it. */
   async function syncAccount(client: UserClient): Promise<void> {
-    let hasMore = true;
-    while (hasMore) hasMore = await pullPage(client);
-
+    const cursor = await pullChanges(client);
     const tripIds = await tripStore.runTransaction((repository) => repository.listUnsyncedIds(), client.userId);
-    for (const tripId of tripIds) await pushTrip(client, tripId);
+    for (const tripId of tripIds) await pushTrip(client, tripId, cursor);
   }
 
   const syncTrips = createSyncScheduler(context, async () => {

@@ -8,6 +8,17 @@ import { createFakeAdapters } from "../create-fake-adapters";
 import { serveAccounts, SIGN_IN_CODE } from "../serve-accounts";
 import { createFakeTripServer } from "./fake-trip-server";
 
+type Interceptor = () => unknown;
+
+function dropConnection() {
+  throw new TypeError("Network request failed");
+}
+
+function readCursor(request: Request) {
+  const cursor = new URL(request.url).searchParams.get("cursor");
+  return cursor === null ? undefined : Number(cursor);
+}
+
 /** Commits a trip with one array of stops for each day, and returns it. */
 export async function saveTrip(
   { trips, store }: Pick<Services, "trips" | "store">,
@@ -22,28 +33,27 @@ export async function saveTrip(
 /** The real services on a fake device, with a guest's session. */
 export async function createTripPhone(tripServer = createFakeTripServer(), adapters = createFakeAdapters()) {
   const accountServer = serveAccounts(adapters);
-  const writeInterceptors: (() => unknown)[] = [];
+  const requestInterceptors: Interceptor[] = [];
+  const responseInterceptors: Interceptor[] = [];
 
-  async function writeVersion(userId: string, version: TripVersion) {
-    const response = tripServer.writeVersion(userId, version);
-    await writeInterceptors.shift()?.();
+  async function writeVersion(userId: string, version: TripVersion, request: Request) {
+    await requestInterceptors.shift()?.();
+    const response = tripServer.writeVersion(userId, version, readCursor(request));
+    await responseInterceptors.shift()?.();
     return response;
   }
 
   accountServer.addPrivateRoute("GET", "/trips", (user, request) =>
-    tripServer.readPage(user.id, Number(new URL(request.url).searchParams.get("cursor"))),
+    tripServer.readPage(user.id, readCursor(request) ?? 0),
   );
   accountServer.addPrivateRoute("PUT", "/trips/:id", async (user, request) => {
     const trip = await request.json();
-    return writeVersion(user.id, { id: trip.id, updatedAt: trip.updatedAt, trip });
+    return writeVersion(user.id, { id: trip.id, updatedAt: trip.updatedAt, trip }, request);
   });
   accountServer.addPrivateRoute("DELETE", "/trips/:id", (user, request) => {
     const { pathname, searchParams } = new URL(request.url);
-    return writeVersion(user.id, {
-      id: pathname.split("/").at(-1),
-      updatedAt: searchParams.get("updatedAt"),
-      trip: null,
-    });
+    const tombstone = { id: pathname.split("/").at(-1), updatedAt: searchParams.get("updatedAt"), trip: null };
+    return writeVersion(user.id, tombstone, request);
   });
 
   const services = await createServices(adapters);
@@ -68,9 +78,12 @@ export async function createTripPhone(tripServer = createFakeTripServer(), adapt
       adapters.network.setCondition(isOnline ? "online" : "offline");
       await trips.syncTrips();
     },
-    /** `interceptor` runs after the server has stored the next upload, and before it responds. */
-    interceptNextWrite: (interceptor: () => unknown) => writeInterceptors.push(interceptor),
-    dropNextWriteResponse: () => writeInterceptors.push(() => Promise.reject(new TypeError("Network request failed"))),
+    /** `interceptor` runs before the next upload reaches the server. */
+    interceptNextUpload: (interceptor: Interceptor) => requestInterceptors.push(interceptor),
+    dropNextUpload: () => requestInterceptors.push(dropConnection),
+    /** `interceptor` runs after the server has handled the next upload, and before its response arrives. */
+    interceptNextUploadResponse: (interceptor: Interceptor) => responseInterceptors.push(interceptor),
+    dropNextUploadResponse: () => responseInterceptors.push(dropConnection),
     getTrips: () => store.get(tripsAtom) ?? [],
     getTripNames: () => (store.get(tripsAtom) ?? []).map((trip) => trip.name).sort(),
     getSyncStates: () => store.get(tripRecordsAtom).map((record) => record.syncState),

@@ -23,9 +23,9 @@ async function buildNextRow(transaction: Database, userId: string, version: Trip
 export async function findStoredTrip(
   database: Database,
   tripId: string,
-): Promise<{ userId: string; version: TripVersion } | undefined> {
+): Promise<{ userId: string; revision: number; version: TripVersion } | undefined> {
   const row = await database.selectFrom("trips").selectAll().where("id", "=", tripId).executeTakeFirst();
-  return row && { userId: row.userId, version: convertRowToVersion(row) };
+  return row && { userId: row.userId, revision: row.revision, version: convertRowToVersion(row) };
 }
 
 export async function listTripChanges(database: Database, userId: string, cursor: string): Promise<TripPage> {

@@ -4,7 +4,13 @@ import type { Database } from "../../database/connection.ts";
 import { getUserId } from "../../plugins/authentication.ts";
 import { changeQuerySchema, clientIdSchema, timestampSchema } from "../../schemas/sync.ts";
 import { listTripChanges } from "./repository.ts";
-import { tripBodySchema, tripPageSchema, tripVersionSchema, tripWriteResultSchema } from "./schemas.ts";
+import {
+  tripBodySchema,
+  tripPageSchema,
+  tripVersionSchema,
+  tripWriteQuerySchema,
+  tripWriteResultSchema,
+} from "./schemas.ts";
 import { buildTripVersion, getTripVersion, writeTripVersion } from "./service.ts";
 
 // Fits 600 stops whose names and notes are at their limits in 4-byte characters.
@@ -47,11 +53,15 @@ export function registerTripRoutes(app: App, database: Database): void {
       schema: {
         summary: "Save a trip unless the stored version is later",
         params: tripParamsSchema,
+        querystring: tripWriteQuerySchema,
         body: tripBodySchema,
         response: { 200: tripWriteResultSchema },
       },
     },
-    (request) => writeTripVersion(database, getUserId(request), buildTripVersion(request.params.id, request.body)),
+    (request) => {
+      const version = buildTripVersion(request.params.id, request.body);
+      return writeTripVersion(database, getUserId(request), version, request.query.cursor);
+    },
   );
 
   app.delete(
@@ -61,13 +71,13 @@ export function registerTripRoutes(app: App, database: Database): void {
       schema: {
         summary: "Replace a trip with a tombstone unless the stored version is later",
         params: tripParamsSchema,
-        querystring: z.object({ updatedAt: timestampSchema }),
+        querystring: tripWriteQuerySchema.extend({ updatedAt: timestampSchema }),
         response: { 200: tripWriteResultSchema },
       },
     },
     (request) => {
       const tombstone = { id: request.params.id, updatedAt: request.query.updatedAt, trip: null };
-      return writeTripVersion(database, getUserId(request), tombstone);
+      return writeTripVersion(database, getUserId(request), tombstone, request.query.cursor);
     },
   );
 }

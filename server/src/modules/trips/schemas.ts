@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { positionSchema } from "../../schemas/position.ts";
-import { changePageSchema, clientIdSchema, imageUrlSchema, timestampSchema } from "../../schemas/sync.ts";
+import { changePageSchema, clientIdSchema, cursorSchema, imageUrlSchema, timestampSchema } from "../../schemas/sync.ts";
 
 const MAX_DAY_COUNT = 30;
 const MAX_STOPS_PER_DAY = 20;
@@ -29,6 +29,7 @@ const tripContentSchema = z.object({
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
   stops: z.array(tripStopSchema).max(MAX_DAY_COUNT * MAX_STOPS_PER_DAY),
+  editId: clientIdSchema.optional().describe("Lets a client tell its own version from another with equal updatedAt."),
 });
 
 export type TripContent = z.infer<typeof tripContentSchema>;
@@ -51,6 +52,12 @@ function findStopViolation({ days, stops }: TripContent): string | null {
 export const tripBodySchema = tripContentSchema.superRefine((trip, context) => {
   const message = findStopViolation(trip);
   if (message !== null) context.addIssue({ code: "custom", path: ["stops"], message });
+});
+
+export const tripWriteQuerySchema = z.object({
+  cursor: cursorSchema
+    .optional()
+    .describe("The last nextCursor of GET /trips. A version stored after it is not replaced: see trip_changed."),
 });
 
 const tripSchema = z.object({ id: clientIdSchema, ...tripContentSchema.shape }).meta({ id: "Trip" });

@@ -30,8 +30,16 @@ export async function getTripVersion(database: Database, userId: string, tripId:
   return stored.version;
 }
 
-/** Stores `version`, an edit or a tombstone, unless the stored version wins. The server's clock is not consulted. */
-export function writeTripVersion(database: Database, userId: string, version: TripVersion): Promise<TripWriteResult> {
+/**
+ * Stores `version`, an edit or a tombstone, unless the stored version wins. The server's clock is not consulted.
+ * Given a `cursor`, it replaces only a version that the client has already pulled.
+ */
+export function writeTripVersion(
+  database: Database,
+  userId: string,
+  version: TripVersion,
+  cursor?: string,
+): Promise<TripWriteResult> {
   return runUserTransaction(database, userId, async (transaction) => {
     const stored = await findStoredTrip(transaction, version.id);
     if (stored && stored.userId !== userId) throw createTripNotFoundError(version.id);
@@ -46,6 +54,10 @@ export function writeTripVersion(database: Database, userId: string, version: Tr
 
     const comparison = compareTripVersions(version, stored.version);
     if (comparison <= 0) return { isAccepted: comparison === 0, version: stored.version };
+
+    if (cursor !== undefined && stored.revision > Number(cursor)) {
+      throw new ApiError("trip_changed", `Trip ${version.id} changed after cursor ${cursor}; pull it before writing`);
+    }
 
     const isRestoration = stored.version.trip === null && version.trip !== null;
     if (isRestoration) await assertTripCapacity(transaction, userId);

@@ -104,7 +104,7 @@ it("does not give the next user a response that arrives after sign-out", async (
 
 it("leaves no rows when the account is deleted during an upload", async () => {
   const phone = await createSignedInPhone();
-  phone.interceptNextWrite(phone.auth.deleteAccount);
+  phone.interceptNextUploadResponse(phone.auth.deleteAccount);
 
   await saveTrip(phone);
   await flushPromises();

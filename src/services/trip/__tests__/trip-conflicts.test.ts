@@ -54,8 +54,7 @@ it.each([
 
 it("reports an edit that loses between the pull and its upload", async () => {
   const { earlier, later } = await createDivergedPhones("Earlier", "Later");
-  earlier.adapters.network.addRoute("GET", "/trips", () => ({ versions: [], nextCursor: "1", hasMore: false }));
-  await later.setOnline(true);
+  earlier.interceptNextUpload(() => later.setOnline(true));
 
   await earlier.setOnline(true);
 
@@ -71,6 +70,40 @@ it("keeps the other phone's edit when a later local one overwrites it", async ()
   expect(later.getConflicts()).toMatchObject([{ kind: "remote-edit-replaced", losingTrip: { name: "Earlier" } }]);
 });
 
+it.each(["Later", DELETION])(
+  "keeps an edit that arrives between the pull and the upload of %j",
+  async (laterChange) => {
+    const { earlier, later } = await createDivergedPhones("Earlier", laterChange);
+    later.interceptNextUpload(() => earlier.setOnline(true));
+
+    await later.setOnline(true);
+
+    expect(later.getConflicts()).toMatchObject([{ kind: "remote-edit-replaced", losingTrip: { name: "Earlier" } }]);
+  },
+);
+
+it("repeats at once an upload that another phone's edit preceded", async () => {
+  const { earlier, later } = await createDivergedPhones("Earlier", "Later");
+  later.interceptNextUpload(() => earlier.setOnline(true));
+
+  await later.setOnline(true);
+
+  expect(later.tripServer.listTripNames()).toEqual(["Later"]);
+});
+
+it("keeps the other phone's edit when it has the updatedAt of an upload that was lost", async () => {
+  const { first, second, tripId } = await createSyncedPhones();
+  first.dropNextUpload();
+  await first.renameTrip(tripId, "Never uploaded");
+  await second.renameTrip(tripId, "Same millisecond");
+  await flushPromises();
+
+  await first.renameTrip(tripId, "Edited again");
+  await flushPromises();
+
+  expect(first.getConflicts()).toMatchObject([{ losingTrip: { name: "Same millisecond" } }]);
+});
+
 it("reports no conflict when both phones delete the trip", async () => {
   const phone = await createLosingPhone(DELETION, DELETION);
 
@@ -79,7 +112,7 @@ it("reports no conflict when both phones delete the trip", async () => {
 
 it("reports no conflict with its own upload whose response was lost", async () => {
   const { first, tripId } = await createSyncedPhones();
-  first.dropNextWriteResponse();
+  first.dropNextUploadResponse();
   await first.renameTrip(tripId, "Unconfirmed");
   await flushPromises();
 

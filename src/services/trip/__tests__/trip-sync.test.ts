@@ -56,7 +56,7 @@ it("doubles the retry delay up to 2 minutes", async () => {
 
 it("sends next an edit made while an upload is in flight", async () => {
   const { first, tripId } = await createSyncedPhones();
-  first.interceptNextWrite(() => first.renameTrip(tripId, "During the upload"));
+  first.interceptNextUploadResponse(() => first.renameTrip(tripId, "During the upload"));
 
   await first.renameTrip(tripId, "Uploaded");
   await flushPromises();
@@ -66,7 +66,7 @@ it("sends next an edit made while an upload is in flight", async () => {
 
 it("marks a trip as synced when its upload is repeated after a lost response", async () => {
   const { first, tripId } = await createSyncedPhones();
-  first.dropNextWriteResponse();
+  first.dropNextUploadResponse();
   await first.renameTrip(tripId, "Renamed");
   await flushPromises();
 
