@@ -1,5 +1,6 @@
 import type { AudioEvent } from "@/adapters/audio/audio-adapter";
 import { currentTrackAtom, playbackStatusAtom, positionSecAtom, transcriptAtom } from "@/atoms/playback-atoms";
+import { languageAtom } from "@/atoms/settings-atom";
 import type { PlaybackFailure, QueueItem } from "@/domain/playback/playable-track";
 import type { ServiceContext } from "../service-context";
 import { createStallDetector } from "./stall-detector";
@@ -169,7 +170,9 @@ export function createTrackPlayer(
     async applyLanguage() {
       const attempt = currentAttempt;
       if (!attempt) return;
+      const language = store.get(languageAtom);
       const result = await loader.loadMedia(attempt.item);
+      if (language !== store.get(languageAtom)) return;
       // The current narration continues when the other language is missing or out of reach.
       if (attempt !== currentAttempt || result.status === "failed") return;
       if (result.media.track.language === attempt.item.track.language) {
