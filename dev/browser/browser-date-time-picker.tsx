@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import type { DateTimePickerProps } from "@/adapters/date-time-picker/date-time-picker-adapter";
 import { Button } from "@/components/form/button";
 import { BORDER_RADIUS, SPACING } from "@/constants/layout";
-import { FONT_FAMILIES } from "@/constants/typography";
+import { FONT_FAMILY } from "@/constants/typography";
 
 /** Without a maximum, the browser accepts a six-digit year. */
 const MAX_DATE = "9999-12-31";
@@ -12,7 +12,7 @@ const INPUT_STYLE = {
   minWidth: 0,
   padding: SPACING.md,
   borderRadius: BORDER_RADIUS,
-  fontFamily: FONT_FAMILIES.regular,
+  fontFamily: FONT_FAMILY,
   fontSize: 16,
 };
 

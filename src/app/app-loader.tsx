@@ -1,12 +1,9 @@
-import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
-import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
-import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
 import { reloadAppAsync } from "expo";
-import { useFonts } from "expo-font";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { useEffect, useState, type ReactNode } from "react";
 import type { PlatformComponents } from "@/adapters/platform-components";
 import { FatalError } from "@/components/status/fatal-error";
+import { useAppFonts } from "@/hooks/app/useAppFonts";
 import type { Services } from "@/services/services";
 import { App } from "./app";
 import { UiProviders } from "./ui-providers";
@@ -21,8 +18,8 @@ interface Props {
 /** Keeps the splash screen until the services and the fonts are ready. */
 export function AppLoader({ servicesPromise, platformComponents }: Props): ReactNode {
   const [startup, setStartup] = useState<Startup>({ status: "pending" });
-  const [areFontsLoaded, fontError] = useFonts({ Inter_400Regular, Inter_600SemiBold, Inter_700Bold });
-  const isLoading = startup.status === "pending" || (!areFontsLoaded && !fontError);
+  const fonts = useAppFonts();
+  const isLoading = startup.status === "pending" || fonts.isLoading;
 
   useEffect(() => {
     servicesPromise.then(

@@ -61,3 +61,10 @@ export const DARK_COLORS: ThemeColors = {
   outlineVariant: "#30393b",
   backdrop: "rgba(0, 0, 0, 0.7)",
 };
+
+/** The gradient behind text on an image. `top` is dark enough for `onImageAccent` text over a white image. */
+export const SCRIM_COLORS = {
+  transparent: "rgba(6, 24, 29, 0)",
+  top: "rgba(6, 24, 29, 0.68)",
+  bottom: "rgba(6, 24, 29, 0.9)",
+};

@@ -11,10 +11,3 @@ export const TRACK_ACTION_ICONS = {
   retry: "refresh",
   unlock: "lock-outline",
 } as const;
-
-/** `top` gives `onImageAccent` text a contrast of at least 4.5:1 over a white image. */
-export const DRIVE_SCRIM_COLORS = {
-  transparent: "rgba(6, 24, 29, 0)",
-  top: "rgba(6, 24, 29, 0.68)",
-  bottom: "rgba(6, 24, 29, 0.92)",
-};

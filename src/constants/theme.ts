@@ -2,7 +2,7 @@ import { DefaultTheme, type Theme as NavigationTheme } from "@react-navigation/n
 import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
 import { DARK_COLORS, LIGHT_COLORS, type ThemeColors } from "./colors";
 import { BORDER_RADIUS } from "./layout";
-import { FONT_FAMILIES } from "./typography";
+import { FONT_FAMILY, FONTS } from "./typography";
 
 export type AppTheme = MD3Theme & { colors: ThemeColors };
 
@@ -19,7 +19,7 @@ function createTheme(baseTheme: MD3Theme, colors: ThemeColors): AppTheme {
   return {
     ...baseTheme,
     roundness: BORDER_RADIUS,
-    fonts: configureFonts({ config: { fontFamily: FONT_FAMILIES.regular, letterSpacing: 0 } }),
+    fonts: configureFonts({ config: { fontFamily: FONT_FAMILY, letterSpacing: 0 } }),
     colors: { ...baseTheme.colors, ...colors, elevation },
   };
 }
@@ -40,11 +40,6 @@ export function createNavigationTheme({ dark, colors }: AppTheme): NavigationThe
       text: colors.onSurface,
       border: colors.outlineVariant,
     },
-    fonts: {
-      regular: { fontFamily: FONT_FAMILIES.regular, fontWeight: "normal" },
-      medium: { fontFamily: FONT_FAMILIES.semiBold, fontWeight: "normal" },
-      bold: { fontFamily: FONT_FAMILIES.bold, fontWeight: "normal" },
-      heavy: { fontFamily: FONT_FAMILIES.bold, fontWeight: "normal" },
-    },
+    fonts: { regular: FONTS.regular, medium: FONTS.semiBold, bold: FONTS.bold, heavy: FONTS.bold },
   };
 }

@@ -1,10 +1,7 @@
-import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
-import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
-import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
 import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
-import { useFonts } from "expo-font";
 import { useState, type ReactNode } from "react";
 import { Logo } from "@/components/layout/logo";
+import { useAppFonts } from "@/hooks/app/useAppFonts";
 import { CONTROL_STYLES } from "./controls/control-styles";
 import type { Device } from "./device";
 import { PhoneFrame } from "./phone-frame";
@@ -19,7 +16,7 @@ const queryClient = new QueryClient({
 
 export function PreviewPage(): ReactNode {
   const [device, setDevice] = useState<Device | null>(null);
-  useFonts({ Inter_400Regular, Inter_600SemiBold, Inter_700Bold });
+  useAppFonts();
 
   return (
     <main className="preview" style={createThemeVariables()}>

@@ -11,7 +11,7 @@ export const PREVIEW_STYLES = `
     color: var(--onSurface);
     color-scheme: light dark;
     accent-color: var(--primary);
-    font: 14px/20px var(--regularFont);
+    font: 14px/20px var(--font);
   }
 
   .phone {
@@ -53,7 +53,7 @@ export const PREVIEW_STYLES = `
     align-items: center;
     height: 28px;
     padding: 0 26px 4px;
-    font: 13px/18px var(--semiBoldFont);
+    font: 600 13px/18px var(--font);
   }
 
   .phone-status-bar time {
@@ -81,7 +81,7 @@ export const PREVIEW_STYLES = `
 
   .panel h1 {
     margin: 0;
-    font: 22px/28px var(--boldFont);
+    font: 700 22px/28px var(--font);
     letter-spacing: -0.4px;
   }
 
@@ -104,7 +104,7 @@ export const PREVIEW_STYLES = `
 
   .journey-status {
     flex: 1;
-    font-family: var(--semiBoldFont);
+    font-weight: 600;
   }
 
   .journey-distance {

@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, TextInput, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { SPACING } from "@/constants/layout";
 import { extractSignInCode, SIGN_IN_CODE_LENGTH } from "@/domain/account/sign-in-input";
 import { useColors } from "@/hooks/app/useColors";
+import { AppTextInput } from "../form/app-text-input";
 import { ErrorText } from "../form/error-text";
 import { AppText } from "../layout/app-text";
 import { Card } from "../layout/card";
@@ -34,7 +35,7 @@ export function CodeField({ code, errorMessage, onCodeChange }: Props): ReactNod
             </Card>
           ))}
         </View>
-        <TextInput
+        <AppTextInput
           aria-label={t("account.signInForm.code")}
           value={code}
           onChangeText={(text) => onCodeChange(extractSignInCode(text, code))}

@@ -2,8 +2,8 @@ import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 import openRoadImage from "@/assets/images/open-road.jpg";
+import { SCRIM_COLORS } from "@/constants/colors";
 import { BORDER_RADIUS, SPACING } from "@/constants/layout";
-import { DRIVE_SCRIM_COLORS } from "@/constants/player";
 import { AppText } from "../layout/app-text";
 import { MediaImage } from "../layout/media-image";
 
@@ -16,7 +16,7 @@ interface Props extends Pick<ViewProps, "children" | "style"> {
 
 /** Unlike CoverImage's, this scrim grows with its text, which can fill most of the image and is read at a glance. */
 export function DriveCover({ title, label, imageUrl, children, style }: Props): ReactNode {
-  const { transparent, top, bottom } = DRIVE_SCRIM_COLORS;
+  const { transparent, top, bottom } = SCRIM_COLORS;
   return (
     <View style={[styles.cover, style]}>
       <MediaImage url={imageUrl ?? openRoadImage} style={StyleSheet.absoluteFill} />

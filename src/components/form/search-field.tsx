@@ -1,11 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, TextInput } from "react-native";
-import { MIN_TOUCH_SIZE, SPACING } from "@/constants/layout";
-import { FONT_FAMILIES } from "@/constants/typography";
-import { useColors } from "@/hooks/app/useColors";
+import { StyleSheet } from "react-native";
+import { SPACING } from "@/constants/layout";
 import { Card } from "../layout/card";
 import { Icon } from "../layout/icon";
+import { AppTextInput } from "./app-text-input";
 import { IconButton } from "./icon-button";
 
 const MAX_QUERY_LENGTH = 100;
@@ -18,23 +17,20 @@ interface Props {
 
 export function SearchField({ query, onQueryChange, placeholder }: Props): ReactNode {
   const { t } = useTranslation();
-  const colors = useColors();
   return (
     <Card style={styles.field}>
       <Icon name="magnify" color="onSurfaceVariant" />
-      <TextInput
+      <AppTextInput
         role="searchbox"
         aria-label={placeholder}
         value={query}
         onChangeText={onQueryChange}
         placeholder={placeholder}
-        placeholderTextColor={colors.onSurfaceVariant}
         maxLength={MAX_QUERY_LENGTH}
-        maxFontSizeMultiplier={2}
         autoFocus
         autoCorrect={false}
         enterKeyHint="search"
-        style={[styles.input, { color: colors.onSurface }]}
+        style={styles.input}
       />
       {query !== "" && (
         <IconButton
@@ -51,13 +47,5 @@ export function SearchField({ query, onQueryChange, placeholder }: Props): React
 
 const styles = StyleSheet.create({
   field: { flexDirection: "row", alignItems: "center", gap: SPACING.sm, paddingLeft: SPACING.md },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: MIN_TOUCH_SIZE,
-    outlineWidth: 0,
-    outlineStyle: "solid",
-    fontFamily: FONT_FAMILIES.regular,
-    fontSize: 15,
-  },
+  input: { flex: 1, minWidth: 0, fontSize: 15 },
 });

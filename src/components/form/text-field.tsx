@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from "react";
 import { useController, type Control, type FieldPathByValue, type FieldValues } from "react-hook-form";
-import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
-import { BORDER_RADIUS, MIN_TOUCH_SIZE, SPACING } from "@/constants/layout";
-import { FONT_FAMILIES } from "@/constants/typography";
+import { StyleSheet, View, type TextInputProps } from "react-native";
+import { BORDER_RADIUS, SPACING } from "@/constants/layout";
 import { useColors } from "@/hooks/app/useColors";
 import { AppText } from "../layout/app-text";
+import { AppTextInput } from "./app-text-input";
 import { ErrorText } from "./error-text";
 
 interface Props<Values extends FieldValues> extends TextInputProps {
@@ -35,16 +35,14 @@ export function TextField<Values extends FieldValues>({
   return (
     <View style={styles.field}>
       <AppText variant="label">{label}</AppText>
-      <TextInput
+      <AppTextInput
         aria-label={label}
         value={field.value}
         onChangeText={field.onChange}
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
-        placeholderTextColor={colors.onSurfaceVariant}
-        maxFontSizeMultiplier={2}
         {...inputProps}
-        style={[styles.input, { color: colors.onSurface, backgroundColor: colors.surface, borderColor }, style]}
+        style={[styles.input, { backgroundColor: colors.surface, borderColor }, style]}
       />
       {fieldState.error?.message ? <ErrorText message={fieldState.error.message} /> : null}
     </View>
@@ -53,14 +51,5 @@ export function TextField<Values extends FieldValues>({
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  input: {
-    minHeight: MIN_TOUCH_SIZE,
-    padding: SPACING.md,
-    borderRadius: BORDER_RADIUS,
-    borderWidth: 1,
-    outlineWidth: 0,
-    outlineStyle: "solid",
-    fontFamily: FONT_FAMILIES.regular,
-    fontSize: 16,
-  },
+  input: { padding: SPACING.md, borderRadius: BORDER_RADIUS, borderWidth: 1, fontSize: 16 },
 });

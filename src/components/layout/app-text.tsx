@@ -1,10 +1,8 @@
 import type { ReactNode } from "react";
 import { Text, type TextProps } from "react-native";
 import type { ColorRole } from "@/constants/colors";
-import { TEXT_STYLES } from "@/constants/typography";
+import { MAX_FONT_SCALE, TEXT_STYLES } from "@/constants/typography";
 import { useColors } from "@/hooks/app/useColors";
-
-const MAX_FONT_SCALE = 2;
 
 interface Props extends TextProps {
   variant?: keyof typeof TEXT_STYLES;

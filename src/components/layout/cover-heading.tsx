@@ -2,16 +2,15 @@ import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { SCRIM_COLORS } from "@/constants/colors";
 import { SCREEN_PADDING, SPACING } from "@/constants/layout";
 import { AppText } from "./app-text";
-import { SCRIM_COLORS } from "./cover-image";
 import { MediaImage } from "./media-image";
 
 /** Below the status bar. */
 export const COVER_HEIGHT = 256;
 const MIN_UNSHADED_HEIGHT = 80;
-const FADE_HEIGHT = 80;
-const [CLEAR_COLOR, TEXT_TOP_COLOR, TEXT_BOTTOM_COLOR] = SCRIM_COLORS;
+const FADE_HEIGHT = 96;
 
 export interface CoverHeadingProps {
   imageUrl: string;
@@ -29,8 +28,8 @@ export function CoverHeading({ imageUrl, title, overline, badge }: CoverHeadingP
       style={[styles.cover, { minHeight: insets.top + COVER_HEIGHT, paddingTop: insets.top + MIN_UNSHADED_HEIGHT }]}
     >
       <MediaImage url={imageUrl} style={StyleSheet.absoluteFill} />
-      <LinearGradient colors={[CLEAR_COLOR, TEXT_TOP_COLOR]} style={styles.fade} />
-      <LinearGradient colors={[TEXT_TOP_COLOR, TEXT_BOTTOM_COLOR]} style={styles.text}>
+      <LinearGradient colors={[SCRIM_COLORS.transparent, SCRIM_COLORS.top]} style={styles.fade} />
+      <LinearGradient colors={[SCRIM_COLORS.top, SCRIM_COLORS.bottom]} style={styles.text}>
         <AppText variant="label" color="onImageAccent" maxFontSizeMultiplier={1.4}>
           {overline}
         </AppText>
@@ -48,7 +47,7 @@ export function CoverHeading({ imageUrl, title, overline, badge }: CoverHeadingP
 const styles = StyleSheet.create({
   cover: { justifyContent: "flex-end" },
   fade: { height: FADE_HEIGHT },
-  text: { gap: 2, padding: SCREEN_PADDING },
+  text: { gap: 2, padding: SCREEN_PADDING, paddingTop: 0 },
   titleRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.sm },
   title: { flexGrow: 1, flexShrink: 1, fontSize: 28, lineHeight: 34 },
 });

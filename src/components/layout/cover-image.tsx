@@ -1,10 +1,11 @@
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
+import { SCRIM_COLORS } from "@/constants/colors";
 import { MediaImage } from "./media-image";
 
-export const SCRIM_COLORS = ["rgba(6, 24, 29, 0)", "rgba(6, 24, 29, 0.55)", "rgba(6, 24, 29, 0.88)"] as const;
-const SCRIM_LOCATIONS = [0.35, 0.7, 1] as const;
+const GRADIENT_COLORS = [SCRIM_COLORS.transparent, SCRIM_COLORS.top, SCRIM_COLORS.bottom] as const;
+const GRADIENT_LOCATIONS = [0.35, 0.7, 1] as const;
 
 interface Props extends ViewProps {
   url: string | number;
@@ -15,7 +16,7 @@ export function CoverImage({ url, style, children, ...viewProps }: Props): React
   return (
     <View {...viewProps} style={[styles.cover, style]}>
       <MediaImage url={url} style={StyleSheet.absoluteFill} />
-      <LinearGradient colors={SCRIM_COLORS} locations={SCRIM_LOCATIONS} style={StyleSheet.absoluteFill} />
+      <LinearGradient colors={GRADIENT_COLORS} locations={GRADIENT_LOCATIONS} style={StyleSheet.absoluteFill} />
       {children}
     </View>
   );

@@ -30,7 +30,10 @@ export function ExhibitRow({ area, exhibit }: Props): ReactNode {
       onPress={() => visits.setSpotPlayed(area.id, exhibit.id, !isPlayed)}
       style={styles.checkbox}
     >
-      <Icon name={isPlayed ? "check-circle" : "check-circle-outline"} color={isPlayed ? "primary" : "outline"} />
+      <Icon
+        name={isPlayed ? "check-circle" : "check-circle-outline"}
+        color={isPlayed ? "primary" : "onSurfaceVariant"}
+      />
     </Touchable>
   );
 

@@ -15,7 +15,7 @@ export const CONTROL_STYLES = `
     gap: 8px;
     align-items: center;
     margin: 0;
-    font: 15px/20px var(--boldFont);
+    font: 700 15px/20px var(--font);
   }
 
   .panel-row {
@@ -33,7 +33,7 @@ export const CONTROL_STYLES = `
 
   .panel-field > span {
     color: var(--onSurfaceVariant);
-    font: 11px/16px var(--semiBoldFont);
+    font: 600 11px/16px var(--font);
     letter-spacing: 0.7px;
     text-transform: uppercase;
   }
@@ -69,7 +69,7 @@ export const CONTROL_STYLES = `
     border-radius: 10px;
     background: var(--primaryContainer);
     color: var(--onPrimaryContainer);
-    font: 14px/20px var(--semiBoldFont);
+    font: 600 14px/20px var(--font);
     cursor: pointer;
   }
 
@@ -99,7 +99,7 @@ export const CONTROL_STYLES = `
     flex: auto;
     border-radius: 8px;
     color: var(--onSurfaceVariant);
-    font: 13px/34px var(--semiBoldFont);
+    font: 600 13px/34px var(--font);
     text-align: center;
     white-space: nowrap;
   }
