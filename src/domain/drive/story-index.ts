@@ -5,12 +5,12 @@ import type { Position } from "../geo/position";
 import type { DriveStory } from "./drive-story";
 
 /** Bounds the work for one fix, however dense the stories are. */
-const MAX_NEAREST_COUNT = 100;
+const MAX_NEAREST_COUNT = 50;
 
 export interface StoryIndex {
   /** The stories whose radius contains `position`. */
   findInRange: (position: Position) => DriveStory[];
-  /** Up to 100 stories, nearest first. */
+  /** Up to 50 stories, nearest first. */
   findNearest: (position: Position, maxDistanceM: number) => DriveStory[];
   hasStory: (storyId: string) => boolean;
 }
