@@ -1,4 +1,5 @@
 import { expect, test } from "@playwright/test";
+import { updateSimulation } from "../support/app";
 import { captureScreen } from "../support/capture-screen";
 import { downloadArea, enableAirplaneMode } from "../support/downloads";
 import { getGuidePanel, getMapPins, openGuideMap, walkTo } from "../support/guide-map";
@@ -39,6 +40,14 @@ test("nearest exit", async ({ page }) => {
   await page.getByRole("switch", { name: "Avoid steps" }).click();
   await expect(getGuidePanel(page)).toContainText("to Monaco-Ville bus stop");
   await captureScreen(page, "navigation-nearest-exit");
+});
+
+test("weak signal", async ({ page }) => {
+  await openGuideMap(page);
+  await page.getByRole("button", { name: "Nearest exit" }).click();
+  await updateSimulation(page, { accuracyM: 80 });
+  await expect(getGuidePanel(page)).toContainText("Weak GPS signal");
+  await captureScreen(page, "navigation-weak-signal");
 });
 
 test("waiting for a fix", async ({ page }) => {
