@@ -1,9 +1,10 @@
 import { expect, test, type Page } from "@playwright/test";
 import { failRequests, stallRequests } from "../support/api-overrides";
-import { updateSimulation } from "../support/app";
+import { openApp, updateSimulation } from "../support/app";
 import { captureScreen } from "../support/capture-screen";
 import {
   CAP_MARTIN,
+  createTrip,
   EZE,
   fetchAreaStop,
   getStopNames,
@@ -30,6 +31,35 @@ test("trip editor", async ({ page }) => {
 
   await page.getByRole("radio", { name: "Day 2" }).click();
   await captureScreen(page, "trip-editor-empty-day");
+});
+
+test("a day that starts from the previous day's last stop, on a 12-hour clock", async ({ page }) => {
+  await openApp(page, "/trips");
+  await page.evaluate(async () => {
+    const { adapters } = await window.waytale.servicesPromise;
+    adapters.appInfo.uses24HourClock = () => false;
+  });
+  await createTrip(page, [
+    { ...EZE, kind: "hotel", name: "Hotel in Èze" },
+    { ...(await fetchAreaStop("le-rocher")), dayIndex: 1, order: 0, plannedTime: "11:55" },
+    { ...CAP_MARTIN, dayIndex: 1, order: 1, plannedTime: "12:00" },
+  ]);
+  await page.getByRole("button", { name: "Spring drive" }).click();
+  await page.getByRole("radio", { name: "Day 2" }).click();
+  await expect(page.getByText(/Can’t get here before 12:\d\d\sPM/)).toBeVisible();
+  await captureScreen(page, "trip-editor-second-day");
+
+  await page.getByRole("button", { name: "Map", exact: true }).click();
+  await captureScreen(page, "trip-map-second-day");
+});
+
+test("stop editor after its trip is deleted", async ({ page }) => {
+  const tripId = await openNewTrip(page, [EZE]);
+  await getStopNames(page).first().click();
+  await page.getByLabel("Note").fill("Park below the old village");
+  await page.evaluate(async (id) => (await window.waytale.servicesPromise).trips.deleteTrip(id), tripId);
+
+  await captureScreen(page, "stop-editor-deleted");
 });
 
 test("stop editor", async ({ page }) => {

@@ -39,7 +39,13 @@ export async function createServices(adapters: Adapters): Promise<Services> {
   const trips = await createTripService(context, { auth, session });
   const legs = createLegService(context);
   const { driveStories } = guideServices;
-  const tripDownloads = await createTripDownloadService(context, { catalog, downloads, driveStories, legs });
+  const tripDownloads = await createTripDownloadService(context, {
+    catalog,
+    connectivity,
+    downloads,
+    driveStories,
+    legs,
+  });
   clearActivityOnSignOut({ ...guideServices, session });
 
   return {

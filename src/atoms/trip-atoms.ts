@@ -21,7 +21,9 @@ export const tripConflictsAtom = atom<TripConflict[]>([]);
 
 export const routeDownloadsAtom = atom<RouteDownload[]>([]);
 
-export type TripTransfer = { status: "downloading"; fraction: number } | { status: "failed"; error: unknown };
+/** `waiting` follows a transient error, and is retried automatically. */
+export type TripTransfer =
+  { status: "downloading"; fraction: number } | { status: "waiting" } | { status: "failed"; error: unknown };
 
 /** Unfinished trip downloads, by trip id. */
 export const tripTransfersAtom = atom<Record<string, TripTransfer | undefined>>({});

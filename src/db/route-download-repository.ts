@@ -1,12 +1,15 @@
 import type { SqlConnection } from "@/adapters/database/sql-connection";
-import type { RouteDownload } from "@/domain/trip/route-download";
+import type { PendingRouteDownload, RouteDownload } from "@/domain/trip/route-download";
 
 interface RouteDownloadRepository {
   listDownloads: () => Promise<RouteDownload[]>;
   /** The ids of downloaded trips that no owner has any longer. */
   listOrphanedTripIds: () => Promise<string[]>;
-  /** Lets `listOrphanedTripIds` find the files of a download that never finishes. */
-  registerTrip: (tripId: string) => Promise<void>;
+  listPendingDownloads: () => Promise<PendingRouteDownload[]>;
+  writePendingDownload: (pendingDownload: PendingRouteDownload) => Promise<void>;
+  /** Keeps the row, so that `listOrphanedTripIds` finds the files of a download that failed. */
+  clearPendingDownload: (tripId: string) => Promise<void>;
+  /** Also clears the trip's pending download. */
   writeDownload: (download: RouteDownload) => Promise<void>;
   deleteDownload: (tripId: string) => Promise<void>;
 }
@@ -25,8 +28,20 @@ export function createRouteDownloadRepository(connection: SqlConnection): RouteD
       );
       return rows.map((row) => row.tripId);
     },
-    async registerTrip(tripId) {
-      await connection.runAsync("INSERT OR IGNORE INTO route_downloads (trip_id) VALUES (?)", [tripId]);
+    async listPendingDownloads() {
+      const query = "SELECT pending_json AS json FROM route_downloads WHERE pending_json IS NOT NULL";
+      const rows = await connection.getAllAsync<{ json: string }>(query, []);
+      return rows.map((row) => JSON.parse(row.json) as PendingRouteDownload);
+    },
+    async writePendingDownload(pendingDownload) {
+      await connection.runAsync(
+        `INSERT INTO route_downloads (trip_id, pending_json) VALUES (?, ?)
+         ON CONFLICT (trip_id) DO UPDATE SET pending_json = excluded.pending_json`,
+        [pendingDownload.tripId, JSON.stringify(pendingDownload)],
+      );
+    },
+    async clearPendingDownload(tripId) {
+      await connection.runAsync("UPDATE route_downloads SET pending_json = NULL WHERE trip_id = ?", [tripId]);
     },
     async writeDownload(download) {
       const statement = "INSERT OR REPLACE INTO route_downloads (trip_id, json) VALUES (?, ?)";

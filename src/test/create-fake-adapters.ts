@@ -28,6 +28,7 @@ export function createFakeAdapters() {
       apiUrl: "https://api.waytale.test",
       version: "1.0.0",
       locale: { languageCode: "en", regionCode: "US", usesMiles: false },
+      uses24HourClock: (): boolean => true,
     },
     appleSignIn: null,
     appState,

@@ -19,7 +19,10 @@ jest.mock("expo-apple-authentication", () => jest.requireActual("./native-module
 jest.mock("expo-audio", () => jest.requireActual("./native-modules/expo-audio"));
 jest.mock("expo-haptics", () => jest.requireActual("./native-modules/expo-haptics"));
 jest.mock("expo-keep-awake", () => jest.requireActual("./native-modules/expo-keep-awake"));
-jest.mock("expo-localization", () => ({ getLocales: () => [{ languageCode: "en", measurementSystem: "metric" }] }));
+jest.mock("expo-localization", () => ({
+  getCalendars: () => [{ uses24hourClock: true }],
+  getLocales: () => [{ languageCode: "en", measurementSystem: "metric" }],
+}));
 jest.mock("expo-location", () => jest.requireActual("./native-modules/expo-location"));
 jest.mock("expo-network", () => jest.requireActual("./native-modules/expo-network"));
 jest.mock("expo-secure-store", () => jest.requireActual("./native-modules/expo-secure-store"));

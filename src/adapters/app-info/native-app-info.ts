@@ -1,5 +1,5 @@
 import Constants from "expo-constants";
-import { getLocales } from "expo-localization";
+import { getCalendars, getLocales } from "expo-localization";
 import type { AppInfo } from "./app-info";
 
 export function readApiUrl(): string {
@@ -16,6 +16,7 @@ export function readNativeAppInfo(apiUrl: string): AppInfo {
     apiUrl,
     version: Constants.expoConfig?.version ?? null,
     locale: { languageCode, regionCode, usesMiles: measurementSystem === "us" || measurementSystem === "uk" },
+    uses24HourClock: () => getCalendars()[0].uses24hourClock ?? true,
     termsUrl: process.env.EXPO_PUBLIC_TERMS_URL,
     privacyUrl: process.env.EXPO_PUBLIC_PRIVACY_URL,
   };

@@ -4,12 +4,12 @@ import type { DateTimePickerProps } from "./date-time-picker-adapter";
 import { formatPickerValue, parsePickerValue } from "./picker-values";
 
 /** Uses the imperative API, because the library's component reopens its dialog whenever a callback changes. */
-export function AndroidDateTimePicker({ mode, value, onChange, onClose }: DateTimePickerProps): null {
+export function AndroidDateTimePicker({ mode, value, is24Hour, onChange, onClose }: DateTimePickerProps): null {
   const openDialog = useEffectEvent(() => {
     DateTimePickerAndroid.open({
       mode,
       value: parsePickerValue(mode, value),
-      is24Hour: true,
+      is24Hour,
       onValueChange(_, date) {
         onChange(formatPickerValue(mode, date));
         onClose();

@@ -10,6 +10,7 @@ export interface DateTimePickerProps {
   /** For screen readers. */
   label: string;
   language: Language;
+  is24Hour: boolean;
   isDark: boolean;
   accentColor: string;
   onChange: (value: string) => void;

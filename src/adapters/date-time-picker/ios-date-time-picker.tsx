@@ -5,18 +5,21 @@ import type { Language } from "@/constants/languages";
 import type { DateTimePickerProps } from "./date-time-picker-adapter";
 import { formatPickerValue, parsePickerValue } from "./picker-values";
 
-/** The app shows 24-hour times, and iOS selects the hour cycle by locale. */
-const TIME_LOCALES: Record<Language, string> = { en: "en-GB", zh: "zh-CN" };
+/** iOS selects the hour cycle by locale, so each language needs a region that uses that cycle. */
+const LOCALES_24_HOUR: Record<Language, string> = { en: "en-GB", zh: "zh-CN" };
+const LOCALES_12_HOUR: Record<Language, string> = { en: "en-US", zh: "zh-Hans-SG" };
 
 export function IosDateTimePicker({
   mode,
   value,
   label,
   language,
+  is24Hour,
   isDark,
   accentColor,
   onChange,
 }: DateTimePickerProps): ReactNode {
+  const timeLocales = is24Hour ? LOCALES_24_HOUR : LOCALES_12_HOUR;
   // An inline picker has no confirm button: the value that it opens on is already the selection.
   const selectInitialValue = useEffectEvent(() => onChange(value));
   useEffect(() => {
@@ -25,11 +28,11 @@ export function IosDateTimePicker({
 
   return (
     <DateTimePicker
-      aria-label={label}
+      accessibilityLabel={label}
       mode={mode}
       display={mode === "date" ? "inline" : "spinner"}
       value={parsePickerValue(mode, value)}
-      locale={mode === "date" ? language : TIME_LOCALES[language]}
+      locale={mode === "date" ? language : timeLocales[language]}
       themeVariant={isDark ? "dark" : "light"}
       accentColor={accentColor}
       onValueChange={(_, date) => onChange(formatPickerValue(mode, date))}

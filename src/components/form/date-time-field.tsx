@@ -4,6 +4,7 @@ import { useTheme } from "react-native-paper";
 import type { PickerMode } from "@/adapters/date-time-picker/date-time-picker-adapter";
 import { MIN_TOUCH_SIZE, SPACING } from "@/constants/layout";
 import { useColors } from "@/hooks/app/useColors";
+import { useIs24Hour } from "@/hooks/app/useIs24Hour";
 import { usePlatformComponents } from "@/hooks/app/usePlatformComponents";
 import { useSettings } from "@/hooks/settings/useSettings";
 import { AppText } from "../layout/app-text";
@@ -29,6 +30,7 @@ interface Props {
 export function DateTimeField({ mode, label, text, pickerValue, onChange, clearAction }: Props): ReactNode {
   const { DateTimePicker } = usePlatformComponents();
   const { language } = useSettings();
+  const is24Hour = useIs24Hour();
   const colors = useColors();
   const isDark = useTheme().dark;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -73,6 +75,7 @@ export function DateTimeField({ mode, label, text, pickerValue, onChange, clearA
           value={pickerValue}
           label={label}
           language={language}
+          is24Hour={is24Hour}
           isDark={isDark}
           accentColor={colors.primary}
           onChange={onChange}

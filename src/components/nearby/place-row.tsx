@@ -6,6 +6,7 @@ import type { NearbyPlace } from "@/api/nearby";
 import { SPACING } from "@/constants/layout";
 import { STOP_KIND_ICONS } from "@/constants/stop-kinds";
 import { useFormatters } from "@/hooks/app/useFormatters";
+import { useIs24Hour } from "@/hooks/app/useIs24Hour";
 import { joinCaption } from "@/utils/format";
 import { InlineButton } from "../form/inline-button";
 import { AppText } from "../layout/app-text";
@@ -23,6 +24,7 @@ interface Props {
 
 export function PlaceRow({ place, isPlanned, onAdd }: Props): ReactNode {
   const { t } = useTranslation();
+  const is24Hour = useIs24Hour();
   const { formatDistance } = useFormatters();
   const { kind, name, distanceM, cuisine, stars, openingHours, note, isRecommended } = place;
   const caption = joinCaption(
@@ -44,7 +46,9 @@ export function PlaceRow({ place, isPlanned, onAdd }: Props): ReactNode {
             </AppText>
           </View>
           {caption !== "" && <AppText variant="caption">{caption}</AppText>}
-          {openingHours !== null && <AppText variant="caption">{formatOpeningHours(t, openingHours)}</AppText>}
+          {openingHours !== null && (
+            <AppText variant="caption">{formatOpeningHours(t, openingHours, is24Hour)}</AppText>
+          )}
           {note !== null && (
             <AppText variant="caption" color="onSurface">
               {note}

@@ -1,4 +1,5 @@
 import type { TFunction } from "i18next";
+import { formatTimeOfDay } from "@/utils/time-of-day";
 
 const MAX_CUISINE_COUNT = 3;
 
@@ -16,10 +17,11 @@ export function formatCuisine(t: TFunction, cuisine: string): string {
 }
 
 /** Translates the tokens of an OpenStreetMap `opening_hours` value, and puts each rule on its own line. */
-export function formatOpeningHours(t: TFunction, openingHours: string): string {
+export function formatOpeningHours(t: TFunction, openingHours: string, is24Hour: boolean): string {
   const translations = new Map<string, string>(Object.entries(t("nearby.hours", { returnObjects: true })));
   return openingHours
     .replace(/24\/7|-|[A-Za-z]+/g, (token) => translations.get(token) ?? token)
+    .replace(/\d\d:\d\d/g, (time) => formatTimeOfDay(t, time, is24Hour))
     .replace(/,\s*/g, ", ")
     .replace(/;\s*/g, "\n");
 }

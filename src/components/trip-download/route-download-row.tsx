@@ -18,9 +18,12 @@ export function RouteDownloadRow({ trip }: Props): ReactNode {
   const { t } = useTranslation();
   const { route, staleReason, transfer } = useTripDownload(trip);
   const isDownloading = transfer?.status === "downloading";
+  const isWaiting = transfer?.status === "waiting";
+  const canDelete = isWaiting || (route !== undefined && !isDownloading);
 
   function getCaption(): string {
     if (isDownloading) return t("tripDownload.downloading");
+    if (isWaiting) return t("tripDownload.titles.waiting");
     if (!route) return t("tripDownload.notDownloaded");
     if (staleReason) return t(`tripDownload.staleReasons.${staleReason}`);
     return joinCaption(
@@ -35,7 +38,7 @@ export function RouteDownloadRow({ trip }: Props): ReactNode {
         title={t("tripDownload.route")}
         caption={getCaption()}
         leading={<IconCircle icon="road-variant" size={48} />}
-        actions={route && !isDownloading && <DeleteRouteButton tripId={trip.id} />}
+        actions={canDelete && <DeleteRouteButton tripId={trip.id} />}
       />
       {isDownloading && (
         <View style={styles.progress}>

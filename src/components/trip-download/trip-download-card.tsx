@@ -11,6 +11,7 @@ import { ListRow } from "../layout/list-row";
 const STATUS_ICONS = {
   missing: { icon: "tray-arrow-down" },
   downloading: { icon: "progress-download" },
+  waiting: { icon: "cloud-clock-outline" },
   incomplete: { icon: "tray-alert", color: "onTertiaryContainer", backgroundColor: "tertiaryContainer" },
   ready: { icon: "check", color: "onPrimary", backgroundColor: "primary" },
 } as const;

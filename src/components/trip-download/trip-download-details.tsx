@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import type { Trip } from "@/domain/trip/trip";
 import { getErrorText } from "@/hooks/app/error-text";
 import { useAnnouncement } from "@/hooks/app/useAnnouncement";
+import { useRunAction } from "@/hooks/app/useRunAction";
 import { useServices } from "@/hooks/app/useServices";
 import { useOpenMembership } from "@/hooks/membership/useOpenMembership";
 import { useTripDownload } from "@/hooks/trip/useTripDownload";
@@ -20,10 +21,11 @@ interface Props {
 export function TripDownloadDetails({ trip }: Props): ReactNode {
   const { t } = useTranslation();
   const { tripDownloads } = useServices();
+  const runAction = useRunAction();
   const openMembership = useOpenMembership();
   const { status, areaIds, lockedStoryCount, transfer } = useTripDownload(trip);
   const message = t(`tripDownload.messages.${status}`);
-  const startDownload = (): void => void tripDownloads.downloadTrip(trip);
+  const startDownload = (): void => runAction(tripDownloads.downloadTrip(trip));
   useAnnouncement(message);
 
   return (

@@ -15,7 +15,7 @@ interface Props {
   onAddStop: () => void;
 }
 
-export function DayActions({ plan: { stops, legs }, onAddStop }: Props): ReactNode {
+export function DayActions({ plan: { stops, route }, onAddStop }: Props): ReactNode {
   const { t } = useTranslation();
   const showSnackbar = useSnackbar();
   const startDrive = useStartDrive();
@@ -39,7 +39,7 @@ export function DayActions({ plan: { stops, legs }, onAddStop }: Props): ReactNo
         <Button
           icon="steering"
           label={t("tripEditor.driveDay")}
-          onPress={() => startDrive(getDayDestination(stops, legs))}
+          onPress={() => startDrive(getDayDestination(route))}
           style={styles.button}
         />
       )}

@@ -17,11 +17,11 @@ interface Props {
   plan: DayPlan;
 }
 
-export function DayHeading({ trip, plan: { dayIndex, stops, legs } }: Props): ReactNode {
+export function DayHeading({ trip, plan: { dayIndex, stops, route } }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatDistance, formatDuration } = useFormatters();
-  const totals = getDriveTotals(legs);
+  const totals = getDriveTotals(route.legs);
   const caption = joinCaption(
     t("trips.stopCount", { count: stops.length }),
     totals && formatDistance(totals.distanceM),

@@ -1,65 +1,59 @@
-import { zodResolver } from "@hookform/resolvers/zod";
-import { useMutation } from "@tanstack/react-query";
-import { useImperativeHandle, useState, type ReactNode, type Ref } from "react";
-import { useController, useForm } from "react-hook-form";
+import { useImperativeHandle, type ReactNode, type Ref } from "react";
+import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Divider } from "react-native-paper";
-import type { StopDetails, Trip } from "@/domain/trip/trip";
-import { updateStop } from "@/domain/trip/trip-edits";
-import { createStopDetailsSchema } from "@/domain/trip/trip-limits";
-import { useServices } from "@/hooks/app/useServices";
-import type { DayEntry } from "@/hooks/trip/useDayPlan";
-import { useValidationMessages } from "@/hooks/trip/useValidationMessages";
-import { getChangedFields } from "@/utils/changed-fields";
+import type { Trip, TripStop } from "@/domain/trip/trip";
+import { useIs24Hour } from "@/hooks/app/useIs24Hour";
+import { useDayPlan } from "@/hooks/trip/useDayPlan";
+import { useStopForm } from "@/hooks/trip/useStopForm";
+import { useTrip } from "@/hooks/trip/useTrip";
+import { formatTimeOfDay } from "@/utils/time-of-day";
 import { Button } from "../form/button";
 import { DateTimeField } from "../form/date-time-field";
 import { ErrorText } from "../form/error-text";
 import type { SheetForm } from "../form/form-sheet";
 import { TextField } from "../form/text-field";
+import { Banner } from "../status/banner";
 import { StopActionGrid, type StopAction } from "./stop-action-grid";
 
 const DEFAULT_PLANNED_TIME = "09:00";
 
 interface Props {
+  /** False during the closing animation, when the stop may have been deleted from this form. */
+  isOpen: boolean;
   trip: Trip;
-  entry: DayEntry;
+  stop: TripStop;
   onMoveToDay: StopAction;
   onClose: () => void;
   ref: Ref<SheetForm>;
 }
 
 /** Every way of leaving saves the input first. Invalid input, or a failed save, keeps the form open. */
-export function StopForm({ trip, entry: { stop, earliestArrival }, onMoveToDay, onClose, ref }: Props): ReactNode {
+export function StopForm({ isOpen, trip, stop, onMoveToDay, onClose, ref }: Props): ReactNode {
   const { t } = useTranslation();
-  const { trips } = useServices();
-  const schema = createStopDetailsSchema(useValidationMessages());
-  const [initialDetails] = useState<StopDetails>({ name: stop.name, plannedTime: stop.plannedTime, note: stop.note });
-  const { control, handleSubmit } = useForm({ defaultValues: initialDetails, resolver: zodResolver(schema) });
+  const is24Hour = useIs24Hour();
+  const { control, hasSaveFailed, saveStop } = useStopForm(trip, stop);
   const { field: plannedTime } = useController({ control, name: "plannedTime" });
-  const hasDefaultName = initialDetails.name === t("map.pinName");
+  const entry = useDayPlan(trip, stop.dayIndex).entries.find((candidate) => candidate.stop.id === stop.id);
+  const isTripDeleted = useTrip(trip.id) === null;
+  const isDeleted = isOpen && (isTripDeleted || entry === undefined);
+  const deletionMessage = t(isTripDeleted ? "tripEditor.deletedElsewhere" : "tripEditor.stop.deletedElsewhere");
+  const hasDefaultName = stop.name === t("map.pinName");
   const clearTimeAction = { label: t("tripEditor.stop.clearTime"), onPress: () => plannedTime.onChange(null) };
-  const saveMutation = useMutation({
-    mutationFn: (changes: Partial<StopDetails>) =>
-      trips.editTrip(trip.id, (latestTrip) => updateStop(latestTrip, stop.id, changes)),
-  });
 
   function saveAndClose(nextAction?: StopAction): void {
-    void handleSubmit((details) => {
-      const changes = getChangedFields(initialDetails, details);
-      saveMutation.mutate(changes, {
-        onSuccess() {
-          onClose();
-          nextAction?.({ ...stop, ...changes });
-        },
-      });
-    })();
+    saveStop((savedStop) => {
+      onClose();
+      nextAction?.(savedStop);
+    });
   }
 
   useImperativeHandle(ref, () => ({ requestClose: () => saveAndClose() }));
 
   return (
     <>
+      {isDeleted && <Banner tone="warning" icon="sync-alert" message={deletionMessage} />}
       <TextField
         control={control}
         name="name"
@@ -71,8 +65,8 @@ export function StopForm({ trip, entry: { stop, earliestArrival }, onMoveToDay, 
       <DateTimeField
         mode="time"
         label={t("tripEditor.stop.time")}
-        text={plannedTime.value ?? t("tripEditor.stop.noTime")}
-        pickerValue={plannedTime.value ?? earliestArrival?.time ?? DEFAULT_PLANNED_TIME}
+        text={plannedTime.value ? formatTimeOfDay(t, plannedTime.value, is24Hour) : t("tripEditor.stop.noTime")}
+        pickerValue={plannedTime.value ?? entry?.earliestArrival?.time ?? DEFAULT_PLANNED_TIME}
         onChange={plannedTime.onChange}
         clearAction={plannedTime.value === null ? undefined : clearTimeAction}
       />
@@ -84,15 +78,15 @@ export function StopForm({ trip, entry: { stop, earliestArrival }, onMoveToDay, 
         multiline
         style={styles.note}
       />
-      {saveMutation.isError && (
+      {hasSaveFailed && <ErrorText message={t("trips.errors.save")} />}
+      <Button label={t("common.done")} onPress={() => saveAndClose()} />
+      {(hasSaveFailed || isDeleted) && <Button variant="outlined" label={t("trips.form.discard")} onPress={onClose} />}
+      {!isDeleted && (
         <>
-          <ErrorText message={t("trips.errors.save")} />
-          <Button variant="outlined" label={t("trips.form.discard")} onPress={onClose} />
+          <Divider bold />
+          <StopActionGrid trip={trip} stop={stop} onMoveToDay={onMoveToDay} onSelect={saveAndClose} />
         </>
       )}
-      <Button label={t("common.done")} onPress={() => saveAndClose()} />
-      <Divider bold />
-      <StopActionGrid trip={trip} stop={stop} onMoveToDay={onMoveToDay} onSelect={saveAndClose} />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import type { Trip, TripStop } from "@/domain/trip/trip";
-import type { DayEntry } from "@/hooks/trip/useDayPlan";
+import { findStop, type Trip, type TripStop } from "@/domain/trip/trip";
+import { useLastNonNullValue } from "@/hooks/app/useLastNonNullValue";
 import { useStopActions } from "@/hooks/trip/useStopActions";
 import { FormSheet, type SheetForm } from "../form/form-sheet";
 import { ModalSheet } from "../layout/modal-sheet";
@@ -11,17 +11,17 @@ import { StopForm } from "./stop-form";
 interface Props {
   isVisible: boolean;
   trip: Trip;
-  dayIndex: number;
-  /** Undefined once the stop has left the day. */
-  entry: DayEntry | undefined;
+  stopId: string | null;
   onClose: () => void;
 }
 
-export function StopSheet({ isVisible, trip, dayIndex, entry, onClose }: Props): ReactNode {
+export function StopSheet({ isVisible, trip, stopId, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const { moveStopToDay } = useStopActions(trip.id);
   const formRef = useRef<SheetForm>(null);
   const [movingStop, setMovingStop] = useState<TripStop | null>(null);
+  // The form stays mounted, with its input, when a sync deletes the stop.
+  const stop = useLastNonNullValue(stopId === null ? null : (findStop(trip, stopId) ?? null));
 
   function selectDay(targetDayIndex: number): void {
     if (movingStop) moveStopToDay(movingStop, targetDayIndex);
@@ -30,13 +30,14 @@ export function StopSheet({ isVisible, trip, dayIndex, entry, onClose }: Props):
 
   return (
     <>
-      <FormSheet isVisible={isVisible && entry !== undefined} title={t("tripEditor.stop.title")} formRef={formRef}>
-        {entry && (
+      <FormSheet isVisible={isVisible} title={t("tripEditor.stop.title")} formRef={formRef}>
+        {stop && (
           <StopForm
-            key={entry.stop.id}
+            key={stop.id}
             ref={formRef}
+            isOpen={isVisible}
             trip={trip}
-            entry={entry}
+            stop={stop}
             onMoveToDay={setMovingStop}
             onClose={onClose}
           />
@@ -47,7 +48,7 @@ export function StopSheet({ isVisible, trip, dayIndex, entry, onClose }: Props):
         title={t("tripEditor.stop.moveToDayTitle")}
         onDismiss={() => setMovingStop(null)}
       >
-        <DayPicker trip={trip} excludedDayIndex={dayIndex} onSelect={selectDay} />
+        <DayPicker trip={trip} excludedDayIndex={stop?.dayIndex} onSelect={selectDay} />
       </ModalSheet>
     </>
   );

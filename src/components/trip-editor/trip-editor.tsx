@@ -23,35 +23,38 @@ import { DayHeading } from "./day-heading";
 import { DayTimeline } from "./day-timeline";
 import { PlacePicker } from "./place-picker";
 import { StopSheet } from "./stop-sheet";
+import { TripDetailsSheet } from "./trip-details-sheet";
 import { TripHeaderActions } from "./trip-header-actions";
 import { TripHeading } from "./trip-heading";
 
 /** Beyond this scroll offset the day chips are out of view, so the header names the day. */
 const HEADER_TITLE_OFFSET = 130;
 
+export type EditorSheet = "details" | "add-stop" | "stop" | "download";
+
 interface Props {
   trip: Trip;
   dayIndex: number;
   onDayChange: (dayIndex: number) => void;
+  visibleSheet: EditorSheet | null;
+  onSheetChange: (sheet: EditorSheet | null) => void;
 }
 
-export function TripEditor({ trip, dayIndex, onDayChange }: Props): ReactNode {
+export function TripEditor({ trip, dayIndex, onDayChange, visibleSheet, onSheetChange }: Props): ReactNode {
   const { t } = useTranslation();
   const { trips } = useServices();
   const runAction = useRunAction();
   const showSnackbar = useSnackbar();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const plan = useDayPlan(trip, dayIndex);
-  const [visibleSheet, setVisibleSheet] = useState<"add-stop" | "stop" | "download" | null>(null);
   const [editedStopId, setEditedStopId] = useState<string | null>(null);
   const [isScrolled, setIsScrolled] = useState(false);
-  const editedEntry = plan.entries.find((entry) => entry.stop.id === editedStopId);
-  const closeSheet = (): void => setVisibleSheet(null);
-  const openDownloadSheet = (): void => setVisibleSheet("download");
+  const closeSheet = (): void => onSheetChange(null);
+  const openDownloadSheet = (): void => onSheetChange("download");
 
   function editStop(stopId: string): void {
     setEditedStopId(stopId);
-    setVisibleSheet("stop");
+    onSheetChange("stop");
   }
 
   async function addStop(place: StopPlace): Promise<void> {
@@ -71,10 +74,16 @@ export function TripEditor({ trip, dayIndex, onDayChange }: Props): ReactNode {
       header={
         <ScreenHeader
           title={isScrolled ? formatDayName(t, dayIndex) : undefined}
-          actions={<TripHeaderActions trip={trip} onDownloadPress={openDownloadSheet} />}
+          actions={
+            <TripHeaderActions
+              trip={trip}
+              onEditPress={() => onSheetChange("details")}
+              onDownloadPress={openDownloadSheet}
+            />
+          }
         />
       }
-      footer={<DayActions plan={plan} onAddStop={() => setVisibleSheet("add-stop")} />}
+      footer={<DayActions plan={plan} onAddStop={() => onSheetChange("add-stop")} />}
     >
       <Animated.ScrollView
         ref={scrollRef}
@@ -108,13 +117,8 @@ export function TripEditor({ trip, dayIndex, onDayChange }: Props): ReactNode {
       >
         <PlacePicker trip={trip} dayIndex={dayIndex} onSelect={(place) => runAction(addStop(place))} />
       </ModalSheet>
-      <StopSheet
-        isVisible={visibleSheet === "stop"}
-        trip={trip}
-        dayIndex={dayIndex}
-        entry={editedEntry}
-        onClose={closeSheet}
-      />
+      <TripDetailsSheet isVisible={visibleSheet === "details"} trip={trip} onClose={closeSheet} />
+      <StopSheet isVisible={visibleSheet === "stop"} trip={trip} stopId={editedStopId} onClose={closeSheet} />
       <ModalSheet isVisible={visibleSheet === "download"} title={t("tripDownload.title")} onDismiss={closeSheet}>
         <TripDownloadDetails trip={trip} />
       </ModalSheet>

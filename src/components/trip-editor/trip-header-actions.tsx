@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { Trip } from "@/domain/trip/trip";
-import { updateDetails } from "@/domain/trip/trip-edits";
 import { useAppNavigation } from "@/hooks/app/useAppNavigation";
 import { useRunAction } from "@/hooks/app/useRunAction";
 import { useServices } from "@/hooks/app/useServices";
@@ -12,21 +11,21 @@ import { Icon } from "../layout/icon";
 import { ListRow } from "../layout/list-row";
 import { ModalSheet } from "../layout/modal-sheet";
 import { RowGroup } from "../layout/row-group";
-import { TripFormSheet } from "../trip/trip-form-sheet";
 
 interface Props {
   trip: Trip;
+  onEditPress: () => void;
   onDownloadPress: () => void;
 }
 
-export function TripHeaderActions({ trip, onDownloadPress }: Props): ReactNode {
+export function TripHeaderActions({ trip, onEditPress, onDownloadPress }: Props): ReactNode {
   const { t } = useTranslation();
   const { trips } = useServices();
   const navigation = useAppNavigation();
   const runAction = useRunAction();
   const showSnackbar = useSnackbar();
-  const [visibleSheet, setVisibleSheet] = useState<"details" | "options" | "delete" | null>(null);
-  const { id, name, startDate, days, stops } = trip;
+  const [visibleSheet, setVisibleSheet] = useState<"options" | "delete" | null>(null);
+  const { id, name, stops } = trip;
   const closeSheet = (): void => setVisibleSheet(null);
 
   function openDownloadSheet(): void {
@@ -50,26 +49,13 @@ export function TripHeaderActions({ trip, onDownloadPress }: Props): ReactNode {
 
   return (
     <>
-      <IconButton
-        icon="pencil-outline"
-        label={t("tripEditor.editDetails")}
-        onPress={() => setVisibleSheet("details")}
-      />
+      <IconButton icon="pencil-outline" label={t("tripEditor.editDetails")} onPress={onEditPress} />
       <IconButton
         icon="share-variant-outline"
         label={t("tripEditor.share")}
         onPress={() => runAction(trips.shareTrip(trip))}
       />
       <IconButton icon="dots-vertical" label={t("tripEditor.options")} onPress={() => setVisibleSheet("options")} />
-      <TripFormSheet
-        isVisible={visibleSheet === "details"}
-        title={t("trips.form.editTitle")}
-        defaultDetails={{ name, startDate, days }}
-        stops={stops}
-        submitLabel={t("common.save")}
-        onSubmit={(_, changes) => trips.editTrip(id, (latestTrip) => updateDetails(latestTrip, changes))}
-        onClose={closeSheet}
-      />
       <ModalSheet isVisible={visibleSheet === "options"} title={t("tripEditor.options")} onDismiss={closeSheet}>
         <RowGroup>
           {stops.length > 0 && (

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import type { MapPin } from "@/adapters/map/map-adapter";
 import { SPACING } from "@/constants/layout";
 import { fillMissingLegs } from "@/domain/trip/legs";
 import type { DayPlan } from "@/hooks/trip/useDayPlan";
@@ -15,20 +16,29 @@ interface Props {
   onSelect: (stopId: string) => void;
 }
 
-export function DayMap({ plan: { stops, legs }, selectedStopId, onSelect }: Props): ReactNode {
+export function DayMap({ plan: { dayIndex, stops, route }, selectedStopId, onSelect }: Props): ReactNode {
   const { t } = useTranslation();
-  const lines = fillMissingLegs(stops, legs).map(({ durationSec, path }, index): MapLine => ({
+  const lines = fillMissingLegs(route).map(({ durationSec, path }, index): MapLine => ({
     id: `leg-${index}`,
     kind: durationSec === null ? "straight" : "route",
     path,
   }));
+  const originPins = route.stops
+    .filter((stop) => stop.dayIndex < dayIndex)
+    .map(({ id, name, lat, lng }): MapPin => ({
+      id,
+      lat,
+      lng,
+      image: "place",
+      label: t("tripEditor.origin", { name }),
+    }));
 
   return (
     <View style={styles.fill}>
       <StreetMap
         focusPositions={stops}
         lines={lines}
-        pins={createStopPins(stops, selectedStopId)}
+        pins={[...originPins, ...createStopPins(stops, selectedStopId)]}
         onPinPress={onSelect}
         style={styles.fill}
       />

@@ -2,8 +2,11 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "@/constants/layout";
+import { useChangeAnnouncement } from "@/hooks/app/useChangeAnnouncement";
+import { useIs24Hour } from "@/hooks/app/useIs24Hour";
 import type { DayEntry } from "@/hooks/trip/useDayPlan";
 import { joinCaption } from "@/utils/format";
+import { formatTimeOfDay } from "@/utils/time-of-day";
 import { IconButton } from "../form/icon-button";
 import { AppText } from "../layout/app-text";
 import { LegSummary } from "../trip/leg-summary";
@@ -18,13 +21,17 @@ interface Props {
 /** The selected stop and its onward drive, with buttons that step through the day without touching the map. */
 export function MapStopCard({ entry: { stop, legQuery }, stopCount, onSelect }: Props): ReactNode {
   const { t } = useTranslation();
+  const is24Hour = useIs24Hour();
+  const time = stop.plannedTime && formatTimeOfDay(t, stop.plannedTime, is24Hour);
   const position = t("tripEditor.stop.position", { number: stop.order + 1, total: stopCount });
+  useChangeAnnouncement(joinCaption(position, stop.name));
+
   return (
     <View>
       <View style={styles.row}>
         <StopImage stop={stop} />
-        <View accessible aria-live="polite" style={styles.text}>
-          <AppText variant="label">{joinCaption(position, stop.plannedTime)}</AppText>
+        <View accessible style={styles.text}>
+          <AppText variant="label">{joinCaption(position, time)}</AppText>
           <AppText variant="section" numberOfLines={2} maxFontSizeMultiplier={1.4}>
             {stop.name}
           </AppText>

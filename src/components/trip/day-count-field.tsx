@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "@/constants/layout";
 import { MAX_DAY_COUNT } from "@/domain/trip/trip-limits";
+import { useChangeAnnouncement } from "@/hooks/app/useChangeAnnouncement";
 import { useColors } from "@/hooks/app/useColors";
 import { formatDayDate } from "@/services/trip/trip-text";
 import { IconButton } from "../form/icon-button";
@@ -18,12 +19,15 @@ interface Props {
 export function DayCountField({ startDate, dayCount, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
+  const dayCountText = t("trips.dayCount", { count: dayCount });
+  useChangeAnnouncement(dayCountText);
+
   return (
     <View style={styles.field}>
       <AppText variant="label">{t("trips.form.days")}</AppText>
       <Card style={[styles.box, { borderColor: colors.outline }]}>
-        <View accessible aria-live="polite" style={styles.value}>
-          <AppText variant="row">{t("trips.dayCount", { count: dayCount })}</AppText>
+        <View accessible style={styles.value}>
+          <AppText variant="row">{dayCountText}</AppText>
           <AppText variant="caption">
             {t("trips.form.endsOn", { date: formatDayDate(t, startDate, dayCount - 1) })}
           </AppText>

@@ -23,6 +23,7 @@ export const CREATE_TRIP_TABLES = `
 
   CREATE TABLE route_downloads (
     trip_id TEXT PRIMARY KEY,
-    json TEXT -- NULL until the first download finishes
+    json TEXT, -- NULL until the first download finishes
+    pending_json TEXT -- NULL unless a download is unfinished
   );
 `;

@@ -12,6 +12,11 @@ export interface RouteDownload {
   removedAreaIds: string[];
 }
 
+/** An unfinished download. It queues each area once, so resuming it leaves alone one that the user has paused. */
+export interface PendingRouteDownload extends Pick<RouteDownload, "tripId" | "removedAreaIds"> {
+  unqueuedAreaIds: string[];
+}
+
 export type RouteStaleReason = "route" | "access" | "language";
 
 interface Conditions {

@@ -21,14 +21,18 @@ function toArrival(minutesSinceDayStart: number): Arrival {
   return { time: `${hours}:${minutes}`, dayOffset: Math.floor(minutesSinceDayStart / MINUTES_PER_DAY) };
 }
 
-/** For each stop, the last planned time before it plus the driving since. Null if no earlier stop has a time. */
-export function getEarliestArrivals(dayStops: TripStop[], legs: DayLegs): (Arrival | null)[] {
+/**
+ * For each stop, the last planned time before it plus the driving since. Null if no earlier stop has a time, or if the
+ * result is before the stop's day.
+ */
+export function getEarliestArrivals(routeStops: TripStop[], legs: DayLegs): (Arrival | null)[] {
   const arrivals: (Arrival | null)[] = [];
-  let timeMin: number | null = null;
-  for (const [index, { plannedTime }] of dayStops.entries()) {
-    arrivals.push(timeMin === null ? null : toArrival(timeMin));
-    if (plannedTime !== null) timeMin = parseTimeToMinutes(plannedTime);
-    if (timeMin !== null) timeMin += getDriveDurationMin(legs[index]);
+  let tripTimeMin = -Infinity;
+  for (const [index, { dayIndex, plannedTime }] of routeStops.entries()) {
+    const dayStartMin = dayIndex * MINUTES_PER_DAY;
+    arrivals.push(tripTimeMin < dayStartMin ? null : toArrival(tripTimeMin - dayStartMin));
+    if (plannedTime !== null) tripTimeMin = dayStartMin + parseTimeToMinutes(plannedTime);
+    tripTimeMin += getDriveDurationMin(legs[index]);
   }
   return arrivals;
 }

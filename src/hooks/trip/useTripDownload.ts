@@ -10,7 +10,7 @@ import { useSettings } from "../settings/useSettings";
 const PAID_STORY = { isFree: false, areaId: null };
 
 interface TripDownload {
-  status: "missing" | "downloading" | "incomplete" | "ready";
+  status: "missing" | "downloading" | "waiting" | "incomplete" | "ready";
   areaIds: string[];
   /** The stories along the route that the user has not paid for. */
   lockedStoryCount: number;
@@ -32,6 +32,8 @@ export function useTripDownload(trip: Trip): TripDownload {
     .map(getStateDetail);
 
   function getStatus(): TripDownload["status"] {
+    if (transfer?.status === "waiting" || areaStates.includes("connection")) return "waiting";
+
     const isAreaDownloading = areaStates.includes("downloading") || areaStates.includes("other-download");
     if (transfer?.status === "downloading" || (route && isAreaDownloading)) return "downloading";
 

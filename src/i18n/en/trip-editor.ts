@@ -8,6 +8,7 @@ export const tripEditor = {
   deleteTitle: "Delete this trip?",
   deleteMessage: "“{{name}}” and all its stops will be deleted. You can’t undo this.",
   deleted: "Trip deleted.",
+  deletedElsewhere: "This trip was deleted on another phone. Saving a change brings it back.",
   addDay: "Add a day",
   driving: "{{duration}} driving",
   map: "Map",
@@ -28,6 +29,8 @@ export const tripEditor = {
     evening: "Best in the evening",
     any: "Good at any time",
   },
+  origin: "From {{name}}",
+  originCaption: "Last stop of day {{number}}",
   leg: {
     loading: "Working out the drive…",
     noDriving: "No driving needed",
@@ -69,5 +72,6 @@ export const tripEditor = {
     moved: "{{name}} moved to day {{number}}.",
     duplicated: "{{name}} duplicated.",
     deleted: "{{name}} deleted.",
+    deletedElsewhere: "This stop was deleted on another phone. Saving a change brings it back.",
   },
 } as const;

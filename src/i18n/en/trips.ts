@@ -22,6 +22,7 @@ export const trips = {
     chip: "{{date, datetime(weekday: short; timeZone: UTC)}} {{date, datetime(day: numeric; timeZone: UTC)}}",
     field: "{{date, datetime(weekday: short; year: numeric; month: long; day: numeric; timeZone: UTC)}}",
   },
+  time: { withPeriod: "{{digits}}\u00a0{{period}}", am: "AM", pm: "PM" },
   syncStatuses: {
     local: "Only on this phone",
     pending: "Waiting to sync",

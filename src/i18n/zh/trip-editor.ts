@@ -10,6 +10,7 @@ export const tripEditor: Translation<"tripEditor"> = {
   deleteTitle: "删除这个行程？",
   deleteMessage: "“{{name}}”及其所有地点都会被删除，且无法恢复。",
   deleted: "行程已删除。",
+  deletedElsewhere: "另一部手机删除了这个行程。保存修改即可恢复。",
   addDay: "添加一天",
   driving: "车程 {{duration}}",
   map: "地图",
@@ -25,6 +26,8 @@ export const tripEditor: Translation<"tripEditor"> = {
   kinds: { area: "语音导览", city: "城市", food: "美食", hotel: "酒店", custom: "自选地点" },
   visitDuration: "建议游览 {{duration}}",
   bestTimes: { morning: "上午最佳", afternoon: "下午最佳", evening: "傍晚最佳", any: "全天皆宜" },
+  origin: "从{{name}}出发",
+  originCaption: "第 {{number}} 天的最后一站",
   leg: {
     loading: "正在计算车程…",
     noDriving: "无需开车",
@@ -65,5 +68,6 @@ export const tripEditor: Translation<"tripEditor"> = {
     moved: "已将{{name}}移到第 {{number}} 天。",
     duplicated: "已复制{{name}}。",
     deleted: "已删除{{name}}。",
+    deletedElsewhere: "另一部手机删除了这个地点。保存修改即可恢复。",
   },
 };

@@ -21,6 +21,7 @@ export const trips: Translation<"trips"> = {
     chip: "{{date, datetime(month: long; day: numeric; timeZone: UTC)}}",
     field: "{{date, datetime(weekday: short; year: numeric; month: long; day: numeric; timeZone: UTC)}}",
   },
+  time: { withPeriod: "{{period}}{{digits}}", am: "上午", pm: "下午" },
   syncStatuses: { local: "仅保存在本机", pending: "等待同步", refused: "仅保存在本机", synced: "已保存到账号" },
   signInPrompts: {
     guest: "登录后行程不会丢失，换手机也能查看。",

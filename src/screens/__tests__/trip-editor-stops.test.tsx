@@ -32,6 +32,15 @@ describe("legs", () => {
     expect(countRouteRequests()).toBe(19 + 3);
   });
 
+  it("starts a day with the drive from the previous day's last stop", async () => {
+    const { user } = await renderTripEditor([["Hotel"], ["Beach"]]);
+
+    await user.press(screen.getByText(/^Day 2/));
+
+    expect(await screen.findByText("1 stop · 11 km · 24 min driving")).toBeOnTheScreen();
+    expect(screen.getByText("From Hotel")).toBeOnTheScreen();
+  });
+
   it("shows that an uncached leg needs a connection", async () => {
     const { phone, editorPath } = await createTripScreenFixture([["A", "B"]]);
     await phone.setOnline(false);
@@ -74,6 +83,18 @@ describe("legs", () => {
 
     expect(await screen.findByText("12:54")).toBeOnTheScreen();
   });
+});
+
+it("follows a change to the phone's 12-hour clock", async () => {
+  const { phone, editorPath } = await createTripScreenFixture([[{ name: "A", plannedTime: "14:30" }]]);
+  const clockSettingSpy = jest.spyOn(phone.adapters.appInfo, "uses24HourClock");
+  await renderApp(phone, editorPath);
+  await act(() => phone.adapters.appState.setActive(false));
+
+  clockSettingSpy.mockReturnValue(false);
+  await act(() => phone.adapters.appState.setActive(true));
+
+  expect(await screen.findByLabelText("2:30 PM, change the time for A")).toBeOnTheScreen();
 });
 
 describe("adding a stop", () => {

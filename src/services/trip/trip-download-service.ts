@@ -1,55 +1,35 @@
-import { hasErrorCode } from "@/api/errors";
-import type { AreaSummary } from "@/api/types";
-import { languageAtom } from "@/atoms/settings-atom";
-import { routeDownloadsAtom, tripRecordsAtom, tripTransfersAtom, type TripTransfer } from "@/atoms/trip-atoms";
-import type { Language } from "@/constants/languages";
-import type { LegWithAreas } from "@/db/leg-repository";
+import { routeDownloadsAtom, tripsAtom, tripTransfersAtom, type TripTransfer } from "@/atoms/trip-atoms";
 import { createRouteDownloadRepository } from "@/db/route-download-repository";
-import type { Position } from "@/domain/geo/position";
-import { getDayPath, listLegEndpoints } from "@/domain/trip/legs";
-import { listSceneryByLeg } from "@/domain/trip/scenery";
-import { getDayStops, listAreaIds, listDayIndexes, type Trip } from "@/domain/trip/trip";
+import type { PendingRouteDownload } from "@/domain/trip/route-download";
+import { listAreaIds, type Trip } from "@/domain/trip/trip";
 import { createSerialQueue } from "@/utils/serial-queue";
-import type { CatalogService } from "../catalog/catalog-service";
-import type { DownloadService } from "../downloads/download-service";
-import type { DriveStoryService } from "../drive/drive-story-service";
+import type { ConnectivityService } from "../connectivity/connectivity-service";
+import { isTransientError } from "../downloads/download-failure";
 import type { ServiceContext } from "../service-context";
-import type { LegService } from "./leg-service";
-
-/** The share of the progress bar that the legs take. Audio takes the rest. */
-const LEG_PROGRESS_SHARE = 0.6;
+import { createRetryScheduler } from "./retry-scheduler";
+import { createRouteDownloader, type RouteDownloaderDependencies } from "./route-downloader";
 
 export interface TripDownloadService {
   /**
-   * Queues the trip's areas, then stores its legs, the introductions of its scenery and its stories. What is already
-   * stored is skipped, so it also retries and updates. A failure is published in `tripTransfersAtom`.
+   * Stores what `trip` needs offline and does not have yet. Resolves after the first attempt, whose state is in
+   * `tripTransfersAtom`. After a transient error or a restart, the download continues by itself.
    */
   downloadTrip: (trip: Trip) => Promise<void>;
-  /** The areas stay: they are ordinary downloads, which other trips can share. */
+  /** Also cancels a waiting download. The areas stay: they are ordinary downloads, which other trips can share. */
   deleteRouteDownload: (tripId: string) => Promise<void>;
 }
 
-interface Dependencies {
-  catalog: CatalogService;
-  downloads: DownloadService;
-  driveStories: DriveStoryService;
-  legs: LegService;
-}
-
-interface TripRoute {
-  dayPaths: Position[][];
-  scenery: AreaSummary[];
-}
-
-function getOwnerKey(tripId: string): string {
-  return `trip:${tripId}`;
+interface Dependencies extends RouteDownloaderDependencies {
+  connectivity: ConnectivityService;
 }
 
 export async function createTripDownloadService(
-  { database, store, reportError }: ServiceContext,
-  { catalog, downloads, driveStories, legs }: Dependencies,
+  context: ServiceContext,
+  dependencies: Dependencies,
 ): Promise<TripDownloadService> {
+  const { database, store, reportError } = context;
   const repository = createRouteDownloadRepository(database);
+  const downloader = createRouteDownloader(context, dependencies);
   const enqueueTask = createSerialQueue();
 
   function setTransfer(tripId: string, transfer: TripTransfer | undefined): void {
@@ -60,88 +40,59 @@ export async function createTripDownloadService(
     store.set(routeDownloadsAtom, await repository.listDownloads());
   }
 
-  /** Returns the ids of the areas that have left the catalog, which must not block the rest of the trip. */
-  async function queueAreas(trip: Trip, language: Language): Promise<string[]> {
-    const removedAreaIds: string[] = [];
-    for (const areaId of listAreaIds(trip.stops)) {
-      try {
-        await downloads.startDownload(await catalog.getArea(areaId, language));
-      } catch (error) {
-        if (!hasErrorCode(error, "not_found")) throw error;
-        removedAreaIds.push(areaId);
-      }
+  /** Rejects with a transient error. Any other error ends the download, and is published. */
+  async function runDownload(trip: Trip, pending: PendingRouteDownload): Promise<void> {
+    const publishProgress = (fraction: number): void => setTransfer(trip.id, { status: "downloading", fraction });
+    try {
+      await repository.writeDownload(await downloader.storeRoute(trip, pending, publishProgress));
+      await publishDownloads();
+      setTransfer(trip.id, undefined);
+    } catch (error) {
+      if (isTransientError(error)) throw error;
+      reportError(error);
+      setTransfer(trip.id, { status: "failed", error });
+      await repository.clearPendingDownload(trip.id);
     }
-    return removedAreaIds;
   }
 
-  async function storeLegs(trip: Trip, language: Language): Promise<TripRoute> {
-    const route: TripRoute = { dayPaths: [], scenery: [] };
-    const legCount = listLegEndpoints(trip.stops).length;
-    let storedLegCount = 0;
-    for (const dayIndex of listDayIndexes(trip)) {
-      const dayStops = getDayStops(trip, dayIndex);
-      const dayLegs: LegWithAreas[] = [];
-      for (const endpoints of listLegEndpoints(dayStops)) {
-        dayLegs.push(await legs.getLeg(endpoints, language));
-        storedLegCount += 1;
-        setTransfer(trip.id, { status: "downloading", fraction: (LEG_PROGRESS_SHARE * storedLegCount) / legCount });
+  /** Skips the downloads of a signed-out account, which continue at its next sign-in. */
+  async function runPendingDownloads(): Promise<void> {
+    try {
+      for (const pending of await repository.listPendingDownloads()) {
+        const trip = store.get(tripsAtom)?.find(({ id }) => id === pending.tripId);
+        if (trip) await runDownload(trip, pending);
       }
-      if (dayLegs.length > 0) route.dayPaths.push(getDayPath(dayStops, dayLegs));
-      route.scenery.push(...listSceneryByLeg(dayStops, dayLegs).flat());
+    } catch (error) {
+      for (const { tripId } of await repository.listPendingDownloads()) setTransfer(tripId, { status: "waiting" });
+      throw error;
     }
-    return route;
-  }
-
-  async function storeTrip(trip: Trip): Promise<void> {
-    const language = store.get(languageAtom);
-    const ownerKey = getOwnerKey(trip.id);
-    await repository.registerTrip(trip.id);
-    const removedAreaIds = await queueAreas(trip, language);
-
-    const { dayPaths, scenery } = await storeLegs(trip, language);
-    const stories = await driveStories.storeStoriesAlongPaths(ownerKey, dayPaths);
-    const intros = scenery.map((area) => ({
-      trackId: area.introTrack.id,
-      imageUrls: [area.coverUrl, area.thumbnailUrl],
-    }));
-    await downloads.storeTracks(ownerKey, intros, language);
-
-    const storedStoryCount = stories.filter(driveStories.isStoryAccessible).length;
-    await repository.writeDownload({
-      tripId: trip.id,
-      legKeys: listLegEndpoints(trip.stops).map(({ key }) => key),
-      language,
-      storedStoryCount,
-      lockedStoryCount: stories.length - storedStoryCount,
-      removedAreaIds,
-    });
-    await publishDownloads();
   }
 
   async function deleteRouteDownload(tripId: string): Promise<void> {
-    await driveStories.releaseStories(getOwnerKey(tripId));
+    await downloader.releaseRoute(tripId);
     await repository.deleteDownload(tripId);
     await publishDownloads();
+    setTransfer(tripId, undefined);
   }
 
-  async function deleteOrphanedDownloads(): Promise<void> {
-    for (const tripId of await repository.listOrphanedTripIds()) await deleteRouteDownload(tripId);
-  }
+  const updateDownloads = createRetryScheduler(context, () =>
+    enqueueTask(async () => {
+      for (const tripId of await repository.listOrphanedTripIds()) await deleteRouteDownload(tripId);
+      await runPendingDownloads();
+    }),
+  );
 
   await publishDownloads();
-  store.sub(tripRecordsAtom, () => void enqueueTask(deleteOrphanedDownloads).catch(reportError));
+  store.sub(tripsAtom, () => void updateDownloads());
+  dependencies.connectivity.subscribeToRetry(() => void updateDownloads());
+  void updateDownloads();
 
   return {
-    async downloadTrip(trip) {
-      if (store.get(tripTransfersAtom)[trip.id]?.status === "downloading") return;
-      setTransfer(trip.id, { status: "downloading", fraction: 0 });
-      try {
-        await enqueueTask(() => storeTrip(trip));
-        setTransfer(trip.id, undefined);
-      } catch (error) {
-        reportError(error);
-        setTransfer(trip.id, { status: "failed", error });
-      }
+    async downloadTrip({ id: tripId, stops }) {
+      if (store.get(tripTransfersAtom)[tripId]?.status === "downloading") return;
+      await repository.writePendingDownload({ tripId, unqueuedAreaIds: listAreaIds(stops), removedAreaIds: [] });
+      setTransfer(tripId, { status: "downloading", fraction: 0 });
+      await updateDownloads();
     },
     deleteRouteDownload: (tripId) => enqueueTask(() => deleteRouteDownload(tripId)),
   };

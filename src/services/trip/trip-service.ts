@@ -23,6 +23,8 @@ export interface TripService {
   createTrip: (details: TripDetails, firstPlace?: StopPlace) => Promise<Trip>;
   /** `edit` receives the latest committed trip. Rejects with `TripLimitError` if its result is too large. */
   editTrip: (tripId: string, edit: TripEdit) => Promise<void>;
+  /** As `editTrip`, but if another phone has deleted the trip, `edit` receives `lastSeenTrip` and restores it. */
+  editOrRestoreTrip: (lastSeenTrip: Trip, edit: TripEdit) => Promise<void>;
   /** Resolves with the id of the new stop. */
   addStop: (tripId: string, place: StopPlace, target: StopTarget) => Promise<string>;
   duplicateStop: (tripId: string, stopId: string) => Promise<void>;
@@ -40,7 +42,7 @@ export async function createTripService(
   context: ServiceContext,
   { auth, session }: { auth: AuthService; session: SessionService },
 ): Promise<TripService> {
-  const { clock, share } = context.adapters;
+  const { appInfo, clock, share } = context.adapters;
   const tripStore = await createTripStore(context, { auth, session });
   const syncTrips = startTripSync(context, { session, tripStore });
 
@@ -57,13 +59,18 @@ export async function createTripService(
   }
 
   /** A null result of `getChangedTrip` deletes the trip. */
-  async function changeTrip(tripId: string, getChangedTrip: (trip: Trip) => Trip | null): Promise<void> {
+  async function changeTrip(
+    tripId: string,
+    getChangedTrip: (trip: Trip) => Trip | null,
+    lastSeenTrip?: Trip,
+  ): Promise<void> {
     await tripStore.updateRecord(tripId, (record) => {
-      if (!record?.trip) throw new Error(`tripId must identify a trip of the current owner, received ${tripId}`);
-      const trip = getChangedTrip(record.trip);
+      const baseTrip = record?.trip ?? lastSeenTrip;
+      if (!record || !baseTrip) throw new Error(`tripId must identify a trip of the current owner, received ${tripId}`);
+      const trip = getChangedTrip(baseTrip);
       if (trip) assertTripLimits(trip);
       // A new version without a change would win over a real edit from another phone.
-      if (trip && areTripsEqual(trip, record.trip)) return { record };
+      if (trip && areTripsEqual(trip, baseTrip)) return { record };
       return { record: applyLocalChange(record, trip && { ...trip, editId: uuid.v4() }, clock.getNowMs()) };
     });
     void syncTrips();
@@ -79,6 +86,7 @@ export async function createTripService(
     createTrip: (details, firstPlace) =>
       insertTrip(details, firstPlace ? [{ ...createStop(uuid.v4(), firstPlace), dayIndex: 0, order: 0 }] : []),
     editTrip: changeTrip,
+    editOrRestoreTrip: (lastSeenTrip, edit) => changeTrip(lastSeenTrip.id, edit, lastSeenTrip),
     async addStop(tripId, place, target) {
       const stop = createStop(uuid.v4(), place);
       await changeTrip(tripId, (trip) => insertStop(trip, stop, target));
@@ -87,7 +95,8 @@ export async function createTripService(
     duplicateStop: (tripId, stopId) => changeTrip(tripId, (trip) => duplicateStop(trip, stopId, uuid.v4())),
     duplicateTrip,
     deleteTrip: (tripId) => changeTrip(tripId, () => null),
-    shareTrip: (trip) => share.shareText({ title: trip.name, text: formatTripText(i18n.t, trip) }),
+    shareTrip: (trip) =>
+      share.shareText({ title: trip.name, text: formatTripText(i18n.t, trip, appInfo.uses24HourClock()) }),
     async keepLosingTrip({ id, losingTrip }) {
       if (losingTrip) await duplicateTrip(losingTrip);
       await tripStore.deleteConflict(id);

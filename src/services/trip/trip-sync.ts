@@ -11,7 +11,7 @@ import {
 } from "@/domain/trip/trip-versions";
 import type { SessionService, UserClient } from "../account/session-service";
 import type { ServiceContext } from "../service-context";
-import { createSyncScheduler } from "./sync-scheduler";
+import { createRetryScheduler } from "./retry-scheduler";
 import type { TripStore } from "./trip-store";
 
 /** These concern one trip, so they must not keep the others from syncing. */
@@ -73,7 +73,7 @@ export function startTripSync(
     for (const tripId of tripIds) await pushTrip(client, tripId, cursor);
   }
 
-  const syncTrips = createSyncScheduler(context, async () => {
+  const syncTrips = createRetryScheduler(context, async () => {
     const client = session.getAccountClient();
     if (!client) return;
     try {

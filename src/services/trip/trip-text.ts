@@ -2,6 +2,7 @@ import type { TFunction } from "i18next";
 import { getUtcDate } from "@/domain/trip/calendar";
 import { getDayStops, listDayIndexes, type Trip, type TripDetails, type TripStop } from "@/domain/trip/trip";
 import { joinCaption } from "@/utils/format";
+import { formatTimeOfDay } from "@/utils/time-of-day";
 
 /** "Apr 10 – Apr 11, 2027 · 2 days". */
 export function formatTripDates(t: TFunction, { startDate, days }: TripDetails): string {
@@ -22,18 +23,20 @@ export function formatDayDate(t: TFunction, startDate: string, dayIndex: number)
 }
 
 /** A custom place includes its coordinates, since the recipient cannot look up its name. */
-function formatStopText({ order, plannedTime, name, kind, lat, lng, note }: TripStop): string {
+function formatStopText(t: TFunction, stop: TripStop, is24Hour: boolean): string {
+  const { order, plannedTime, name, kind, lat, lng, note } = stop;
+  const time = plannedTime && formatTimeOfDay(t, plannedTime, is24Hour);
   const position = kind === "custom" ? ` (${lat.toFixed(5)}, ${lng.toFixed(5)})` : "";
   const noteLines = note.split("\n").filter(Boolean);
-  return [`${order + 1}. ${joinCaption(plannedTime, name)}${position}`, ...noteLines].join("\n   ");
+  return [`${order + 1}. ${joinCaption(time, name)}${position}`, ...noteLines].join("\n   ");
 }
 
 /** Omits days without stops. */
-export function formatTripText(t: TFunction, trip: Trip): string {
+export function formatTripText(t: TFunction, trip: Trip, is24Hour: boolean): string {
   const paragraphs = [`${trip.name}\n${formatTripDates(t, trip)}`];
   for (const dayIndex of listDayIndexes(trip)) {
     const heading = joinCaption(formatDayName(t, dayIndex), formatDayDate(t, trip.startDate, dayIndex));
-    const stopLines = getDayStops(trip, dayIndex).map(formatStopText);
+    const stopLines = getDayStops(trip, dayIndex).map((stop) => formatStopText(t, stop, is24Hour));
     if (stopLines.length > 0) paragraphs.push([heading, ...stopLines].join("\n"));
   }
   return paragraphs.join("\n\n");

@@ -13,6 +13,7 @@ const DATE_PROPS: DateTimePickerProps = {
   value: "2027-04-10",
   label: "Start date",
   language: "en",
+  is24Hour: true,
   isDark: false,
   accentColor: "teal",
   onChange,
@@ -42,6 +43,12 @@ describe("iOS", () => {
       locale: "en-GB",
       value: new Date(2024, 0, 3, 2, 30),
     });
+  });
+
+  it("shows 12-hour wheels on a phone with a 12-hour clock", async () => {
+    await render(<IosDateTimePicker {...TIME_PROPS} is24Hour={false} />);
+
+    expect(getPicker()).toHaveProp("locale", "en-US");
   });
 
   it("follows the app's theme", async () => {
@@ -90,6 +97,12 @@ describe("Android", () => {
     getDialogOptions()[callbackName]({}, new Date(2027, 4, 1));
 
     expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
+  it.each([true, false])("opens its dialog with is24Hour %s", async (is24Hour) => {
+    await render(<AndroidDateTimePicker {...TIME_PROPS} is24Hour={is24Hour} />);
+
+    expect(getDialogOptions().is24Hour).toBe(is24Hour);
   });
 
   it("changes nothing when the dialog is cancelled", async () => {

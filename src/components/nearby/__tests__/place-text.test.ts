@@ -17,5 +17,9 @@ it.each([
   ["zh", "Apr-Oct 09:00-sunset", "4月至10月 09:00至日落"],
   ["zh", "Sa 09:00-17:00", "周六 09:00至17:00"],
 ])("in %s formats the opening hours %j", (language, openingHours, expectedText) => {
-  expect(formatOpeningHours(i18n.getFixedT(language), openingHours)).toBe(expectedText);
+  expect(formatOpeningHours(i18n.getFixedT(language), openingHours, true)).toBe(expectedText);
+});
+
+it("formats opening hours for a 12-hour clock", () => {
+  expect(formatOpeningHours(i18n.getFixedT("en"), "19:00-24:00", false)).toBe("7:00\u00a0PM–12:00\u00a0AM");
 });

@@ -1,14 +1,35 @@
-import { buildLeg, buildStops } from "@/test/builders/trip";
+import { buildLeg, buildStops, buildTrip } from "@/test/builders/trip";
 import { getDayDestination } from "../day-destination";
-import { getDriveTotals, listLegEndpoints } from "../legs";
+import { getDayRouteStops, getDrivenRoute, getDriveTotals, listLegEndpoints } from "../legs";
 import { listSceneryByLeg } from "../scenery";
 
 const buildStopAt = (lat: number) => ({ name: `Stop ${lat}`, lat, lng: 0 });
 
-it("has no leg between two days", () => {
+it("joins one day's last stop to the next day's first", () => {
   const stops = buildStops([[buildStopAt(1), buildStopAt(2)], [buildStopAt(3)]]);
 
-  expect(listLegEndpoints(stops).map(({ key }) => key)).toEqual(["1,0;2,0"]);
+  expect(listLegEndpoints(stops).map(({ key }) => key)).toEqual(["1,0;2,0", "2,0;3,0"]);
+});
+
+it.each([
+  ["the first day", 0, ["A", "B"]],
+  ["a later day", 1, ["B", "C"]],
+  ["a day with no stops", 2, []],
+  ["a day after one with no stops", 3, ["C", "D"]],
+])("lists the route stops of %s", (_, dayIndex, expectedNames) => {
+  const trip = buildTrip([["A", "B"], ["C"], [], ["D"]]);
+
+  expect(getDayRouteStops(trip, dayIndex).map(({ name }) => name)).toEqual(expectedNames);
+});
+
+it.each([
+  ["keeps an origin that a road connects", [["A"], ["B"]], 300, ["A", "B"]],
+  ["drops an origin outside routing coverage", [["A"], ["B"]], null, ["B"]],
+  ["keeps the day's own stops outside routing coverage", [["A", "B"]], null, ["A", "B"]],
+])("%s in the driven route", (_, days, durationSec, expectedNames) => {
+  const route = getDrivenRoute({ stops: buildStops(days), legs: [{ ...buildLeg(5), durationSec }] });
+
+  expect(route.stops.map(({ name }) => name)).toEqual(expectedNames);
 });
 
 it("adds up the legs of a day", () => {
@@ -38,11 +59,13 @@ it("drives a day along its roads, and straight where a leg is not loaded", () =>
   const stops = buildStops([[buildStopAt(1), buildStopAt(2), buildStopAt(3)]]);
   const roadLeg = { ...buildLeg(5), path: [1, 1.5, 2].map((lat) => ({ lat, lng: 0 })) };
 
-  const destination = getDayDestination(stops, [roadLeg, undefined]);
+  const destination = getDayDestination({ stops, legs: [roadLeg, undefined] });
 
   expect(destination.path.map(({ lat }) => lat)).toEqual([1, 1.5, 2, 2, 3]);
 });
 
 it("drives to a single stop with no planned path", () => {
-  expect(getDayDestination(buildStops([[buildStopAt(1)]]), [])).toEqual({ name: "Stop 1", lat: 1, lng: 0 });
+  const stops = buildStops([[buildStopAt(1)]]);
+
+  expect(getDayDestination({ stops, legs: [] })).toEqual({ name: "Stop 1", lat: 1, lng: 0 });
 });

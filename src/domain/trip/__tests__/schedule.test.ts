@@ -32,6 +32,18 @@ it("puts an arrival after midnight on the next day", () => {
   expect(arrivals[1]).toEqual({ time: "00:20", dayOffset: 1 });
 });
 
+it.each([
+  ["23:30", { time: "00:20", dayOffset: 0 }],
+  ["19:00", null],
+])(
+  "gives a day's first stop, 50 minutes from a stop at %s the day before, the arrival %j",
+  (plannedTime, expectedArrival) => {
+    const stops = buildStops([[{ name: "A", plannedTime }], ["B"]]);
+
+    expect(getEarliestArrivals(stops, [buildLeg(50)])[1]).toEqual(expectedArrival);
+  },
+);
+
 it("reschedules a stop to its arrival time", () => {
   const trip = rescheduleStop(buildTrip([["A", "B"]]), "B", { time: "13:08", dayOffset: 0 });
 

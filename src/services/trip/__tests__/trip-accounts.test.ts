@@ -111,3 +111,13 @@ it("leaves no rows when the account is deleted during an upload", async () => {
 
   expect(await phone.database.getAllAsync("SELECT id FROM trips", [])).toEqual([]);
 });
+
+it("does not restore a signed-out account's trip as the guest's", async () => {
+  const phone = await createSignedInPhone();
+  const trip = await saveTrip(phone);
+  await phone.auth.signOut();
+
+  const editPromise = phone.trips.editOrRestoreTrip(trip, (latestTrip) => ({ ...latestTrip, name: "Renamed" }));
+
+  await expect(editPromise).rejects.toThrow("must identify a trip of the current owner");
+});

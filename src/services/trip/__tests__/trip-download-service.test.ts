@@ -1,4 +1,3 @@
-import { NetworkError } from "@/api/errors";
 import { routeDownloadsAtom, tripTransfersAtom } from "@/atoms/trip-atoms";
 import { getDayDestination } from "@/domain/trip/day-destination";
 import { listLegEndpoints } from "@/domain/trip/legs";
@@ -6,6 +5,7 @@ import { buildArea, buildTrackPlayback } from "@/test/builders/catalog";
 import { buildRoadStory, getRoadPosition } from "@/test/builders/drive-story";
 import type { StopInput } from "@/test/builders/trip";
 import { waitUntilFinished } from "@/test/download-area";
+import { buildErrorResponse } from "@/test/fakes/fake-network";
 import { createDriveHarness } from "@/test/guide/drive-harness";
 import { createRestartedAdapters, flushPromises } from "@/test/guide/guide-harness";
 import { servePackages } from "@/test/serve-packages";
@@ -21,6 +21,13 @@ async function createCar(days: StopInput[][] = [ROAD_DAY]) {
   return { ...car, trip: await saveTrip(car, days) };
 }
 
+async function waitForRouteDownloads(store) {
+  while (store.get(routeDownloadsAtom).length === 0) {
+    await new Promise<void>((resolve) => store.sub(routeDownloadsAtom, resolve));
+  }
+  return store.get(routeDownloadsAtom);
+}
+
 it("plays a downloaded trip's stories with the network off from start to finish", async () => {
   const { adapters, grantMembership, tripDownloads, trip } = await createCar();
   grantMembership();
@@ -31,7 +38,7 @@ it("plays a downloaded trip's stories with the network off from start to finish"
   car.grantMembership();
 
   const legs = await Promise.all(listLegEndpoints(trip.stops).map((endpoints) => car.legs.getLeg(endpoints, "en")));
-  await car.drive.startDrive(getDayDestination(trip.stops, legs));
+  await car.drive.startDrive(getDayDestination({ stops: trip.stops, legs }));
   await car.driveFor(720);
   car.drive.stopDrive();
 
@@ -53,6 +60,14 @@ it("stores the legs of every day", async () => {
   adapters.network.setCondition("offline");
 
   expect(await legs.getLeg(listLegEndpoints(trip.stops).at(-1), "en")).toMatchObject({ distanceM: 11_000 });
+});
+
+it("stores the stories between one day's last stop and the next day's first", async () => {
+  const { store, tripDownloads, trip } = await createCar([["Hotel"], [ROAD_DAY.at(-1)]]);
+
+  await tripDownloads.downloadTrip(trip);
+
+  expect(store.get(routeDownloadsAtom)).toMatchObject([{ storedStoryCount: 2 }]);
 });
 
 it("downloads the trip's areas", async () => {
@@ -84,13 +99,72 @@ it("stores the introductions of the scenery", async () => {
   expect((await catalog.getTrackPlayback(track.id, "en")).mediaUrl).toMatch(/^file:/);
 });
 
-it("publishes a failure when there is no network", async () => {
+it("publishes an error that a retry would not fix", async () => {
   const { adapters, store, tripDownloads, trip } = await createCar();
-  adapters.network.setCondition("offline");
+  adapters.network.addRoute("GET", "/drive-stories", () => buildErrorResponse(400, "invalid_request"));
 
   await tripDownloads.downloadTrip(trip);
 
-  expect(store.get(tripTransfersAtom)[trip.id]).toEqual({ status: "failed", error: expect.any(NetworkError) });
+  expect(store.get(tripTransfersAtom)[trip.id]).toMatchObject({ status: "failed", error: { code: "invalid_request" } });
+});
+
+describe("when the connection drops during the second story", () => {
+  async function createInterruptedDownload(days?: StopInput[][]) {
+    const car = await createCar(days);
+    const { network } = car.adapters;
+    const { track } = STORIES[1];
+    servePackages(network, buildArea());
+    network.addRoute("GET", `/tracks/${track.id}/playback`, () => {
+      network.setCondition("offline");
+      return buildTrackPlayback(track);
+    });
+    await car.tripDownloads.downloadTrip(car.trip);
+    network.addRoute("GET", `/tracks/${track.id}/playback`, () => buildTrackPlayback(track));
+    return car;
+  }
+
+  it("waits", async () => {
+    const { store, trip } = await createInterruptedDownload();
+
+    expect(store.get(tripTransfersAtom)[trip.id]).toEqual({ status: "waiting" });
+  });
+
+  it("continues on reconnect", async () => {
+    const { adapters, store } = await createInterruptedDownload();
+
+    adapters.network.setCondition("online");
+
+    expect(await waitForRouteDownloads(store)).toMatchObject([{ storedStoryCount: 2 }]);
+  });
+
+  it("continues after a restart", async () => {
+    const { adapters } = await createInterruptedDownload();
+
+    const { store } = await createDriveHarness(STORIES, await createRestartedAdapters(adapters));
+
+    expect(await waitForRouteDownloads(store)).toMatchObject([{ storedStoryCount: 2 }]);
+  });
+
+  it("does not queue again an area that the user has deleted since", async () => {
+    const area = { name: "Le Rocher", kind: "area", refId: "le-rocher" } as const;
+    const { adapters, downloads, store } = await createInterruptedDownload([[area, ...ROAD_DAY]]);
+    await downloads.deleteDownload("le-rocher");
+
+    adapters.network.setCondition("online");
+    await waitForRouteDownloads(store);
+
+    expect(downloads.findDownload("le-rocher")).toBeUndefined();
+  });
+
+  it("stores nothing more once the user has deleted the download", async () => {
+    const { adapters, tripDownloads, trip } = await createInterruptedDownload();
+    await tripDownloads.deleteRouteDownload(trip.id);
+
+    adapters.network.setCondition("online");
+    await flushPromises();
+
+    expect(await adapters.fileStorage.listFiles("tracks")).toEqual([]);
+  });
 });
 
 it("deletes the stories of a deleted trip", async () => {

@@ -87,3 +87,13 @@ it("shares a trip as text", async () => {
     "1. Menton",
   ]);
 });
+
+it("shares planned times in the form of a 12-hour clock", async () => {
+  const phone = await createTripPhone();
+  phone.adapters.appInfo.uses24HourClock = () => false;
+  const trip = await saveTrip(phone, [[{ name: "Menton", plannedTime: "14:30" }]]);
+
+  await phone.trips.shareTrip(trip);
+
+  expect(phone.adapters.share.sharedTexts[0].text).toContain("1. 2:30\u00a0PM · Menton");
+});

@@ -8,7 +8,7 @@ const MAX_RETRY_DELAY_MS = 120_000;
  * Returns a function that runs `task` and never rejects. Calls during a run are coalesced into one more run. A failed
  * run is retried with exponential backoff, and that retry also serves the calls made during it.
  */
-export function createSyncScheduler(
+export function createRetryScheduler(
   { adapters, reportError }: ServiceContext,
   task: () => Promise<void>,
 ): () => Promise<void> {
