@@ -113,6 +113,8 @@ it("replays the last story", async () => {
 
 it("ignores a translation that arrives after the language was changed back", async () => {
   const harness = await startDriveHarness(STORIES);
+  // The English audio is prefetched while the car is parked.
+  await harness.driveFor(5, 0);
   await harness.driveFor(5);
   const translationResponse = Promise.withResolvers();
   harness.adapters.network.addRoute("GET", "/tracks/track-A/playback", () => translationResponse.promise);
