@@ -103,7 +103,7 @@ test("drive with a failed story", async ({ page }) => {
   await openApp(page, "/drive", { ...LOCATION_GRANTED, ...DRIVING_PAST_EZE });
   await startDrive(page);
 
-  await captureAtText(page, /^Couldn’t play/, "drive-story-failed");
+  await captureAtText(page, /^We couldn’t play/, "drive-story-failed");
 });
 
 test("drive library error", async ({ page }) => {

@@ -20,7 +20,7 @@ export function CurrentTrackCover({ playable: { imageUrl, subject, subtitle, tit
   const status = useAtomValue(playbackStatusAtom);
   const failure = useAtomValue(playbackFailureAtom);
   const failureText = failure && t(`player.failures.${failure}`);
-  const statusText = status !== "idle" && t(`player.statuses.${status}`);
+  const statusText = status !== "idle" && !failure && t(`player.statuses.${status}`);
   const topicText = subject.kind === "story" ? t(`drive.categories.${subject.story.category}`) : subtitle;
   useAnnouncement(failureText);
 
