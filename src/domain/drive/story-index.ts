@@ -12,11 +12,11 @@ export interface StoryIndex {
   findInRange: (position: Position) => DriveStory[];
   /** Up to 50 stories, nearest first. */
   findNearest: (position: Position, maxDistanceM: number) => DriveStory[];
-  hasStory: (storyId: string) => boolean;
+  findStory: (storyId: string) => DriveStory | undefined;
 }
 
 export function createStoryIndex(stories: DriveStory[]): StoryIndex {
-  const storyIds = new Set(stories.map((story) => story.id));
+  const storiesById = new Map(stories.map((story) => [story.id, story]));
   const tree = new KDBush(stories.length);
   let maxRadiusKm = 0;
   for (const { anchor, radiusM } of stories) {
@@ -36,6 +36,6 @@ export function createStoryIndex(stories: DriveStory[]): StoryIndex {
     },
     findNearest: ({ lat, lng }, maxDistanceM) =>
       getStories(around(tree, lng, lat, MAX_NEAREST_COUNT, maxDistanceM / 1000)),
-    hasStory: (storyId) => storyIds.has(storyId),
+    findStory: (storyId) => storiesById.get(storyId),
   };
 }

@@ -30,7 +30,7 @@ export function rankStories(stories: DriveStory[], pose: Pose, routeIndex: Story
     story,
     distanceM: getDistanceM(pose.position, story.anchor),
     isAhead: isStoryAhead(story, pose),
-    isOnRoute: routeIndex.hasStory(story.id),
+    isOnRoute: routeIndex.findStory(story.id) !== undefined,
   }));
   return rankedStories.sort(
     (first, second) =>

@@ -63,8 +63,11 @@ export function findStoryChanges(snapshot: DriveSnapshot): StoryRecord[] {
   return [...findReachedStories(snapshot), ...findMissedStories(snapshot)];
 }
 
-export function rankPendingStories({ motion, records, routeIndex, isStoryAccessible }: DriveSnapshot): RankedStory[] {
-  return rankStories(listStoriesInStates(records, ["pending"]).filter(isStoryAccessible), motion, routeIndex);
+export function rankPendingStories(snapshot: DriveSnapshot): RankedStory[] {
+  const { motion, records, storyIndex, routeIndex, isStoryAccessible } = snapshot;
+  // The index holds a story in the current language, and its record holds it as it was reached.
+  const stories = listStoriesInStates(records, ["pending"]).map((story) => storyIndex.findStory(story.id) ?? story);
+  return rankStories(stories.filter(isStoryAccessible), motion, routeIndex);
 }
 
 /** `snapshot.records` must include the changes from `findStoryChanges`. */
