@@ -23,6 +23,50 @@ const layerPolicies = LAYER_ROWS.map((layers, rowIndex) => ({
   allow: { to: { element: { types: { anyOf: LAYER_ROWS.slice(rowIndex).flat() } } } },
 }));
 
+const WRAPPED_ELEMENTS = [
+  { element: "Pressable", message: "use Touchable, which requires a role and has a pressed state" },
+  { element: "Text", message: "use AppText, which has the theme's font and colors" },
+  { element: "TextInput", message: "use AppTextInput, which requires a label" },
+  { element: "Modal", message: "use ModalSheet, which hides the screen behind it from screen readers" },
+];
+
+const CONTROL = "JSXElement[openingElement.name.name=/^(Touchable|Chip|.*Button)$/]";
+const WRAPPING_STYLE_SHEET = "CallExpression[callee.object.name='StyleSheet']:has([key.name='flexWrap'])";
+const TEXT_ATTRIBUTE = "JSXAttribute[name.name=/^(aria-label|label|title|caption|message|placeholder)$/]";
+
+/** Accessibility, layout and translation faults, most of which neither a browser nor Jest reveals. */
+const INTERFACE_RESTRICTIONS = [
+  {
+    selector: `${CONTROL} ${CONTROL}, JSXElement:has(> JSXOpeningElement:has(> [name.name='accessible']:not([value]))) ${CONTROL}`,
+    message: "VoiceOver cannot reach a control inside an accessible element. Make them siblings.",
+  },
+  {
+    selector: "JSXAttribute[name.name='role'][value.value='slider']",
+    message: 'iOS ignores this role. Use accessibilityRole="adjustable".',
+  },
+  {
+    selector: "JSXAttribute[name.name='role'][value.value='tablist']",
+    message: "iOS ignores this role. Use TabList.",
+  },
+  {
+    selector: "JSXAttribute[name.name=/^(aria-live|accessibilityLiveRegion)$/]",
+    message: "iOS has no live regions, and Android's talk over narration. Use useChangeAnnouncement.",
+  },
+  {
+    selector:
+      "JSXOpeningElement[name.name=/^(ActivityIndicator|DateTimePicker|ScrollView)$/] > [name.name='aria-label']",
+    message: "This component ignores aria-label on a phone. Use accessibilityLabel, or label a View around it.",
+  },
+  {
+    selector: `${WRAPPING_STYLE_SHEET} ObjectExpression:has(> [key.name='flexGrow']) > [key.name='flexShrink']`,
+    message: 'Yoga never wraps a row whose one flexible child grows and shrinks. Use maxWidth: "100%" instead.',
+  },
+  {
+    selector: `JSXText[value=/[A-Za-z]/], ${TEXT_ATTRIBUTE} > Literal[value=/[A-Za-z]/]`,
+    message: "Add the text to src/i18n, and read it with t().",
+  },
+];
+
 const JEST_FILES = ["**/__tests__/**", "src/test/**"];
 const TEST_FILES = [...JEST_FILES, "e2e/**"];
 
@@ -76,14 +120,13 @@ module.exports = defineConfig(
         "error",
         { patterns: [{ group: ["**/dev/**"], message: "Production code must not import from dev/." }] },
       ],
-      "no-restricted-syntax": [
-        "error",
-        {
-          selector: "JSXOpeningElement[name.name='Pressable']:not(:has(JSXAttribute[name.name='role']))",
-          message: "A Pressable needs a role. Use Touchable, which also has a pressed state.",
-        },
-      ],
+      "no-restricted-syntax": ["error", ...INTERFACE_RESTRICTIONS],
+      "react/forbid-elements": ["error", { forbid: WRAPPED_ELEMENTS }],
     },
+  },
+  {
+    files: ["src/components/**/{app-text,app-text-input,touchable}.tsx"],
+    rules: { "react/forbid-elements": "off" },
   },
   {
     files: JEST_FILES,

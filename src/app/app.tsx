@@ -3,7 +3,6 @@ import { QueryClientProvider } from "@tanstack/react-query";
 import { Provider as StoreProvider } from "jotai";
 import type { ReactNode } from "react";
 import type { PlatformComponents } from "@/adapters/platform-components";
-import { LocationDisclosureDialog } from "@/components/location/location-disclosure-dialog";
 import { ErrorBoundary } from "@/components/status/error-boundary";
 import { PlatformComponentsContext } from "@/hooks/app/usePlatformComponents";
 import { ServicesContext } from "@/hooks/app/useServices";
@@ -26,7 +25,6 @@ export function App({ services, platformComponents, initialNavigationState }: Pr
             <UiProviders>
               <ErrorBoundary onError={services.reportError}>
                 <AppNavigation initialState={initialNavigationState} />
-                <LocationDisclosureDialog />
               </ErrorBoundary>
             </UiProviders>
           </PlatformComponentsContext>

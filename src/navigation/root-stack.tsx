@@ -1,6 +1,6 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
-import { Portal } from "react-native-paper";
+import { SheetHost } from "@/components/layout/sheet-host";
 import type { RootStackParamList } from "@/constants/routes";
 import { AboutScreen } from "@/screens/about-screen";
 import { AreaDetailScreen } from "@/screens/area-detail-screen";
@@ -29,8 +29,8 @@ export function RootStack(): ReactNode {
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false }}
-      // A host in each screen gives its dialogs that screen's navigation, and keeps them above a native modal.
-      screenLayout={({ children }) => <Portal.Host>{children}</Portal.Host>}
+      // A host in each screen gives its sheets that screen's navigation, and keeps them above a native modal.
+      screenLayout={({ children }) => <SheetHost>{children}</SheetHost>}
     >
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="Search" component={SearchScreen} options={{ animation: "fade" }} />

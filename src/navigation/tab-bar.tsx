@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Touchable } from "@/components/form/touchable";
 import { AppText } from "@/components/layout/app-text";
 import { Icon, type IconName } from "@/components/layout/icon";
+import { TabList } from "@/components/layout/tab-list";
 import { SPACING } from "@/constants/layout";
 import type { TabParamList } from "@/constants/routes";
 import { useColors } from "@/hooks/app/useColors";
@@ -26,7 +27,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   };
 
   return (
-    <View role="tablist" style={[styles.bar, barStyle]}>
+    <TabList style={[styles.bar, barStyle]}>
       {state.routes.map((route, index) => {
         const name = route.name as keyof TabParamList;
         const isSelected = index === state.index;
@@ -57,7 +58,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           </Touchable>
         );
       })}
-    </View>
+    </TabList>
   );
 }
 

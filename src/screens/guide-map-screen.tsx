@@ -6,7 +6,7 @@ import { GuideSpotList } from "@/components/guide/guide-spot-list";
 import { Screen } from "@/components/layout/screen";
 import { ScreenHeader } from "@/components/layout/screen-header";
 import { GuideMapSkeleton } from "@/components/skeletons/guide-map-skeleton";
-import { QueryContent } from "@/components/status/query-content";
+import { ScreenFallback } from "@/components/status/screen-fallback";
 import type { ScreenProps } from "@/constants/routes";
 import { useArea } from "@/hooks/area/useArea";
 
@@ -21,6 +21,8 @@ export function GuideMapScreen({ navigation, route: { params } }: ScreenProps<"G
     if (isMapShown && params.spotId !== undefined) navigation.setParams({ spotId: undefined });
   }, [isMapShown, navigation, params.spotId]);
 
+  if (!areaQuery.data) return <ScreenFallback query={areaQuery} skeleton={<GuideMapSkeleton />} />;
+
   if (isMapShown) {
     return (
       <GuideMap
@@ -34,10 +36,8 @@ export function GuideMapScreen({ navigation, route: { params } }: ScreenProps<"G
   }
 
   return (
-    <Screen header={<ScreenHeader title={areaQuery.data?.name} />}>
-      <QueryContent query={areaQuery} skeleton={<GuideMapSkeleton />}>
-        {(area) => <GuideSpotList area={area} route={activeRoute} />}
-      </QueryContent>
+    <Screen header={<ScreenHeader title={areaQuery.data.name} />}>
+      <GuideSpotList area={areaQuery.data} route={activeRoute} />
     </Screen>
   );
 }

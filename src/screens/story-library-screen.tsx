@@ -9,7 +9,7 @@ export function StoryLibraryScreen({ route }: ScreenProps<"StoryLibrary">): Reac
   const { t } = useTranslation();
   return (
     <Screen header={<ScreenHeader title={t("drive.title")} />}>
-      <StoryLibrary initialCategory={route.params.category} />
+      <StoryLibrary key={route.params.category} initialCategory={route.params.category} />
     </Screen>
   );
 }

@@ -19,14 +19,21 @@ function disableQueryGarbageCollection({ queryClient }: Services) {
   });
 }
 
-/** Renders the whole app on the screen that the link `path` opens, and returns a `userEvent` instance. */
-export async function renderApp(services: Services, path = "/", platformComponents = fakePlatformComponents) {
+/**
+ * Renders the whole app on the screen that the link `path` opens, and returns a `userEvent` instance.
+ * With a null `path`, the app asks `Linking` for its initial URL.
+ */
+export async function renderApp(
+  services: Services,
+  path: string | null = "/",
+  platformComponents = fakePlatformComponents,
+) {
   disableQueryGarbageCollection(services);
   await render(
     <App
       services={services}
       platformComponents={platformComponents}
-      initialNavigationState={getStateFromPath(path, LINKING.config)}
+      initialNavigationState={path === null ? undefined : getStateFromPath(path, LINKING.config)}
     />,
   );
   return userEvent.setup();

@@ -1,12 +1,12 @@
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator } from "react-native";
 import { useTheme } from "react-native-paper";
 import { getSignInErrorMessage } from "@/hooks/account/sign-in-error";
 import { usePlatformComponents } from "@/hooks/app/usePlatformComponents";
 import { useServices } from "@/hooks/app/useServices";
 import { ErrorText } from "../form/error-text";
+import { LoadingIndicator } from "../status/loading-indicator";
 
 interface Props {
   onSignedIn: () => void;
@@ -14,7 +14,7 @@ interface Props {
 
 export function AppleSignIn({ onSignedIn }: Props): ReactNode {
   const { t } = useTranslation();
-  const { dark, colors } = useTheme();
+  const { dark } = useTheme();
   const { auth } = useServices();
   const { AppleButton } = usePlatformComponents();
   const signIn = useMutation({ mutationFn: auth.signInWithApple });
@@ -31,7 +31,7 @@ export function AppleSignIn({ onSignedIn }: Props): ReactNode {
   return (
     <>
       <AppleButton isDark={dark} onPress={startSignIn} />
-      {signIn.isPending && <ActivityIndicator aria-label={t("common.loading")} color={colors.primary} />}
+      {signIn.isPending && <LoadingIndicator />}
       {signIn.error && <ErrorText message={getSignInErrorMessage(t, signIn.error)} />}
     </>
   );

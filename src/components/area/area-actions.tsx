@@ -33,5 +33,5 @@ export function AreaActions({ area }: Props): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
   download: { flexGrow: 1 },
-  mainButton: { flexGrow: 20, flexShrink: 1, paddingHorizontal: SPACING.sm },
+  mainButton: { flexGrow: 20, maxWidth: "100%", paddingHorizontal: SPACING.sm },
 });

@@ -61,7 +61,7 @@ export function DownloadRow({ download }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "flex-end" },
-  summary: { flexGrow: 1, flexShrink: 1, padding: SPACING.md, paddingRight: SPACING.xs },
+  summary: { flexGrow: 1, maxWidth: "100%", padding: SPACING.md, paddingRight: SPACING.xs },
   actions: { flexDirection: "row", alignItems: "center" },
   update: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, alignItems: "center", justifyContent: "center" },
 });

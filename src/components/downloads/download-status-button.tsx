@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { Download } from "@/atoms/download-atoms";
 import { SPACING } from "@/constants/layout";
+import { useChangeAnnouncement } from "@/hooks/app/useChangeAnnouncement";
 import { useBytesDone } from "@/hooks/downloads/useBytesDone";
 import { useDownloadText } from "@/hooks/downloads/useDownloadText";
 import type { Messages } from "@/i18n/translation";
@@ -48,6 +49,8 @@ export function DownloadStatusButton({ download, onPress }: Props): ReactNode {
   const { icon, labelKey } = getAppearance(download);
   const needsAttention = download.status === "failed" || download.status === "stale";
   const isInProgress = download.status === "queued" || download.status === "downloading";
+  const statusLabel = t("downloads.labels.details", { status });
+  useChangeAnnouncement(statusLabel);
 
   return (
     <>
@@ -57,7 +60,7 @@ export function DownloadStatusButton({ download, onPress }: Props): ReactNode {
         label={
           labelKey ? t(`downloads.button.${labelKey}`) : t("downloads.percent", { percent: Math.floor(fraction * 100) })
         }
-        aria-label={t("downloads.labels.details", { status })}
+        aria-label={statusLabel}
         onPress={onPress}
         style={styles.button}
       />

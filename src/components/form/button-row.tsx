@@ -17,5 +17,5 @@ export function ButtonRow({ children }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.md },
-  cell: { flexGrow: 1, flexShrink: 1 },
+  cell: { flexGrow: 1, maxWidth: "100%" },
 });

@@ -36,7 +36,6 @@ export function InlineButton({
 
 const styles = StyleSheet.create({
   button: {
-    flexGrow: 1,
     flexShrink: 1,
     flexDirection: "row",
     alignItems: "center",

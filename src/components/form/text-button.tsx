@@ -29,5 +29,5 @@ export function TextButton({ label, color = "primary", isDisabled = false, ...to
 
 const styles = StyleSheet.create({
   button: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, alignItems: "center", justifyContent: "center" },
-  label: { fontSize: 14 },
+  label: { fontSize: 14, textAlign: "center" },
 });

@@ -26,11 +26,12 @@ export function ListHeading({ title, caption, action }: Props): ReactNode {
 const styles = StyleSheet.create({
   heading: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
-    gap: SPACING.md,
+    columnGap: SPACING.md,
     marginHorizontal: SPACING.md,
     paddingTop: SPACING.sm,
     paddingBottom: SPACING.xs,
   },
-  text: { flex: 1 },
+  text: { flexGrow: 1, maxWidth: "100%" },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { BORDER_RADIUS, MIN_TOUCH_SIZE, SPACING } from "@/constants/layout";
 import { getDistanceM } from "@/domain/geo/distance";
 import { useAppNavigation } from "@/hooks/app/useAppNavigation";
@@ -11,6 +11,8 @@ import { AppText } from "../layout/app-text";
 import { Icon } from "../layout/icon";
 
 const MAX_AREA_DISTANCE_M = 10_000;
+/** With larger text, the header has no room for the city's name. */
+const MAX_FONT_SCALE_FOR_NAME = 1.2;
 
 interface Props {
   homeAreas: HomeAreas;
@@ -21,6 +23,7 @@ export function CurrentCityButton({ homeAreas: { position, areas } }: Props): Re
   const { t } = useTranslation();
   const colors = useColors();
   const navigation = useAppNavigation();
+  const { fontScale } = useWindowDimensions();
   const [nearestArea] = areas;
   if (!position || !nearestArea || getDistanceM(position, nearestArea.center) > MAX_AREA_DISTANCE_M) return null;
 
@@ -34,24 +37,31 @@ export function CurrentCityButton({ homeAreas: { position, areas } }: Props): Re
     >
       <View style={[styles.chip, { backgroundColor: colors.secondaryContainer }]}>
         <Icon name="map-marker" size={18} color="tertiary" />
-        <AppText variant="captionStrong" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.label}>
-          {cityName}
-        </AppText>
+        {fontScale <= MAX_FONT_SCALE_FOR_NAME && (
+          <AppText variant="captionStrong" numberOfLines={1} style={styles.label}>
+            {cityName}
+          </AppText>
+        )}
       </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  touchTarget: { flexShrink: 1, maxWidth: "42%", minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
+  touchTarget: {
+    flexShrink: 1,
+    maxWidth: "42%",
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: "center",
+  },
   chip: {
     flexDirection: "row",
     alignItems: "center",
-    gap: SPACING.xs,
+    justifyContent: "center",
     minHeight: 36,
-    paddingLeft: SPACING.sm,
-    paddingRight: SPACING.md,
+    paddingHorizontal: SPACING.sm,
     borderRadius: BORDER_RADIUS,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, paddingHorizontal: SPACING.xs },
 });

@@ -34,6 +34,7 @@ export function Badge({ label, icon, tone = "primary" }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   badge: {
+    flexShrink: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.xs,

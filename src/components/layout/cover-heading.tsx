@@ -49,5 +49,5 @@ const styles = StyleSheet.create({
   fade: { height: FADE_HEIGHT },
   text: { gap: 2, padding: SCREEN_PADDING, paddingTop: 0 },
   titleRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.sm },
-  title: { flexGrow: 1, flexShrink: 1, fontSize: 28, lineHeight: 34 },
+  title: { flexGrow: 1, maxWidth: "100%", fontSize: 28, lineHeight: 34 },
 });

@@ -62,7 +62,9 @@ export function ListRow({
           {content}
         </Touchable>
       ) : (
-        <View style={mainStyle}>{content}</View>
+        <View accessible style={mainStyle}>
+          {content}
+        </View>
       )}
       {actions ? <View style={styles.actions}>{actions}</View> : null}
     </View>

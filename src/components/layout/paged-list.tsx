@@ -1,10 +1,10 @@
 import type { UseInfiniteQueryResult } from "@tanstack/react-query";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, FlatList, StyleSheet } from "react-native";
+import { FlatList, StyleSheet } from "react-native";
 import { SCREEN_PADDING, SPACING } from "@/constants/layout";
-import { useColors } from "@/hooks/app/useColors";
 import { Banner } from "../status/banner";
+import { LoadingIndicator } from "../status/loading-indicator";
 import { QueryContent } from "../status/query-content";
 
 interface Props<Item> {
@@ -26,7 +26,6 @@ export function PagedList<Item extends { id: string }>({
   columnCount = 1,
 }: Props<Item>): ReactNode {
   const { t } = useTranslation();
-  const colors = useColors();
   const { data, hasNextPage, isFetching, isFetchNextPageError, fetchNextPage } = query;
   const hasPageFailed = isFetchNextPageError && !isFetching;
 
@@ -37,7 +36,7 @@ export function PagedList<Item extends { id: string }>({
   const footer = hasPageFailed ? (
     <Banner message={t("common.loadMoreFailed")} action={{ label: t("common.retry"), onPress: loadNextPage }} />
   ) : (
-    <ActivityIndicator aria-label={t("common.loading")} color={colors.primary} />
+    <LoadingIndicator />
   );
 
   return (

@@ -23,11 +23,14 @@ export function Screen({ children, header, footer, isFullBleed = false, hasMiniP
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = use(TabBarLayoutContext) !== undefined;
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const footerStyle = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
 
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the bottom inset.
+      keyboardVerticalOffset={-bottomInset}
       style={[styles.fill, { backgroundColor: colors.background, paddingTop: isFullBleed ? 0 : insets.top }]}
     >
       {header}
@@ -37,9 +40,7 @@ export function Screen({ children, header, footer, isFullBleed = false, hasMiniP
       </View>
       {hasMiniPlayer && <MiniPlayer />}
       {footer ? <View style={[styles.footer, footerStyle]}>{footer}</View> : null}
-      {!isAboveTabBar && (
-        <View style={{ height: insets.bottom, backgroundColor: footer ? colors.surface : undefined }} />
-      )}
+      <View style={{ height: bottomInset, backgroundColor: footer ? colors.surface : undefined }} />
     </KeyboardAvoidingView>
   );
 }

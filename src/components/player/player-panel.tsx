@@ -7,6 +7,7 @@ import { queueAtom } from "@/atoms/playback-atoms";
 import { joinCaption } from "@/utils/format";
 import { IconButton } from "../form/icon-button";
 import { Card } from "../layout/card";
+import { TabList } from "../layout/tab-list";
 import { PanelTab } from "./panel-tab";
 import { QueueList } from "./queue-list";
 import { TrackTranscript } from "./track-transcript";
@@ -28,7 +29,7 @@ export function PlayerPanel({ isExpanded, onExpandedChange }: Props): ReactNode 
   return (
     <Card style={styles.panel}>
       <View style={styles.header}>
-        <View role="tablist" style={styles.tabs}>
+        <TabList style={styles.tabs}>
           <PanelTab
             label={t("player.transcript")}
             isSelected={tab === "transcript"}
@@ -39,7 +40,7 @@ export function PlayerPanel({ isExpanded, onExpandedChange }: Props): ReactNode 
             isSelected={tab === "queue"}
             onPress={() => setTab("queue")}
           />
-        </View>
+        </TabList>
         <IconButton
           icon={isExpanded ? "arrow-collapse" : "arrow-expand"}
           size={18}

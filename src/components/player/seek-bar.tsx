@@ -42,7 +42,7 @@ export function SeekBar({ durationSec }: Props): ReactNode {
   return (
     <View
       accessible
-      role="slider"
+      accessibilityRole="adjustable"
       aria-label={t("player.position")}
       aria-valuetext={t("player.positionOfDuration", {
         position: positionText,

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useAnnouncement } from "@/hooks/app/useAnnouncement";
 import { useCatalogSearch } from "@/hooks/search/useCatalogSearch";
 import { RowListSkeleton } from "../skeletons/row-list-skeleton";
 import { EmptyState } from "../status/empty-state";
@@ -18,6 +19,8 @@ export function SearchResults({ query, onSelect, idleContent }: Props): ReactNod
   const { t } = useTranslation();
   const trimmedQuery = query.trim();
   const { data, error, isPlaceholderData, refetch } = useCatalogSearch(trimmedQuery);
+  const hasResponse = trimmedQuery !== "" && data !== undefined && !isPlaceholderData;
+  useAnnouncement(hasResponse ? t("search.resultCount", { count: data.areas.length + data.cities.length }) : null);
 
   if (trimmedQuery === "") return idleContent;
   if (error) return <ErrorState error={error} onRetry={() => void refetch()} />;

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { BORDER_RADIUS, MIN_TOUCH_SIZE, SCREEN_PADDING, SPACING } from "@/constants/layout";
+import { BORDER_RADIUS, MIN_TOUCH_SIZE, SPACING } from "@/constants/layout";
 import { useColors } from "@/hooks/app/useColors";
 import { Skeleton } from "./skeleton";
 import { SkeletonBlock } from "./skeleton-block";
@@ -28,7 +28,7 @@ export function GuideMapSkeleton(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  skeleton: { flex: 1, paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.md },
+  skeleton: { flex: 1 },
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
   map: { flex: 1, borderRadius: BORDER_RADIUS },
   text: { flex: 1, gap: SPACING.sm },

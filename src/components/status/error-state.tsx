@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { hasErrorCode, NetworkError } from "@/api/errors";
+import { useAnnouncement } from "@/hooks/app/useAnnouncement";
 import { EmptyState } from "./empty-state";
 import { NotFoundState } from "./not-found-state";
 
@@ -11,13 +12,16 @@ interface Props {
 
 export function ErrorState({ error, onRetry }: Props): ReactNode {
   const { t } = useTranslation();
-  if (hasErrorCode(error, "not_found")) return <NotFoundState />;
-
+  const isNotFound = hasErrorCode(error, "not_found");
   const isOffline = error instanceof NetworkError;
+  const title = t(isOffline ? "common.needsConnection" : "common.errorTitle");
+  useAnnouncement(isNotFound ? null : title);
+
+  if (isNotFound) return <NotFoundState />;
   return (
     <EmptyState
       icon={isOffline ? "cloud-off-outline" : "alert-circle-outline"}
-      title={t(isOffline ? "common.needsConnection" : "common.errorTitle")}
+      title={title}
       message={t(isOffline ? "common.needsConnectionMessage" : "common.errorMessage")}
       action={{ label: t("common.retry"), icon: "refresh", onPress: onRetry }}
     />

@@ -65,5 +65,5 @@ export function StopActionGrid({ trip, stop: { dayIndex, order, kind }, onMoveTo
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
-  cell: { flexGrow: 1, flexBasis: "45%" },
+  cell: { flexGrow: 1, flexBasis: "45%", justifyContent: "center" },
 });

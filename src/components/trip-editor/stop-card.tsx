@@ -73,5 +73,5 @@ const styles = StyleSheet.create({
   handle: { flex: 1, width: MIN_TOUCH_SIZE, alignItems: "center", justifyContent: "center" },
   note: { flexDirection: "row", gap: 6, padding: 10, paddingTop: 0 },
   noteText: { flex: 1 },
-  links: { flexDirection: "row", flexWrap: "wrap", borderTopWidth: 1 },
+  links: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-around", borderTopWidth: 1 },
 });

@@ -31,7 +31,9 @@ export function NavigationPanel({ area, onEnd }: Props): ReactNode {
   const spot = area.spots.find(({ id }) => id === destinationId);
   const facility = area.facilities.find(({ id }) => id === destinationId);
   const hasArrived = guidance?.kind === "arrived";
-  useAnnouncement(hasArrived ? t("walking.arrived") : null);
+  const destinationName = facility ? getFacilityName(t, facility) : spot?.name;
+  const startMessage = destinationName ? t("walking.started", { name: destinationName }) : null;
+  useAnnouncement(hasArrived ? t("walking.arrived") : startMessage);
   if (!guidance) return null;
 
   return (
@@ -44,7 +46,7 @@ export function NavigationPanel({ area, onEnd }: Props): ReactNode {
         ) : (
           <IconCircle icon={hasArrived ? "flag-checkered" : "navigation-variant"} {...ICON_STYLE} />
         )}
-        <GuidanceText guidance={guidance} destinationName={facility ? getFacilityName(t, facility) : spot?.name} />
+        <GuidanceText guidance={guidance} destinationName={destinationName} />
         <Button variant="tonal" label={t(hasArrived ? "common.done" : "walking.end")} onPress={onEnd} />
       </View>
       {facility?.isCustomersOnly && <Banner icon="information-outline" message={t("guide.customersOnly")} />}

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { latestFixAtom, locationIssueAtom } from "@/atoms/location-atoms";
 import { isFixAccurate } from "@/domain/auto-play/proximity";
+import { useAnnouncement } from "@/hooks/app/useAnnouncement";
 import { LocationBanner } from "../location/location-banner";
 import { Banner } from "../status/banner";
 
@@ -16,6 +17,7 @@ export function SignalBanner(): ReactNode {
   const { t } = useTranslation();
   const hasLocationIssue = useAtomValue(locationIssueAtom) !== null;
   const isSignalWeak = useAtomValue(isSignalWeakAtom);
+  useAnnouncement(isSignalWeak ? t("walking.weakSignal") : null);
 
   if (hasLocationIssue) return <LocationBanner />;
   return isSignalWeak && <Banner tone="warning" icon="signal-cellular-1" message={t("walking.weakSignal")} />;

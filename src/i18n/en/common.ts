@@ -3,7 +3,6 @@ export const common = {
   back: "Back",
   close: "Close",
   cancel: "Cancel",
-  dismiss: "Dismiss",
   save: "Save",
   done: "Done",
   delete: "Delete",

@@ -5,6 +5,7 @@ export const walking = {
   nearestExit: "Nearest exit",
   locating: "Finding your location…",
   routing: "Finding the way…",
+  started: "Directions to {{name}}",
   arrived: "You’ve arrived",
   destination: "to {{name}}",
   hasSteps: "This way has steps",

@@ -5,7 +5,6 @@ export const common: Translation<"common"> = {
   back: "返回",
   close: "关闭",
   cancel: "取消",
-  dismiss: "收起",
   save: "保存",
   done: "完成",
   delete: "删除",

@@ -7,6 +7,7 @@ export const walking: Translation<"walking"> = {
   nearestExit: "最近的出口",
   locating: "正在定位…",
   routing: "正在规划路线…",
+  started: "正在导航到{{name}}",
   arrived: "已到达",
   destination: "前往{{name}}",
   hasSteps: "这条路有台阶",
