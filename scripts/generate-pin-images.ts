@@ -1,8 +1,8 @@
 import { mkdir, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
-import iconCodePoints from "@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json";
 import { format } from "prettier";
 import sharp from "sharp";
+import iconCodePoints from "@/assets/icon-font/code-points.json";
 import { FACILITY_ICONS, FACILITY_KINDS } from "@/constants/facilities";
 import { MAP_COLORS } from "@/constants/map-colors";
 import { MAX_CLUSTER_COUNT, MAX_PIN_NUMBER } from "@/domain/map/pin-images";
@@ -16,7 +16,7 @@ const POINTS_PER_INCH = 72;
 
 const ICON_FONT = {
   family: "Material Design Icons",
-  file: require.resolve("@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf"),
+  file: path.resolve("src/assets/icon-font/MaterialDesignIcons.ttf"),
 };
 const TEXT_FONT = { family: "Inter Bold", file: require.resolve("@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf") };
 
@@ -64,6 +64,7 @@ function listPinDesigns(): PinDesign[] {
   const designs: PinDesign[] = [
     { name: "user", shape: createShape(18, MAP_COLORS.user, { hasHalo: true }) },
     { name: "place", shape: selectedSpot, glyph: createIconGlyph("map-marker") },
+    { name: "origin", shape: spot, glyph: createIconGlyph("weather-sunset-up") },
     { name: "spot", shape: spot, glyph: createIconGlyph("headphones") },
     { name: "spot-selected", shape: selectedSpot, glyph: createIconGlyph("headphones") },
     { name: "spot-played", shape: createShape(28, MAP_COLORS.playedSpot), glyph: createIconGlyph("check-bold") },

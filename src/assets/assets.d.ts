@@ -12,3 +12,8 @@ declare module "*.m4a" {
   const assetId: number;
   export default assetId;
 }
+
+declare module "*.ttf" {
+  const assetId: number;
+  export default assetId;
+}

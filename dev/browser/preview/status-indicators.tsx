@@ -1,6 +1,6 @@
-import { MaterialDesignIcons } from "@react-native-vector-icons/material-design-icons";
 import dayjs from "dayjs";
 import { useEffect, useState, type ReactNode } from "react";
+import { MaterialDesignIcons } from "@/assets/icon-font";
 import { systemClock } from "@/adapters/clock";
 import type { IconName } from "@/components/layout/icon";
 import type { Simulation, SimulationState } from "../../simulation/simulation";

@@ -1,5 +1,5 @@
-import { MaterialDesignIcons } from "@react-native-vector-icons/material-design-icons";
 import type { ComponentProps, ReactNode } from "react";
+import { MaterialDesignIcons } from "@/assets/icon-font";
 import type { ColorRole } from "@/constants/colors";
 import { useColors } from "@/hooks/app/useColors";
 

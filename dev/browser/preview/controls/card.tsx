@@ -1,5 +1,5 @@
-import { MaterialDesignIcons } from "@react-native-vector-icons/material-design-icons";
 import type { ReactNode } from "react";
+import { MaterialDesignIcons } from "@/assets/icon-font";
 import type { IconName } from "@/components/layout/icon";
 
 interface Props {
