@@ -66,7 +66,7 @@ test("a trip planned in UTC-5 has the same dates and times in UTC+7", async ({ p
   await page.getByRole("button", { name: "Edit name and dates" }).click();
   await pickValue(page, "Start date", "2032-05-01");
   await pressSheetButton(page, "Save");
-  await expect(page.getByRole("heading", { name: "Saturday, May 1" })).toBeVisible();
+  await expect(page.getByRole("heading", { name: "Saturday, 1 May" })).toBeVisible();
   await page.getByRole("button", { name: "Set a time" }).click();
   await pickValue(page, "Planned time", "23:30");
   await pressSheetButton(page, "Done");
@@ -74,9 +74,9 @@ test("a trip planned in UTC-5 has the same dates and times in UTC+7", async ({ p
   await waitUntilSaved(page);
 
   await using otherPage = await openFreshInstall(browser, email, "Asia/Bangkok");
-  await otherPage.getByRole("button", { name: "May 1 – May 2, 2032" }).click();
+  await otherPage.getByRole("button", { name: "1 May – 2 May 2032" }).click();
 
-  await expect(otherPage.getByRole("heading", { name: "Saturday, May 1" })).toBeVisible();
+  await expect(otherPage.getByRole("heading", { name: "Saturday, 1 May" })).toBeVisible();
   await expect(otherPage.getByText("23:30")).toBeVisible();
 });
 

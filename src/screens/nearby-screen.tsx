@@ -10,13 +10,15 @@ import { SCREEN_PADDING, SPACING } from "@/constants/layout";
 import type { ScreenProps } from "@/constants/routes";
 import { NEARBY_KINDS, STOP_KIND_ICONS } from "@/constants/stop-kinds";
 import { findStop } from "@/domain/trip/trip";
+import { useLastNonNullValue } from "@/hooks/app/useLastNonNullValue";
 import { useTrip } from "@/hooks/trip/useTrip";
 
 export function NearbyScreen({ route, navigation }: ScreenProps<"Nearby">): ReactNode {
   const { t } = useTranslation();
   const { tripId, stopId, kind: selectedKind } = route.params;
   const trip = useTrip(tripId);
-  const stop = trip && findStop(trip, stopId);
+  // If a sync deletes the stop, a place is inserted after its former index.
+  const stop = useLastNonNullValue(trip && (findStop(trip, stopId) ?? null));
   if (!trip || !stop) return <TripFallback tripId={tripId} />;
 
   return (

@@ -29,7 +29,7 @@ export function DayMap({ plan: { dayIndex, stops, route }, selectedStopId, onSel
       id,
       lat,
       lng,
-      image: "place",
+      image: "origin",
       label: t("tripEditor.origin", { name }),
     }));
 

@@ -1,5 +1,6 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import type { NearbyPlace } from "@/api/nearby";
+import { removeStop } from "@/domain/trip/trip-edits";
 import { buildNearbyPlace } from "@/test/builders/trip";
 import { renderApp } from "@/test/render-app";
 import { createTripScreenFixture, getShownStopNames } from "@/test/trip/trip-screen-fixture";
@@ -46,4 +47,14 @@ it("needs a connection", async () => {
   await renderNearbyFood([buildNearbyPlace()], false);
 
   expect(await screen.findByText("Needs connection")).toBeOnTheScreen();
+});
+
+it("stays open when a sync deletes its stop", async () => {
+  const { phone, trip, editorPath } = await createTripScreenFixture([["A"]]);
+  phone.adapters.network.addRoute("GET", "/nearby", () => ({ places: [buildNearbyPlace()] }));
+  await renderApp(phone, `${editorPath}/stops/A/nearby/food`);
+
+  await act(() => phone.trips.editTrip(trip.id, (latestTrip) => removeStop(latestTrip, "A")));
+
+  expect(await screen.findByText("Castelroc")).toBeOnTheScreen();
 });
