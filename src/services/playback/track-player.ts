@@ -171,11 +171,14 @@ export function createTrackPlayer(
       const attempt = currentAttempt;
       if (!attempt) return;
       const language = store.get(languageAtom);
+      const previousTitle = attempt.item.title;
       const result = await loader.loadMedia(attempt.item);
       if (language !== store.get(languageAtom)) return;
       // The current narration continues when the other language is missing or out of reach.
       if (attempt !== currentAttempt || result.status === "failed") return;
       if (result.media.track.language === attempt.item.track.language) {
+        // A stored track echoes its previous title, which must not replace one that `updateItem` has translated since.
+        if (result.media.metadata.title === previousTitle) return;
         showMedia(attempt, result.media);
         audio.setLockScreen(result.media.metadata);
         return;
