@@ -83,5 +83,5 @@ test("a story that is not downloaded does not play in airplane mode", async ({ p
 
   await playSelectedSpot(page);
 
-  await expect(getMiniPlayer(page)).toContainText("Couldn’t play");
+  await expect(getMiniPlayer(page)).toContainText("Needs connection");
 });

@@ -13,7 +13,7 @@ export interface ResumableVisit {
 /** The visits in progress, by area id. */
 export const visitsAtom = atom<Record<string, Visit>>({});
 
-/** The visit whose auto-play is running, or was running when the process died. */
+/** The visit whose auto-play is running, else the one whose guide was used last. It survives a restart. */
 export const resumableVisitAtom = atom<ResumableVisit | null>(null);
 
 /** The status of the area on screen. It changes with each fix: read it in leaf components only. */

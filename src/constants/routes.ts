@@ -16,7 +16,7 @@ export type RootStackParamList = {
   AreaDetail: { areaId: string };
   Route: { areaId: string; routeId: string };
   GuideMap: { areaId: string; routeId?: string; spotId?: string };
-  ExhibitList: { areaId: string };
+  ExhibitList: { areaId: string; routeId?: string };
   Player: undefined;
   StoryLibrary: { category: StoryCategory };
   CityList: undefined;

@@ -18,6 +18,7 @@ export function ExhibitListScreen({ navigation, route: { params } }: ScreenProps
   const area = areaQuery.data;
   if (!area) return <ScreenFallback query={areaQuery} skeleton={<RowListSkeleton headerHeight={90} />} />;
 
+  const activeRoute = area.routes.find(({ id }) => id === params.routeId);
   const actions = (
     <View style={styles.actions}>
       <IconButton
@@ -31,7 +32,7 @@ export function ExhibitListScreen({ navigation, route: { params } }: ScreenProps
 
   return (
     <Screen header={<ScreenHeader title={area.name} actions={actions} />}>
-      <ExhibitList area={area} />
+      <ExhibitList area={area} route={activeRoute} />
     </Screen>
   );
 }

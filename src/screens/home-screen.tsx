@@ -53,7 +53,7 @@ export function HomeScreen(): ReactNode {
         <SearchButton />
         <ResumeVisitCard />
         {!isOnline && <OfflineNotice onRetry={refreshQueries} />}
-        {isConnectionSlow && <DownloadedAreaSection />}
+        {isConnectionSlow && <DownloadedAreaSection shouldFeatureCurrentArea />}
         {isOnline && (
           <>
             <EnableLocationCard />
@@ -61,7 +61,7 @@ export function HomeScreen(): ReactNode {
             <CityCarousel />
           </>
         )}
-        {!isConnectionSlow && <DownloadedAreaSection />}
+        {!isConnectionSlow && <DownloadedAreaSection shouldFeatureCurrentArea={!isOnline} />}
       </ScrollContent>
     </Screen>
   );

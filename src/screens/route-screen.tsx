@@ -8,10 +8,12 @@ import { RowListSkeleton } from "@/components/skeletons/row-list-skeleton";
 import { ScreenFallback } from "@/components/status/screen-fallback";
 import type { ScreenProps } from "@/constants/routes";
 import { useArea } from "@/hooks/area/useArea";
+import { useOpenGuide } from "@/hooks/area/useOpenGuide";
 import { NotFoundScreen } from "./not-found-screen";
 
-export function RouteScreen({ navigation, route: { params } }: ScreenProps<"Route">): ReactNode {
+export function RouteScreen({ route: { params } }: ScreenProps<"Route">): ReactNode {
   const { t } = useTranslation();
+  const openGuide = useOpenGuide();
   const areaQuery = useArea(params.areaId);
   const area = areaQuery.data;
   if (!area) return <ScreenFallback query={areaQuery} skeleton={<RowListSkeleton headerHeight={380} />} />;
@@ -22,7 +24,7 @@ export function RouteScreen({ navigation, route: { params } }: ScreenProps<"Rout
   return (
     <Screen
       header={<ScreenHeader title={route.name} />}
-      footer={<Button icon="walk" label={t("route.start")} onPress={() => navigation.navigate("GuideMap", params)} />}
+      footer={<Button icon="walk" label={t("route.start")} onPress={() => openGuide(area, route.id)} />}
     >
       <RouteStops area={area} route={route} />
     </Screen>

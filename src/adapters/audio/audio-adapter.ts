@@ -16,7 +16,8 @@ export interface AudioSource {
 export type AudioEvent =
   { type: "playing" | "buffering" | "paused"; positionSec: number } | { type: "finished" } | { type: "failed" };
 
-export type AudioCue = "chime" | "locked";
+/** `chime` precedes a narration. `unavailable` replaces one that is locked or has failed. */
+export type AudioCue = "chime" | "unavailable";
 
 export interface AudioAdapter {
   /** Replaces the current source, whose listener gets no more events. A start that is refused may emit nothing. */

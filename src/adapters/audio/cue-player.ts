@@ -1,9 +1,9 @@
 import { createAudioPlayer } from "expo-audio";
 import chimeAsset from "@/assets/sounds/chime.m4a";
-import lockedAsset from "@/assets/sounds/locked.m4a";
+import unavailableAsset from "@/assets/sounds/unavailable.m4a";
 import type { AudioCue } from "./audio-adapter";
 
-const CUE_ASSETS: Record<AudioCue, number> = { chime: chimeAsset, locked: lockedAsset };
+const CUE_ASSETS: Record<AudioCue, number> = { chime: chimeAsset, unavailable: unavailableAsset };
 const FADE_START_SEC = 0.7;
 const UPDATE_INTERVAL_MS = 100;
 

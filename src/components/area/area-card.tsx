@@ -7,15 +7,14 @@ import { getDistanceM } from "@/domain/geo/distance";
 import type { Position } from "@/domain/geo/position";
 import { useAppNavigation } from "@/hooks/app/useAppNavigation";
 import { useFormatters } from "@/hooks/app/useFormatters";
-import { useIsDownloaded } from "@/hooks/downloads/useIsDownloaded";
 import { joinCaption } from "@/utils/format";
 import { Touchable } from "../form/touchable";
 import { AppText } from "../layout/app-text";
-import { Badge } from "../layout/badge";
 import { Card } from "../layout/card";
 import { MediaImage } from "../layout/media-image";
 import { AccessBadge } from "./access-badge";
 import { formatTypeAndCity } from "./area-captions";
+import { DownloadBadge } from "./download-badge";
 
 export const AREA_CARD_HEIGHT = 96;
 
@@ -29,7 +28,6 @@ export function AreaCard({ area, userPosition }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatDistance } = useFormatters();
-  const isDownloaded = useIsDownloaded(area.id);
   const distance = userPosition && formatDistance(getDistanceM(userPosition, area.center));
 
   return (
@@ -43,7 +41,7 @@ export function AreaCard({ area, userPosition }: Props): ReactNode {
           <AppText variant="caption">{joinCaption(distance, formatTypeAndCity(t, area))}</AppText>
           <View style={styles.badges}>
             <AccessBadge area={area} isCompact />
-            {isDownloaded && <Badge icon="check-circle" label={t("area.downloaded")} />}
+            <DownloadBadge areaId={area.id} />
           </View>
         </View>
       </Card>

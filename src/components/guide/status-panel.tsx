@@ -6,9 +6,11 @@ import { FACILITY_ICONS } from "@/constants/facilities";
 import { SPACING } from "@/constants/layout";
 import { findExits } from "@/domain/walking/exits";
 import type { GuideMapState } from "@/hooks/guide/useGuideMap";
+import { useInterruptedSpot } from "@/hooks/visit/useInterruptedSpot";
 import { useSpotStates } from "@/hooks/visit/useSpotStates";
 import { ForegroundOnlyBanner } from "../location/foreground-only-banner";
 import { Banner } from "../status/banner";
+import { InterruptedSpotBanner } from "./interrupted-spot-banner";
 import { ShortcutButton } from "./shortcut-button";
 import { StatusLine } from "./status-line";
 
@@ -21,6 +23,7 @@ export function StatusPanel({ area, state }: Props): ReactNode {
   const { t } = useTranslation();
   const { setIsListOpen, selectPlace, applyFilter, startNavigation } = state;
   const spotStates = useSpotStates(area.id);
+  const interruptedSpot = useInterruptedSpot(area);
   const missedCount = area.spots.filter(({ id }) => spotStates[id] === "missed").length;
   const toilets = area.facilities.filter(({ kind }) => kind === "toilet");
   const exits = findExits(area.facilities);
@@ -33,6 +36,7 @@ export function StatusPanel({ area, state }: Props): ReactNode {
   return (
     <>
       <StatusLine area={area} onSpotPress={selectPlace} />
+      {interruptedSpot && <InterruptedSpotBanner area={area} spot={interruptedSpot} />}
       <ForegroundOnlyBanner />
       {missedCount > 0 && (
         <Banner

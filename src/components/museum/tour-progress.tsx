@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import type { Area } from "@/api/types";
+import type { Area, Spot } from "@/api/types";
 import { SPACING } from "@/constants/layout";
 import { useFormatters } from "@/hooks/app/useFormatters";
 import { useMuseumTour, type TourAction } from "@/hooks/museum/useMuseumTour";
@@ -21,21 +21,29 @@ const ACTION_ICONS: Record<TourAction, IconName> = {
 
 interface Props {
   area: Area;
+  /** In playing order. */
+  exhibits: Spot[];
+  routeName: string | undefined;
 }
 
-export function TourProgress({ area }: Props): ReactNode {
+export function TourProgress({ area, exhibits, routeName }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
-  const { playedCount, remainingDurationSec, action, performAction } = useMuseumTour(area);
-  const progressText = t("museum.progress", { playedCount, exhibitCount: area.spotCount });
+  const { playedCount, remainingDurationSec, action, performAction } = useMuseumTour(area, exhibits);
+  const progressText = t("museum.progress", { playedCount, exhibitCount: exhibits.length });
   const remainingText = t("museum.remaining", { duration: formatDuration(remainingDurationSec) });
 
   return (
     <Callout>
+      {routeName !== undefined && (
+        <AppText variant="label" color="onTertiaryContainer">
+          {routeName}
+        </AppText>
+      )}
       <View style={styles.row}>
         <View style={styles.text}>
           <AppText variant="row">{progressText}</AppText>
-          <AppText variant="caption">{playedCount === area.spotCount ? t("museum.complete") : remainingText}</AppText>
+          <AppText variant="caption">{playedCount === exhibits.length ? t("museum.complete") : remainingText}</AppText>
         </View>
         {action ? (
           <Button
@@ -48,13 +56,13 @@ export function TourProgress({ area }: Props): ReactNode {
           <RestartVisitButton areaId={area.id} />
         )}
       </View>
-      <ProgressBar fraction={playedCount / area.spotCount} label={progressText} height={6} />
+      <ProgressBar fraction={playedCount / exhibits.length} label={progressText} height={6} />
     </Callout>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.sm },
-  text: { flexGrow: 4, flexShrink: 1, gap: 2 },
-  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.sm },
+  text: { flexGrow: 4, maxWidth: "100%", gap: 2 },
+  button: { flexGrow: 1, maxWidth: "100%", paddingHorizontal: SPACING.sm },
 });

@@ -1,6 +1,8 @@
+import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { guideModeAtom } from "@/atoms/location-atoms";
 import type { PlayableTrack } from "@/domain/playback/playable-track";
 import { useAppNavigation } from "@/hooks/app/useAppNavigation";
 import { Card } from "../layout/card";
@@ -16,12 +18,13 @@ interface Props {
 export function IdlePlayer({ lastTrack }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isGuideRunning = useAtomValue(guideModeAtom) !== null;
   return (
     <ScrollContent>
       <EmptyState
         icon="headphones"
-        title={t("player.emptyTitle")}
-        message={t("player.emptyMessage")}
+        title={t(isGuideRunning ? "player.waitingTitle" : "player.emptyTitle")}
+        message={t(isGuideRunning ? "player.waitingMessage" : "player.emptyMessage")}
         action={{ label: t("common.keepExploring"), onPress: () => navigation.goBack() }}
       />
       {lastTrack && (

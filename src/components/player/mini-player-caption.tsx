@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { playbackStatusAtom, positionSecAtom } from "@/atoms/playback-atoms";
 import type { PlayableTrack } from "@/domain/playback/playable-track";
+import { useStatusText } from "@/hooks/player/useStatusText";
 import { formatPlaybackTime, joinCaption } from "@/utils/format";
 import { AppText } from "../layout/app-text";
 
@@ -14,6 +15,7 @@ interface Props {
 export function MiniPlayerCaption({ playable }: Props): ReactNode {
   const { t } = useTranslation();
   const status = useAtomValue(playbackStatusAtom);
+  const statusText = useStatusText(status);
   const positionSec = useAtomValue(positionSecAtom);
   const timeLeft = t("player.timeLeft", { time: formatPlaybackTime(playable.track.durationSec - positionSec) });
 
@@ -25,9 +27,7 @@ export function MiniPlayerCaption({ playable }: Props): ReactNode {
       maxFontSizeMultiplier={1.4}
       style={styles.caption}
     >
-      {status === "loading" || status === "failed"
-        ? t(`player.statuses.${status}`)
-        : joinCaption(timeLeft, playable.subtitle)}
+      {status === "loading" || status === "failed" ? statusText : joinCaption(timeLeft, playable.subtitle)}
     </AppText>
   );
 }

@@ -1,6 +1,9 @@
+import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { locationPermissionsAtom } from "@/atoms/location-atoms";
+import { resumableVisitAtom } from "@/atoms/visit-atoms";
 import { MIN_TOUCH_SIZE, SPACING } from "@/constants/layout";
 import type { PlayableTrack } from "@/domain/playback/playable-track";
 import { useAppNavigation } from "@/hooks/app/useAppNavigation";
@@ -17,7 +20,11 @@ export function PlayerHeader({ playable }: Props): ReactNode {
   const navigation = useAppNavigation();
   const areaId = playable?.areaId;
   const spot = playable?.subject.kind === "spot" ? playable.subject : null;
-  const spotText = spot && t("player.spotOfCount", { order: spot.order, spotCount: spot.spotCount });
+  const isMapAvailable = useAtomValue(locationPermissionsAtom).foreground === "granted";
+  const visit = useAtomValue(resumableVisitAtom);
+  // A route renumbers the pins, so the catalog order would contradict the map.
+  const isOnRoute = visit !== null && visit.areaId === areaId && visit.routeId !== null;
+  const spotText = spot && !isOnRoute && t("player.spotOfCount", { order: spot.order, spotCount: spot.spotCount });
 
   return (
     <View style={styles.header}>
@@ -26,7 +33,7 @@ export function PlayerHeader({ playable }: Props): ReactNode {
         {joinCaption(playable?.subtitle, spotText)}
       </AppText>
       <View style={styles.action}>
-        {areaId && spot ? (
+        {areaId && spot && isMapAvailable ? (
           <IconButton
             icon="map-outline"
             label={t("player.showOnMap")}

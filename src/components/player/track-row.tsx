@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import type { PlayableTrack } from "@/domain/playback/playable-track";
 import { useAppNavigation } from "@/hooks/app/useAppNavigation";
 import { usePlayTrack } from "@/hooks/player/usePlayTrack";
+import { useStatusText } from "@/hooks/player/useStatusText";
 import { formatPlaybackTime, joinCaption } from "@/utils/format";
 import { ListRow } from "../layout/list-row";
 import { PlayButton } from "./play-button";
@@ -22,11 +23,11 @@ export function TrackRow({ playable, caption, actions, onPress }: Props): ReactN
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { status, resumePositionSec, performAction } = usePlayTrack(playable);
+  const statusText = useStatusText(status);
   const isCurrent = status !== "idle";
 
   function getProgressText(): string {
     const { durationSec } = playable.track;
-    if (status !== "idle") return t(`player.statuses.${status}`);
     if (resumePositionSec === null) return formatPlaybackTime(durationSec);
     return t("player.timeLeft", { time: formatPlaybackTime(durationSec - resumePositionSec) });
   }
@@ -39,7 +40,7 @@ export function TrackRow({ playable, caption, actions, onPress }: Props): ReactN
   return (
     <ListRow
       title={playable.title}
-      caption={joinCaption(caption, getProgressText())}
+      caption={joinCaption(caption, statusText ?? getProgressText())}
       leading={<TrackThumbnail url={playable.thumbnailUrl} />}
       actions={
         <>

@@ -19,6 +19,8 @@ export interface Visit {
   /** Spots that came into range while a manual play was overriding auto-play. */
   deferredSpotIds: string[];
   hasPlayedLockedCue: boolean;
+  /** The spot whose narration has started and not ended. It stays set when the process dies. */
+  activeSpotId: string | null;
 }
 
 export function createVisit(id: string, nowMs: number): Visit {
@@ -30,6 +32,7 @@ export function createVisit(id: string, nowMs: number): Visit {
     disarmedSpotIds: [],
     deferredSpotIds: [],
     hasPlayedLockedCue: false,
+    activeSpotId: null,
   };
 }
 

@@ -21,6 +21,8 @@ export interface PlayableTrack {
 
 export interface QueueItem extends PlayableTrack {
   trigger: "manual" | "playlist" | "proximity" | "drive";
+  /** Whether the item's playlist omits tracks that the user cannot access. */
+  isPlaylistPartial?: boolean;
 }
 
 export type PlaybackStatus = "idle" | "loading" | "playing" | "paused" | "failed";

@@ -1,8 +1,7 @@
 import { useAtomValue } from "jotai";
-import type { Area } from "@/api/types";
+import type { Area, Spot } from "@/api/types";
 import { currentTrackAtom, playbackStatusAtom } from "@/atoms/playback-atoms";
 import { getNarrationDurationSec } from "@/domain/catalog/narration-duration";
-import { groupByHall } from "@/domain/museum/halls";
 import { toSpotTrack } from "@/services/playback/playable-tracks";
 import { useServices } from "../app/useServices";
 import { useAccess } from "../membership/useAccess";
@@ -19,15 +18,14 @@ interface MuseumTour {
   performAction: () => void;
 }
 
-/** The progress of a museum visit, and the one action that continues it. */
-export function useMuseumTour(area: Area): MuseumTour {
+/** The progress through `exhibits`, and the one action that continues it. */
+export function useMuseumTour(area: Area, exhibits: Spot[]): MuseumTour {
   const { playback } = useServices();
   const runWithAccess = useRunWithAccess();
   const spotStates = useSpotStates(area.id);
   const currentTrack = useAtomValue(currentTrackAtom);
   const playbackStatus = useAtomValue(playbackStatusAtom);
 
-  const exhibits = groupByHall(area.spots).flatMap((hall) => hall.exhibits);
   const remainingExhibits = exhibits.filter((exhibit) => spotStates[exhibit.id] !== "played");
   const remainingTracks = remainingExhibits.map((exhibit) => toSpotTrack(area, exhibit));
   const remainingContent = { isFree: remainingTracks.some(({ track }) => track.isFree), areaId: area.id };

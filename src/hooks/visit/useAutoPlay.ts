@@ -3,7 +3,10 @@ import { useEffect } from "react";
 import type { Area } from "@/api/types";
 import { useServices } from "../app/useServices";
 
-/** Lets auto-play start for `area` while the screen has focus, and keeps `autoPlayStatusAtom` on that area. */
+/**
+ * While the screen has focus, lets auto-play start for `area`, makes its visit resumable,
+ * and keeps `autoPlayStatusAtom` on that area.
+ */
 export function useAutoPlay(area: Area, routeId: string | null): void {
   const { autoPlay } = useServices();
   const isFocused = useIsFocused();

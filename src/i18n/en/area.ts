@@ -10,6 +10,7 @@ export const area = {
   exhibitCount_one: "{{count}} exhibit",
   exhibitCount_other: "{{count}} exhibits",
   downloaded: "Downloaded",
+  partlyDownloaded: "Partly downloaded",
   access: {
     free: "Free",
     unlocked: "Unlocked",
@@ -39,5 +40,6 @@ export const area = {
   exploreCity: "More in {{cityName}}",
   exploreCityCaption: "City stories and other places to visit",
   offline: "You’re offline. Connect to listen here.",
+  offlineFreePart: "You’re offline. Only the free stories are downloaded.",
   offlineDownloaded: "You’re offline. Using your download.",
 } as const;

@@ -10,6 +10,8 @@ export const home = {
   openCity: "{{cityName}} city guide",
   visitInProgress: "Visit in progress",
   continueVisit: "Continue",
+  endVisit: "End",
+  endVisitOf: "End the visit to {{areaName}}",
   locationTitle: "Find the stories around you",
   offline: "You’re offline. Your downloads still work.",
   offlineTitle: "You’re offline",

@@ -42,6 +42,8 @@ export const player = {
     locked: "This story is locked. Unlock it to keep listening.",
     audio: "We couldn’t play this story.",
   },
+  waitingTitle: "Between stories",
+  waitingMessage: "Carry on. Stories start by themselves as you reach them.",
   emptyTitle: "Nothing is playing",
   emptyMessage: "Pick a story, or open a guide map and start walking.",
 } as const;

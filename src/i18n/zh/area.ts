@@ -10,6 +10,7 @@ export const area: Translation<"area"> = {
   spotCount_other: "{{count}} 个讲解点",
   exhibitCount_other: "{{count}} 件展品",
   downloaded: "已下载",
+  partlyDownloaded: "部分已下载",
   access: {
     free: "免费",
     unlocked: "已解锁",
@@ -36,5 +37,6 @@ export const area: Translation<"area"> = {
   exploreCity: "探索{{cityName}}",
   exploreCityCaption: "城市故事和更多景点",
   offline: "当前没有网络，联网后才能收听。",
+  offlineFreePart: "当前没有网络，手机上只下载了免费讲解。",
   offlineDownloaded: "当前没有网络，正在使用已下载的内容。",
 };

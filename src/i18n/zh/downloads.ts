@@ -10,6 +10,7 @@ export const downloads: Translation<"downloads"> = {
   progress: "{{done}} / {{total}}",
   percent: "{{percent}}%",
   startedFreePart: "正在下载地图和免费讲解。",
+  partial: { message: "新解锁的讲解还没有下载（{{size}}）。", action: "下载" },
   button: {
     waiting: "等待中",
     paused: "已暂停",

@@ -12,6 +12,8 @@ export const home: Translation<"home"> = {
   openCity: "{{cityName}}城市导览",
   visitInProgress: "正在游览",
   continueVisit: "继续",
+  endVisit: "结束",
+  endVisitOf: "结束游览{{areaName}}",
   locationTitle: "发现身边的故事",
   offline: "当前没有网络，已下载的内容照常可用。",
   offlineTitle: "当前没有网络",

@@ -43,6 +43,8 @@ export const player: Translation<"player"> = {
     locked: "这段讲解尚未解锁，解锁后即可继续收听。",
     audio: "这段讲解暂时无法播放。",
   },
+  waitingTitle: "等待下一段讲解",
+  waitingMessage: "继续前行，到达后会自动播放。",
   emptyTitle: "当前没有播放内容",
   emptyMessage: "选一段讲解，或者打开导览图边走边听。",
 };

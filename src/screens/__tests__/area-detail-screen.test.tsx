@@ -1,5 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { createServices } from "@/app/create-services";
+import { resumableVisitAtom } from "@/atoms/visit-atoms";
 import { buildArea, buildRoute, buildSpot } from "@/test/builders/catalog";
 import { buildVideo } from "@/test/builders/city";
 import { createCatalogAdapters } from "@/test/create-catalog-adapters";
@@ -85,14 +86,43 @@ describe("content", () => {
     expect(await screen.findByTestId("map")).toBeOnTheScreen();
   });
 
-  it("opens a downloaded area offline", async () => {
+  it("asks for location permission on the way to the guide map", async () => {
     const adapters = createCatalogAdapters({ areas: [buildArea()] });
-    await downloadArea(await createServices(adapters), buildArea());
+    adapters.location.setPermissions({ foreground: "undetermined" });
+    const user = await renderApp(await createServices(adapters), "/areas/le-rocher");
+
+    await user.press(await screen.findByRole("button", { name: "Open guide map" }));
+
+    expect(await screen.findByTestId("map")).toBeOnTheScreen();
+  });
+
+  it("keeps the route of a visit in progress on the guide map", async () => {
+    const services = await createServices(createCatalogAdapters({ areas: [buildArea({ routes: [buildRoute()] })] }));
+    services.store.set(resumableVisitAtom, {
+      areaId: "le-rocher",
+      areaName: "Le Rocher",
+      areaType: "scenic",
+      routeId: "route-1",
+    });
+    const user = await renderApp(services, "/areas/le-rocher");
+
+    await user.press(await screen.findByRole("button", { name: "Open guide map" }));
+
+    expect((await screen.findByTestId("map")).props.strokes).toMatchObject([{ id: "route-casing" }, { id: "route" }]);
+  });
+
+  it.each([
+    [4, "You’re offline. Using your download."],
+    [3, "You’re offline. Only the free stories are downloaded."],
+  ])("opens offline with %i of 4 spots downloaded", async (freeSpotCount, expectedMessage) => {
+    const area = buildArea({ freeSpotCount });
+    const adapters = createCatalogAdapters({ areas: [area] });
+    await downloadArea(await createServices(adapters), area);
     adapters.network.setCondition("offline");
 
     await renderApp(await createServices(adapters), "/areas/le-rocher");
 
-    expect(await screen.findByText("You’re offline. Using your download.")).toBeOnTheScreen();
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });
 });
 

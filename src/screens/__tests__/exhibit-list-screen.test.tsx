@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { createServices } from "@/app/create-services";
 import { activeTrackIdsAtom } from "@/atoms/playback-atoms";
-import { buildArea, buildSpot } from "@/test/builders/catalog";
+import { buildArea, buildRoute, buildSpot } from "@/test/builders/catalog";
 import { createCatalogAdapters } from "@/test/create-catalog-adapters";
 import { downloadArea } from "@/test/download-area";
 import { renderApp } from "@/test/render-app";
@@ -17,7 +17,8 @@ const exhibits = [
   buildSpot({ order: 3, hallName: "Aquarium", exhibitNumber: "102b" }),
   buildSpot({ order: 4, hallName: "Whale Room", exhibitNumber: "201" }),
 ];
-const museum = buildArea({ type: "museum", name: "Sea Museum", spots: exhibits });
+const route = buildRoute({ spotIds: ["spot-3", "spot-1"] });
+const museum = buildArea({ type: "museum", name: "Sea Museum", spots: exhibits, routes: [route] });
 
 async function renderMuseum({ playedSpotIds = [], adapters = createCatalogAdapters({ areas: [museum] }) } = {}) {
   const services = await createServices(adapters);
@@ -57,6 +58,15 @@ describe("list", () => {
     expect(screen.getByText("0 of 4 heard")).toBeOnTheScreen();
   });
 
+  it("hides the auto-play switch after location is refused", async () => {
+    const adapters = createCatalogAdapters({ areas: [museum] });
+    adapters.location.setPermissions({ foreground: "denied" });
+
+    await renderMuseum({ adapters });
+
+    expect(screen.queryByRole("switch")).not.toBeOnTheScreen();
+  });
+
   it("plays the exhibit that the user approaches", async () => {
     const { adapters, getActiveTrackIds } = await renderMuseum();
 
@@ -83,6 +93,16 @@ describe("Play in order", () => {
     await pressButtons("Play in order");
 
     expect(getActiveTrackIds()).toEqual(["track-1", "track-2", "track-3"]);
+  });
+
+  it("follows the route that the user started", async () => {
+    const services = await createServices(createCatalogAdapters({ areas: [museum] }));
+    const user = await renderApp(services, "/areas/le-rocher/routes/route-1");
+    await user.press(await screen.findByRole("button", { name: "Start this route" }));
+
+    await user.press(await screen.findByRole("button", { name: "Play in order" }));
+
+    expect([...services.store.get(activeTrackIdsAtom)]).toEqual(["track-3", "track-1"]);
   });
 
   it("becomes Pause while the playlist runs", async () => {

@@ -1,4 +1,4 @@
-import { screen, within } from "@testing-library/react-native";
+import { act, screen, within } from "@testing-library/react-native";
 import {
   getPin,
   getPinLabels,
@@ -92,6 +92,14 @@ describe("without location permission", () => {
     expect(guide.getPlayedTitles()).toEqual(["Spot 2"]);
   });
 
+  it("says where each toilet is", async () => {
+    const { user } = await renderGuideMap({ permissions: { foreground: "denied" } });
+
+    await user.press(screen.getByRole("radio", { name: "Toilets" }));
+
+    expect(screen.getByText("100 m north of “Spot 1”")).toBeOnTheScreen();
+  });
+
   it("shows the map once permission is granted", async () => {
     const { user } = await renderGuideMap({ permissions: { foreground: "undetermined" } });
 
@@ -140,4 +148,16 @@ describe("background location", () => {
 
     expect(await screen.findByText(FOREGROUND_ONLY_MESSAGE)).toBeOnTheScreen();
   });
+});
+
+it("offers the spot that was playing when the process died", async () => {
+  const guide = await renderGuideMap();
+  await act(() =>
+    guide.visits.saveVisit("le-rocher", { ...guide.visits.getVisit("le-rocher"), activeSpotId: "spot-2" }),
+  );
+
+  await guide.user.press(withinPanel().getByRole("button", { name: "Play" }));
+  await guide.advanceSeconds(1);
+
+  expect(guide.getPlayedTitles()).toEqual(["Spot 2"]);
 });

@@ -102,7 +102,19 @@ describe("offline", () => {
     await renderApp(await createServices(adapters));
 
     expect(await screen.findByText("You’re offline. Your downloads still work.")).toBeOnTheScreen();
-    expect(screen.getByRole("button", { name: /^Le Rocher/ })).toHaveTextContent(/Downloaded/);
+    expect(screen.getByRole("button", { name: /^Le Rocher/ })).toHaveTextContent(/Partly downloaded/);
+  });
+
+  it("offers Start for the downloaded area that the user is in", async () => {
+    const adapters = createCatalogAdapters(catalog);
+    await downloadArea(await createServices(adapters), area);
+    adapters.network.setCondition("offline");
+    adapters.location.emitFix(AREA_CENTER);
+
+    await renderApp(await createServices(adapters));
+
+    await screen.findByText("You’re offline. Your downloads still work.");
+    expect(screen.getByRole("button", { name: "Start Le Rocher" })).toBeOnTheScreen();
   });
 
   it("lists the downloads first when the server has not answered for 1.5 s", async () => {
@@ -165,12 +177,26 @@ it("opens a city from the city guides", async () => {
   expect(await screen.findByRole("heading", { name: "Beijing" })).toBeOnTheScreen();
 });
 
-it("reopens the guide map of an interrupted visit with one press", async () => {
-  const services = await createServices(createCatalogAdapters(catalog));
-  services.store.set(resumableVisitAtom, { areaId: area.id, areaName: area.name, areaType: "scenic", routeId: null });
-  const user = await renderApp(services);
+describe("with a visit in progress", () => {
+  async function renderHomeWithVisit() {
+    const services = await createServices(createCatalogAdapters(catalog));
+    services.store.set(resumableVisitAtom, { areaId: area.id, areaName: area.name, areaType: "scenic", routeId: null });
+    return renderApp(services);
+  }
 
-  await user.press(screen.getByRole("button", { name: "Continue" }));
+  it("reopens the guide map with one press", async () => {
+    const user = await renderHomeWithVisit();
 
-  expect(await screen.findByTestId("map")).toBeOnTheScreen();
+    await user.press(screen.getByRole("button", { name: "Continue" }));
+
+    expect(await screen.findByTestId("map")).toBeOnTheScreen();
+  });
+
+  it("removes the visit's card on End", async () => {
+    const user = await renderHomeWithVisit();
+
+    await user.press(screen.getByRole("button", { name: "End the visit to Le Rocher" }));
+
+    expect(screen.queryByText("Visit in progress")).not.toBeOnTheScreen();
+  });
 });

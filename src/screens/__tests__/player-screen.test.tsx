@@ -1,9 +1,11 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { ScrollView } from "react-native";
+import { resumableVisitAtom } from "@/atoms/visit-atoms";
 import { buildTrack } from "@/test/builders/catalog";
 import { createFakeAdapters } from "@/test/create-fake-adapters";
 import { createGuideHarness } from "@/test/guide/guide-harness";
 import { startPlayerHarness } from "@/test/guide/player-harness";
+import { createWalkHarness, INSIDE_POSITION } from "@/test/guide/walk-harness";
 import { renderApp } from "@/test/render-app";
 
 const CUES = [
@@ -41,9 +43,11 @@ describe("controls", () => {
   it("lets a screen reader move the seek bar", async () => {
     await renderPlayer();
 
-    await fireEvent(screen.getByRole("slider"), "accessibilityAction", { nativeEvent: { actionName: "increment" } });
+    await fireEvent(screen.getByRole("adjustable"), "accessibilityAction", {
+      nativeEvent: { actionName: "increment" },
+    });
 
-    expect(screen.getByRole("slider")).toHaveAccessibilityValue({ text: "0:15 of 1:00" });
+    expect(screen.getByRole("adjustable")).toHaveAccessibilityValue({ text: "0:15 of 1:00" });
   });
 
   it.each([0.75, 2])("changes the speed to %d", async (speed) => {
@@ -194,5 +198,33 @@ describe("states", () => {
     await user.press(screen.getByRole("button", { name: "Play Spot 1" }));
 
     expect(getPlayedTitles()).toEqual(["Spot 1", "Spot 1"]);
+  });
+});
+
+describe("during a visit", () => {
+  it("offers no map without location permission", async () => {
+    const adapters = createFakeAdapters();
+    adapters.location.setPermissions({ foreground: "denied" });
+
+    await renderPlayer({}, adapters);
+
+    expect(screen.queryByRole("button", { name: "Show on the map" })).not.toBeOnTheScreen();
+  });
+
+  it("omits the catalog order on a route", async () => {
+    const { store } = await renderPlayer();
+
+    await act(() => store.set(resumableVisitAtom, { areaId: "le-rocher", routeId: "route-1" }));
+
+    expect(screen.queryByText("Le Rocher · 1 of 1")).not.toBeOnTheScreen();
+  });
+
+  it("says between tracks that auto-play continues", async () => {
+    const walk = await createWalkHarness();
+    await walk.sendFix(INSIDE_POSITION);
+
+    await renderApp(walk, "/player");
+
+    expect(screen.getByRole("heading", { name: "Between stories" })).toBeOnTheScreen();
   });
 });

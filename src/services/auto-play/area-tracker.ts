@@ -87,7 +87,7 @@ export function createAreaTracker(
 
       const result = evaluateSpotTriggers(visits.getVisit(area.id), proximity, getTriggerConditions());
       visits.saveVisit(area.id, result.visit);
-      if (result.shouldPlayLockedCue) audio.playCue("locked");
+      if (result.shouldPlayLockedCue) audio.playCue("unavailable");
       for (const spot of result.triggeredSpots) enqueueSpot(spot.id);
     },
     getStatus: (disabledReason) =>

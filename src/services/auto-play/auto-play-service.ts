@@ -21,6 +21,8 @@ export interface AutoPlayService {
   openArea: (area: Area, routeId: string | null) => Unsubscribe;
   /** Stores the setting. Turning it on also undoes a Stop and, from an area's guide, ends a drive. */
   setAutoPlay: (isEnabled: boolean) => Promise<void>;
+  /** Stops auto-play and its location updates. The setting and the played spots stay. */
+  stopVisit: () => void;
 }
 
 interface Dependencies extends WalkGuideDependencies {
@@ -69,6 +71,9 @@ export async function createAutoPlayService(
     if (!store.get(settingsAtom).autoPlay) walkGuide.stopGuide();
     updateStatus();
   });
+  store.sub(visitsAtom, () => {
+    if (visibleTracker && !isStopped) walkGuide.recordManualVisit(visibleTracker);
+  });
   for (const statusInput of [guideModeAtom, locationIssueAtom, playbackStatusAtom, visitsAtom]) {
     store.sub(statusInput, updateStatus);
   }
@@ -79,6 +84,7 @@ export async function createAutoPlayService(
       visibleTracker = tracker;
       isStopped = false;
       if (area.id === walkGuide.getRunningAreaId()) walkGuide.startGuide(tracker);
+      else walkGuide.recordManualVisit(tracker);
       updateStatus();
 
       const stopWatch = location.watchFixes();
@@ -94,5 +100,6 @@ export async function createAutoPlayService(
       isStopped = false;
       await settings.updateSettings({ autoPlay: isEnabled });
     },
+    stopVisit: walkGuide.stopGuide,
   };
 }

@@ -96,7 +96,7 @@ export async function createVisitService(
     if (spot) saveSpotState(areaId, spot.id, "played");
   }
 
-  function handlePlaybackEvent(event: PlaybackEvent): void {
+  function recordSpotState(event: PlaybackEvent): void {
     const { areaId, subject, track } = event.item;
     const state = getSpotState(event);
     if (areaId === null || state === null) return;
@@ -106,10 +106,19 @@ export async function createVisitService(
     saveSpotState(areaId, subject.spotId, state);
   }
 
+  function recordActiveSpot(event: PlaybackEvent): void {
+    const { areaId, subject } = event.item;
+    if (areaId === null || subject.kind !== "spot") return;
+    const visit = getVisit(areaId);
+    if (event.type === "started") saveVisit(areaId, { ...visit, activeSpotId: subject.spotId });
+    else if (visit.activeSpotId === subject.spotId) saveVisit(areaId, { ...visit, activeSpotId: null });
+  }
+
   store.set(visitsAtom, (await repository.readDocument()) ?? {});
   removeEndedVisits();
   appState.subscribe(removeEndedVisits);
-  playback.subscribe(handlePlaybackEvent);
+  playback.subscribe(recordSpotState);
+  playback.subscribe(recordActiveSpot);
 
   return {
     getVisit,

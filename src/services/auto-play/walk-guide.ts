@@ -17,6 +17,8 @@ interface WalkGuide {
   /** For the running area, only replaces its content and its route. */
   startGuide: (tracker: AreaTracker) => void;
   stopGuide: () => void;
+  /** Makes the tracker's visit resumable while auto-play does not run, as when location is refused. */
+  recordManualVisit: (tracker: AreaTracker) => void;
 }
 
 /** Runs auto-play for one area, with or without a screen, until its visit ends. */
@@ -32,8 +34,7 @@ export async function createWalkGuide(
   /** The area that the running one replaced, such as the old town around a museum. */
   let suspendedTracker: AreaTracker | null = null;
 
-  function setRunningTracker(tracker: AreaTracker | null): void {
-    runningTracker = tracker;
+  function saveResumableVisit(tracker: AreaTracker | null): void {
     const resumableVisit = tracker && {
       areaId: tracker.area.id,
       areaName: tracker.area.name,
@@ -42,6 +43,11 @@ export async function createWalkGuide(
     };
     store.set(resumableVisitAtom, resumableVisit);
     repository.writeDocument(resumableVisit).catch(reportError);
+  }
+
+  function setRunningTracker(tracker: AreaTracker | null): void {
+    runningTracker = tracker;
+    saveResumableVisit(tracker);
   }
 
   function stopGuide(): void {
@@ -111,5 +117,9 @@ export async function createWalkGuide(
       handleFix();
     },
     stopGuide,
+    recordManualVisit(tracker) {
+      const isUserPresent = store.get(visitsAtom)[tracker.area.id]?.outsideSinceMs === null && !tracker.isUserOutside();
+      if (!runningTracker && isUserPresent) saveResumableVisit(tracker);
+    },
   };
 }

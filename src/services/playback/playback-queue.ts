@@ -86,13 +86,16 @@ export function createPlaybackQueue(context: ServiceContext, loader: TrackLoader
   }
 
   function handleFinish(): void {
+    const item = store.get(currentTrackAtom);
     markStarted();
     advanceQueue("finished");
+    if (item?.isPlaylistPartial && !isBusy()) adapters.audio.playCue("unavailable");
   }
 
   /** A failed track stays on screen for Retry when nothing follows, or when the rest of a playlist would fail too. */
   function handleFailure(failure: PlaybackFailure): void {
-    const isPlaylistOffline = failure === "offline" && store.get(currentTrackAtom)?.trigger === "playlist";
+    const trigger = store.get(currentTrackAtom)?.trigger;
+    const isPlaylistOffline = failure === "offline" && trigger === "playlist";
     const isPaused = store.get(playbackStatusAtom) === "paused";
     endTrack("failed");
     if (store.get(queueAtom).length > 0 && !isPlaylistOffline && !isPaused) {
@@ -101,6 +104,8 @@ export function createPlaybackQueue(context: ServiceContext, loader: TrackLoader
     }
     store.set(playbackFailureAtom, failure);
     store.set(playbackStatusAtom, "failed");
+    // These tracks start with the phone in a pocket, where the failure is not visible.
+    if (!isPaused && (trigger === "proximity" || trigger === "playlist")) adapters.audio.playCue("unavailable");
   }
 
   function emitRemovals(items: QueueItem[], outcome: TrackOutcome): void {

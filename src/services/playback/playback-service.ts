@@ -95,13 +95,17 @@ export async function createPlaybackService(
       return access;
     },
     playInOrder(playables) {
-      const [firstTrack, ...laterTracks] = playables.filter(
-        (playable) => loader.getTrackAccess(playable) === "granted",
-      );
-      if (!firstTrack) return playables[0] ? loader.getTrackAccess(playables[0]) : "granted";
+      const accessibleTracks = playables.filter((playable) => loader.getTrackAccess(playable) === "granted");
+      const isPlaylistPartial = accessibleTracks.length < playables.length;
+      const [firstItem, ...laterItems] = accessibleTracks.map((playable): QueueItem => ({
+        ...playable,
+        trigger: "playlist",
+        isPlaylistPartial,
+      }));
+      if (!firstItem) return playables[0] ? loader.getTrackAccess(playables[0]) : "granted";
       queue.removeItems(() => true, "dropped");
-      playManually({ ...firstTrack, trigger: "playlist" }, 0);
-      for (const playable of laterTracks) queue.enqueueItem({ ...playable, trigger: "playlist" });
+      playManually(firstItem, 0);
+      for (const item of laterItems) queue.enqueueItem(item);
       return "granted";
     },
     enqueueItem: queue.enqueueItem,

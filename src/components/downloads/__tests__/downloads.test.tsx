@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { entitlementAtom } from "@/atoms/entitlement-atom";
 import { buildArea } from "@/test/builders/catalog";
 import { buildEntitlement } from "@/test/builders/membership";
@@ -121,4 +121,14 @@ describe("Me", () => {
 
     expect(hasFile(FILES["/media/track-1.m4a"])).toBe(isFileKept);
   });
+});
+
+it("downloads the newly unlocked tracks from the Guide Map with one tap", async () => {
+  const { adapters, services } = await createInstalledDownload();
+  services.store.set(entitlementAtom, buildEntitlement(adapters.clock.getNowMs()));
+  const user = await renderApp(services, "/areas/le-rocher/map");
+
+  await user.press(await screen.findByRole("button", { name: "Download" }));
+
+  await waitFor(() => expect(services.downloads.findDownload("le-rocher").isFreePartOnly).toBe(false));
 });

@@ -1,5 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 import { DeviceEventEmitter } from "react-native";
+import { createFakeAdapters } from "@/test/create-fake-adapters";
 import { startPlayerHarness } from "@/test/guide/player-harness";
 import { renderApp } from "@/test/render-app";
 
@@ -12,6 +13,15 @@ it("shows the time left and the area", async () => {
   await act(() => harness.advanceSeconds(12));
 
   expect(screen.getByText("0:48 left · Le Rocher")).toBeOnTheScreen();
+});
+
+it("names the connection as the cause of an offline failure", async () => {
+  const adapters = createFakeAdapters();
+  adapters.network.setCondition("offline");
+
+  await renderApp(await startPlayerHarness({}, adapters));
+
+  expect(screen.getByTestId("mini-player")).toHaveTextContent(/Needs connection/);
 });
 
 it("opens the Player", async () => {

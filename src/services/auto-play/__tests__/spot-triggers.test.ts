@@ -166,7 +166,7 @@ describe("a locked spot", () => {
 
     await walk.walkToSpots(1, 1, 2, 3);
 
-    expect(walk.adapters.audio.playedCues).toEqual(["locked"]);
+    expect(walk.adapters.audio.playedCues).toEqual(["unavailable"]);
   });
 
   it("plays once it is unlocked", async () => {
