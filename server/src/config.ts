@@ -6,7 +6,10 @@ const DEVELOPMENT_DATABASE_URL = "mysql://root@127.0.0.1:3306/waytale";
 const DEFAULT_DATA_DIRECTORY = path.join(import.meta.dirname, "..", "data");
 const MIN_SECRET_LENGTH = 32;
 
-const databaseUrlSchema = z.url({ protocol: /^mysql$/, error: "must be mysql://USER:PASSWORD@HOST:PORT/DATABASE" });
+const databaseUrlSchema = z
+  .url({ protocol: /^mysql$/, error: "must be mysql://USER:PASSWORD@HOST:PORT/DATABASE", abort: true })
+  .refine((url) => new URL(url).pathname.length > 1, "must end with /DATABASE");
+
 export const secretSchema = z
   .string(`must be set to at least ${MIN_SECRET_LENGTH} random characters`)
   .min(MIN_SECRET_LENGTH);
@@ -39,7 +42,7 @@ const serverConfigSchema = storageConfigSchema.extend({
   LOG_LEVEL: z.enum(["silent", "error", "warn", "info", "debug"]).default("info"),
   JWT_SECRET: secretSchema,
   MEDIA_URL_SECRET: secretSchema,
-  /** X-Forwarded-For is believed only when it comes from one of these addresses. */
+  /** X-Forwarded-For is trusted only when it comes from one of these addresses. */
   TRUSTED_PROXIES: createListSchema(proxyAddressSchema),
   /** The phone app sends no Origin and needs none. `*` allows every origin. */
   CORS_ORIGINS: createListSchema(z.string().regex(/^(\*|https?:\/\/[^/]+)$/, "must be * or an origin without a path")),

@@ -1,7 +1,7 @@
 import { afterAll, describe, expect, it } from "vitest";
-import { setClock } from "../support/test-clock.ts";
 import { buildArea, buildSpot, publishRecords } from "../support/record-builders.ts";
 import { createTestApp } from "../support/test-app.ts";
+import { setClock } from "../support/test-clock.ts";
 import { createTestUser } from "../support/test-users.ts";
 
 const testApp = await createTestApp();
@@ -85,6 +85,7 @@ describe("paid media", () => {
   it.each([
     ["no signature", (url) => url.replace(/\?.*/, "")],
     ["a truncated signature", (url) => url.slice(0, -2)],
+    ["text after its signature", (url) => `${url}zz`],
     ["a later expiry", (url) => url.replace("expires=", "expires=9")],
   ])("refuses a URL with %s", async (_, alterUrl) => {
     const { mediaUrl } = await getMemberPlayback("palace");

@@ -119,12 +119,12 @@ describe("GET /areas/:id/package", () => {
     expect(etag).toMatch(/^"[0-9a-f]{32}"$/);
   });
 
-  it("serves a range when If-Range matches", async () => {
+  it.each(["if-range", "if-match"])("serves a range when %s has the current ETag", async (headerName) => {
     const { etag } = await getJson("/areas/old-town/package/manifest");
 
     const response = await app.inject({
       url: "/areas/old-town/package",
-      headers: { range: "bytes=5-8", "if-range": etag },
+      headers: { range: "bytes=5-8", [headerName]: etag },
     });
 
     expect([response.statusCode, response.body]).toEqual([206, "json"]);

@@ -1,3 +1,4 @@
+import type { IncomingHttpHeaders } from "node:http";
 import type { App, AppDependencies } from "../../app-types.ts";
 import { createFileResponses } from "../../schemas/file-responses.ts";
 import { idParamsSchema, languageQuerySchema } from "../../schemas/query-parameters.ts";
@@ -7,6 +8,14 @@ import { packageAccessSchema, packageManifestSchema } from "./schemas.ts";
 import { getPackage } from "./service.ts";
 
 const packageQuerySchema = languageQuerySchema.extend({ access: packageAccessSchema.default("free") });
+
+/** `sendFile` compares conditions only with its own weak ETag, so those on `etag` are evaluated and removed first. */
+function resolveEtagConditions(headers: IncomingHttpHeaders, etag: string): void {
+  const isRangeStale = headers["if-range"] !== undefined && headers["if-range"] !== etag;
+  if (isRangeStale) delete headers.range;
+  delete headers["if-range"];
+  if (headers["if-match"] === etag) delete headers["if-match"];
+}
 
 export function registerPackageRoutes(app: App, { config, database }: AppDependencies, catalog: CatalogCache): void {
   app.get(
@@ -45,10 +54,7 @@ export function registerPackageRoutes(app: App, { config, database }: AppDepende
       const snapshot = await catalog.getSnapshot();
       const { fileName, manifest } = await getPackage(database, snapshot, userId, { ...query, areaId: params.id });
 
-      // `sendFile` can compare If-Range only with its own weak ETag, so the condition is resolved here.
-      const isRangeStale = headers["if-range"] !== undefined && headers["if-range"] !== manifest.etag;
-      if (isRangeStale) delete headers.range;
-      delete headers["if-range"];
+      resolveEtagConditions(headers, manifest.etag);
 
       const directory = getPackageDirectory(config.DATA_DIRECTORY, manifest.areaId);
       return reply

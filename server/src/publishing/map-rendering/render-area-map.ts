@@ -3,7 +3,13 @@ import path from "node:path";
 import { bbox } from "@turf/bbox";
 import type { Polygon } from "geojson";
 import { CatalogFileError } from "../catalog-import/input/catalog-file-error.ts";
-import { findFile, listDirectory, listSubdirectory } from "../catalog-import/input/directory.ts";
+import {
+  findFile,
+  findRequiredFile,
+  GEOJSON_EXTENSIONS,
+  listDirectory,
+  listSubdirectory,
+} from "../catalog-import/input/directory.ts";
 import { readBoundaryFile, readLineFile } from "../catalog-import/input/geojson-file.ts";
 import { readMapFeatureFile } from "./map-features.ts";
 import { renderMapImage } from "./render-map-image.ts";
@@ -13,13 +19,11 @@ const MAX_BOUNDARY_SPAN_DEG = 2;
 const MAX_MERCATOR_LAT = 85;
 
 function findGeoJsonFile(directory: string, stem: string): string | undefined {
-  return findFile(listDirectory(directory), stem, [".geojson"]);
+  return findFile(listDirectory(directory), stem, GEOJSON_EXTENSIONS);
 }
 
 function requireGeoJsonFile(directory: string, stem: string): string {
-  const filePath = findGeoJsonFile(directory, stem);
-  if (filePath === undefined) throw new CatalogFileError(path.join(directory, `${stem}.geojson`), "no such file");
-  return filePath;
+  return findRequiredFile(listDirectory(directory), path.join(directory, `${stem}.geojson`), GEOJSON_EXTENSIONS);
 }
 
 async function readDrawableBoundary(filePath: string): Promise<Polygon> {
