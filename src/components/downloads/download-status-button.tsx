@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { Download } from "@/atoms/download-atoms";
 import { SPACING } from "@/constants/layout";
 import { useChangeAnnouncement } from "@/hooks/app/useChangeAnnouncement";
@@ -10,6 +10,9 @@ import type { Messages } from "@/i18n/translation";
 import { Button } from "../form/button";
 import type { IconName } from "../layout/icon";
 import { ProgressBar } from "../layout/progress-bar";
+
+/** In a narrower window, the icon would push the neighboring button onto a second line. */
+const MIN_WINDOW_WIDTH_FOR_ICON = 360;
 
 interface Props {
   download: Download;
@@ -44,6 +47,7 @@ function getAppearance(download: Download): Appearance {
 
 export function DownloadStatusButton({ download, onPress }: Props): ReactNode {
   const { t } = useTranslation();
+  const { width } = useWindowDimensions();
   const { status } = useDownloadText(download);
   const fraction = useBytesDone(download.areaId) / download.bytesTotal;
   const { icon, labelKey } = getAppearance(download);
@@ -56,7 +60,7 @@ export function DownloadStatusButton({ download, onPress }: Props): ReactNode {
     <>
       <Button
         variant={needsAttention ? "accent" : "tonal"}
-        icon={icon}
+        icon={width >= MIN_WINDOW_WIDTH_FOR_ICON ? icon : undefined}
         label={
           labelKey ? t(`downloads.button.${labelKey}`) : t("downloads.percent", { percent: Math.floor(fraction * 100) })
         }
@@ -80,6 +84,6 @@ export function DownloadStatusButton({ download, onPress }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, paddingHorizontal: SPACING.md },
+  button: { flexGrow: 1, paddingHorizontal: 10 },
   progress: { position: "absolute", left: SPACING.md, right: SPACING.md, bottom: 6, pointerEvents: "none" },
 });

@@ -68,7 +68,7 @@ it("uses no technical term in English", () => {
 });
 
 it("uses no synonym of a glossary term in Chinese", () => {
-  expect(findKeysByText(zh, /洗手间|文字稿|文稿|导览地图|自动讲解|轻点|您/)).toEqual([]);
+  expect(findKeysByText(zh, /洗手间|文字稿|文稿|导览地图|自动讲解|轻点|部手机|您/)).toEqual([]);
 });
 
 it("uses typographic quotes and ellipses in English", () => {

@@ -10,7 +10,7 @@ export const tripEditor: Translation<"tripEditor"> = {
   deleteTitle: "删除这个行程？",
   deleteMessage: "“{{name}}”及其所有地点都会被删除，且无法恢复。",
   deleted: "行程已删除。",
-  deletedElsewhere: "另一部手机删除了这个行程。保存修改即可恢复。",
+  deletedElsewhere: "另一台手机删除了这个行程。保存修改即可恢复。",
   addDay: "添加一天",
   driving: "车程 {{duration}}",
   map: "地图",
@@ -68,6 +68,6 @@ export const tripEditor: Translation<"tripEditor"> = {
     moved: "已将{{name}}移到第 {{number}} 天。",
     duplicated: "已复制{{name}}。",
     deleted: "已删除{{name}}。",
-    deletedElsewhere: "另一部手机删除了这个地点。保存修改即可恢复。",
+    deletedElsewhere: "另一台手机删除了这个地点。保存修改即可恢复。",
   },
 };

@@ -17,7 +17,7 @@ export const trips: Translation<"trips"> = {
     single: "{{date, datetime(year: numeric; month: long; day: numeric; timeZone: UTC)}}",
     range:
       "{{start, datetime(year: numeric; month: long; day: numeric; timeZone: UTC)}}至{{end, datetime(month: long; day: numeric; timeZone: UTC)}}",
-    day: "{{date, datetime(weekday: long; month: long; day: numeric; timeZone: UTC)}}",
+    day: "{{date, datetime(weekday: short; month: long; day: numeric; timeZone: UTC)}}",
     chip: "{{date, datetime(month: long; day: numeric; timeZone: UTC)}}",
     field: "{{date, datetime(weekday: short; year: numeric; month: long; day: numeric; timeZone: UTC)}}",
   },
