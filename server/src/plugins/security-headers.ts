@@ -1,16 +1,18 @@
 import cors from "@fastify/cors";
-import helmet from "@fastify/helmet";
+import createHelmetMiddleware from "helmet";
 import type { App } from "../app-types.ts";
 import type { ServerConfig } from "../config.ts";
 
 const PREFLIGHT_MAX_AGE_SEC = 7200;
 
 export async function registerSecurityHeaders(app: App, config: ServerConfig): Promise<void> {
-  await app.register(helmet, {
+  // @fastify/helmet would build this middleware again for each request.
+  const setSecurityHeaders = createHelmetMiddleware({
     contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: ["'none'"] } },
     // Media files are loaded by pages of other origins, such as the browser preview.
     crossOriginResourcePolicy: { policy: "cross-origin" },
   });
+  app.addHook("onRequest", (request, reply, done) => setSecurityHeaders(request.raw, reply.raw, () => done()));
 
   if (config.CORS_ORIGINS.length === 0) return;
   await app.register(cors, {

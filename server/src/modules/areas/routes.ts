@@ -21,7 +21,7 @@ export function registerAreaRoutes(app: App, database: Database, catalog: Catalo
         response: { 200: areaPageSchema },
       },
     },
-    async ({ query }) => listAreas(await catalog.getSnapshot(), query),
+    async ({ query }, reply) => sendSerializedJson(reply, listAreas(await catalog.getSnapshot(), query)),
   );
 
   app.get(

@@ -122,5 +122,4 @@ export const pathNetworkSchema = z
 
 export type AreaSummary = z.infer<typeof areaSummarySchema>;
 export type Area = z.infer<typeof areaSchema>;
-export type AreaPage = z.infer<typeof areaPageSchema>;
 export type AreaQuery = z.infer<typeof areaQuerySchema>;

@@ -6,9 +6,10 @@ import { getQueryPosition } from "../../schemas/query-parameters.ts";
 import type { CatalogSnapshot } from "../catalog/catalog-snapshot.ts";
 import type { AreaListing } from "../catalog/listings.ts";
 import { getPage } from "../catalog/pagination.ts";
+import { serializeAreaPage } from "./page-serializer.ts";
 import { findAreaDocument } from "./repository.ts";
 import { resolveAreaLanguage, toAreaSummary } from "./responses.ts";
-import type { AreaPage, AreaQuery, AreaSummary } from "./schemas.ts";
+import type { AreaQuery, AreaSummary } from "./schemas.ts";
 
 /** An area this close to a road counts as scenery along it. */
 const SCENERY_MARGIN_M = 1500;
@@ -26,9 +27,10 @@ function findAreas(snapshot: CatalogSnapshot, query: AreaQuery, maxCount: number
   return snapshot.areas.values().filter(isMatch).take(maxCount).toArray();
 }
 
-export function listAreas(snapshot: CatalogSnapshot, query: AreaQuery): AreaPage {
+/** Returns an AreaPage as JSON. */
+export function listAreas(snapshot: CatalogSnapshot, query: AreaQuery): Buffer {
   const { items, nextCursor } = getPage(query, (maxCount) => findAreas(snapshot, query, maxCount));
-  return { areas: items.map((area) => toAreaSummary(area, query.language)), nextCursor };
+  return serializeAreaPage(items, nextCursor, query.language);
 }
 
 /** In the order in which `path` passes them. */
