@@ -1,19 +1,27 @@
+import fastifyStatic from "@fastify/static";
 import Fastify from "fastify";
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from "fastify-type-provider-zod";
 import type { App, AppDependencies } from "./app-types.ts";
 import { scheduleAccountMaintenance } from "./modules/account/maintenance.ts";
 import { registerAccountRoutes } from "./modules/account/routes.ts";
+import { registerAreaRoutes } from "./modules/areas/routes.ts";
 import { registerAuthRoutes } from "./modules/auth/routes.ts";
 import { createCatalogCache } from "./modules/catalog/catalog-cache.ts";
-import { registerCatalogRoutes } from "./modules/catalog/routes.ts";
+import { registerCityRoutes } from "./modules/cities/routes.ts";
+import { registerDriveStoryRoutes } from "./modules/drive-stories/routes.ts";
 import { registerEntitlementRoutes } from "./modules/entitlements/routes.ts";
 import { registerHealthRoutes } from "./modules/health/routes.ts";
 import { registerHistoryRoutes } from "./modules/history/routes.ts";
+import { registerMediaRoutes } from "./modules/media/routes.ts";
+import { registerNearbyRoutes } from "./modules/nearby/routes.ts";
+import { registerPackageRoutes } from "./modules/packages/routes.ts";
 import { registerPlanRoutes } from "./modules/plans/routes.ts";
 import { registerPurchaseRoutes } from "./modules/purchases/routes.ts";
 import { registerRoutingRoutes } from "./modules/routing/routes.ts";
-import { createValhallaEngine } from "./modules/routing/valhalla-engine.ts";
+import { registerSearchRoutes } from "./modules/search/routes.ts";
+import { registerTrackRoutes } from "./modules/tracks/routes.ts";
 import { registerTripRoutes } from "./modules/trips/routes.ts";
+import { registerVideoRoutes } from "./modules/videos/routes.ts";
 import { registerAuthentication } from "./plugins/authentication.ts";
 import { registerErrorHandlers, sendErrorResponse } from "./plugins/errors.ts";
 import { createLoggingOptions } from "./plugins/logging.ts";
@@ -22,7 +30,7 @@ import { registerRequestLimits, REQUEST_LIMIT_OPTIONS } from "./plugins/request-
 import { registerSecurityHeaders } from "./plugins/security-headers.ts";
 
 export async function buildApp(dependencies: AppDependencies): Promise<App> {
-  const { config, database } = dependencies;
+  const { config } = dependencies;
   const app = Fastify({
     ...createLoggingOptions(dependencies),
     ...REQUEST_LIMIT_OPTIONS,
@@ -38,21 +46,29 @@ export async function buildApp(dependencies: AppDependencies): Promise<App> {
   await registerRequestLimits(app, config);
   await registerOpenApi(app);
   await registerAuthentication(app, dependencies);
+  await app.register(fastifyStatic, { serve: false });
 
-  registerHealthRoutes(app, database);
+  registerHealthRoutes(app, dependencies);
 
   const catalog = createCatalogCache(app, dependencies);
-  await registerCatalogRoutes(app, dependencies, catalog);
-  const routingEngine = dependencies.routingEngine ?? createValhallaEngine(database, config.DATA_DIRECTORY);
-  registerRoutingRoutes(app, routingEngine, catalog);
+  registerAreaRoutes(app, dependencies, catalog);
+  registerPackageRoutes(app, dependencies, catalog);
+  registerSearchRoutes(app, catalog);
+  registerCityRoutes(app, catalog);
+  registerDriveStoryRoutes(app, catalog);
+  registerNearbyRoutes(app, dependencies);
+  registerTrackRoutes(app, dependencies);
+  registerVideoRoutes(app, dependencies);
+  registerMediaRoutes(app, dependencies);
+  registerRoutingRoutes(app, dependencies, catalog);
 
   registerAuthRoutes(app, dependencies);
   registerAccountRoutes(app, dependencies);
   registerPlanRoutes(app, dependencies);
-  registerEntitlementRoutes(app, database);
+  registerEntitlementRoutes(app, dependencies);
   registerPurchaseRoutes(app, dependencies);
-  registerTripRoutes(app, database);
-  registerHistoryRoutes(app, database);
+  registerTripRoutes(app, dependencies);
+  registerHistoryRoutes(app, dependencies);
   scheduleAccountMaintenance(app, dependencies);
 
   return app;

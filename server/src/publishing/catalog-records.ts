@@ -12,6 +12,7 @@ import type {
 } from "../modules/areas/schemas.ts";
 import type { storyCategorySchema } from "../modules/drive-stories/schemas.ts";
 import type { PlaceKind } from "../modules/nearby/schemas.ts";
+import type { planKindSchema } from "../modules/plans/schemas.ts";
 import type { Position } from "../schemas/position.ts";
 
 export interface ImageRecord {
@@ -137,7 +138,7 @@ export interface PlaceRecord extends Position {
 
 export interface PlanRecord {
   id: string;
-  kind: "area" | "member";
+  kind: z.infer<typeof planKindSchema>;
   name: LocalizedText;
   description: LocalizedText;
   /** Null for an area unlock. */

@@ -74,6 +74,14 @@ describe("playback access", () => {
     expect((await app.inject(mediaUrl)).statusCode).toBe(200);
   });
 
+  it.each(OLD_TOWN_URLS)("forbids caching the signed URL of %s", async (url) => {
+    const { headers } = await createTestUser(app, database, { durationDays: 7 });
+
+    const response = await app.inject({ url, headers });
+
+    expect(response.headers["cache-control"]).toBe("private, no-store");
+  });
+
   it.each(OLD_TOWN_URLS)("allows %s with the area's unlock", async (url) => {
     const { headers } = await createTestUser(app, database, { areaId: "old-town" });
 

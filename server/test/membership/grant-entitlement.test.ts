@@ -48,7 +48,7 @@ it("finds an Apple account by its address", async () => {
 it.each([
   [["--plan-id", "gold"], 'The plan id must be one of [pass-7-day, area-unlock], received "gold".\n'],
   [["--plan-id", "area-unlock"], 'Plan "area-unlock" requires an area id.\n'],
-  [["--plan-id", "area-unlock", "--area-id", "atlantis"], 'No area has the id "atlantis".\n'],
+  [["--plan-id", "area-unlock", "--area-id", "atlantis"], 'No area has id "atlantis".\n'],
   [["--plan-id", "pass-7-day", "--area-id", "park"], 'Plan "pass-7-day" covers every area and takes no area id.\n'],
 ])("refuses %j and creates no account", async (args, expectedMessage) => {
   const email = generateEmail();

@@ -14,3 +14,9 @@ export async function findAreaDocument(
     .executeTakeFirst();
   return row?.body;
 }
+
+export async function isAreaPublished(database: Database, areaId: string): Promise<boolean> {
+  const area = await database.selectFrom("areas").select("id").where("id", "=", areaId).executeTakeFirst();
+  // MySQL ignores trailing spaces when it compares, but the access check does not.
+  return area?.id === areaId;
+}

@@ -1,16 +1,16 @@
 import type { FastifyReply } from "fastify";
-import type { App } from "../../app-types.ts";
-import type { Database } from "../../database/connection.ts";
+import type { App, AppDependencies } from "../../app-types.ts";
 import { idParamsSchema, languageQuerySchema } from "../../schemas/query-parameters.ts";
 import type { CatalogCache } from "../catalog/catalog-cache.ts";
 import { areaPageSchema, areaQuerySchema, areaSchema } from "./schemas.ts";
 import { getAreaDocument, listAreas } from "./service.ts";
 
+/** A route's typed `reply` accepts only the object of its response schema. */
 function sendSerializedJson(reply: FastifyReply, json: Buffer): FastifyReply {
   return reply.type("application/json; charset=utf-8").send(json);
 }
 
-export function registerAreaRoutes(app: App, database: Database, catalog: CatalogCache): void {
+export function registerAreaRoutes(app: App, { database }: AppDependencies, catalog: CatalogCache): void {
   app.get(
     "/areas",
     {

@@ -14,6 +14,10 @@ import type { AreaQuery, AreaSummary } from "./schemas.ts";
 /** An area this close to a road counts as scenery along it. */
 const SCENERY_MARGIN_M = 1500;
 
+export function createAreaNotFoundError(areaId: string): ApiError {
+  return new ApiError("not_found", `No area has id "${areaId}"`);
+}
+
 function findAreas(snapshot: CatalogSnapshot, query: AreaQuery, maxCount: number): AreaListing[] {
   const position = getQueryPosition(query);
   const isMatch = (area: AreaListing): boolean => query.type === undefined || area.type === query.type;
@@ -45,6 +49,6 @@ export async function getAreaDocument(
 ): Promise<Buffer> {
   const area = snapshot.areasById.get(areaId);
   const document = area && (await findAreaDocument(database, areaId, resolveAreaLanguage(area, language)));
-  if (!document) throw new ApiError("not_found", `No area has id "${areaId}"`);
+  if (!document) throw createAreaNotFoundError(areaId);
   return document;
 }

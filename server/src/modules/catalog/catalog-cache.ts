@@ -27,6 +27,11 @@ export function createCatalogCache(app: App, { config, database }: AppDependenci
     return pendingRefresh;
   }
 
+  // Builds the indexes ahead of the first request.
+  app.addHook("onListen", async () => {
+    await refreshSnapshot();
+  });
+
   if (isPolling) {
     const timer = setInterval(() => {
       refreshSnapshot().catch((error: unknown) => app.log.error({ err: error }, "Catalog refresh failed"));

@@ -1,4 +1,4 @@
-// A column named `...Json` is JSON text, because MySQL and MariaDB return their JSON types differently.
+// A column named `...Json` is text, because MySQL's JSON type would reorder the keys.
 import type { GeneratedAlways } from "kysely";
 import type { Bounds } from "../../geo/bounds.ts";
 import type { FacilityRecord, PlanRecord } from "../../publishing/catalog-records.ts";

@@ -2,9 +2,9 @@ import { ApiError } from "../../api-error.ts";
 import type { App } from "../../app-types.ts";
 import { idParamsSchema, languageQuerySchema } from "../../schemas/query-parameters.ts";
 import type { CatalogCache } from "../catalog/catalog-cache.ts";
-import { createPageQuerySchema, getPage } from "../catalog/pagination.ts";
+import { getPage } from "../catalog/pagination.ts";
 import { toCity, toCitySummary } from "./responses.ts";
-import { cityPageSchema, citySchema } from "./schemas.ts";
+import { cityPageSchema, cityQuerySchema, citySchema } from "./schemas.ts";
 
 export function registerCityRoutes(app: App, catalog: CatalogCache): void {
   app.get(
@@ -13,7 +13,7 @@ export function registerCityRoutes(app: App, catalog: CatalogCache): void {
       config: { authentication: "public" },
       schema: {
         summary: "List cities, most popular first",
-        querystring: languageQuerySchema.extend(createPageQuerySchema({ defaultLimit: 20, maxLimit: 100 }).shape),
+        querystring: cityQuerySchema,
         response: { 200: cityPageSchema },
       },
     },

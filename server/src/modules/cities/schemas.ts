@@ -1,6 +1,8 @@
 import { z } from "zod";
 import { positionSchema } from "../../schemas/position.ts";
+import { languageQuerySchema } from "../../schemas/query-parameters.ts";
 import { areaSummarySchema } from "../areas/schemas.ts";
+import { createPageQuerySchema } from "../catalog/pagination.ts";
 import { audioTrackSchema } from "../tracks/schemas.ts";
 import { videoSchema } from "../videos/schemas.ts";
 
@@ -34,6 +36,11 @@ export const citySchema = citySummarySchema
 export const cityPageSchema = z
   .object({ cities: z.array(citySummarySchema), nextCursor: z.string().nullable() })
   .meta({ id: "CityPage" });
+
+export const cityQuerySchema = z.object({
+  ...languageQuerySchema.shape,
+  ...createPageQuerySchema({ defaultLimit: 20, maxLimit: 100 }).shape,
+});
 
 export type CitySummary = z.infer<typeof citySummarySchema>;
 export type City = z.infer<typeof citySchema>;

@@ -2,27 +2,11 @@ import { getQueryPosition } from "../../schemas/query-parameters.ts";
 import type { CatalogSnapshot } from "../catalog/catalog-snapshot.ts";
 import type { DriveStoryListing } from "../catalog/listings.ts";
 import { getPage } from "../catalog/pagination.ts";
-import { getImageUrls } from "../media/responses.ts";
-import { toAudioTrack } from "../tracks/responses.ts";
-import type { DriveStory, DriveStoryPage, DriveStoryQuery } from "./schemas.ts";
+import { toDriveStory } from "./responses.ts";
+import type { DriveStoryPage, DriveStoryQuery } from "./schemas.ts";
 
 /** A client simplifies a long route to fit it in a URL, which moves the line by up to this distance. */
 const ROUTE_SIMPLIFICATION_MARGIN_M = 500;
-
-function toDriveStory(story: DriveStoryListing, language: string): DriveStory {
-  const track = toAudioTrack(story.track, language);
-  return {
-    id: story.id,
-    category: story.category,
-    title: track.title,
-    audioId: track.id,
-    track,
-    anchor: story.anchor,
-    radiusM: story.radiusM,
-    regionCode: story.regionCode,
-    ...getImageUrls(story.image),
-  };
-}
 
 function findDriveStories(snapshot: CatalogSnapshot, query: DriveStoryQuery, maxCount: number): DriveStoryListing[] {
   const { driveStories, driveStoriesByRegion, driveStoryPositionIndex: positionIndex } = snapshot;

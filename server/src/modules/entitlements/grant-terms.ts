@@ -1,7 +1,8 @@
 import { ApiError } from "../../api-error.ts";
 import type { Database } from "../../database/connection.ts";
+import { isAreaPublished } from "../areas/repository.ts";
+import { createAreaNotFoundError } from "../areas/service.ts";
 import { listPlanTerms } from "../plans/repository.ts";
-import { isAreaPublished } from "./repository.ts";
 import type { EntitlementGrant } from "./tables.ts";
 
 type GrantTerms = Pick<EntitlementGrant, "planId" | "areaId" | "durationDays">;
@@ -17,6 +18,6 @@ export async function resolveGrantTerms(database: Database, planId: string, area
   if (plan.kind === "member") return { planId, areaId: null, durationDays: plan.durationDays };
 
   if (areaId === undefined) throw new ApiError("invalid_request", `Plan "${planId}" requires an area id`);
-  if (!(await isAreaPublished(database, areaId))) throw new ApiError("not_found", `No area has the id "${areaId}"`);
+  if (!(await isAreaPublished(database, areaId))) throw createAreaNotFoundError(areaId);
   return { planId, areaId, durationDays: null };
 }

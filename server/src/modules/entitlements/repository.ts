@@ -41,8 +41,11 @@ export async function updateGrantOwner(database: Database, grant: EntitlementGra
     .execute();
 }
 
-export async function isAreaPublished(database: Database, areaId: string): Promise<boolean> {
-  const area = await database.selectFrom("areas").select("id").where("id", "=", areaId).executeTakeFirst();
-  // MySQL ignores trailing spaces when it compares, but the access check does not.
-  return area?.id === areaId;
+export async function countUsersWithUnlock(database: Database, areaId: string): Promise<number> {
+  const { userCount } = await database
+    .selectFrom("entitlementGrants")
+    .select(({ fn }) => fn.count<number>("userId").distinct().as("userCount"))
+    .where("areaId", "=", areaId)
+    .executeTakeFirstOrThrow();
+  return userCount;
 }

@@ -1,9 +1,8 @@
 import { sql } from "kysely";
 import { z } from "zod";
-import type { App } from "../../app-types.ts";
-import type { Database } from "../../database/connection.ts";
+import type { App, AppDependencies } from "../../app-types.ts";
 
-export function registerHealthRoutes(app: App, database: Database): void {
+export function registerHealthRoutes(app: App, { database }: AppDependencies): void {
   app.get(
     "/health",
     {

@@ -5,7 +5,7 @@ import type { HistoryEntry, HistoryPage } from "./schemas.ts";
 
 const PAGE_SIZE = 200;
 
-function convertRowToEntry(row: { document: string }): HistoryEntry {
+function toHistoryEntry(row: { document: string }): HistoryEntry {
   return JSON.parse(row.document) as HistoryEntry;
 }
 
@@ -20,7 +20,7 @@ export async function listHistoryChanges(database: Database, userId: string, cur
     .execute();
 
   const { rows, nextCursor, hasMore } = buildChangePage(changedRows, cursor, PAGE_SIZE);
-  return { entries: rows.map(convertRowToEntry), nextCursor, hasMore };
+  return { entries: rows.map(toHistoryEntry), nextCursor, hasMore };
 }
 
 /** `entryIds` must not be empty. */
@@ -35,7 +35,7 @@ export async function listHistoryEntries(
     .where("userId", "=", userId)
     .where("id", "in", entryIds)
     .execute();
-  return rows.map(convertRowToEntry);
+  return rows.map(toHistoryEntry);
 }
 
 /** `entries` must not be empty. */

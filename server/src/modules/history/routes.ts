@@ -1,6 +1,5 @@
 import { z } from "zod";
-import type { App } from "../../app-types.ts";
-import type { Database } from "../../database/connection.ts";
+import type { App, AppDependencies } from "../../app-types.ts";
 import { getUserId } from "../../plugins/authentication.ts";
 import { changeQuerySchema } from "../../schemas/sync.ts";
 import { listHistoryChanges } from "./repository.ts";
@@ -9,7 +8,7 @@ import { saveHistoryEntries } from "./service.ts";
 
 const MAX_BATCH_BODY_BYTES = 1024 * 1024;
 
-export function registerHistoryRoutes(app: App, database: Database): void {
+export function registerHistoryRoutes(app: App, { database }: AppDependencies): void {
   app.get(
     "/history",
     {

@@ -12,7 +12,6 @@ type MediaVisibility = (typeof MEDIA_VISIBILITIES)[number];
 const VISIBILITY_BY_EXTENSION = {
   jpg: "public",
   png: "public",
-  webp: "public",
   json: "public",
   m4a: "private",
   mp3: "private",

@@ -1,16 +1,11 @@
-import { z } from "zod";
 import { ApiError } from "../../api-error.ts";
-import type { App } from "../../app-types.ts";
-import type { ServerConfig } from "../../config.ts";
+import type { App, AppDependencies } from "../../app-types.ts";
 import { createFileResponses } from "../../schemas/file-responses.ts";
 import { getMediaDirectory, getMediaUrl } from "./media-store.ts";
+import { fileParamsSchema, signatureQuerySchema } from "./schemas.ts";
 import { isSignatureValid } from "./signed-urls.ts";
 
-const fileParamsSchema = z.object({
-  fileName: z.string().regex(/^[0-9a-f]{32}\.[a-z0-9]{3,4}$/, "must be a content hash and an extension"),
-});
-
-export function registerMediaRoutes(app: App, config: ServerConfig): void {
+export function registerMediaRoutes(app: App, { config }: AppDependencies): void {
   const publicDirectory = getMediaDirectory(config.DATA_DIRECTORY, "public");
   const privateDirectory = getMediaDirectory(config.DATA_DIRECTORY, "private");
 
@@ -35,7 +30,7 @@ export function registerMediaRoutes(app: App, config: ServerConfig): void {
       schema: {
         summary: "Get a paid recording with the signed URL from its playback endpoint",
         params: fileParamsSchema,
-        querystring: z.object({ expires: z.string().optional(), signature: z.string().optional() }),
+        querystring: signatureQuerySchema,
         response: createFileResponses("*/*"),
       },
     },

@@ -1,10 +1,9 @@
-import type { App } from "../../app-types.ts";
-import type { Database } from "../../database/connection.ts";
+import type { App, AppDependencies } from "../../app-types.ts";
 import { createPlaceFinder } from "./place-finder.ts";
 import { nearbyPlacesSchema, nearbyQuerySchema } from "./schemas.ts";
 import { listNearbyPlaces } from "./service.ts";
 
-export function registerNearbyRoutes(app: App, database: Database): void {
+export function registerNearbyRoutes(app: App, { database }: AppDependencies): void {
   const findPlaces = createPlaceFinder(database);
 
   app.get(

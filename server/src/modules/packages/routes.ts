@@ -1,13 +1,11 @@
 import type { IncomingHttpHeaders } from "node:http";
 import type { App, AppDependencies } from "../../app-types.ts";
 import { createFileResponses } from "../../schemas/file-responses.ts";
-import { idParamsSchema, languageQuerySchema } from "../../schemas/query-parameters.ts";
+import { idParamsSchema } from "../../schemas/query-parameters.ts";
 import type { CatalogCache } from "../catalog/catalog-cache.ts";
 import { getPackageDirectory } from "./package-store.ts";
-import { packageAccessSchema, packageManifestSchema } from "./schemas.ts";
+import { packageManifestSchema, packageQuerySchema } from "./schemas.ts";
 import { getPackage } from "./service.ts";
-
-const packageQuerySchema = languageQuerySchema.extend({ access: packageAccessSchema.default("free") });
 
 /** `sendFile` compares conditions only with its own weak ETag, so those on `etag` are evaluated and removed first. */
 function resolveEtagConditions(headers: IncomingHttpHeaders, etag: string): void {
@@ -30,10 +28,8 @@ export function registerPackageRoutes(app: App, { config, database }: AppDepende
       },
     },
     async ({ params, query, userId }) => {
-      const { manifest } = await getPackage(database, await catalog.getSnapshot(), userId, {
-        ...query,
-        areaId: params.id,
-      });
+      const snapshot = await catalog.getSnapshot();
+      const { manifest } = await getPackage(database, snapshot, userId, { ...query, areaId: params.id });
       return manifest;
     },
   );

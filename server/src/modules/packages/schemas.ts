@@ -1,6 +1,7 @@
 import { z } from "zod";
+import { languageQuerySchema } from "../../schemas/query-parameters.ts";
 
-export const packageAccessSchema = z.enum(["free", "full"]);
+const packageAccessSchema = z.enum(["free", "full"]);
 
 export const packageManifestSchema = z
   .object({
@@ -15,6 +16,8 @@ export const packageManifestSchema = z
       .describe("area.json (an Area), tracks.json (TrackPlayback[]), and media/... for each media URL in those two."),
   })
   .meta({ id: "PackageManifest" });
+
+export const packageQuerySchema = languageQuerySchema.extend({ access: packageAccessSchema.default("free") });
 
 export type PackageAccess = z.infer<typeof packageAccessSchema>;
 export type PackageManifest = z.infer<typeof packageManifestSchema>;

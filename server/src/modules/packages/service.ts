@@ -1,6 +1,6 @@
-import { ApiError } from "../../api-error.ts";
 import type { Database } from "../../database/connection.ts";
 import { resolveAreaLanguage } from "../areas/responses.ts";
+import { createAreaNotFoundError } from "../areas/service.ts";
 import type { CatalogSnapshot } from "../catalog/catalog-snapshot.ts";
 import { assertContentAccess } from "../entitlements/service.ts";
 import { findPackage, type AreaPackage, type PackageKey } from "./repository.ts";
@@ -14,7 +14,7 @@ export async function getPackage(
   const area = snapshot.areasById.get(key.areaId);
   const areaPackage =
     area && (await findPackage(database, { ...key, language: resolveAreaLanguage(area, key.language) }));
-  if (!areaPackage) throw new ApiError("not_found", `No area has id "${key.areaId}"`);
+  if (!areaPackage) throw createAreaNotFoundError(key.areaId);
 
   await assertContentAccess(database, userId, { isFree: areaPackage.isFree, areaId: key.areaId });
   return areaPackage;

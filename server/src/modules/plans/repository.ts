@@ -1,5 +1,5 @@
 import type { Database } from "../../database/connection.ts";
-import { type LocalizedText, localizeText } from "../../localized-text.ts";
+import { localizeText, parseLocalizedText } from "../../localized-text.ts";
 import type { Plan } from "./schemas.ts";
 
 export async function listPlans(database: Database, language: string): Promise<Plan[]> {
@@ -12,8 +12,8 @@ export async function listPlans(database: Database, language: string): Promise<P
 
   return rows.map(({ nameJson, descriptionJson, ...plan }) => ({
     ...plan,
-    name: localizeText(JSON.parse(nameJson) as LocalizedText, language),
-    description: localizeText(JSON.parse(descriptionJson) as LocalizedText, language),
+    name: localizeText(parseLocalizedText(nameJson), language),
+    description: localizeText(parseLocalizedText(descriptionJson), language),
   }));
 }
 

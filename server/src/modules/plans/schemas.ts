@@ -1,9 +1,11 @@
 import { z } from "zod";
 
+export const planKindSchema = z.enum(["area", "member"]);
+
 const planSchema = z
   .object({
     id: z.string(),
-    kind: z.enum(["area", "member"]),
+    kind: planKindSchema,
     name: z.string(),
     description: z.string(),
     durationDays: z.int().nullable().describe("Null for an area unlock."),

@@ -28,3 +28,6 @@ export const directionsSchema = z
     areas: z.array(areaSummarySchema).describe("The catalog areas along a drive, in order. Empty for a walk."),
   })
   .meta({ id: "Directions" });
+
+export type RouteQuery = z.infer<typeof routeQuerySchema>;
+export type Directions = z.infer<typeof directionsSchema>;

@@ -1,13 +1,9 @@
-import { ApiError } from "../../api-error.ts";
 import type { App, AppDependencies } from "../../app-types.ts";
 import { idParamsSchema, languageQuerySchema } from "../../schemas/query-parameters.ts";
-import { assertContentAccess } from "../entitlements/service.ts";
-import { signMediaUrl } from "../media/signed-urls.ts";
-import { findTrack } from "./repository.ts";
-import { toUnsignedTrackPlayback } from "./responses.ts";
 import { trackPlaybackSchema } from "./schemas.ts";
+import { getTrackPlayback } from "./service.ts";
 
-export function registerTrackRoutes(app: App, { config, database }: AppDependencies): void {
+export function registerTrackRoutes(app: App, dependencies: AppDependencies): void {
   app.get(
     "/tracks/:id/playback",
     {
@@ -19,16 +15,7 @@ export function registerTrackRoutes(app: App, { config, database }: AppDependenc
         response: { 200: trackPlaybackSchema },
       },
     },
-    async ({ params, query, userId }, reply) => {
-      const track = await findTrack(database, params.id);
-      if (!track) throw new ApiError("not_found", `No track has id "${params.id}"`);
-      await assertContentAccess(database, userId, track);
-
-      const playback = toUnsignedTrackPlayback(track, query.language);
-      if (track.isFree) return playback;
-
-      reply.header("cache-control", "private, no-store");
-      return { ...playback, ...signMediaUrl(config.MEDIA_URL_SECRET, playback.mediaUrl, playback.track.durationSec) };
-    },
+    ({ params, query, userId }) =>
+      getTrackPlayback(dependencies, userId, { trackId: params.id, language: query.language }),
   );
 }

@@ -5,7 +5,7 @@ import type { TripRow } from "./tables.ts";
 
 const PAGE_SIZE = 20;
 
-function convertRowToVersion({ id, updatedAtMs, document }: TripRow): TripVersion {
+function toTripVersion({ id, updatedAtMs, document }: TripRow): TripVersion {
   const trip = document === null ? null : (JSON.parse(document) as Trip);
   return { id, updatedAt: new Date(updatedAtMs).toISOString(), trip };
 }
@@ -25,7 +25,7 @@ export async function findStoredTrip(
   tripId: string,
 ): Promise<{ userId: string; revision: number; version: TripVersion } | undefined> {
   const row = await database.selectFrom("trips").selectAll().where("id", "=", tripId).executeTakeFirst();
-  return row && { userId: row.userId, revision: row.revision, version: convertRowToVersion(row) };
+  return row && { userId: row.userId, revision: row.revision, version: toTripVersion(row) };
 }
 
 export async function listTripChanges(database: Database, userId: string, cursor: string): Promise<TripPage> {
@@ -39,7 +39,7 @@ export async function listTripChanges(database: Database, userId: string, cursor
     .execute();
 
   const { rows, nextCursor, hasMore } = buildChangePage(changedRows, cursor, PAGE_SIZE);
-  return { versions: rows.map(convertRowToVersion), nextCursor, hasMore };
+  return { versions: rows.map(toTripVersion), nextCursor, hasMore };
 }
 
 /** Excludes tombstones. */

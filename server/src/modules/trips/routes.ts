@@ -1,12 +1,12 @@
-import { z } from "zod";
-import type { App } from "../../app-types.ts";
-import type { Database } from "../../database/connection.ts";
+import type { App, AppDependencies } from "../../app-types.ts";
 import { getUserId } from "../../plugins/authentication.ts";
-import { changeQuerySchema, clientIdSchema, timestampSchema } from "../../schemas/sync.ts";
+import { changeQuerySchema } from "../../schemas/sync.ts";
 import { listTripChanges } from "./repository.ts";
 import {
   tripBodySchema,
+  tripDeletionQuerySchema,
   tripPageSchema,
+  tripParamsSchema,
   tripVersionSchema,
   tripWriteQuerySchema,
   tripWriteResultSchema,
@@ -16,9 +16,7 @@ import { buildTripVersion, getTripVersion, writeTripVersion } from "./service.ts
 // Fits 600 stops whose names and notes are at their limits in 4-byte characters.
 const MAX_TRIP_BODY_BYTES = 2 * 1024 * 1024;
 
-const tripParamsSchema = z.object({ id: clientIdSchema });
-
-export function registerTripRoutes(app: App, database: Database): void {
+export function registerTripRoutes(app: App, { database }: AppDependencies): void {
   app.get(
     "/trips",
     {
@@ -71,7 +69,7 @@ export function registerTripRoutes(app: App, database: Database): void {
       schema: {
         summary: "Replace a trip with a tombstone unless the stored version is later",
         params: tripParamsSchema,
-        querystring: tripWriteQuerySchema.extend({ updatedAt: timestampSchema }),
+        querystring: tripDeletionQuerySchema,
         response: { 200: tripWriteResultSchema },
       },
     },

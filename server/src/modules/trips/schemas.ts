@@ -60,6 +60,10 @@ export const tripWriteQuerySchema = z.object({
     .describe("The last nextCursor of GET /trips. A version stored after it is not replaced: see trip_changed."),
 });
 
+export const tripDeletionQuerySchema = tripWriteQuerySchema.extend({ updatedAt: timestampSchema });
+
+export const tripParamsSchema = z.object({ id: clientIdSchema });
+
 const tripSchema = z.object({ id: clientIdSchema, ...tripContentSchema.shape }).meta({ id: "Trip" });
 
 export const tripVersionSchema = z

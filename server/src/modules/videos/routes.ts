@@ -1,13 +1,9 @@
-import { ApiError } from "../../api-error.ts";
 import type { App, AppDependencies } from "../../app-types.ts";
 import { idParamsSchema, languageQuerySchema } from "../../schemas/query-parameters.ts";
-import { assertContentAccess } from "../entitlements/service.ts";
-import { signMediaUrl } from "../media/signed-urls.ts";
-import { findVideo } from "./repository.ts";
-import { toUnsignedVideoPlayback } from "./responses.ts";
 import { videoPlaybackSchema } from "./schemas.ts";
+import { getVideoPlayback } from "./service.ts";
 
-export function registerVideoRoutes(app: App, { config, database }: AppDependencies): void {
+export function registerVideoRoutes(app: App, dependencies: AppDependencies): void {
   app.get(
     "/videos/:id/playback",
     {
@@ -19,16 +15,7 @@ export function registerVideoRoutes(app: App, { config, database }: AppDependenc
         response: { 200: videoPlaybackSchema },
       },
     },
-    async ({ params, query, userId }, reply) => {
-      const video = await findVideo(database, params.id);
-      if (!video) throw new ApiError("not_found", `No video has id "${params.id}"`);
-      await assertContentAccess(database, userId, video);
-
-      const playback = toUnsignedVideoPlayback(video, query.language);
-      if (video.isFree) return playback;
-
-      reply.header("cache-control", "private, no-store");
-      return { ...playback, ...signMediaUrl(config.MEDIA_URL_SECRET, playback.mediaUrl, playback.video.durationSec) };
-    },
+    ({ params, query, userId }) =>
+      getVideoPlayback(dependencies, userId, { videoId: params.id, language: query.language }),
   );
 }

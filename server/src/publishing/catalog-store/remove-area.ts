@@ -1,20 +1,12 @@
-import type { Database } from "../../database/connection.ts";
+import { isAreaPublished } from "../../modules/areas/repository.ts";
 import { updateCatalogVersion } from "../../modules/catalog/repository.ts";
+import { countUsersWithUnlock } from "../../modules/entitlements/repository.ts";
 import { OperatorError } from "../../operator-error.ts";
 import { updateCatalogTiles } from "../routing-tiles/catalog-tiles.ts";
 import { getAreaOwnerId } from "./area-content.ts";
 import { releaseMediaReferences } from "./media-references.ts";
 import { runPublication, type CatalogStorage } from "./publication.ts";
 import { deleteRecordings } from "./recordings.ts";
-
-async function countUsersWithUnlock(database: Database, areaId: string): Promise<number> {
-  const { userCount } = await database
-    .selectFrom("entitlementGrants")
-    .select(({ fn }) => fn.count<number>("userId").distinct().as("userCount"))
-    .where("areaId", "=", areaId)
-    .executeTakeFirstOrThrow();
-  return userCount;
-}
 
 /** Returns whether the area was removed. Its unlocks are kept, and apply again if the same id is imported later. */
 export async function removeArea(
@@ -23,17 +15,16 @@ export async function removeArea(
   confirmRemoval: (unlockedUserCount: number) => Promise<boolean>,
 ): Promise<boolean> {
   const { database, dataDirectory } = storage;
-  const area = await database.selectFrom("areas").select("id").where("id", "=", areaId).executeTakeFirst();
-  if (!area) throw new OperatorError(`No published area has id "${areaId}".`);
-  if (!(await confirmRemoval(await countUsersWithUnlock(database, area.id)))) return false;
+  if (!(await isAreaPublished(database, areaId))) throw new OperatorError(`No published area has id "${areaId}".`);
+  if (!(await confirmRemoval(await countUsersWithUnlock(database, areaId)))) return false;
 
   await runPublication(storage, async (publication) => {
-    publication.affectedAreaIds.add(area.id);
-    await publication.database.deleteFrom("areas").where("id", "=", area.id).execute();
-    await deleteRecordings(publication, getAreaOwnerId(area.id));
-    await releaseMediaReferences(publication.database, getAreaOwnerId(area.id));
+    publication.affectedAreaIds.add(areaId);
+    await publication.database.deleteFrom("areas").where("id", "=", areaId).execute();
+    await deleteRecordings(publication, getAreaOwnerId(areaId));
+    await releaseMediaReferences(publication.database, getAreaOwnerId(areaId));
     await updateCatalogTiles(publication.database, dataDirectory, [
-      { id: `areas/${area.id}`, kind: "paths", lines: [] },
+      { id: `areas/${areaId}`, kind: "paths", lines: [] },
     ]);
     await updateCatalogVersion(publication.database);
   });

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { planKindSchema } from "../../../modules/plans/schemas.ts";
 import {
   createDecimalSchema,
   createIntegerSchema,
@@ -11,7 +12,7 @@ import type { DefinitionFile } from "./definition-file.ts";
 
 const planShape = {
   id: idSchema,
-  kind: createKeywordSchema(["area", "member"]),
+  kind: createKeywordSchema(planKindSchema.options),
   name: nameSchema,
   description: noteSchema,
   durationDays: createIntegerSchema(1, 3660).optional(),
