@@ -5,7 +5,13 @@ import typescript from "typescript-eslint";
 export default defineConfig(
   { ignores: ["data/"] },
   typescript.configs.strict,
-  { rules: { eqeqeq: "error", "id-length": ["error", { exceptions: ["x", "y", "_"], properties: "never" }] } },
+  {
+    rules: {
+      curly: ["error", "multi-line"],
+      eqeqeq: "error",
+      "id-length": ["error", { exceptions: ["x", "y", "_"], properties: "never" }],
+    },
+  },
   {
     files: ["{src,migrations,scripts,dev,bench}/**/*.ts"],
     extends: [typescript.configs.strictTypeChecked],

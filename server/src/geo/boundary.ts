@@ -1,5 +1,7 @@
 import { booleanPointInPolygon } from "@turf/boolean-point-in-polygon";
+import type { MultiPolygon, Polygon } from "geojson";
 import type { Position } from "../schemas/position.ts";
+import { convertToCoordinate } from "./coordinates.ts";
 import { getDistanceToPathM } from "./segments.ts";
 
 /** A boundary that is already closed gains a zero-length edge, which changes no result. */
@@ -7,9 +9,12 @@ function closeRing(boundary: Position[]): Position[] {
   return [...boundary, ...boundary.slice(0, 1)];
 }
 
+export function isInsidePolygon(position: Position, polygon: Polygon | MultiPolygon): boolean {
+  return booleanPointInPolygon(convertToCoordinate(position), polygon);
+}
+
 export function isInsideBoundary(position: Position, boundary: Position[]): boolean {
-  const ring = closeRing(boundary).map(({ lat, lng }) => [lng, lat]);
-  return booleanPointInPolygon([position.lng, position.lat], { type: "Polygon", coordinates: [ring] });
+  return isInsidePolygon(position, { type: "Polygon", coordinates: [closeRing(boundary).map(convertToCoordinate)] });
 }
 
 /** The distance to the boundary's outline, from either side. */

@@ -1,5 +1,5 @@
 import type { Position } from "../schemas/position.ts";
-import { METERS_PER_DEGREE, RADIANS_PER_DEGREE } from "./distance.ts";
+import { getLongitudeScale, METERS_PER_DEGREE } from "./distance.ts";
 
 export interface Bounds {
   swLat: number;
@@ -27,7 +27,7 @@ export function getCircleBoxes(center: Position, radiusM: number): Bounds[] {
   const createBox = (swLng: number, neLng: number): Bounds => ({ swLat, swLng, neLat, neLng });
 
   const highestLat = Math.max(Math.abs(swLat), Math.abs(neLat));
-  const lngSpan = latSpan / Math.cos(highestLat * RADIANS_PER_DEGREE);
+  const lngSpan = latSpan / getLongitudeScale(highestLat);
   if (lngSpan >= 180) return [createBox(-180, 180)];
 
   const westLng = center.lng - lngSpan;

@@ -1,5 +1,6 @@
+import { sumBy } from "es-toolkit";
 import type { Position } from "../schemas/position.ts";
-import { getDistanceM, RADIANS_PER_DEGREE } from "./distance.ts";
+import { getDistanceM, getLongitudeScale } from "./distance.ts";
 
 interface Segment {
   start: Position;
@@ -18,9 +19,7 @@ export function listSegments(path: Position[]): Segment[] {
 }
 
 export function getPathLengthM(path: Position[]): number {
-  let lengthM = 0;
-  for (const { start, end } of listSegments(path)) lengthM += getDistanceM(start, end);
-  return lengthM;
+  return sumBy(listSegments(path), ({ start, end }) => getDistanceM(start, end));
 }
 
 /** `fraction` is 0 at the segment's start and 1 at its end. */
@@ -34,7 +33,7 @@ export function interpolatePosition({ start, end }: Segment, fraction: number): 
 /** Returns the point of `segment` nearest to `position`, on an equirectangular projection at its latitude. */
 export function projectOntoSegment(position: Position, segment: Segment): Position {
   const { start, end } = segment;
-  const lngScale = Math.cos(position.lat * RADIANS_PER_DEGREE);
+  const lngScale = getLongitudeScale(position.lat);
   const direction = { x: wrapLongitude(end.lng - start.lng) * lngScale, y: end.lat - start.lat };
   const offset = { x: wrapLongitude(position.lng - start.lng) * lngScale, y: position.lat - start.lat };
 

@@ -14,6 +14,7 @@ import type { storyCategorySchema } from "../modules/drive-stories/schemas.ts";
 import type { PlaceKind } from "../modules/nearby/schemas.ts";
 import type { planKindSchema } from "../modules/plans/schemas.ts";
 import type { Position } from "../schemas/position.ts";
+import type { Cue } from "./narration/webvtt.ts";
 
 export interface ImageRecord {
   imageFile: string;
@@ -25,7 +26,7 @@ export interface NarrationRecord {
   /** An integer. */
   durationSec: number;
   transcript: string;
-  cues: { startSec: number; endSec: number; text: string }[];
+  cues: Cue[];
   credit: string | null;
 }
 
@@ -62,6 +63,10 @@ export interface FacilityRecord extends Position {
   kind: z.infer<typeof facilityKindSchema>;
   name: LocalizedText | null;
   isCustomersOnly: boolean;
+}
+
+export function isGate({ kind }: Pick<FacilityRecord, "kind">): boolean {
+  return kind === "entrance" || kind === "exit";
 }
 
 export interface RouteRecord {

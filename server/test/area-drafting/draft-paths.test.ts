@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { convertToPosition } from "../../src/publishing/path-network/coordinates.ts";
+import { convertToPosition } from "../../src/geo/coordinates.ts";
 import { draftPark } from "../support/draft-builders.ts";
 import { buildLine, buildPoint, buildRectangle, formatGridPoints } from "../support/metric-grid.ts";
 

@@ -35,7 +35,7 @@ describe("a draft's spots", () => {
     expect([listIds(spots), formatGridPoints(spots)]).toEqual([["test-park"], "500,213"]);
   });
 
-  it("move the centre of a large sight to within two thirds of the radius from a path", () => {
+  it("move the center of a large sight to within two thirds of the radius from a path", () => {
     const hall = buildRectangle([400, 510, 600, 710], { name: "Hall", historic: "palace" });
 
     const { spots } = draftPark([AVENUE, hall]);

@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { readBoundaryFile, readLineFile } from "../../src/publishing/catalog-import/input/geojson-file.ts";
+import { readBoundaryFile, readLineFile } from "../../src/publishing/catalog-files/geojson-file.ts";
 import { buildLine, buildPoint } from "../support/metric-grid.ts";
 import { buildCollection, writeFile } from "./catalog-fixture.ts";
 
@@ -26,7 +26,7 @@ describe("readBoundaryFile", () => {
     ["two polygons", buildCollection(FEATURE, FEATURE), "must hold exactly one Polygon, received 2"],
     ["truncated JSON", '{"type": "Polygon"', "invalid JSON"],
     ["latitude first", { ...POLYGON, coordinates: [[[39.9, 116.4], ...RING]] }, "has latitude and longitude swapped"],
-    ["projected metres", { ...POLYGON, coordinates: [[[826000, 5424000], ...RING]] }, "must be between -180 and 180"],
+    ["projected meters", { ...POLYGON, coordinates: [[[826000, 5424000], ...RING]] }, "must be between -180 and 180"],
   ])("refuses %s", async (_, content, expectedMessage) => {
     await expect(readBoundaryFile(writeFile("boundary.geojson", content))).rejects.toThrow(expectedMessage);
   });

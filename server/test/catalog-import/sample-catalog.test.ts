@@ -3,9 +3,9 @@ import { range, uniq } from "es-toolkit";
 import { describe, expect, it } from "vitest";
 import { getDistanceM } from "../../src/geo/distance.ts";
 import { interpolatePosition, listSegments } from "../../src/geo/segments.ts";
+import { ProblemReport } from "../../src/publishing/catalog-files/problem-report.ts";
 import { getDefinition } from "../../src/publishing/catalog-import/definitions/definition-file.ts";
 import { assertImageDecodes } from "../../src/publishing/catalog-import/media/image-conversion.ts";
-import { ProblemReport } from "../../src/publishing/catalog-import/problem-report.ts";
 import { readCatalogSource } from "../../src/publishing/catalog-import/sources/catalog-source.ts";
 
 const SAMPLE_DIRECTORY = path.join(import.meta.dirname, "../../dev/sample-catalog");

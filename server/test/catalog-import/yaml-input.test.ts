@@ -1,8 +1,8 @@
 import * as fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { stringify } from "yaml";
+import { readYamlFile } from "../../src/publishing/catalog-files/structured-file.ts";
 import { areaSchemas } from "../../src/publishing/catalog-import/definitions/area-definition.ts";
-import { readYamlFile } from "../../src/publishing/catalog-import/input/structured-file.ts";
 import { buildAreaFiles, GATE, writeFile } from "./catalog-fixture.ts";
 
 const CLEAN_YAML = `id: park

@@ -1,7 +1,7 @@
 import fs from "node:fs";
 import path from "node:path";
 import { describe, expect, it } from "vitest";
-import { ProblemReport } from "../../src/publishing/catalog-import/problem-report.ts";
+import { ProblemReport } from "../../src/publishing/catalog-files/problem-report.ts";
 import { readNarrations } from "../../src/publishing/catalog-import/sources/narration-source.ts";
 import { readFixture, writeDirectory } from "../catalog-import/catalog-fixture.ts";
 import { runFakeSynthesis } from "./fake-synthesizer.ts";

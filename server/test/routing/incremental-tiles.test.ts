@@ -17,7 +17,7 @@ function buildRoad(id, longitudes, highway = "primary") {
 async function createRoadFixture(...initialRoads) {
   const { app, database, dataDirectory, destroyApp } = await createTestApp();
   onTestFinished(destroyApp);
-  const publishRoads = (...roads) => updateCatalogTiles(database, dataDirectory, roads);
+  const publishRoads = (...roads) => updateCatalogTiles({ database, dataDirectory }, roads);
   await publishRoads(...initialRoads);
 
   async function getRouteStatus(fromLng, toLng) {

@@ -15,7 +15,7 @@ describe("where Valhalla cannot load", () => {
   it("a tile update succeeds without tiles", async () => {
     const sources = [{ id: "areas/park", kind: "paths", lines: [buildLine("0,0 900,0")] }];
 
-    expect(await updateCatalogTiles(database, dataDirectory, sources)).toBe("unavailable");
+    expect(await updateCatalogTiles({ database, dataDirectory }, sources)).toBe("unavailable");
   });
 
   it("GET /route answers routing_unavailable", async () => {

@@ -27,10 +27,10 @@ const SOURCES = [
 
 const { app, database, dataDirectory, getJson, destroyApp } = await createTestApp();
 afterAll(destroyApp);
-await updateCatalogTiles(database, dataDirectory, SOURCES);
+await updateCatalogTiles({ database, dataDirectory }, SOURCES);
 
 function publishRoads(id, lines) {
-  return updateCatalogTiles(database, dataDirectory, [{ id, kind: "roads", lines }]);
+  return updateCatalogTiles({ database, dataDirectory }, [{ id, kind: "roads", lines }]);
 }
 
 async function getErrorCode(url) {
@@ -44,7 +44,7 @@ describe("the Valhalla engine", () => {
     expect(formatGridPoints(path)).toBe("1000,0 4000,0 4000,1000");
   });
 
-  it("measures a route in metres", async () => {
+  it("measures a route in meters", async () => {
     const { distanceM } = await getJson(buildRouteUrl("1000,0 3000,0"));
 
     expect(distanceM).toBeCloseTo(2000, -1);
@@ -83,7 +83,7 @@ describe("the Valhalla engine", () => {
 
 describe("the catalog's tiles", () => {
   it("are not rebuilt for the same lines", async () => {
-    expect(await updateCatalogTiles(database, dataDirectory, SOURCES)).toBe("unchanged");
+    expect(await updateCatalogTiles({ database, dataDirectory }, SOURCES)).toBe("unchanged");
   });
 
   it("extend a running server's network with a new source", async () => {

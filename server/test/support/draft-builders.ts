@@ -1,4 +1,4 @@
-import { buildAreaDraft } from "../../src/publishing/area-drafting/area-draft.ts";
+import { buildAreaDraft } from "../../src/publishing/area-drafting/build-area-draft.ts";
 import { buildLine, buildPoint, buildRectangle } from "./metric-grid.ts";
 
 /** Crosses the park from west to east. */

@@ -1,7 +1,7 @@
+import { convertToCoordinate, roundPosition } from "../../src/geo/coordinates.ts";
 import { METERS_PER_DEGREE, RADIANS_PER_DEGREE } from "../../src/geo/distance.ts";
-import { convertToCoordinate, roundPosition } from "../../src/publishing/path-network/coordinates.ts";
 
-// Geometry fixtures are written as [x, y]: metres east and north of this origin.
+// Geometry fixtures are written as [x, y]: meters east and north of this origin.
 const ORIGIN = { lat: 45.1, lng: 7.1 };
 const METERS_PER_LNG_DEGREE = METERS_PER_DEGREE * Math.cos(ORIGIN.lat * RADIANS_PER_DEGREE);
 

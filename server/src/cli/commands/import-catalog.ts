@@ -1,5 +1,4 @@
 import type { Command } from "commander";
-import { parseStorageConfig } from "../../config.ts";
 
 export function registerImportCatalogCommand(program: Command): void {
   program
@@ -7,12 +6,10 @@ export function registerImportCatalogCommand(program: Command): void {
     .description("Validate catalog files, then publish them. A running server needs no restart.")
     .argument("<directory>", "a catalog, or one area, city or drive story directory")
     .action(async (directory: string) => {
-      const { connectMigratedDatabase } = await import("../../database/migrator.ts");
+      const { openStorage } = await import("../open-storage.ts");
       const { importCatalog } = await import("../../publishing/catalog-import/import-catalog.ts");
-      const config = parseStorageConfig(process.env);
-      await using database = await connectMigratedDatabase(config.DATABASE_URL);
+      await using storage = await openStorage();
 
-      const storage = { database, dataDirectory: config.DATA_DIRECTORY };
       const { changes, tileStatus, warnings } = await importCatalog(storage, directory, console.log);
 
       for (const warning of warnings) console.log(`warning: ${warning}`);

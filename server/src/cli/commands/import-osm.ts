@@ -1,5 +1,4 @@
 import type { Command } from "commander";
-import { parseStorageConfig } from "../../config.ts";
 
 export function registerImportOsmCommand(program: Command): void {
   program
@@ -7,12 +6,10 @@ export function registerImportOsmCommand(program: Command): void {
     .description("Publish the places, facilities and routing tiles of OpenStreetMap extracts. Needs osmium-tool.")
     .argument("<files...>", ".osm.pbf or .osm files")
     .action(async (filePaths: string[]) => {
-      const { connectMigratedDatabase } = await import("../../database/migrator.ts");
+      const { openStorage } = await import("../open-storage.ts");
       const { importOsm } = await import("../../publishing/osm-import/import-osm.ts");
-      const config = parseStorageConfig(process.env);
-      await using database = await connectMigratedDatabase(config.DATABASE_URL);
+      await using storage = await openStorage();
 
-      const storage = { database, dataDirectory: config.DATA_DIRECTORY };
       const { files, tileStatus, changedAreaCount } = await importOsm(storage, filePaths, console.log);
 
       for (const { filePath, counts, incompleteWayCount, missingNodeCount } of files) {

@@ -1,6 +1,5 @@
 import { createInterface } from "node:readline";
 import type { Command } from "commander";
-import { parseStorageConfig } from "../../config.ts";
 import { OperatorError } from "../../operator-error.ts";
 
 /** The end of the input counts as a refusal. */
@@ -18,17 +17,16 @@ export function registerRemoveAreaCommand(program: Command): void {
     .argument("<id>", "the area's id")
     .option("--yes", "do not ask for confirmation")
     .action(async (areaId: string, options: { yes?: true }) => {
-      const { connectMigratedDatabase } = await import("../../database/migrator.ts");
+      const { openStorage } = await import("../open-storage.ts");
       const { removeArea } = await import("../../publishing/catalog-store/remove-area.ts");
-      const config = parseStorageConfig(process.env);
-      await using database = await connectMigratedDatabase(config.DATABASE_URL);
+      await using storage = await openStorage();
 
       async function confirmRemoval(unlockedUserCount: number): Promise<boolean> {
         console.log(`Users who have unlocked ${areaId}: ${unlockedUserCount}.`);
         return options.yes ?? askForConfirmation(`Remove ${areaId}?`);
       }
 
-      const isRemoved = await removeArea({ database, dataDirectory: config.DATA_DIRECTORY }, areaId, confirmRemoval);
+      const isRemoved = await removeArea(storage, areaId, confirmRemoval);
       if (!isRemoved) throw new OperatorError(`${areaId} was not removed.`);
       console.log(`Removed ${areaId}.`);
     });

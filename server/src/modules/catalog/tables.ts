@@ -1,6 +1,5 @@
 // A column named `...Json` is text, because MySQL's JSON type would reorder the keys.
 import type { GeneratedAlways } from "kysely";
-import type { Bounds } from "../../geo/bounds.ts";
 import type { FacilityRecord, PlanRecord } from "../../publishing/catalog-records.ts";
 import type { PlaceKind } from "../nearby/schemas.ts";
 import type { PackageAccess } from "../packages/schemas.ts";
@@ -12,7 +11,7 @@ interface PositionColumns {
   latBucket: GeneratedAlways<number>;
 }
 
-interface AreaTable extends Bounds {
+interface AreaTable {
   id: string;
   cityId: string;
   /** An AreaListing. */

@@ -1,7 +1,7 @@
 import { existsSync } from "node:fs";
 import fs from "node:fs/promises";
 import path from "node:path";
-import { writeContentAddressedFile, type FileContent } from "../../content-addressed-file.ts";
+import { writeContentAddressedFile, type FileContent } from "../../files/content-addressed-file.ts";
 
 /** A private file is served only with a signature. */
 const MEDIA_VISIBILITIES = ["public", "private"] as const;

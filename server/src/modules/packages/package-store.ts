@@ -1,6 +1,6 @@
 import { existsSync } from "node:fs";
-import fs from "node:fs/promises";
 import path from "node:path";
+import { pruneDirectory } from "../../files/prune-directory.ts";
 
 export function getPackageDirectory(dataDirectory: string, areaId: string): string {
   return path.join(dataDirectory, "packages", areaId);
@@ -13,9 +13,6 @@ export function hasPackageFiles(dataDirectory: string, areaId: string, fileNames
 
 export async function removePackagesExcept(dataDirectory: string, areaId: string, fileNames: string[]): Promise<void> {
   const directory = getPackageDirectory(dataDirectory, areaId);
-  if (!existsSync(directory)) return;
-
-  for (const fileName of await fs.readdir(directory)) {
-    if (!fileNames.includes(fileName)) await fs.rm(path.join(directory, fileName), { force: true });
-  }
+  const retainedPaths = fileNames.map((fileName) => path.join(directory, fileName));
+  await pruneDirectory(directory, retainedPaths);
 }

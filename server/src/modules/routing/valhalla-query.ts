@@ -22,7 +22,7 @@ const responseSchema = z.object({
 export interface SnapOptions {
   /** An edge that leads to fewer nodes than this is treated as a disconnected fragment. */
   minimum_reachability: number;
-  /** Every edge within this many metres is a candidate, besides the nearest one. */
+  /** Every edge within this many meters is a candidate, besides the nearest one. */
   radius: number;
 }
 

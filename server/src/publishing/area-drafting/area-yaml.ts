@@ -1,5 +1,5 @@
 import { Document } from "yaml";
-import type { AreaDraft } from "./area-draft.ts";
+import type { AreaDraft } from "./build-area-draft.ts";
 import type { DraftFacility } from "./draft-facilities.ts";
 import { describeRoute } from "./draft-report.ts";
 

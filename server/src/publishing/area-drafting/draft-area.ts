@@ -4,7 +4,7 @@ import path from "node:path";
 import { OperatorError } from "../../operator-error.ts";
 import { getOverlayBounds } from "../map-rendering/overlay-bounds.ts";
 import { prepareExtract } from "../osm-import/extract-file.ts";
-import { buildAreaDraft, type AreaDraft } from "./area-draft.ts";
+import { buildAreaDraft, type AreaDraft } from "./build-area-draft.ts";
 import { assertNoDraftFiles, copyDraftFiles, writeDraftFiles } from "./draft-files.ts";
 import {
   assertBoundaryCovered,

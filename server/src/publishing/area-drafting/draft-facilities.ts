@@ -1,6 +1,7 @@
 import { maxBy, uniqWith } from "es-toolkit";
+import { getDistanceToBoundaryM, isInsidePolygon } from "../../geo/boundary.ts";
+import { convertToPosition, getPositionKey } from "../../geo/coordinates.ts";
 import { getDistanceM } from "../../geo/distance.ts";
-import { getDistanceToPathM } from "../../geo/segments.ts";
 import type { LocalizedText } from "../../localized-text.ts";
 import type { Position } from "../../schemas/position.ts";
 import { getGeometryPosition, getOsmNames, getOutlineDistanceM } from "../osm-import/osm-features.ts";
@@ -12,13 +13,11 @@ import {
   isCustomersOnly,
   isGatehouse,
 } from "../osm-import/tag-rules.ts";
-import { convertToPosition, getPositionKey } from "../path-network/coordinates.ts";
 import { getDistanceToNetworkM } from "../path-network/edge-snapping.ts";
 import type { PathNetwork } from "../path-network/path-network.ts";
-import { createIdGenerator } from "./area-identity.ts";
 import type { AreaBoundary } from "./draft-input.ts";
-import { isInArea } from "./draft-spots.ts";
 import { getProminence } from "./prominence.ts";
+import { createIdGenerator } from "./slugs.ts";
 import { getPositionKeys } from "./walkable-paths.ts";
 
 export const MAX_GATE_PATH_DISTANCE_M = 10;
@@ -45,13 +44,9 @@ interface AreaLayout {
   boundaryCrossings: Position[];
 }
 
-export function isGate({ kind }: FacilityCandidate): boolean {
-  return kind === "entrance" || kind === "exit";
-}
-
-function getBoundaryDistanceM(position: Position, { geometry }: AreaBoundary): number {
+function getDistanceToOuterRingM(position: Position, { geometry }: AreaBoundary): number {
   const [outerRing = []] = geometry.coordinates;
-  return getDistanceToPathM(position, outerRing.map(convertToPosition));
+  return getDistanceToBoundaryM(position, outerRing.map(convertToPosition));
 }
 
 function buildCandidate(feature: OsmFeature, kind: FacilityCandidate["kind"]): FacilityCandidate {
@@ -68,8 +63,9 @@ function findTaggedGates(features: OsmFeature[], { boundary, network }: AreaLayo
     const kind = feature.geometry.type === "Point" && getGateKind(feature.properties);
     if (!kind) continue;
     const gate = buildCandidate(feature, kind);
-    if (doorKeys.has(getPositionKey(gate)) || getBoundaryDistanceM(gate, boundary) > MAX_GATE_BOUNDARY_DISTANCE_M)
+    if (doorKeys.has(getPositionKey(gate)) || getDistanceToOuterRingM(gate, boundary) > MAX_GATE_BOUNDARY_DISTANCE_M) {
       continue;
+    }
     if (network.length === 0 || getDistanceToNetworkM(network, gate) <= MAX_GATE_PATH_DISTANCE_M) gates.push(gate);
   }
   // The first gate of a cluster represents it.
@@ -106,8 +102,8 @@ function findAmenities(features: OsmFeature[], boundary: AreaBoundary): Facility
     if (!kind) continue;
     const amenity = buildCandidate(feature, kind);
     const isNearbyTicketOffice =
-      kind === "ticket" && getBoundaryDistanceM(amenity, boundary) <= MAX_TICKET_OFFICE_DISTANCE_M;
-    if (isNearbyTicketOffice || isInArea(amenity, boundary)) amenities.push(amenity);
+      kind === "ticket" && getDistanceToOuterRingM(amenity, boundary) <= MAX_TICKET_OFFICE_DISTANCE_M;
+    if (isNearbyTicketOffice || isInsidePolygon(amenity, boundary.geometry)) amenities.push(amenity);
   }
   return amenities.sort((first, second) => first.kind.localeCompare(second.kind));
 }

@@ -4,10 +4,10 @@ import path from "node:path";
 import type { Feature } from "geojson";
 import sharp from "sharp";
 import { OperatorError } from "../../operator-error.ts";
-import { listDirectory, listSubdirectory, type DirectoryEntry } from "../catalog-import/input/directory.ts";
+import { listDirectory, listSubdirectory, type DirectoryEntry } from "../catalog-files/directory.ts";
 import { renderAreaMap } from "../map-rendering/render-area-map.ts";
-import type { AreaDraft } from "./area-draft.ts";
 import { formatAreaYaml } from "./area-yaml.ts";
+import type { AreaDraft } from "./build-area-draft.ts";
 
 const DRAFT_FILE_STEMS = ["area", "boundary", "paths", "map-features", "overlay"];
 const COVER_SIZE = { width: 1200, height: 900 };
@@ -51,7 +51,8 @@ export async function writeDraftFiles(draft: AreaDraft, mapFeatures: Feature[], 
 /** Adds the files of `draftDirectory` to `outputDirectory`, and replaces none. */
 export async function copyDraftFiles(draftDirectory: string, outputDirectory: string): Promise<void> {
   const images = listSubdirectory(listExistingEntries(outputDirectory), "images");
-  if (images.some((entry) => entry.stem === "cover"))
+  if (images.some((entry) => entry.stem === "cover")) {
     await fs.rm(path.join(draftDirectory, "images"), { recursive: true });
+  }
   await fs.cp(draftDirectory, outputDirectory, { recursive: true, force: false });
 }

@@ -6,7 +6,7 @@ import { bboxClip as clipToBox } from "@turf/bbox-clip";
 import type { BBox, Feature, Polygon } from "geojson";
 import type { Bounds } from "../../geo/bounds.ts";
 import { OperatorError } from "../../operator-error.ts";
-import { readBoundaryFile, readFeatureFile } from "../catalog-import/input/geojson-file.ts";
+import { readBoundaryFile, readFeatureFile } from "../catalog-files/geojson-file.ts";
 import { LINE_TAG_KEYS } from "../map-rendering/osm-feature-kinds.ts";
 import { getLargestPolygon } from "../osm-import/osm-features.ts";
 import { runOsmium, streamOsmFeatures, type OsmFeature } from "../osm-import/osmium.ts";

@@ -1,10 +1,10 @@
 import { buffer as offsetPolygon } from "@turf/buffer";
 import type { Polygon } from "geojson";
-import { getPolygonParts } from "../map-rendering/geojson-geometry.ts";
+import { getPolygonParts } from "../../geo/geojson-geometry.ts";
 import type { TaggedFeature } from "../map-rendering/map-features.ts";
 import { convertOsmFeatures } from "../map-rendering/osm-map-features.ts";
 import type { OsmFeature } from "../osm-import/osmium.ts";
-import type { AreaDraft } from "./area-draft.ts";
+import type { AreaDraft } from "./build-area-draft.ts";
 
 const WALL_THICKNESS_M = 1.5;
 

@@ -1,7 +1,8 @@
 import { localizeText } from "../../localized-text.ts";
-import type { AreaDraft } from "./area-draft.ts";
+import type { AreaDraft } from "./build-area-draft.ts";
 import type { DraftRoute } from "./draft-routes.ts";
-import { AREA_FEATURE_ID, type DraftSpot } from "./draft-spots.ts";
+import type { DraftSpot } from "./draft-spots.ts";
+import { AREA_FEATURE_ID } from "./sights.ts";
 
 const MAX_LISTED_SIGHT_COUNT = 10;
 
@@ -26,8 +27,9 @@ export function describeRoute(route: DraftRoute, { spots, steppedSpots }: AreaDr
 }
 
 function describeMissingSpots({ type, spots }: AreaDraft): string[] {
-  if (type === "museum")
+  if (type === "museum") {
     return ["Exhibits are seldom mapped. List yours under spots, each with a hallName, in visiting order."];
+  }
   const hasSight = spots.some((spot) => spot.feature.id !== AREA_FEATURE_ID);
   return hasSight ? [] : ["No named sight is mapped beside a path. Add your spots to area.yaml and to its routes."];
 }

@@ -1,9 +1,10 @@
 import { clamp, maxBy, sortBy, sumBy, uniq } from "es-toolkit";
 import { getDistanceToPathM } from "../../geo/segments.ts";
 import type { LocalizedText } from "../../localized-text.ts";
+import { isGate } from "../catalog-records.ts";
 import type { PathNetwork } from "../path-network/path-network.ts";
 import type { RouteAudience } from "../path-network/route-line.ts";
-import { isGate, type DraftFacility } from "./draft-facilities.ts";
+import type { DraftFacility } from "./draft-facilities.ts";
 import type { DraftSpot } from "./draft-spots.ts";
 import { ROUTE_PROFILES, type RouteProfile } from "./route-profiles.ts";
 import { getTourLengthM, getTourPath, insertStop, shortenTour, type Tour } from "./tour-ordering.ts";
@@ -16,7 +17,7 @@ const MIN_SENIOR_SPOT_SHARE = 1 / 3;
 const MAX_TOILET_DISTANCE_M = 50;
 /** A shorter tour is one sight at a gate, which the family score would favor over any walk. */
 const MIN_FAMILY_LENGTH_M = 100;
-/** How many metres of a family's walk one point of prominence is worth. */
+/** How many meters of a family's walk one point of prominence is worth. */
 const FAMILY_METERS_PER_POINT = 50;
 const DURATION_STEP_MIN = 5;
 

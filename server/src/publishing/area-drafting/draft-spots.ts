@@ -1,33 +1,21 @@
-import { area as getAreaM2 } from "@turf/area";
-import { booleanPointInPolygon } from "@turf/boolean-point-in-polygon";
 import { minBy, uniqBy } from "es-toolkit";
+import { isInsidePolygon } from "../../geo/boundary.ts";
+import { roundPosition } from "../../geo/coordinates.ts";
 import { getDistanceM } from "../../geo/distance.ts";
 import { interpolatePosition, listSegments, projectOntoSegment } from "../../geo/segments.ts";
-import { localizeText, type LocalizedText } from "../../localized-text.ts";
 import type { Position } from "../../schemas/position.ts";
-import { getGeometryPosition, getOsmNames, getOutlineDistanceM } from "../osm-import/osm-features.ts";
+import { getOutlineDistanceM } from "../osm-import/osm-features.ts";
 import type { OsmFeature } from "../osm-import/osmium.ts";
-import { convertToCoordinate, roundPosition } from "../path-network/coordinates.ts";
 import { MAX_SNAP_DISTANCE_M } from "../path-network/edge-snapping.ts";
 import type { PathNetwork } from "../path-network/path-network.ts";
 import { TRIGGER_RADIUS_SHARE } from "../path-network/route-line.ts";
-import { createIdGenerator } from "./area-identity.ts";
 import type { AreaBoundary } from "./draft-input.ts";
-import { getProminence } from "./prominence.ts";
+import type { Sight } from "./sights.ts";
+import { createIdGenerator } from "./slugs.ts";
 
 const MIN_TRIGGER_RADIUS_M = 20;
 const MAX_TRIGGER_RADIUS_M = 30;
 const MAX_PATH_OFFSET_M = Math.floor(MIN_TRIGGER_RADIUS_M * TRIGGER_RADIUS_SHARE);
-/** A feature that covers more of the area than this is another outline of the area itself. */
-const MAX_AREA_SHARE = 0.6;
-
-export const AREA_FEATURE_ID = "boundary";
-
-export interface Sight extends Position {
-  feature: OsmFeature;
-  name: LocalizedText;
-  prominence: number;
-}
 
 export interface DraftSpot extends Sight {
   id: string;
@@ -41,49 +29,13 @@ interface SpotSelection {
   unreachableSights: Sight[];
 }
 
-/** Returns the named sights inside the boundary, the most prominent first. */
-export function rankSights(features: OsmFeature[], boundary: AreaBoundary): Sight[] {
-  const maxAreaM2 = getAreaM2(boundary) * MAX_AREA_SHARE;
-  const polygonIds = new Set(features.filter(({ geometry }) => geometry.type === "MultiPolygon").map(({ id }) => id));
-  const areaNames = new Set(Object.values(getOsmNames(boundary.properties) ?? {}));
-  const sights: Sight[] = [];
-  for (const feature of features) {
-    const name = getOsmNames(feature.properties);
-    const isPolygonOutline = feature.geometry.type === "LineString" && polygonIds.has(feature.id);
-    if (!name || isPolygonOutline) continue;
-
-    const prominence = getProminence(feature);
-    const isAreaItself = areaNames.has(localizeText(name, "en")) || getAreaM2(feature) > maxAreaM2;
-    if (prominence === 0 || isAreaItself) continue;
-
-    const position = getGeometryPosition(feature.geometry);
-    if (isInArea(position, boundary)) sights.push({ ...position, feature, name, prominence });
-  }
-  return sights.sort((first, second) => second.prominence - first.prominence);
-}
-
-/** An area needs one spot to be valid. Where no sight is mapped, that is the area itself. */
-export function convertAreaToSight({ geometry, properties }: AreaBoundary, name: LocalizedText): Sight {
-  const feature: OsmFeature = {
-    type: "Feature",
-    id: AREA_FEATURE_ID,
-    geometry: { type: "MultiPolygon", coordinates: [geometry.coordinates] },
-    properties,
-  };
-  return { ...getGeometryPosition(geometry), feature, name, prominence: getProminence(feature) };
-}
-
-export function isInArea(position: Position, boundary: AreaBoundary): boolean {
-  return booleanPointInPolygon(convertToCoordinate(position), boundary);
-}
-
 function isNearFeature(position: Position, feature: OsmFeature): boolean {
   const { geometry } = feature;
-  if (geometry.type === "MultiPolygon" && booleanPointInPolygon(convertToCoordinate(position), geometry)) return true;
+  if (geometry.type === "MultiPolygon" && isInsidePolygon(position, geometry)) return true;
   return getOutlineDistanceM(position, feature) <= MAX_SNAP_DISTANCE_M;
 }
 
-/** Moves the sight's centre towards the nearest path, until a walker on that path would trigger it. */
+/** Moves the sight's center towards the nearest path, until a walker on that path would trigger it. */
 function findSpotPosition(sight: Sight, network: PathNetwork): Position | null {
   const pathPoints = network
     .flatMap((way) => listSegments(way.nodes))
@@ -131,7 +83,7 @@ export function selectSpots(
     if (selectedSights.length >= maxSpotCount) break;
     const position = findSpotPosition(sight, area.mainNetwork);
     const movedSight = { ...sight, ...position };
-    if (!position || !isInArea(position, area.boundary)) unreachableSights.push(sight);
+    if (!position || !isInsidePolygon(position, area.boundary.geometry)) unreachableSights.push(sight);
     else if (!selectedSights.some((other) => hasConflict(movedSight, other))) selectedSights.push(movedSight);
   }
 

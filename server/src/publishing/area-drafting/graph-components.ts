@@ -1,8 +1,8 @@
+import { maxBy, sumBy } from "es-toolkit";
 import { getPathLengthM } from "../../geo/segments.ts";
 import type { Position } from "../../schemas/position.ts";
 import type { PathNetwork } from "../path-network/path-network.ts";
 import { buildPathGraph, type PathGraph } from "../path-network/shortest-paths.ts";
-import { maxBy, sumBy } from "es-toolkit";
 
 function findReachableNodes(graph: PathGraph, source: Position, allowedNodes: Set<Position>): Set<Position> {
   const reachedNodes = new Set([source]);

@@ -1,10 +1,10 @@
-import { booleanPointInPolygon } from "@turf/boolean-point-in-polygon";
 import type { Polygon } from "geojson";
+import { isInsidePolygon } from "../../geo/boundary.ts";
+import { convertToPosition } from "../../geo/coordinates.ts";
 import { getDistanceM } from "../../geo/distance.ts";
 import { interpolatePosition } from "../../geo/segments.ts";
 import type { Position } from "../../schemas/position.ts";
 import { getGeometryPosition } from "../osm-import/osm-features.ts";
-import { convertToCoordinate, convertToPosition } from "../path-network/coordinates.ts";
 
 /** Smaller than the thickness of a courtyard wall. */
 const SAMPLE_INTERVAL_M = 0.5;
@@ -13,7 +13,7 @@ function isSegmentInside(start: Position, end: Position, plaza: Polygon): boolea
   const lengthM = getDistanceM(start, end);
   for (let offsetM = SAMPLE_INTERVAL_M; offsetM < lengthM; offsetM += SAMPLE_INTERVAL_M) {
     const sample = interpolatePosition({ start, end }, offsetM / lengthM);
-    if (!booleanPointInPolygon(convertToCoordinate(sample), plaza)) return false;
+    if (!isInsidePolygon(sample, plaza)) return false;
   }
   return true;
 }

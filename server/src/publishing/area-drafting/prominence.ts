@@ -1,4 +1,5 @@
 import { area as getAreaM2 } from "@turf/area";
+import { sumBy } from "es-toolkit";
 import type { OsmFeature } from "../osm-import/osmium.ts";
 import { isClosedAccess, type OsmTags } from "../path-network/way-rules.ts";
 
@@ -72,8 +73,7 @@ export function getProminence(feature: OsmFeature): number {
   const isService = isClosedAccess(tags.access) || SERVICE_RULES.some((rule) => matchesRule(tags, rule));
   if (categoryScore === 0 || (isService && categoryScore < MAJOR_CATEGORY_SCORE)) return 0;
 
-  let notabilityScore = 0;
-  for (const [key, score] of NOTABILITY_SCORES) notabilityScore += key in tags ? score : 0;
+  const notabilityScore = sumBy(NOTABILITY_SCORES, ([key, score]) => (key in tags ? score : 0));
   const hasAddress = "addr:street" in tags || "addr:housenumber" in tags;
   if (categoryScore === PLAIN_BUILDING_SCORE && hasAddress && notabilityScore === 0) return 0;
 

@@ -19,7 +19,7 @@ interface GateWalk {
   label: PathLabel;
 }
 
-/** A spot with its shortest walks: from an entrance, to every other stop, and to an exit. A label's cost is metres. */
+/** A spot with its shortest walks: from an entrance, to every other stop, and to an exit. A label's cost is meters. */
 export interface Stop {
   spot: DraftSpot;
   entry: GateWalk;
@@ -38,7 +38,7 @@ function canExitThrough(gate: DraftFacility): boolean {
   return gate.feature?.properties.entrance !== "entrance";
 }
 
-function getReachM(spot: DraftSpot): number {
+function getMaxOffsetM(spot: DraftSpot): number {
   return spot.triggerRadiusM * TRIGGER_RADIUS_SHARE;
 }
 
@@ -87,13 +87,13 @@ function buildStops(
 
 export function snapArea(inputNetwork: PathNetwork, spots: DraftSpot[], gates: DraftFacility[]): SnappedArea {
   const network = insertSnapNodes(inputNetwork, [
-    ...spots.map((spot) => ({ lat: spot.lat, lng: spot.lng, maxOffsetM: getReachM(spot) })),
+    ...spots.map((spot) => ({ lat: spot.lat, lng: spot.lng, maxOffsetM: getMaxOffsetM(spot) })),
     ...gates.map((gate) => ({ lat: gate.lat, lng: gate.lng, maxOffsetM: MAX_GATE_PATH_DISTANCE_M })),
   ]);
   const nodeIndex = new SpatialIndex(uniq(network.flatMap((way) => way.nodes)), (center) => ({ center, radiusM: 0 }));
   const findNodes = (position: Position, maxDistanceM: number): Position[] =>
     nodeIndex.findNearest(position, { maxCount: Infinity, maxDistanceM, isMatch: () => true });
-  const nodesBySpot = new Map(spots.map((spot) => [spot, findNodes(spot, getReachM(spot))]));
+  const nodesBySpot = new Map(spots.map((spot) => [spot, findNodes(spot, getMaxOffsetM(spot))]));
 
   // A gate snaps to the whole network, so that one with steps behind it does not count as free of steps.
   const gateNodes = new Map<DraftFacility, Position>();

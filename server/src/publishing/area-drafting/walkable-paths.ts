@@ -1,13 +1,13 @@
 import { bbox as getBox } from "@turf/bbox";
-import { booleanPointInPolygon } from "@turf/boolean-point-in-polygon";
 import { buffer as expandPolygon } from "@turf/buffer";
 import { lineIntersect as findIntersections } from "@turf/line-intersect";
 import type { LineString, Polygon } from "geojson";
+import { isInsidePolygon } from "../../geo/boundary.ts";
+import { convertToCoordinate, convertToPosition, getPositionKey } from "../../geo/coordinates.ts";
 import { listSegments } from "../../geo/segments.ts";
 import type { Position } from "../../schemas/position.ts";
 import { getOutlines } from "../osm-import/osm-features.ts";
 import type { OsmFeature } from "../osm-import/osmium.ts";
-import { convertToCoordinate, convertToPosition, getPositionKey } from "../path-network/coordinates.ts";
 import type { OsmLine } from "../path-network/path-network.ts";
 import { getWalkingDirection, isClosedAccess, isWalkable, type OsmTags } from "../path-network/way-rules.ts";
 import { getPlazaLines } from "./plaza-paths.ts";
@@ -79,7 +79,7 @@ export function extractWalkablePaths(features: OsmFeature[], boundary: Polygon):
   const expandedBoundary = expandPolygon(boundary, BOUNDARY_TOLERANCE_M, { units: "meters" })?.geometry ?? boundary;
   const extent = { ...expandedBoundary, bbox: getBox(expandedBoundary) };
   const closedKeys = getPositionKeys(features.filter(isClosedBarrier));
-  const isInside = (position: Position): boolean => booleanPointInPolygon(convertToCoordinate(position), extent);
+  const isInside = (position: Position): boolean => isInsidePolygon(position, extent);
   const isClosed = (position: Position): boolean => closedKeys.has(getPositionKey(position));
 
   const ways = features.filter(isWalkableFeature);

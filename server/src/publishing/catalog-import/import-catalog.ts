@@ -1,12 +1,12 @@
+import { getFileStem } from "../catalog-files/directory.ts";
+import { ProblemReport } from "../catalog-files/problem-report.ts";
 import { runPublication, type CatalogStorage } from "../catalog-store/publication.ts";
 import { publishCatalog, type CatalogChanges } from "../catalog-store/publish-catalog.ts";
-import { updateCatalogTiles } from "../routing-tiles/catalog-tiles.ts";
+import { buildAreaRoutingSource, updateCatalogTiles, type RoutingSource } from "../routing-tiles/catalog-tiles.ts";
 import type { TileStatus } from "../routing-tiles/tile-builder.ts";
 import { getDefinition } from "./definitions/definition-file.ts";
-import { getFileStem } from "./input/directory.ts";
-import { assertImageDecodes } from "./media/image-conversion.ts";
 import { isImageConverted } from "./media/conversion-cache.ts";
-import { ProblemReport } from "./problem-report.ts";
+import { assertImageDecodes } from "./media/image-conversion.ts";
 import { buildCatalogRecords } from "./records/build-catalog-records.ts";
 import { readCatalogSource, type CatalogSource } from "./sources/catalog-source.ts";
 
@@ -16,18 +16,11 @@ interface ImportResult {
   warnings: string[];
 }
 
-function listTileSources({ areas, roads }: CatalogSource): Parameters<typeof updateCatalogTiles>[2] {
-  const pathSources = areas.map(({ file, map }) => ({
-    id: `areas/${getDefinition(file).id}`,
-    kind: "paths" as const,
-    lines: map.paths?.lines ?? [],
-  }));
-  const roadSources = roads.map(({ path, lines }) => ({
-    id: `roads/${getFileStem(path)}`,
-    kind: "roads" as const,
-    lines,
-  }));
-  return [...pathSources, ...roadSources];
+function listRoutingSources({ areas, roads }: CatalogSource): RoutingSource[] {
+  return [
+    ...areas.map(({ file, map }) => buildAreaRoutingSource(getDefinition(file).id, map.paths?.lines ?? [])),
+    ...roads.map(({ path, lines }): RoutingSource => ({ id: `roads/${getFileStem(path)}`, kind: "roads", lines })),
+  ];
 }
 
 /** Throws an `OperatorError` that lists every problem before it writes anything. */
@@ -54,7 +47,7 @@ export async function importCatalog(
   return runPublication(storage, async (publication) => {
     // The tiles come first, so that no catalog row stays locked while they are built.
     reportProgress("Updating routing tiles");
-    const tileStatus = await updateCatalogTiles(publication.database, dataDirectory, listTileSources(source));
+    const tileStatus = await updateCatalogTiles(publication, listRoutingSources(source));
 
     reportProgress("Publishing");
     const changes = await publishCatalog(publication, records);

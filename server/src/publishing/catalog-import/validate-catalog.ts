@@ -1,5 +1,5 @@
+import { ProblemReport } from "../catalog-files/problem-report.ts";
 import { assertImageDecodes } from "./media/image-conversion.ts";
-import { ProblemReport } from "./problem-report.ts";
 import { readCatalogSource } from "./sources/catalog-source.ts";
 
 /** Runs the checks of an import without a database, and writes nothing. */

@@ -13,7 +13,7 @@ import { toPublishedTrack, toPublishedVideo, toTrackListing } from "./recordings
 import type { RecordingOwner, Recordings } from "./recordings.ts";
 
 /** Everything that an area's responses and packages are derived from. */
-export interface AreaSource {
+export interface ResolvedArea {
   record: AreaRecord;
   cityName: LocalizedText;
   osmFacilities: FacilityRecord[];
@@ -52,7 +52,7 @@ function listNarrationLanguages({ introTrack, spots }: AreaRecord): string[] {
   return [...new Set(tracks.flatMap((track) => Object.keys(track.narrations)))].sort();
 }
 
-export function toAreaListing({ record, cityName }: AreaSource, updatedAt: Date): AreaListing {
+export function toAreaListing({ record, cityName }: ResolvedArea, updatedAt: Date): AreaListing {
   const nameLanguages = INTERFACE_LANGUAGES.filter((language) => language in record.name);
   return {
     id: record.id,
@@ -93,7 +93,7 @@ function renderSpots(record: AreaRecord, localize: Localize): Area["spots"] {
   }));
 }
 
-function renderFacilities({ record, osmFacilities }: AreaSource, localize: Localize): Area["facilities"] {
+function renderFacilities({ record, osmFacilities }: ResolvedArea, localize: Localize): Area["facilities"] {
   const renderFacility = (facility: FacilityRecord, source: "catalog" | "osm"): Area["facilities"][number] => ({
     ...facility,
     id: `${record.id}.${facility.id}`,
@@ -124,9 +124,9 @@ function renderMapOverlay({ mapOverlay }: AreaRecord): Area["mapOverlay"] {
 }
 
 /** Returns the area in each of its languages. */
-export function renderAreaContents(source: AreaSource, updatedAt: Date): AreaContent[] {
-  const { record, cityName } = source;
-  const listing = toAreaListing(source, updatedAt);
+export function renderAreaContents(resolvedArea: ResolvedArea, updatedAt: Date): AreaContent[] {
+  const { record, cityName } = resolvedArea;
+  const listing = toAreaListing(resolvedArea, updatedAt);
   const { tracks, videos } = getAreaRecordings(record);
 
   return listing.languages.map((language) => {
@@ -144,7 +144,7 @@ export function renderAreaContents(source: AreaSource, updatedAt: Date): AreaCon
       mapOverlay: renderMapOverlay(record),
       pathNetworkUrl: record.pathNetworkFile && getMediaUrl(record.pathNetworkFile),
       spots: renderSpots(record, localize),
-      facilities: renderFacilities(source, localize),
+      facilities: renderFacilities(resolvedArea, localize),
       routes: renderRoutes(record, localize),
       tracks: playbacks.map((playback) => playback.track),
       videos: videos.map((video) => toVideo(video, language)),

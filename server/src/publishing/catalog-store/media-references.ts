@@ -40,8 +40,9 @@ export async function replaceMediaReferences(
   const fileNames = uniq(listMediaFiles(record));
   // An import stores its files before it takes the publication lock, so another command can remove an expired one.
   const missingFileName = fileNames.find((fileName) => !isMediaFileStored(dataDirectory, fileName));
-  if (missingFileName)
+  if (missingFileName) {
     throw new OperatorError(`${ownerId}: media file ${missingFileName} is missing. Import it again.`);
+  }
 
   await releaseMediaReferences(database, ownerId);
   await addMediaReferences(database, ownerId, fileNames);

@@ -5,7 +5,7 @@ import { getBounds } from "../../geo/bounds.ts";
 import { getDistanceM } from "../../geo/distance.ts";
 import { parseLocalizedText } from "../../localized-text.ts";
 import type { Position } from "../../schemas/position.ts";
-import type { AreaRecord, FacilityRecord } from "../catalog-records.ts";
+import { isGate, type AreaRecord, type FacilityRecord } from "../catalog-records.ts";
 
 const DUPLICATE_DISTANCE_M = 25;
 /** An entrance or an exit deeper inside the area than this is the door of a building. */
@@ -13,10 +13,6 @@ const MAX_GATE_DEPTH_M = 15;
 /** A gate that is a node of the boundary can fall just outside it when coordinates are rounded. */
 const GATE_TOLERANCE_M = 2;
 const QUERY_MARGIN_DEGREES = 0.0001;
-
-function isGate({ kind }: FacilityRecord): boolean {
-  return kind === "entrance" || kind === "exit";
-}
 
 function belongsToArea(facility: FacilityRecord, boundary: Position[]): boolean {
   const isInside = isInsideBoundary(facility, boundary);

@@ -5,7 +5,7 @@ import { insertPackages, listPackageFileNames } from "../../modules/packages/rep
 import { OperatorError } from "../../operator-error.ts";
 import type { AreaRecord } from "../catalog-records.ts";
 import { buildAreaPackages } from "../packaging/area-packages.ts";
-import { getAreaRecordings, renderAreaContents, toAreaListing, type AreaSource } from "./area-content.ts";
+import { getAreaRecordings, renderAreaContents, toAreaListing, type ResolvedArea } from "./area-content.ts";
 import { replaceMediaReferences } from "./media-references.ts";
 import { findMissingFacilities } from "./osm-facilities.ts";
 import type { Publication } from "./publication.ts";
@@ -14,7 +14,7 @@ import { exposeFreeRecordings, replaceRecordings } from "./recordings.ts";
 
 const EPOCH = new Date(0);
 
-async function loadAreaSource(database: Database, record: AreaRecord): Promise<AreaSource> {
+async function resolveArea(database: Database, record: AreaRecord): Promise<ResolvedArea> {
   const { id, cityId } = record;
   const cityRow = await database.selectFrom("cities").select("listingJson").where("id", "=", cityId).executeTakeFirst();
   if (!cityRow) {
@@ -31,16 +31,16 @@ function getNextUpdatedAt(previousUpdatedAt = EPOCH): Date {
 
 async function replaceDocumentsAndPackages(
   publication: Publication,
-  source: AreaSource,
+  resolvedArea: ResolvedArea,
   updatedAt: Date,
 ): Promise<void> {
   const { database, dataDirectory } = publication;
-  const areaId = source.record.id;
+  const areaId = resolvedArea.record.id;
   publication.affectedAreaIds.add(areaId);
   await database.deleteFrom("areaDocuments").where("areaId", "=", areaId).execute();
   await database.deleteFrom("areaPackages").where("areaId", "=", areaId).execute();
 
-  for (const content of renderAreaContents(source, updatedAt)) {
+  for (const content of renderAreaContents(resolvedArea, updatedAt)) {
     const { language } = content.area;
     const { document, packages } = await buildAreaPackages(dataDirectory, content);
     await database.insertInto("areaDocuments").values({ areaId, language, body: document }).execute();
@@ -51,7 +51,7 @@ async function replaceDocumentsAndPackages(
 /** Returns whether anything was written. */
 export async function publishArea(publication: Publication, record: AreaRecord): Promise<boolean> {
   const { database, dataDirectory } = publication;
-  const source = await loadAreaSource(database, record);
+  const resolvedArea = await resolveArea(database, record);
   const recordings = getAreaRecordings(record);
   await exposeFreeRecordings(publication, recordings);
 
@@ -60,19 +60,18 @@ export async function publishArea(publication: Publication, record: AreaRecord):
     .select(["recordHash", "contentHash", "updatedAt"])
     .where("id", "=", record.id)
     .executeTakeFirst();
-  const recordHash = hashRecord(source);
-  const contentHash = hashRecord(renderAreaContents(source, EPOCH));
+  const recordHash = hashRecord(resolvedArea);
+  const contentHash = hashRecord(renderAreaContents(resolvedArea, EPOCH));
   const isContentUnchanged = stored?.contentHash === contentHash;
   const arePackagesCurrent =
     isContentUnchanged && hasPackageFiles(dataDirectory, record.id, await listPackageFileNames(database, record.id));
   if (arePackagesCurrent && stored.recordHash === recordHash) return false;
 
   const updatedAt = isContentUnchanged ? stored.updatedAt : getNextUpdatedAt(stored?.updatedAt);
-  const listing = toAreaListing(source, updatedAt);
+  const listing = toAreaListing(resolvedArea, updatedAt);
   const row = {
     id: record.id,
     cityId: record.cityId,
-    ...listing.bounds,
     listingJson: JSON.stringify(listing),
     recordJson: JSON.stringify(record),
     recordHash,
@@ -84,7 +83,7 @@ export async function publishArea(publication: Publication, record: AreaRecord):
 
   await replaceRecordings(publication, recordings);
   await replaceMediaReferences(publication, recordings.ownerId, record);
-  if (!arePackagesCurrent) await replaceDocumentsAndPackages(publication, source, updatedAt);
+  if (!arePackagesCurrent) await replaceDocumentsAndPackages(publication, resolvedArea, updatedAt);
   return true;
 }
 

@@ -1,5 +1,4 @@
 import type { Database } from "../../database/connection.ts";
-import type { Bounds } from "../../geo/bounds.ts";
 import { updateCatalogVersion } from "../../modules/catalog/repository.ts";
 import type { CatalogRecords } from "../catalog-records.ts";
 import { runPublication, type CatalogStorage, type Publication } from "./publication.ts";
@@ -8,8 +7,6 @@ import { publishCity } from "./publish-city.ts";
 import { publishDriveStories } from "./publish-drive-stories.ts";
 import { publishPlaces } from "./publish-places.ts";
 import { publishPlans } from "./publish-plans.ts";
-
-const WORLD_BOUNDS = { swLat: -90, swLng: -180, neLat: 90, neLng: 180 };
 
 /** The numbers of records that were added, changed or removed. */
 export interface CatalogChanges {
@@ -59,17 +56,10 @@ export function publishCatalog(storage: CatalogStorage, records: CatalogRecords)
   return runPublication(storage, (publication) => publishRecords(publication, records));
 }
 
-/** Merges the current OSM facilities into the areas that overlap `bounds`. Returns the number of changed areas. */
-export function republishAreas(storage: CatalogStorage, bounds: Bounds = WORLD_BOUNDS): Promise<number> {
+/** Merges the current OSM facilities into every area. Returns the number of changed areas. */
+export function republishAreas(storage: CatalogStorage): Promise<number> {
   return runPublication(storage, async (publication) => {
-    const rows = await publication.database
-      .selectFrom("areas")
-      .select("id")
-      .where("swLat", "<=", bounds.neLat)
-      .where("neLat", ">=", bounds.swLat)
-      .where("swLng", "<=", bounds.neLng)
-      .where("neLng", ">=", bounds.swLng)
-      .execute();
+    const rows = await publication.database.selectFrom("areas").select("id").execute();
 
     let areaCount = 0;
     for (const { id } of rows) {

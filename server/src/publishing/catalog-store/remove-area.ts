@@ -2,7 +2,7 @@ import { isAreaPublished } from "../../modules/areas/repository.ts";
 import { updateCatalogVersion } from "../../modules/catalog/repository.ts";
 import { countUsersWithUnlock } from "../../modules/entitlements/repository.ts";
 import { OperatorError } from "../../operator-error.ts";
-import { updateCatalogTiles } from "../routing-tiles/catalog-tiles.ts";
+import { buildAreaRoutingSource, updateCatalogTiles } from "../routing-tiles/catalog-tiles.ts";
 import { getAreaOwnerId } from "./area-content.ts";
 import { releaseMediaReferences } from "./media-references.ts";
 import { runPublication, type CatalogStorage } from "./publication.ts";
@@ -14,7 +14,7 @@ export async function removeArea(
   areaId: string,
   confirmRemoval: (unlockedUserCount: number) => Promise<boolean>,
 ): Promise<boolean> {
-  const { database, dataDirectory } = storage;
+  const { database } = storage;
   if (!(await isAreaPublished(database, areaId))) throw new OperatorError(`No published area has id "${areaId}".`);
   if (!(await confirmRemoval(await countUsersWithUnlock(database, areaId)))) return false;
 
@@ -23,9 +23,7 @@ export async function removeArea(
     await publication.database.deleteFrom("areas").where("id", "=", areaId).execute();
     await deleteRecordings(publication, getAreaOwnerId(areaId));
     await releaseMediaReferences(publication.database, getAreaOwnerId(areaId));
-    await updateCatalogTiles(publication.database, dataDirectory, [
-      { id: `areas/${areaId}`, kind: "paths", lines: [] },
-    ]);
+    await updateCatalogTiles(publication, [buildAreaRoutingSource(areaId, [])]);
     await updateCatalogVersion(publication.database);
   });
   return true;

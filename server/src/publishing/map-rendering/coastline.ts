@@ -1,7 +1,7 @@
 import { bboxClip } from "@turf/bbox-clip";
 import { booleanClockwise } from "@turf/boolean-clockwise";
 import type { Position } from "geojson";
-import { createContainmentTest, getLineParts } from "./geojson-geometry.ts";
+import { createContainmentTest, getLineParts } from "../../geo/geojson-geometry.ts";
 import type { TaggedFeature } from "./map-features.ts";
 
 export type Box = [west: number, south: number, east: number, north: number];

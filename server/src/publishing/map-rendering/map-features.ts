@@ -1,6 +1,7 @@
 import type { Feature, Geometry } from "geojson";
-import { CatalogFileError } from "../catalog-import/input/catalog-file-error.ts";
-import { readFeatureFile } from "../catalog-import/input/geojson-file.ts";
+import { CatalogFileError } from "../catalog-files/catalog-file-error.ts";
+import { readFeatureFile } from "../catalog-files/geojson-file.ts";
+import type { OsmTags } from "../path-network/way-rules.ts";
 
 export const POLYGON_KINDS = [
   "sea",
@@ -38,8 +39,7 @@ export type LineKind = (typeof LINE_KINDS)[number];
 export type PointKind = (typeof POINT_KINDS)[number];
 export type RoofColorName = (typeof ROOF_COLOR_NAMES)[number];
 
-export type Tags = Record<string, string | undefined>;
-export type TaggedFeature = Feature<Geometry, Tags>;
+export type TaggedFeature = Feature<Geometry, OsmTags>;
 
 function getAllowedKinds(geometryType: Geometry["type"]): readonly string[] {
   if (geometryType.endsWith("Polygon")) return POLYGON_KINDS;

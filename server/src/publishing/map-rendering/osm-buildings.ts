@@ -4,8 +4,9 @@ import namesPlugin from "colord/plugins/names";
 import type { Polygon, Position } from "geojson";
 import simplify from "simplify-js";
 import { getDistanceM } from "../../geo/distance.ts";
-import { createContainmentTest } from "./geojson-geometry.ts";
-import { ROOF_COLOR_NAMES, type RoofColorName, type TaggedFeature, type Tags } from "./map-features.ts";
+import { createContainmentTest } from "../../geo/geojson-geometry.ts";
+import type { OsmTags } from "../path-network/way-rules.ts";
+import { ROOF_COLOR_NAMES, type RoofColorName, type TaggedFeature } from "./map-features.ts";
 import { getPointKind } from "./osm-feature-kinds.ts";
 import { getOverlayBounds } from "./overlay-bounds.ts";
 import { createProjection } from "./projection.ts";
@@ -23,7 +24,7 @@ const QUADRILATERAL_POSITION_COUNT = 5;
 
 export interface OsmBuilding {
   footprint: Polygon;
-  tags: Tags;
+  tags: OsmTags;
 }
 
 interface LocatedBuilding extends OsmBuilding {
@@ -104,7 +105,7 @@ export function convertBuildings(
   const toleranceDeg = SIMPLIFICATION_TOLERANCE_PX * getPixelSizeDeg(boundary);
   const prevalentRoof = findPrevalentRoof(innerBuildings);
 
-  function getProperties(building: LocatedBuilding): Tags {
+  function getProperties(building: LocatedBuilding): OsmTags {
     const kind = isLandmark(building) ? "landmark" : "building";
     if (!building.isInsideBoundary) return { kind };
     if (kind === "building" && isTerrace(building, landmarkCorners, innerPathVertices)) return { kind: "terrace" };

@@ -1,4 +1,5 @@
-import type { LineKind, PointKind, PolygonKind, Tags } from "./map-features.ts";
+import type { OsmTags } from "../path-network/way-rules.ts";
+import type { LineKind, PointKind, PolygonKind } from "./map-features.ts";
 import { getWayClass } from "./way-classes.ts";
 
 /** A lower summit is a mound or an outcrop, which a mountain symbol would exaggerate. */
@@ -54,24 +55,24 @@ const POINT_RULES: TagRule<PointKind>[] = [
   ["tower", "tower:type", ["defensive", "watchtower"]],
 ];
 
-function matchRules<Kind>(rules: TagRule<Kind>[], tags: Tags): Kind | undefined {
+function matchRules<Kind>(rules: TagRule<Kind>[], tags: OsmTags): Kind | undefined {
   return rules.find(([, key, values]) => values.includes(tags[key] ?? ""))?.[0];
 }
 
 /** osmium exports every closed way as a polygon, but a closed highway without `area=yes` is only a loop. */
-export function getPolygonKind(tags: Tags, isRelation: boolean): PolygonKind | undefined {
+export function getPolygonKind(tags: OsmTags, isRelation: boolean): PolygonKind | undefined {
   if (tags.building !== undefined && tags.building !== "no") return "building";
   const isPedestrian = tags.highway === "pedestrian" || tags.highway === "footway";
   if (isPedestrian && tags.man_made !== "pier" && (isRelation || tags.area === "yes")) return "plaza";
   return matchRules(POLYGON_RULES, tags);
 }
 
-export function getLineKind(tags: Tags): LineKind | undefined {
+export function getLineKind(tags: OsmTags): LineKind | undefined {
   const isRoad = tags.highway !== undefined && getWayClass(tags) !== undefined;
   return matchRules(LINE_RULES, tags) ?? (isRoad ? "road" : undefined);
 }
 
-export function getPointKind(tags: Tags): PointKind | undefined {
+export function getPointKind(tags: OsmTags): PointKind | undefined {
   const kind = matchRules(POINT_RULES, tags);
   return kind === "peak" && Number.parseFloat(tags.ele ?? "") < MIN_PEAK_ELEVATION_M ? undefined : kind;
 }

@@ -1,11 +1,13 @@
 import { bboxClip } from "@turf/bbox-clip";
 import { booleanPointInPolygon } from "@turf/boolean-point-in-polygon";
 import { truncate } from "@turf/truncate";
+import { clamp } from "es-toolkit";
 import type { FeatureCollection, Geometry, Polygon, Position } from "geojson";
 import { getDistanceM } from "../../geo/distance.ts";
+import { getLineParts, getPolygonParts } from "../../geo/geojson-geometry.ts";
+import type { OsmTags } from "../path-network/way-rules.ts";
 import { type Box, convertCoastlines } from "./coastline.ts";
-import { getLineParts, getPolygonParts } from "./geojson-geometry.ts";
-import type { TaggedFeature, Tags } from "./map-features.ts";
+import type { TaggedFeature } from "./map-features.ts";
 import { convertBuildings, type OsmBuilding } from "./osm-buildings.ts";
 import { getLineKind, getPointKind, getPolygonKind } from "./osm-feature-kinds.ts";
 import { getOverlayBounds } from "./overlay-bounds.ts";
@@ -50,7 +52,7 @@ function convertLines({ geometry, properties: tags }: TaggedFeature, box: Box): 
 }
 
 function getDistanceToBoxM([lng = 0, lat = 0]: Position, [west, south, east, north]: Box): number {
-  const nearest = { lat: Math.min(Math.max(lat, south), north), lng: Math.min(Math.max(lng, west), east) };
+  const nearest = { lat: clamp(lat, south, north), lng: clamp(lng, west, east) };
   return getDistanceM({ lat, lng }, nearest);
 }
 
@@ -67,7 +69,7 @@ function convertPoint({ geometry, properties: tags }: TaggedFeature, box: Box, b
 export function convertOsmFeatures(
   osmFeatures: Iterable<TaggedFeature>,
   boundary: Polygon,
-): FeatureCollection<Geometry, Tags> {
+): FeatureCollection<Geometry, OsmTags> {
   const box = getClipBox(boundary);
   const coastlines: Position[][] = [];
   const buildings: OsmBuilding[] = [];

@@ -50,8 +50,9 @@ export function sampleLine(points: Vector[], spacing: number): LineSample[] {
   const samples: LineSample[] = [];
   let offset = spacing / 2;
   for (const { start, length, direction, normal } of getSegments(points)) {
-    for (; offset < length; offset += spacing)
+    for (; offset < length; offset += spacing) {
       samples.push({ point: translatePoint(start, direction, offset), normal });
+    }
     offset -= length;
   }
   return samples;

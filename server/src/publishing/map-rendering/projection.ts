@@ -1,7 +1,7 @@
+import { clamp } from "es-toolkit";
 import type { Position } from "geojson";
 import type { Bounds } from "../../geo/bounds.ts";
-import { METERS_PER_DEGREE, RADIANS_PER_DEGREE } from "../../geo/distance.ts";
-import { getLongitudeScale } from "./overlay-bounds.ts";
+import { getLongitudeScale, METERS_PER_DEGREE, RADIANS_PER_DEGREE } from "../../geo/distance.ts";
 import type { Vector } from "./plane-geometry.ts";
 
 const LONGER_SIDE_PX = 2048;
@@ -33,7 +33,7 @@ export function createProjection(bounds: Bounds): Projection {
   const widthM = spanX * METERS_PER_DEGREE * getLongitudeScale((bounds.swLat + bounds.neLat) / 2);
   const pixelsPerM = widthPx / widthM;
   const symbolScale = pixelsPerM ** SYMBOL_SCALE_EXPONENT;
-  const pixelsPerUnit = Math.min(Math.max(symbolScale, MIN_PIXELS_PER_UNIT), MAX_PIXELS_PER_UNIT);
+  const pixelsPerUnit = clamp(symbolScale, MIN_PIXELS_PER_UNIT, MAX_PIXELS_PER_UNIT);
 
   return {
     widthPx,

@@ -2,15 +2,15 @@ import fs from "node:fs/promises";
 import path from "node:path";
 import { bbox } from "@turf/bbox";
 import type { Polygon } from "geojson";
-import { CatalogFileError } from "../catalog-import/input/catalog-file-error.ts";
+import { CatalogFileError } from "../catalog-files/catalog-file-error.ts";
 import {
   findFile,
   findRequiredFile,
   GEOJSON_EXTENSIONS,
   listDirectory,
   listSubdirectory,
-} from "../catalog-import/input/directory.ts";
-import { readBoundaryFile, readLineFile } from "../catalog-import/input/geojson-file.ts";
+} from "../catalog-files/directory.ts";
+import { readBoundaryFile, readLineFile } from "../catalog-files/geojson-file.ts";
 import { readMapFeatureFile } from "./map-features.ts";
 import { renderMapImage } from "./render-map-image.ts";
 

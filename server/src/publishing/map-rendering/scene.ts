@@ -1,6 +1,6 @@
 import { booleanPointInPolygon } from "@turf/boolean-point-in-polygon";
 import type { Polygon, Position } from "geojson";
-import { getLineParts, getPointParts, getPolygonParts } from "./geojson-geometry.ts";
+import { getLineParts, getPointParts, getPolygonParts } from "../../geo/geojson-geometry.ts";
 import { LINE_KINDS, POINT_KINDS, POLYGON_KINDS, ROOF_COLOR_NAMES } from "./map-features.ts";
 import type { LineKind, PointKind, PolygonKind, RoofColorName, TaggedFeature } from "./map-features.ts";
 import { getSignedArea, type Vector } from "./plane-geometry.ts";

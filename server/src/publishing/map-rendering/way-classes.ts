@@ -1,4 +1,4 @@
-import type { Tags } from "./map-features.ts";
+import type { OsmTags } from "../path-network/way-rules.ts";
 
 export type WayClass = "major" | "street" | "lane" | "path" | "steps";
 
@@ -10,19 +10,19 @@ const HIGHWAY_PATTERNS: [WayClass, RegExp][] = [
   ["steps", /^steps$/],
 ];
 
-export function isUnderground(tags: Tags): boolean {
+export function isUnderground(tags: OsmTags): boolean {
   const isTunnel = tags.tunnel !== undefined && tags.tunnel !== "no" && tags.tunnel !== "building_passage";
   return isTunnel || tags.location === "underground" || tags.parking === "underground";
 }
 
 /** Returns undefined for a way that the map omits: a tunnel, a plaza's outline, or a sidewalk of a drawn street. */
-export function getWayClass(tags: Tags): WayClass | undefined {
+export function getWayClass(tags: OsmTags): WayClass | undefined {
   const isPartOfStreet = ["sidewalk", "crossing", "traffic_island"].includes(tags.footway ?? "");
   if (isUnderground(tags) || isPartOfStreet || tags.area === "yes") return undefined;
   return HIGHWAY_PATTERNS.find(([, pattern]) => pattern.test(tags.highway ?? "road"))?.[0];
 }
 
-export function isOpenAirPath(tags: Tags): boolean {
+export function isOpenAirPath(tags: OsmTags): boolean {
   const wayClass = getWayClass(tags);
   const isCovered = tags.covered === "yes" || tags.tunnel === "building_passage" || tags.highway === "corridor";
   return (wayClass === "path" || wayClass === "steps") && !isCovered;

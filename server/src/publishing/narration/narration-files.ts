@@ -1,6 +1,6 @@
-import { CatalogFileError } from "../catalog-import/input/catalog-file-error.ts";
-import { findFile, listSubdirectory, type DirectoryEntry } from "../catalog-import/input/directory.ts";
-import { readTextFile } from "../catalog-import/input/text-file.ts";
+import { CatalogFileError } from "../catalog-files/catalog-file-error.ts";
+import { findFile, listSubdirectory, type DirectoryEntry } from "../catalog-files/directory.ts";
+import { readTextFile } from "../catalog-files/text-file.ts";
 import { parseSynthesisNote, type SynthesisNote } from "./synthesis-note.ts";
 import { normalizePlainText } from "./transcript-text.ts";
 import { parseWebVtt, type Cue } from "./webvtt.ts";

@@ -1,9 +1,9 @@
 import fs from "node:fs/promises";
 import path from "node:path";
 import pMap from "p-map";
-import { CatalogFileError } from "../catalog-import/input/catalog-file-error.ts";
-import { filterFiles, listDirectory, type DirectoryEntry } from "../catalog-import/input/directory.ts";
-import { ProblemReport } from "../catalog-import/problem-report.ts";
+import { CatalogFileError } from "../catalog-files/catalog-file-error.ts";
+import { filterFiles, listDirectory, type DirectoryEntry } from "../catalog-files/directory.ts";
+import { ProblemReport } from "../catalog-files/problem-report.ts";
 import {
   findNarrationFiles,
   listLanguageDirectories,
@@ -97,9 +97,7 @@ export async function synthesizeNarration(rootDirectory: string, options: Synthe
   const results = await pMap(
     tracks,
     ({ directory, id }) => report.collect(() => synthesizeTrack(directory, id, options)),
-    {
-      concurrency: TRACK_CONCURRENCY,
-    },
+    { concurrency: TRACK_CONCURRENCY },
   );
   report.assertNoErrors();
   return results.filter(Boolean).length;

@@ -82,11 +82,10 @@ export async function synthesizeSpeech(sentences: string[], language: string): P
   if (!speak) return undefined;
 
   const utterances = sentences.map((text, index) => ({ text, waveName: `${index}.wav` }));
-  const workDirectory = await fs.mkdtemp(path.join(os.tmpdir(), "waytale-speech-"));
-  try {
-    await speak(utterances, workDirectory);
-    return { cues: await measureCues(utterances, workDirectory), audio: await encodeAudio(utterances, workDirectory) };
-  } finally {
-    await fs.rm(workDirectory, { recursive: true });
-  }
+  await using workDirectory = await fs.mkdtempDisposable(path.join(os.tmpdir(), "waytale-speech-"));
+  await speak(utterances, workDirectory.path);
+  return {
+    cues: await measureCues(utterances, workDirectory.path),
+    audio: await encodeAudio(utterances, workDirectory.path),
+  };
 }

@@ -1,5 +1,5 @@
 import { decodeHTML, escapeText } from "entities";
-import { CatalogFileError } from "../catalog-import/input/catalog-file-error.ts";
+import { CatalogFileError } from "../catalog-files/catalog-file-error.ts";
 import { joinLines } from "./transcript-text.ts";
 
 const TIMESTAMP = String.raw`(?:\d+:)?[0-5]?\d:[0-5]\d(?:[.,]\d{1,3})?`;

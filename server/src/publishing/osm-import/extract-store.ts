@@ -1,8 +1,7 @@
-import { createHash } from "node:crypto";
-import { createReadStream, existsSync } from "node:fs";
+import { existsSync } from "node:fs";
 import fs from "node:fs/promises";
 import path from "node:path";
-import { pipeline } from "node:stream/promises";
+import { getFileSha256 } from "../../files/content-addressed-file.ts";
 import type { Bounds } from "../../geo/bounds.ts";
 import { removeOldVersions, type Extract } from "./extract-file.ts";
 import { runOsmium } from "./osmium.ts";
@@ -24,10 +23,7 @@ export function getExtractPath(dataDirectory: string, extractId: string): string
 
 /** Keeps a copy of the extract, since the tiles of every region are rebuilt together. */
 export async function storeExtract(dataDirectory: string, { filePath, bounds }: Extract): Promise<StoredExtract> {
-  const contentHash = createHash("sha256");
-  await pipeline(createReadStream(filePath), contentHash);
-  const id = contentHash.digest("hex");
-
+  const id = await getFileSha256(filePath);
   const storedPath = getExtractPath(dataDirectory, id);
   if (!existsSync(storedPath)) {
     const partialPath = `${storedPath}.partial`;

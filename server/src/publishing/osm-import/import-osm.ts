@@ -2,9 +2,10 @@ import fs from "node:fs/promises";
 import os from "node:os";
 import path from "node:path";
 import type { Database } from "../../database/connection.ts";
+import { pruneDirectory } from "../../files/prune-directory.ts";
 import { runPublication, type CatalogStorage } from "../catalog-store/publication.ts";
 import { republishAreas } from "../catalog-store/publish-catalog.ts";
-import { publishTiles, removeOtherEntries, type TileStatus } from "../routing-tiles/tile-builder.ts";
+import { publishTiles, type TileStatus } from "../routing-tiles/tile-builder.ts";
 import { prepareExtract } from "./extract-file.ts";
 import {
   getExtractDirectory,
@@ -41,7 +42,7 @@ async function publishCurrentExtracts(storage: CatalogStorage, extracts: StoredE
     if (!currentIds.includes(id)) await deleteExtract(database, id);
   }
   // The file of a replaced extract stays until the next import, since this one may still roll back.
-  await removeOtherEntries(getExtractDirectory(dataDirectory), getPaths(ids));
+  await pruneDirectory(getExtractDirectory(dataDirectory), getPaths(ids));
 
   return publishTiles(storage, {
     name: "osm",

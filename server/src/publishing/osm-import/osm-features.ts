@@ -1,10 +1,10 @@
 import { area as getAreaM2 } from "@turf/area";
 import type { MultiPolygon, Polygon } from "geojson";
 import findInteriorPoint from "polylabel";
+import { convertToPosition } from "../../geo/coordinates.ts";
 import { getDistanceToPathM } from "../../geo/segments.ts";
 import type { LocalizedText } from "../../localized-text.ts";
 import type { Position } from "../../schemas/position.ts";
-import { convertToPosition } from "../path-network/coordinates.ts";
 import type { OsmTags } from "../path-network/way-rules.ts";
 import type { OsmFeature } from "./osmium.ts";
 

@@ -1,6 +1,7 @@
 import { hash } from "node:crypto";
+import { sumBy } from "es-toolkit";
 import { pack, type Pack } from "tar-stream";
-import { writeContentAddressedFile } from "../../content-addressed-file.ts";
+import { writeContentAddressedFile } from "../../files/content-addressed-file.ts";
 import type { PackageManifest } from "../../modules/packages/schemas.ts";
 
 const BLOCK_BYTES = 512;
@@ -19,9 +20,7 @@ function getEntryBytes({ size }: { size: number }): number {
 }
 
 export function getArchiveBytes(entries: { size: number }[]): number {
-  let byteCount = TRAILER_BYTES;
-  for (const entry of entries) byteCount += getEntryBytes(entry);
-  return byteCount;
+  return sumBy(entries, getEntryBytes) + TRAILER_BYTES;
 }
 
 function appendEntry(archive: Pack, name: string, content: Buffer): Promise<void> {

@@ -1,7 +1,7 @@
+import { roundPosition } from "../../geo/coordinates.ts";
 import { getDistanceM, METERS_PER_DEGREE } from "../../geo/distance.ts";
 import { getDistanceToPathM, listSegments, projectOntoSegment } from "../../geo/segments.ts";
 import type { Position } from "../../schemas/position.ts";
-import { roundPosition } from "./coordinates.ts";
 import type { PathNetwork } from "./path-network.ts";
 
 export const MAX_SNAP_DISTANCE_M = 60;

@@ -1,8 +1,8 @@
 import type { Feature, LineString } from "geojson";
 import type { z } from "zod";
+import { convertToPosition, getPositionKey } from "../../geo/coordinates.ts";
 import type { pathNetworkSchema } from "../../modules/areas/schemas.ts";
 import type { Position } from "../../schemas/position.ts";
-import { convertToPosition, getPositionKey } from "./coordinates.ts";
 import { hasSteps, isPaved, type OsmTags } from "./way-rules.ts";
 
 export type OsmLine = Feature<LineString, OsmTags>;

@@ -10,7 +10,7 @@ import { buildPathGraph, findShortestPaths, tracePath, type PathLabel } from "./
 /** A route passes within this share of a trigger radius where it can, which leaves room for GPS error. */
 export const TRIGGER_RADIUS_SHARE = 2 / 3;
 
-// Costs per metre, where a metre of walking costs 1.
+// Costs per meter, where a meter of walking costs 1.
 const OFFSET_COST_PER_M = 10;
 const UNPAVED_COST_PER_M = 1e3;
 const EXCESS_OFFSET_COST_PER_M = 1e6;
@@ -22,7 +22,7 @@ interface Waypoint extends Position {
   triggerRadiusM?: number;
 }
 
-type RouteLine =
+export type RouteLine =
   | { status: "found"; path: Position[]; distanceM: number; hasSteps: boolean }
   | { status: "unreachable"; waypointIndex: number };
 

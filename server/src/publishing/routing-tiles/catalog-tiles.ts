@@ -5,9 +5,10 @@ import path from "node:path";
 import { sortBy, xorBy } from "es-toolkit";
 import type { Database } from "../../database/connection.ts";
 import { getBounds } from "../../geo/bounds.ts";
+import { convertToPosition } from "../../geo/coordinates.ts";
 import type { RoutingTables } from "../../modules/routing/tables.ts";
 import { getTileDirectory } from "../../modules/routing/valhalla.ts";
-import { convertToPosition } from "../path-network/coordinates.ts";
+import type { CatalogStorage } from "../catalog-store/publication.ts";
 import type { OsmLine } from "../path-network/path-network.ts";
 import { generateOsmXml } from "./osm-xml.ts";
 import { getTileSet, publishTiles, type TileStatus } from "./tile-builder.ts";
@@ -15,12 +16,16 @@ import { findAffectedCells, linkTilesOutsideCells } from "./tile-cells.ts";
 
 type StoredSource = Omit<RoutingTables["routingSources"], "linesJson">;
 
-interface RoutingSource {
+export interface RoutingSource {
   /** `areas/<id>` or `roads/<file>`. */
   id: string;
   kind: "paths" | "roads";
   /** An empty list removes the source. */
   lines: OsmLine[];
+}
+
+export function buildAreaRoutingSource(areaId: string, lines: OsmLine[]): RoutingSource {
+  return { id: `areas/${areaId}`, kind: "paths", lines };
 }
 
 /** An area's paths are closed to cars, so that a drive to the area ends on a road. */
@@ -79,11 +84,8 @@ async function* readStoredLines(database: Database, sources: StoredSource[]): As
 }
 
 /** Adds or replaces `sources` by id, and rebuilds the tiles around those that changed. Call within a publication. */
-export async function updateCatalogTiles(
-  database: Database,
-  dataDirectory: string,
-  sources: RoutingSource[],
-): Promise<TileStatus> {
+export async function updateCatalogTiles(storage: CatalogStorage, sources: RoutingSource[]): Promise<TileStatus> {
+  const { database, dataDirectory } = storage;
   const previousSources = await listStoredSources(database);
   const currentSources = await saveSources(database, sources, previousSources);
 
@@ -103,5 +105,5 @@ export async function updateCatalogTiles(
   }
 
   const contentHashes = currentSources.map(getContentHash);
-  return publishTiles({ database, dataDirectory }, { name: "catalog", contentHashes, writeOsmFile, addUnchangedTiles });
+  return publishTiles(storage, { name: "catalog", contentHashes, writeOsmFile, addUnchangedTiles });
 }

@@ -1,5 +1,5 @@
 import { escapeUTF8 } from "entities";
-import { convertToPosition, getPositionKey } from "../path-network/coordinates.ts";
+import { convertToPosition, getPositionKey } from "../../geo/coordinates.ts";
 import type { OsmLine } from "../path-network/path-network.ts";
 import type { OsmTags } from "../path-network/way-rules.ts";
 
@@ -22,8 +22,9 @@ export async function* generateOsmXml(lines: AsyncIterable<OsmLine>): AsyncGener
     for (const position of geometry.coordinates.map(convertToPosition)) {
       const key = getPositionKey(position);
       const nodeId = nodeIdsByKey.get(key) ?? nodeIdsByKey.size + 1;
-      if (!nodeIdsByKey.has(key))
+      if (!nodeIdsByKey.has(key)) {
         nodeElements += `<node id="${nodeId}" lat="${position.lat}" lon="${position.lng}"/>\n`;
+      }
       nodeIdsByKey.set(key, nodeId);
       referenceElements += `<nd ref="${nodeId}"/>`;
     }

@@ -1,10 +1,11 @@
 import { execFile } from "node:child_process";
 import { hash } from "node:crypto";
-import { existsSync, rmSync } from "node:fs";
+import { existsSync } from "node:fs";
 import fs from "node:fs/promises";
 import { createRequire } from "node:module";
 import path from "node:path";
 import { promisify } from "node:util";
+import { pruneDirectory } from "../../files/prune-directory.ts";
 import { deleteTileSet, listTileSets, saveTileSet } from "../../modules/routing/repository.ts";
 import type { TileSet } from "../../modules/routing/tables.ts";
 import { createValhallaConfig, getTileDirectory, loadValhalla } from "../../modules/routing/valhalla.ts";
@@ -55,13 +56,6 @@ async function buildTiles(input: TileInput, tileDirectory: string): Promise<void
   await fs.rename(stagingDirectory, tileDirectory);
 }
 
-export async function removeOtherEntries(directory: string, retainedPaths: string[]): Promise<void> {
-  for (const name of await fs.readdir(directory)) {
-    const entryPath = path.join(directory, name);
-    if (!retainedPaths.includes(entryPath)) rmSync(entryPath, { recursive: true, force: true });
-  }
-}
-
 /** Call within a publication: servers switch to the new tiles when its transaction commits. */
 export async function publishTiles({ database, dataDirectory }: CatalogStorage, input: TileInput): Promise<TileStatus> {
   if (input.contentHashes.length === 0) return (await deleteTileSet(database, input.name)) ? "built" : "unchanged";
@@ -74,7 +68,7 @@ export async function publishTiles({ database, dataDirectory }: CatalogStorage, 
 
   // The served version stays until the next import, since requests read it until the commit.
   const servedDirectories = (await listTileSets(database)).map((served) => getTileDirectory(dataDirectory, served));
-  await removeOtherEntries(path.dirname(tileDirectory), [tileDirectory, ...servedDirectories]);
+  await pruneDirectory(path.dirname(tileDirectory), [tileDirectory, ...servedDirectories]);
   await saveTileSet(database, tileSet);
   return isBuilt && servedDirectories.includes(tileDirectory) ? "unchanged" : "built";
 }

@@ -1,12 +1,12 @@
 // A swapped position is usually valid on its own: (7.42, 43.73) is in Ethiopia. It is detected by lying far from the
 // related positions, and near them once swapped back.
+import { convertToPosition } from "../../../geo/coordinates.ts";
 import { getDistanceM } from "../../../geo/distance.ts";
 import type { Position } from "../../../schemas/position.ts";
-import { convertToPosition } from "../../path-network/coordinates.ts";
+import type { ProblemReport } from "../../catalog-files/problem-report.ts";
 import type { OsmLine } from "../../path-network/path-network.ts";
 import type { AreaFile } from "../definitions/area-definition.ts";
 import type { CityFile } from "../definitions/city-definition.ts";
-import type { ProblemReport } from "../problem-report.ts";
 import type { AreaMapSource } from "../sources/area-map-source.ts";
 import type { ItemList } from "./identifiers.ts";
 

@@ -1,7 +1,6 @@
+import type { ProblemReport } from "../../catalog-files/problem-report.ts";
 import type { AreaFile } from "../definitions/area-definition.ts";
 import type { CityFile } from "../definitions/city-definition.ts";
-import type { DirectoryEntry } from "../input/directory.ts";
-import type { ProblemReport } from "../problem-report.ts";
 
 interface Identified {
   id?: string;
@@ -67,8 +66,9 @@ export function checkAreaIdentifiers({ path: filePath, partial: area }: AreaFile
   for (const [index, { startFacilityId, endFacilityId, spotIds = [] }] of (area.routes ?? []).entries()) {
     checkReference(`routes[${index}].startFacilityId`, startFacilityId, "facilities");
     checkReference(`routes[${index}].endFacilityId`, endFacilityId, "facilities");
-    for (const [spotIndex, id] of spotIds.entries())
+    for (const [spotIndex, id] of spotIds.entries()) {
       checkReference(`routes[${index}].spotIds[${spotIndex}]`, id, "spots");
+    }
   }
 }
 
@@ -83,20 +83,8 @@ export function checkCityReferences(
   const cityIds = new Set([...cityFiles.map((file) => file.partial.id), ...(publishedCityIds ?? [])]);
   const constraint = `must be the id of a city in cities/${publishedCityIds ? " or of a published city" : ""}`;
   for (const { path: filePath, partial: area } of areaFiles) {
-    if (area.cityId && !cityIds.has(area.cityId))
+    if (area.cityId && !cityIds.has(area.cityId)) {
       report.addError(filePath, `cityId ${constraint}, received "${area.cityId}"`);
-  }
-}
-
-/** A misspelled file name would otherwise drop an image or a translation in silence. */
-export function checkUnusedFiles(
-  entries: DirectoryEntry[],
-  expected: { ids: string[]; extensions: string[] },
-  report: ProblemReport,
-): void {
-  for (const { path: filePath, stem, extension } of entries) {
-    if (!expected.ids.includes(stem)) report.addWarning(filePath, `is not imported: no item has the id "${stem}"`);
-    else if (!expected.extensions.includes(extension))
-      report.addWarning(filePath, `is not imported: extension "${extension}" is not supported`);
+    }
   }
 }

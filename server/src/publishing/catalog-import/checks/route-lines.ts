@@ -1,10 +1,10 @@
 import { getPathLengthM } from "../../../geo/segments.ts";
 import type { Position } from "../../../schemas/position.ts";
+import type { ProblemReport } from "../../catalog-files/problem-report.ts";
 import type { RouteRecord } from "../../catalog-records.ts";
 import type { PathNetwork } from "../../path-network/path-network.ts";
-import { computeRouteLine, type RouteAudience } from "../../path-network/route-line.ts";
+import { computeRouteLine, type RouteAudience, type RouteLine } from "../../path-network/route-line.ts";
 import type { AreaFile } from "../definitions/area-definition.ts";
-import type { ProblemReport } from "../problem-report.ts";
 
 export type RouteGeometry = Pick<RouteRecord, "path" | "distanceM" | "hasSteps">;
 
@@ -23,7 +23,7 @@ export function computeWalk(
   network: PathNetwork | undefined,
   waypoints: Waypoint[],
   audience: RouteAudience,
-): ReturnType<typeof computeRouteLine> {
+): RouteLine {
   if (network) return computeRouteLine(network, waypoints, audience);
   const path = waypoints.map(({ lat, lng }) => ({ lat, lng }));
   return { status: "found", path, distanceM: Math.round(getPathLengthM(path)), hasSteps: false };

@@ -1,9 +1,9 @@
 import { isInsideBoundary } from "../../../geo/boundary.ts";
 import { getDistanceM } from "../../../geo/distance.ts";
 import type { Position } from "../../../schemas/position.ts";
+import type { ProblemReport } from "../../catalog-files/problem-report.ts";
 import { getDistanceToNetworkM } from "../../path-network/edge-snapping.ts";
 import type { AreaFile } from "../definitions/area-definition.ts";
-import type { ProblemReport } from "../problem-report.ts";
 import type { AreaMapSource } from "../sources/area-map-source.ts";
 import type { SourceNarration } from "../sources/narration-source.ts";
 import { computeWalk } from "./route-lines.ts";

@@ -11,7 +11,7 @@ import {
   createMappingSchema,
   createPartialSchema,
   createTextSchema,
-} from "../input/field-schemas.ts";
+} from "../../catalog-files/field-schemas.ts";
 import {
   countryCodeSchema,
   createListSchema,

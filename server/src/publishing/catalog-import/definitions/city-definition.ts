@@ -1,4 +1,4 @@
-import { createMappingSchema, createPartialSchema } from "../input/field-schemas.ts";
+import { createMappingSchema, createPartialSchema } from "../../catalog-files/field-schemas.ts";
 import {
   countryCodeSchema,
   createListSchema,

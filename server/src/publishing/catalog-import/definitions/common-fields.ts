@@ -1,6 +1,6 @@
 import { z } from "zod";
 import type { LocalizedText } from "../../../localized-text.ts";
-import { createDecimalSchema, createIntegerSchema, createTextSchema } from "../input/field-schemas.ts";
+import { createDecimalSchema, createIntegerSchema, createTextSchema } from "../../catalog-files/field-schemas.ts";
 
 const MAX_ID_LENGTH = 60;
 const MAX_LIST_LENGTH = 5000;

@@ -1,8 +1,8 @@
 import assert from "node:assert";
 import { z } from "zod";
-import { parseFileContent } from "../input/schema-issues.ts";
-import { readYamlFile } from "../input/structured-file.ts";
-import type { ProblemReport } from "../problem-report.ts";
+import type { ProblemReport } from "../../catalog-files/problem-report.ts";
+import { parseFileContent } from "../../catalog-files/schema-issues.ts";
+import { readYamlFile } from "../../catalog-files/structured-file.ts";
 
 /** A YAML file. `definition` exists if the whole file is valid; `partial` holds the valid fields in any case. */
 export interface DefinitionFile<Schemas extends Record<"complete" | "partial", z.ZodType>> {

@@ -5,7 +5,7 @@ import {
   createMappingSchema,
   createPartialSchema,
   createTextSchema,
-} from "../input/field-schemas.ts";
+} from "../../catalog-files/field-schemas.ts";
 import { createListSchema, idSchema, nameSchema, noteSchema, positionShape } from "./common-fields.ts";
 import type { DefinitionFile } from "./definition-file.ts";
 

@@ -6,7 +6,7 @@ import {
   createKeywordSchema,
   createMappingSchema,
   createPartialSchema,
-} from "../input/field-schemas.ts";
+} from "../../catalog-files/field-schemas.ts";
 import { createListSchema, idSchema, nameSchema, noteSchema } from "./common-fields.ts";
 import type { DefinitionFile } from "./definition-file.ts";
 

@@ -5,7 +5,7 @@ import {
   createKeywordSchema,
   createMappingSchema,
   createPartialSchema,
-} from "../input/field-schemas.ts";
+} from "../../catalog-files/field-schemas.ts";
 import { createListSchema, languageSchema, nameSchema, positionShape, titledMediaShape } from "./common-fields.ts";
 import type { DefinitionFile } from "./definition-file.ts";
 

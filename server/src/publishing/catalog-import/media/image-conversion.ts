@@ -1,7 +1,7 @@
 import fs from "node:fs/promises";
 import sharp from "sharp";
-import { CatalogFileError } from "../input/catalog-file-error.ts";
-import { assertFileSize } from "../input/text-file.ts";
+import { CatalogFileError } from "../../catalog-files/catalog-file-error.ts";
+import { assertFileSize } from "../../catalog-files/file-size.ts";
 
 const MAX_IMAGE_SIZE_MB = 50;
 

@@ -1,8 +1,8 @@
 import fs from "node:fs/promises";
 import { parseBuffer, type IAudioMetadata } from "music-metadata";
+import { CatalogFileError } from "../../catalog-files/catalog-file-error.ts";
+import { assertFileSize } from "../../catalog-files/file-size.ts";
 import { computeDigest } from "../../narration/synthesis-note.ts";
-import { CatalogFileError } from "../input/catalog-file-error.ts";
-import { assertFileSize } from "../input/text-file.ts";
 import { assertRemuxable, type RecordingExtension } from "./recording-conversion.ts";
 
 const MAX_AUDIO_SIZE_MB = 100;

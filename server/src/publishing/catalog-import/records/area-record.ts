@@ -62,7 +62,7 @@ export async function buildAreaRecord(source: AreaSource, dataDirectory: string)
     boundary: boundary.ring,
     defaultLanguage,
     popularity: definition.popularity,
-    freeSpotCount: Math.min(definition.freeSpotCount, definition.spots.length),
+    freeSpotCount: definition.freeSpotCount,
     visitDurationMin: definition.visitDurationMin,
     bestVisitTime: definition.bestVisitTime,
     visitorNote: resolveOptionalText(definition.visitorNote, defaultLanguage),

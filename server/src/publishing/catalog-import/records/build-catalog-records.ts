@@ -1,5 +1,6 @@
 import path from "node:path";
 import { FALLBACK_LANGUAGE } from "../../../localized-text.ts";
+import { getFileStem } from "../../catalog-files/directory.ts";
 import type {
   CatalogRecords,
   CityRecord,
@@ -12,7 +13,6 @@ import { resolveOptionalText, resolveText } from "../definitions/common-fields.t
 import { getDefinition } from "../definitions/definition-file.ts";
 import type { PlaceListFile } from "../definitions/place-definition.ts";
 import type { PlanListFile } from "../definitions/plan-definition.ts";
-import { getFileStem } from "../input/directory.ts";
 import type { CatalogSource } from "../sources/catalog-source.ts";
 import type { CitySource, StoryListSource } from "../sources/content-sources.ts";
 import { buildAreaRecord } from "./area-record.ts";

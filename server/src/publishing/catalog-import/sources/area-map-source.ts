@@ -1,14 +1,14 @@
 import path from "node:path";
 import type { Bounds } from "../../../geo/bounds.ts";
+import { convertToPosition } from "../../../geo/coordinates.ts";
 import type { Position } from "../../../schemas/position.ts";
-import { convertToPosition } from "../../path-network/coordinates.ts";
+import { CatalogFileError } from "../../catalog-files/catalog-file-error.ts";
+import { findFile, findRequiredFile, GEOJSON_EXTENSIONS, listDirectory } from "../../catalog-files/directory.ts";
+import { readBoundaryFile, readLineFile } from "../../catalog-files/geojson-file.ts";
+import { readJsonFile } from "../../catalog-files/structured-file.ts";
 import { readMapFeatureFile } from "../../map-rendering/map-features.ts";
 import { buildPathNetwork, type OsmLine, type PathNetwork } from "../../path-network/path-network.ts";
 import { overlayBoundsSchema } from "../definitions/area-definition.ts";
-import { CatalogFileError } from "../input/catalog-file-error.ts";
-import { findFile, findRequiredFile, GEOJSON_EXTENSIONS, listDirectory } from "../input/directory.ts";
-import { readBoundaryFile, readLineFile } from "../input/geojson-file.ts";
-import { readJsonFile } from "../input/structured-file.ts";
 import { IMAGE_EXTENSIONS } from "../media/image-conversion.ts";
 import type { ReadContext } from "./read-context.ts";
 

@@ -8,8 +8,8 @@ import {
   listSubdirectory,
   YAML_EXTENSIONS,
   type DirectoryEntry,
-} from "../input/directory.ts";
-import type { ProblemReport } from "../problem-report.ts";
+} from "../../catalog-files/directory.ts";
+import type { ProblemReport } from "../../catalog-files/problem-report.ts";
 
 const KNOWN_DIRECTORY_NAMES = ["areas", "cities", "drive-stories", "places", "roads", "images", "narration", "videos"];
 

@@ -1,10 +1,10 @@
+import { readLineFile } from "../../catalog-files/geojson-file.ts";
+import type { OsmLine } from "../../path-network/path-network.ts";
 import { checkRegionCoordinateOrder, listItemPositions, listLinePositions } from "../checks/coordinate-order.ts";
 import { checkCityReferences, checkUniqueFileIds, checkUniqueIds } from "../checks/identifiers.ts";
 import { readDefinitionFile } from "../definitions/definition-file.ts";
 import { placeListSchemas, type PlaceListFile } from "../definitions/place-definition.ts";
 import { planListSchemas, type PlanListFile } from "../definitions/plan-definition.ts";
-import { readLineFile } from "../input/geojson-file.ts";
-import type { OsmLine } from "../../path-network/path-network.ts";
 import { findCatalogLayout } from "./catalog-layout.ts";
 import {
   readAreaSource,

@@ -1,6 +1,6 @@
 import path from "node:path";
-import { checkUnusedFiles } from "../checks/identifiers.ts";
-import { findFile, findRequiredFile, listDirectory, listSubdirectory } from "../input/directory.ts";
+import { findFile, findRequiredFile, listDirectory, listSubdirectory } from "../../catalog-files/directory.ts";
+import { checkUnusedFiles } from "../checks/unused-files.ts";
 import { IMAGE_EXTENSIONS } from "../media/image-conversion.ts";
 import { readVideoFile, type SourceRecording } from "../media/recordings.ts";
 import { readNarrations, type SourceNarration } from "./narration-source.ts";

@@ -1,4 +1,6 @@
 import path from "node:path";
+import { listDirectory, type DirectoryEntry } from "../../catalog-files/directory.ts";
+import type { ProblemReport } from "../../catalog-files/problem-report.ts";
 import {
   findNarrationFiles,
   listLanguageDirectories,
@@ -10,11 +12,9 @@ import {
 import { computeDigest } from "../../narration/synthesis-note.ts";
 import { joinLines } from "../../narration/transcript-text.ts";
 import type { Cue } from "../../narration/webvtt.ts";
-import { checkUnusedFiles } from "../checks/identifiers.ts";
+import { checkUnusedFiles } from "../checks/unused-files.ts";
 import { languageSchema } from "../definitions/common-fields.ts";
-import { listDirectory, type DirectoryEntry } from "../input/directory.ts";
 import { readAudioFile, type SourceRecording } from "../media/recordings.ts";
-import type { ProblemReport } from "../problem-report.ts";
 
 interface Transcript {
   text: string;
@@ -66,21 +66,24 @@ async function readNarration(
 ): Promise<Omit<SourceNarration, "id" | "language"> | undefined> {
   const { audioPath } = files;
   const transcriptPath = files.webVttPath ?? files.plainTextPath;
-  if (audioPath && !transcriptPath)
+  if (audioPath && !transcriptPath) {
     report.addError(audioPath, "has no transcript; add a .txt or .vtt file of the same name");
-  if (transcriptPath && !audioPath)
+  }
+  if (transcriptPath && !audioPath) {
     report.addError(transcriptPath, "has no audio; add an .m4a or .mp3 file, or run synthesize-narration");
+  }
 
   const audio = audioPath ? await report.collect(() => readAudioFile(audioPath)) : undefined;
   const transcript = await report.collect(() => readTranscript(files, audio?.digest, report));
   if (!audio || !transcript || !transcriptPath) return undefined;
 
   const lateCue = transcript.cues.find((cue) => Math.floor(cue.startSec) > audio.durationSec);
-  if (lateCue)
+  if (lateCue) {
     report.addWarning(
       transcriptPath,
       `cue at ${lateCue.startSec} s starts after the audio ends at ${audio.durationSec} s`,
     );
+  }
   return { ...transcript, audio };
 }
 

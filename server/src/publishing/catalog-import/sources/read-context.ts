@@ -1,4 +1,4 @@
-import type { ProblemReport } from "../problem-report.ts";
+import type { ProblemReport } from "../../catalog-files/problem-report.ts";
 
 export interface ReadContext {
   report: ProblemReport;

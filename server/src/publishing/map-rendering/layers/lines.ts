@@ -1,3 +1,4 @@
+import { sumBy } from "es-toolkit";
 import { type DrawingContext, type Stroke, strokeLines } from "../drawing.ts";
 import { COLORS } from "../palette.ts";
 import { getSegments } from "../plane-geometry.ts";
@@ -72,8 +73,7 @@ export function drawWays(context: DrawingContext, scene: Scene): void {
 export function drawWalls(context: DrawingContext, scene: Scene): void {
   strokeLines(context, selectLines(scene, ["wall"]), WALL_STROKES);
   const cityWalls = selectLines(scene, ["city-wall"]);
-  let totalLength = 0;
-  for (const segment of cityWalls.flatMap(getSegments)) totalLength += segment.length;
+  const totalLength = sumBy(cityWalls.flatMap(getSegments), (segment) => segment.length);
   strokeLines(context, cityWalls, totalLength < MIN_CITY_WALL_LENGTH ? WALL_STROKES : CITY_WALL_STROKES);
 }
 

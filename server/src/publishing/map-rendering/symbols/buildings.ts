@@ -62,8 +62,9 @@ function raiseRings(rings: Vector[][], height: number): Vector[][] {
 
 function drawFlatBuilding(context: DrawingContext, building: ScenePolygon): void {
   const colors = getBuildingColors(building);
-  if (building.isInsideBoundary || building.area > MIN_OUTER_FACADE_AREA)
+  if (building.isInsideBoundary || building.area > MIN_OUTER_FACADE_AREA) {
     fillPolygon(context, building.rings, colors.wall);
+  }
   fillPolygon(context, raiseRings(building.rings, BUILDING_HEIGHT / 2), colors.roof);
 }
 

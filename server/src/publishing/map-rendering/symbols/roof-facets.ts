@@ -1,3 +1,4 @@
+import { sumBy } from "es-toolkit";
 import { getSegments, type Segment, translatePoint, type Vector } from "../plane-geometry.ts";
 
 const MIN_SAMPLE_SPACING = 2.2;
@@ -41,8 +42,7 @@ function findRidgePoint(eavePoint: Vector, uphill: Vector, outlinePoints: Vector
  */
 export function createRoofFacets(rings: Vector[][], maxDepth: number): RoofFacet[] {
   const eavesByRing = rings.map(getSegments);
-  let perimeter = 0;
-  for (const eave of eavesByRing.flat()) perimeter += eave.length;
+  const perimeter = sumBy(eavesByRing.flat(), (eave) => eave.length);
   const spacing = Math.max(MIN_SAMPLE_SPACING, perimeter / TARGET_SAMPLE_COUNT);
   const outlinePoints = eavesByRing.flat().flatMap((eave) => [eave.start, ...sampleSegment(eave, spacing)]);
 

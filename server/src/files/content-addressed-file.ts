@@ -9,7 +9,7 @@ const FILE_HASH_LENGTH = 32;
 
 export type FileContent = string | Uint8Array | AsyncIterable<Uint8Array>;
 
-async function getFileSha256(filePath: string): Promise<string> {
+export async function getFileSha256(filePath: string): Promise<string> {
   const hash = createHash("sha256");
   await pipeline(createReadStream(filePath), hash);
   return hash.digest("hex");

@@ -1,6 +1,6 @@
 import path from "node:path";
 import { OperatorError } from "../../operator-error.ts";
-import { CatalogFileError } from "./input/catalog-file-error.ts";
+import { CatalogFileError } from "./catalog-file-error.ts";
 
 /** Collects problems as `FILE: FIELD PROBLEM` lines, so that one run reports all of them. */
 export class ProblemReport {

@@ -1,4 +1,4 @@
-import { OperatorError } from "../../../operator-error.ts";
+import { OperatorError } from "../../operator-error.ts";
 
 /** Every problem of one file. Each problem starts with its field, where it has one. */
 export class CatalogFileError extends OperatorError {

@@ -1,15 +1,12 @@
+import { round } from "es-toolkit";
 import type { Position as Coordinate } from "geojson";
-import type { Position } from "../../schemas/position.ts";
+import type { Position } from "../schemas/position.ts";
 
-/** Seven decimals, the precision of OpenStreetMap: about 1 cm. */
-const COORDINATE_SCALE = 1e7;
-
-function roundDegrees(degrees: number): number {
-  return Math.round(degrees * COORDINATE_SCALE) / COORDINATE_SCALE;
-}
+/** The precision of OpenStreetMap: about 1 cm. */
+const COORDINATE_DECIMALS = 7;
 
 export function roundPosition({ lat, lng }: Position): Position {
-  return { lat: roundDegrees(lat), lng: roundDegrees(lng) };
+  return { lat: round(lat, COORDINATE_DECIMALS), lng: round(lng, COORDINATE_DECIMALS) };
 }
 
 export function convertToPosition([lng = NaN, lat = NaN]: Coordinate): Position {

@@ -1,18 +1,9 @@
-import { statSync } from "node:fs";
 import fs from "node:fs/promises";
 import { CatalogFileError } from "./catalog-file-error.ts";
+import { assertFileSize } from "./file-size.ts";
 
-const BYTES_PER_MB = 1_000_000;
 /** The decoder emits U+FFFD for invalid UTF-8, and NUL appears in UTF-16 and binary files. */
 const NON_TEXT_CHARACTERS = ["\uFFFD", "\0"];
-
-export function assertFileSize(filePath: string, maxSizeMb: number): void {
-  const stats = statSync(filePath, { throwIfNoEntry: false });
-  if (!stats?.isFile()) throw new CatalogFileError(filePath, "file is missing");
-  if (stats.size > maxSizeMb * BYTES_PER_MB) {
-    throw new CatalogFileError(filePath, `file size must be at most ${maxSizeMb} MB, received ${stats.size} bytes`);
-  }
-}
 
 /** Returns the text without a byte-order mark, in Unicode NFC, with LF line ends. */
 export async function readTextFile(filePath: string, maxSizeMb: number): Promise<string> {

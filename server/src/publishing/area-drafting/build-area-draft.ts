@@ -5,15 +5,9 @@ import { inferAreaIdentity, type AreaIdentity } from "./area-identity.ts";
 import { findFacilities, type DraftFacility } from "./draft-facilities.ts";
 import type { AreaBoundary } from "./draft-input.ts";
 import { planRoutes, type DraftRoute } from "./draft-routes.ts";
-import {
-  convertAreaToSight,
-  rankSights,
-  selectExhibits,
-  selectSpots,
-  type DraftSpot,
-  type Sight,
-} from "./draft-spots.ts";
+import { selectExhibits, selectSpots, type DraftSpot } from "./draft-spots.ts";
 import { findMainNetwork } from "./graph-components.ts";
+import { convertAreaToSight, rankSights, type Sight } from "./sights.ts";
 import { extractWalkablePaths } from "./walkable-paths.ts";
 
 interface DraftSettings {
@@ -22,7 +16,7 @@ interface DraftSettings {
   cityId?: string;
 }
 
-interface AreaContent {
+interface DraftContent {
   paths: OsmLine[];
   spots: DraftSpot[];
   facilities: DraftFacility[];
@@ -35,7 +29,7 @@ interface AreaOutline extends AreaIdentity {
   boundary: AreaBoundary;
 }
 
-export type AreaDraft = AreaOutline & AreaContent;
+export type AreaDraft = AreaOutline & DraftContent;
 
 /** The catalog keeps only an area's outer ring. */
 function removeHoles(boundary: AreaBoundary): AreaBoundary {
@@ -46,7 +40,7 @@ function draftScenicContent(
   { name, boundary }: AreaOutline,
   features: OsmFeature[],
   maxSpotCount: number,
-): AreaContent {
+): DraftContent {
   const { paths, boundaryCrossings } = extractWalkablePaths(features, boundary.geometry);
   const network = buildPathNetwork(paths);
   const layout = { boundary, mainNetwork: findMainNetwork(network) };
@@ -64,7 +58,7 @@ function draftMuseumContent(
   { name, boundary }: AreaOutline,
   features: OsmFeature[],
   maxSpotCount: number,
-): AreaContent {
+): DraftContent {
   const sights = rankSights(features, boundary);
   const spots = selectExhibits(sights.length > 0 ? sights : [convertAreaToSight(boundary, name)], maxSpotCount);
   const facilities = findFacilities(features, { boundary, network: [], boundaryCrossings: [] });
