@@ -58,10 +58,10 @@ export async function startSmtpInbox({ httpPort = 0, onMessage }: SmtpInboxOptio
   const { port: smtpPort } = smtpServer.server.address() as AddressInfo;
   const smtpUrl = `smtp://${LOOPBACK_HOST}:${smtpPort}`;
 
-  async function close(): Promise<void> {
+  async function closeServers(): Promise<void> {
     await httpServer.close();
     await new Promise<void>((resolve) => smtpServer.close(resolve));
   }
 
-  return { mailer: createSmtpMailer(smtpUrl, SENDER), smtpUrl, httpUrl, close };
+  return { mailer: createSmtpMailer(smtpUrl, SENDER), smtpUrl, httpUrl, close: closeServers };
 }

@@ -3,15 +3,11 @@ import { runAccountMaintenance } from "../../src/modules/account/maintenance.ts"
 import { createAccountFixture } from "../support/account-fixture.ts";
 import { runConcurrently } from "../support/run-concurrently.ts";
 import { advanceClock, MINUTE_MS } from "../support/test-clock.ts";
-import { generateEmail } from "../support/test-users.ts";
+import { generateEmail, getIncorrectCode } from "../support/test-users.ts";
 
 const fixture = await createAccountFixture();
 const { app, database, requestCode, verifyCode, startInstance } = fixture;
 afterAll(fixture.destroyApp);
-
-function getIncorrectCode(code: string) {
-  return code === "000000" ? "000001" : "000000";
-}
 
 function deleteStoredCodes() {
   return database.deleteFrom("signInCodes").execute();

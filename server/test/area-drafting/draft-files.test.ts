@@ -1,7 +1,6 @@
 import fs from "node:fs/promises";
-import os from "node:os";
 import path from "node:path";
-import { describe, expect, it, onTestFinished } from "vitest";
+import { describe, expect, it } from "vitest";
 import { parse as parseYaml } from "yaml";
 import { formatAreaYaml } from "../../src/publishing/area-drafting/area-yaml.ts";
 import { draftArea } from "../../src/publishing/area-drafting/draft-area.ts";
@@ -10,16 +9,7 @@ import { assertBoundaryCovered, parseOsmId } from "../../src/publishing/area-dra
 import { formatDraftReport } from "../../src/publishing/area-drafting/draft-report.ts";
 import { AVENUE, buildSight, draftPark } from "../support/draft-builders.ts";
 import { buildPoint } from "../support/metric-grid.ts";
-
-async function createDirectory(files) {
-  const directory = await fs.mkdtempDisposable(path.join(os.tmpdir(), "waytale-test-"));
-  onTestFinished(() => directory.remove());
-  for (const [name, content] of Object.entries(files)) {
-    await fs.mkdir(path.dirname(path.join(directory.path, name)), { recursive: true });
-    await fs.writeFile(path.join(directory.path, name), content);
-  }
-  return directory.path;
-}
+import { writeDirectory } from "../support/temporary-files.ts";
 
 describe("a draft's area.yaml", () => {
   it("keeps markup and quotes in a name as text", () => {
@@ -59,31 +49,31 @@ describe("a draft's report", () => {
 
 describe("an author's files", () => {
   it.each(["area.yaml", "Area.yml", "overlay.png", "boundary.geojson"])("stop a draft when %s exists", async (name) => {
-    const outputDirectory = await createDirectory({ [name]: "edited" });
+    const outputDirectory = writeDirectory({ [name]: "edited" });
 
     const drafting = draftArea("city.osm.pbf", { osmId: "way/1", outputDirectory, maxSpotCount: 20 });
 
     await expect(drafting).rejects.toThrow(`already holds ${name}`);
   });
 
-  it("may include the boundary file that is being drafted", async () => {
-    const directory = await createDirectory({ "boundary.geojson": "edited" });
+  it("may include the boundary file that is being drafted", () => {
+    const directory = writeDirectory({ "boundary.geojson": "edited" });
 
     expect(() => assertNoDraftFiles(directory, path.join(directory, "boundary.geojson"))).not.toThrow();
   });
 
   it("are not overwritten", async () => {
-    const outputDirectory = await createDirectory({ "boundary.geojson": "edited" });
+    const outputDirectory = writeDirectory({ "boundary.geojson": "edited" });
 
-    await copyDraftFiles(await createDirectory({ "boundary.geojson": "drafted" }), outputDirectory);
+    await copyDraftFiles(writeDirectory({ "boundary.geojson": "drafted" }), outputDirectory);
 
     expect(await fs.readFile(path.join(outputDirectory, "boundary.geojson"), "utf8")).toBe("edited");
   });
 
   it("get no second cover", async () => {
-    const outputDirectory = await createDirectory({ "images/cover.png": "" });
+    const outputDirectory = writeDirectory({ "images/cover.png": "" });
 
-    await copyDraftFiles(await createDirectory({ "images/cover.jpg": "" }), outputDirectory);
+    await copyDraftFiles(writeDirectory({ "images/cover.jpg": "" }), outputDirectory);
 
     expect(await fs.readdir(path.join(outputDirectory, "images"))).toEqual(["cover.png"]);
   });

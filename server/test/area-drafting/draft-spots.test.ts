@@ -32,7 +32,8 @@ describe("a draft's spots", () => {
   it("are the area itself, beside a path, when no sight is mapped", () => {
     const { spots } = draftPark([buildLine("-50,200 500,200 1050,200")]);
 
-    expect([listIds(spots), formatGridPoints(spots)]).toEqual([["test-park"], "500,213"]);
+    expect(listIds(spots)).toEqual(["test-park"]);
+    expect(formatGridPoints(spots)).toBe("500,213");
   });
 
   it("move the center of a large sight to within two thirds of the radius from a path", () => {

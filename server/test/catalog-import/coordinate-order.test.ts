@@ -1,18 +1,18 @@
 import { describe, expect, it } from "vitest";
-import { buildLine, buildRectangle } from "../support/metric-grid.ts";
 import {
   buildAreaFiles,
   buildCatalogFiles,
   buildCityFiles,
   buildStoryFiles,
   buildSvg,
-  findErrors,
   GATE,
   PLACE,
   prefixPaths,
   STORY,
   TOWER,
-} from "./catalog-fixture.ts";
+} from "../support/catalog-file-builders.ts";
+import { findErrors } from "../support/catalog-validation.ts";
+import { buildLine, buildRectangle } from "../support/metric-grid.ts";
 
 const OVERLAY_BOUNDS = { swLat: 45.09, swLng: 7.09, neLat: 45.11, neLng: 7.11 };
 

@@ -3,9 +3,10 @@ import path from "node:path";
 import { describe, expect, it, onTestFinished } from "vitest";
 import { importCatalog } from "../../src/publishing/catalog-import/import-catalog.ts";
 import { removeArea } from "../../src/publishing/catalog-store/remove-area.ts";
+import { buildAreaFiles, buildCatalogFiles } from "../support/catalog-file-builders.ts";
 import { buildLine } from "../support/metric-grid.ts";
+import { writeDirectory } from "../support/temporary-files.ts";
 import { createTestApp } from "../support/test-app.ts";
-import { buildAreaFiles, buildCatalogFiles, writeDirectory } from "./catalog-fixture.ts";
 
 const ROAD_FILES = { "roads/town.geojson": buildLine("0,200 900,200", { highway: "primary" }) };
 

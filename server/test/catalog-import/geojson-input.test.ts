@@ -1,7 +1,8 @@
 import { describe, expect, it } from "vitest";
 import { readBoundaryFile, readLineFile } from "../../src/publishing/catalog-files/geojson-file.ts";
+import { buildCollection } from "../support/catalog-file-builders.ts";
 import { buildLine, buildPoint } from "../support/metric-grid.ts";
-import { buildCollection, writeFile } from "./catalog-fixture.ts";
+import { writeFile } from "../support/temporary-files.ts";
 
 const RING = JSON.parse("[[7, 45], [8, 45], [8, 46], [7, 45]]");
 const POLYGON = { type: "Polygon", coordinates: [RING] };

@@ -1,12 +1,7 @@
-import { spawnSync } from "node:child_process";
 import fs from "node:fs";
-import path from "node:path";
 import sharp from "sharp";
-import { afterAll, beforeAll, beforeEach, describe, expect, it } from "vitest";
+import { afterAll, beforeEach, describe, expect, it } from "vitest";
 import { importCatalog } from "../../src/publishing/catalog-import/import-catalog.ts";
-import { runFakeSynthesis } from "../narration/fake-synthesizer.ts";
-import { buildLine, buildPosition, formatGridPoints } from "../support/metric-grid.ts";
-import { createTestApp } from "../support/test-app.ts";
 import {
   buildAreaFiles,
   buildCatalogFiles,
@@ -18,15 +13,19 @@ import {
   PLACE,
   PLAN,
   prefixPaths,
-  readFixture,
   ROUTE,
   TOWER,
-  writeDirectory,
-} from "./catalog-fixture.ts";
+} from "../support/catalog-file-builders.ts";
+import { runFakeSynthesis } from "../support/fake-synthesizer.ts";
+import { buildLine, buildPosition, formatGridPoints } from "../support/metric-grid.ts";
+import { readFixture } from "../support/read-fixture.ts";
+import { runCommand } from "../support/run-command.ts";
+import { writeDirectory } from "../support/temporary-files.ts";
+import { createTestApp } from "../support/test-app.ts";
 
-const CLI_PATH = path.join(import.meta.dirname, "../../src/cli/catalog.ts");
-
-let testApp;
+const testApp = await createTestApp();
+afterAll(testApp.destroyApp);
+beforeEach(() => importFiles(buildCatalogFiles()));
 
 function importFiles(files) {
   return importCatalog(testApp, writeDirectory(files));
@@ -35,16 +34,6 @@ function importFiles(files) {
 function listDataFiles() {
   return fs.readdirSync(testApp.dataDirectory, { recursive: true });
 }
-
-beforeAll(async () => {
-  testApp = await createTestApp();
-});
-
-beforeEach(async () => {
-  await importFiles(buildCatalogFiles());
-});
-
-afterAll(() => testApp.destroyApp());
 
 describe("importing an area directory", () => {
   it("keeps spot ids when spots are renamed and reordered", async () => {
@@ -197,16 +186,12 @@ describe("the catalog commands", () => {
     ["validate-catalog", { colour: "red" }, 1, "error: park/area.yaml: colour is an unknown key"],
     ["import-catalog", { name: "New" }, 0, "Changed areas: 1, cities: 0"],
     ["import-catalog", { colour: "red" }, 1, "error: park/area.yaml: colour is an unknown key"],
-  ])("%s with fields %j exits with status %d", (command, fields, expectedStatus, expectedOutput) => {
+  ])("%s with fields %j exits with status %d", (command, fields, expectedExitCode, expectedOutput) => {
     const directory = writeDirectory(buildAreaFiles(fields));
-    const env = { ...process.env, DATABASE_URL: testApp.databaseUrl, DATA_DIRECTORY: testApp.dataDirectory };
 
-    const { status, stdout, stderr } = spawnSync(process.execPath, [CLI_PATH, command, directory], {
-      env,
-      encoding: "utf8",
-    });
+    const { exitCode, stdout, stderr } = runCommand(testApp, ["catalog.ts", command, directory]);
 
     expect(stdout + stderr).toContain(expectedOutput);
-    expect(status).toBe(expectedStatus);
+    expect(exitCode).toBe(expectedExitCode);
   });
 });

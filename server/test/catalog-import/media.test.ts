@@ -2,10 +2,12 @@ import fs from "node:fs";
 import path from "node:path";
 import sharp from "sharp";
 import { describe, expect, it } from "vitest";
-import { convertImage } from "../../src/publishing/catalog-import/media/image-conversion.ts";
 import { storeImage } from "../../src/publishing/catalog-import/media/conversion-cache.ts";
+import { convertImage } from "../../src/publishing/catalog-import/media/image-conversion.ts";
 import { readAudioFile, readVideoFile } from "../../src/publishing/catalog-import/media/recordings.ts";
-import { buildSvg, readFixture, writeDirectory, writeFile } from "./catalog-fixture.ts";
+import { buildSvg } from "../support/catalog-file-builders.ts";
+import { readFixture } from "../support/read-fixture.ts";
+import { writeDirectory, writeFile } from "../support/temporary-files.ts";
 
 function createImage(width, height, background = "teal") {
   return sharp({ create: { width, height, channels: 4, background } });

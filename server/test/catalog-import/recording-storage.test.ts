@@ -1,9 +1,11 @@
 import fs from "node:fs";
 import path from "node:path";
 import { ALL_FORMATS, BufferSource, EncodedPacketSink, Input } from "mediabunny";
-import { describe, expect, it, onTestFinished, vi } from "vitest";
+import { describe, expect, it } from "vitest";
 import { storeRecording } from "../../src/publishing/catalog-import/media/conversion-cache.ts";
-import { readFixture, writeDirectory, writeFile } from "./catalog-fixture.ts";
+import { readFixture } from "../support/read-fixture.ts";
+import { writeDirectory, writeFile } from "../support/temporary-files.ts";
+import { setClock } from "../support/test-clock.ts";
 
 /** Each of these fixtures has the ISO 6709 position in its tags. */
 const POSITION_TAG = "+43.7311+007.4206/";
@@ -34,7 +36,8 @@ describe("storeRecording", () => {
   it.each(GEOTAGGED_FIXTURES)("removes the position from %s", async (name, extension) => {
     const content = await storeFixture(name, extension);
 
-    expect([readFixture(name), content].map((file) => file.includes(POSITION_TAG))).toEqual([true, false]);
+    expect(readFixture(name).includes(POSITION_TAG)).toBe(true);
+    expect(content.includes(POSITION_TAG)).toBe(false);
   });
 
   it.each(GEOTAGGED_FIXTURES)("keeps every packet of %s", async (name, extension) => {
@@ -46,7 +49,8 @@ describe("storeRecording", () => {
   it("removes a data track", async () => {
     const content = await storeFixture("geotagged.mov", "mp4");
 
-    expect([readFixture("geotagged.mov"), content].map((file) => file.includes("tmcd"))).toEqual([true, false]);
+    expect(readFixture("geotagged.mov").includes("tmcd")).toBe(true);
+    expect(content.includes("tmcd")).toBe(false);
   });
 
   it("keeps the rotation of a portrait video", async () => {
@@ -64,8 +68,7 @@ describe("storeRecording", () => {
 
   it("stores the same bytes on another day", async () => {
     const expectedContent = await storeFixture("aac-3s.m4a", "m4a");
-    vi.useFakeTimers({ toFake: ["Date"], now: new Date("2040-01-01") });
-    onTestFinished(() => vi.useRealTimers());
+    setClock("2040-01-01");
 
     expect(await storeFixture("aac-3s.m4a", "m4a")).toEqual(expectedContent);
   });

@@ -1,19 +1,19 @@
 import { describe, expect, it } from "vitest";
-import { buildLine } from "../support/metric-grid.ts";
 import {
   buildAreaFiles,
   buildCatalogFiles,
   buildCollection,
   buildStoryFiles,
-  findErrors,
   GATE,
   PLACE,
   PLAN,
   prefixPaths,
-  readFixture,
   ROUTE,
   TOWER,
-} from "./catalog-fixture.ts";
+} from "../support/catalog-file-builders.ts";
+import { findErrors } from "../support/catalog-validation.ts";
+import { buildLine } from "../support/metric-grid.ts";
+import { readFixture } from "../support/read-fixture.ts";
 
 describe("validateCatalog on one area", () => {
   it("accepts a complete area", async () => {
@@ -45,7 +45,10 @@ describe("validateCatalog on one area", () => {
       { spots: [GATE, TOWER, { ...GATE, id: "intro" }] },
       'spots[2].id must not be "intro" or "cover", which are reserved file names',
     ],
-    [{ spots: [GATE, { ...TOWER, videoId: "film" }] }, 'spots[1].videoId must be an id in videos, received "film"'],
+    [
+      { spots: [GATE, { ...TOWER, videoId: "overview" }] },
+      'spots[1].videoId must be an id in videos, received "overview"',
+    ],
     [
       { routes: [{ ...ROUTE, endFacilityId: "exit" }] },
       'routes[0].endFacilityId must be an id in facilities, received "exit"',
@@ -70,9 +73,9 @@ describe("validateCatalog on one area", () => {
   });
 
   it("reports a listed video without a file", async () => {
-    const errors = await findErrors(buildAreaFiles({ videos: [{ id: "film", title: "Film" }] }));
+    const errors = await findErrors(buildAreaFiles({ videos: [{ id: "overview", title: "Overview" }] }));
 
-    expect(errors).toEqual(["park/videos/film.mp4: file is missing"]);
+    expect(errors).toEqual(["park/videos/overview.mp4: file is missing"]);
   });
 
   it("reports a route whose paths are disconnected", async () => {

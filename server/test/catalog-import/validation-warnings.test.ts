@@ -1,14 +1,8 @@
 import { describe, expect, it } from "vitest";
+import { buildAreaFiles, buildCatalogFiles, buildSvg, GATE, TOWER } from "../support/catalog-file-builders.ts";
+import { findWarnings } from "../support/catalog-validation.ts";
 import { buildLine, buildPosition, buildRectangle } from "../support/metric-grid.ts";
-import {
-  buildAreaFiles,
-  buildCatalogFiles,
-  buildSvg,
-  findWarnings,
-  GATE,
-  readFixture,
-  TOWER,
-} from "./catalog-fixture.ts";
+import { readFixture } from "../support/read-fixture.ts";
 
 const CLOSE_SPOTS = [GATE, { ...TOWER, ...buildPosition(45.5, 0) }];
 const LONG_NARRATION = { "narration/en/gate.m4a": readFixture("aac-300s.m4a") };

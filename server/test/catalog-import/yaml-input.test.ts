@@ -3,7 +3,8 @@ import { describe, expect, it } from "vitest";
 import { stringify } from "yaml";
 import { readYamlFile } from "../../src/publishing/catalog-files/structured-file.ts";
 import { areaSchemas } from "../../src/publishing/catalog-import/definitions/area-definition.ts";
-import { buildAreaFiles, GATE, writeFile } from "./catalog-fixture.ts";
+import { buildAreaFiles, GATE } from "../support/catalog-file-builders.ts";
+import { writeFile } from "../support/temporary-files.ts";
 
 const CLEAN_YAML = `id: park
 type: city_guide

@@ -1,12 +1,12 @@
 import { afterAll, describe, expect, it } from "vitest";
 import { areaSchema } from "../../src/modules/areas/schemas.ts";
+import { ORIGIN } from "../support/metric-grid.ts";
 import {
   buildArea,
   buildNarration,
   buildSpot,
   buildTrack,
   buildVideo,
-  ORIGIN,
   publishRecords,
 } from "../support/record-builders.ts";
 import { createTestApp } from "../support/test-app.ts";
@@ -31,29 +31,41 @@ await publishRecords(testApp, {
       freeSpotCount: 1,
       introTrack: buildTrack("intro", { narrations: { en: buildNarration("Welcome"), zh: buildNarration("欢迎") } }),
       spots: [
-        buildSpot({ id: "gate", videoId: "film" }),
+        buildSpot({ id: "gate", videoId: "overview" }),
         buildSpot({ id: "palace" }),
         buildSpot({ id: "tower", track: buildTrack("tower", { isPreview: true }) }),
       ],
       routes: [{ ...route, spotIds: ["tower", "gate"], path: [ORIGIN] }],
-      videos: [buildVideo({ id: "film" })],
+      videos: [buildVideo({ id: "overview" })],
     }),
   ],
 });
 
 describe("GET /areas/:id", () => {
-  it("returns JSON that matches the Area schema", async () => {
+  it("declares its body as JSON", async () => {
     const response = await app.inject("/areas/old-town");
 
     expect(response.headers["content-type"]).toBe("application/json; charset=utf-8");
+  });
+
+  it("returns a body that matches the Area schema", async () => {
+    const response = await app.inject("/areas/old-town");
+
     expect(areaSchema.parse(response.json())).toEqual(response.json());
   });
 
-  it("links a spot to its track and its video", async () => {
-    const { spots, tracks, videos } = await getJson("/areas/old-town");
+  it("links a spot to its track", async () => {
+    const { spots, tracks } = await getJson("/areas/old-town");
 
-    expect([spots[0].audioId, tracks[1].id]).toEqual(["area.old-town.gate", "area.old-town.gate"]);
-    expect([spots[0].videoId, videos[0].id]).toEqual(["area.old-town.film", "area.old-town.film"]);
+    expect(spots[0].audioId).toBe("area.old-town.gate");
+    expect(tracks[1].id).toBe("area.old-town.gate");
+  });
+
+  it("links a spot to its video", async () => {
+    const { spots, videos } = await getJson("/areas/old-town");
+
+    expect(spots[0].videoId).toBe("area.old-town.overview");
+    expect(videos[0].id).toBe("area.old-town.overview");
   });
 
   it("numbers the spots from 1", async () => {
@@ -103,6 +115,7 @@ describe("GET /areas/:id", () => {
   it("returns not_found for an unknown id", async () => {
     const response = await app.inject("/areas/atlantis");
 
-    expect([response.statusCode, response.json().code]).toEqual([404, "not_found"]);
+    expect(response.statusCode).toBe(404);
+    expect(response.json().code).toBe("not_found");
   });
 });

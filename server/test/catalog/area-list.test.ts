@@ -1,5 +1,6 @@
 import { afterAll, describe, expect, it } from "vitest";
-import { buildArea, buildCity, offsetPosition, ORIGIN, publishRecords } from "../support/record-builders.ts";
+import { buildPosition, ORIGIN } from "../support/metric-grid.ts";
+import { buildArea, buildCity, publishRecords } from "../support/record-builders.ts";
 import { createTestApp } from "../support/test-app.ts";
 
 const testApp = await createTestApp();
@@ -13,9 +14,9 @@ await publishRecords(testApp, {
       id: "garden",
       name: { en: "Garden", zh: "花园" },
       popularity: 90,
-      center: offsetPosition({ eastM: 900 }),
+      center: buildPosition(900, 0),
     }),
-    buildArea({ id: "aquarium", type: "museum", popularity: 70, center: offsetPosition({ eastM: 500 }) }),
+    buildArea({ id: "aquarium", type: "museum", popularity: 70, center: buildPosition(500, 0) }),
     buildArea({ id: "harbor", popularity: 50 }),
     buildArea({ id: "east-reef", cityId: "taveuni", popularity: 10, center: { lat: -16.8, lng: -179.98 } }),
     buildArea({ id: "west-reef", cityId: "taveuni", popularity: 20, center: { lat: -16.8, lng: 179.5 } }),
@@ -88,6 +89,7 @@ describe("GET /areas", () => {
   ])("refuses ?%s", async (query) => {
     const response = await app.inject(`/areas?${query}`);
 
-    expect([response.statusCode, response.json().code]).toEqual([400, "invalid_request"]);
+    expect(response.statusCode).toBe(400);
+    expect(response.json().code).toBe("invalid_request");
   });
 });

@@ -1,19 +1,13 @@
 import { sql } from "kysely";
-import { afterAll, expect, it, vi } from "vitest";
+import { afterAll, expect, it } from "vitest";
 import { updateCatalogVersion } from "../../src/modules/catalog/repository.ts";
 import { buildArea, buildCity, publishRecords } from "../support/record-builders.ts";
 import { createTestApp } from "../support/test-app.ts";
+import { waitForStatement } from "../support/wait-for-statement.ts";
 
 const testApp = await createTestApp();
 const { database, getJson, startInstance } = testApp;
 afterAll(testApp.destroyApp);
-
-async function isReloadBlocked() {
-  const { rows } = await sql`
-    SELECT id FROM information_schema.processlist
-    WHERE db = DATABASE() AND state = 'Waiting for table metadata lock'`.execute(database);
-  return rows.length > 0;
-}
 
 /** Changes the catalog version, and blocks the resulting reload until `callback` returns. */
 function runDuringReload(callback) {
@@ -21,7 +15,7 @@ function runDuringReload(callback) {
     await sql`LOCK TABLES drive_stories WRITE`.execute(connection);
     try {
       await updateCatalogVersion(database);
-      await vi.waitUntil(isReloadBlocked, { timeout: 20_000 });
+      await waitForStatement(database, "select %drive_stories%");
       return await callback();
     } finally {
       await sql`UNLOCK TABLES`.execute(connection);

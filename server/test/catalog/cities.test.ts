@@ -8,7 +8,12 @@ afterAll(testApp.destroyApp);
 
 await publishRecords(testApp, {
   cities: [
-    buildCity({ id: "monaco", popularity: 90, guides: [buildGuide("history")], videos: [buildVideo({ id: "film" })] }),
+    buildCity({
+      id: "monaco",
+      popularity: 90,
+      guides: [buildGuide("history")],
+      videos: [buildVideo({ id: "overview" })],
+    }),
     buildCity({ id: "beijing", name: { en: "Beijing", zh: "北京" }, countryCode: "CN", popularity: 80 }),
   ],
   areas: [buildArea({ id: "harbor", popularity: 10 }), buildArea({ id: "old-town", popularity: 20 })],
@@ -29,8 +34,8 @@ describe("GET /cities/:id", () => {
     expect(await getJson("/cities/monaco")).toMatchObject({
       guideAudioIds: ["city.monaco.history"],
       guides: [{ track: { id: "city.monaco.history", isFree: false } }],
-      videoIds: ["city.monaco.film"],
-      videos: [{ id: "city.monaco.film", isFree: false }],
+      videoIds: ["city.monaco.overview"],
+      videos: [{ id: "city.monaco.overview", isFree: false }],
     });
   });
 

@@ -1,6 +1,7 @@
 import polylineCodec from "@googlemaps/polyline-codec";
 import { afterAll, describe, expect, it } from "vitest";
-import { buildDriveStory, offsetPosition, ORIGIN, publishRecords } from "../support/record-builders.ts";
+import { buildPosition, ORIGIN } from "../support/metric-grid.ts";
+import { buildDriveStory, publishRecords } from "../support/record-builders.ts";
 import { createTestApp } from "../support/test-app.ts";
 
 const testApp = await createTestApp();
@@ -8,14 +9,14 @@ const { app, getJson } = testApp;
 afterAll(testApp.destroyApp);
 
 const records = [
-  buildDriveStory({ id: "cape", anchor: offsetPosition({ eastM: 9000 }), regionCode: "FR-06" }),
-  buildDriveStory({ id: "lemons", anchor: offsetPosition({ eastM: 5000, northM: 1500 }), category: "food" }),
-  buildDriveStory({ id: "rock", anchor: offsetPosition({ eastM: 1000 }) }),
-  buildDriveStory({ id: "tower", anchor: offsetPosition({ eastM: 3000, northM: 1500 }), radiusM: 600 }),
+  buildDriveStory({ id: "cape", anchor: buildPosition(9000, 0), regionCode: "FR-06" }),
+  buildDriveStory({ id: "lemons", anchor: buildPosition(5000, 1500), category: "food" }),
+  buildDriveStory({ id: "rock", anchor: buildPosition(1000, 0) }),
+  buildDriveStory({ id: "tower", anchor: buildPosition(3000, 1500), radiusM: 600 }),
 ];
 await publishRecords(testApp, { driveStoryCollections: [{ id: "riviera", records }] });
 
-const ROAD = [ORIGIN, offsetPosition({ eastM: 10_000 })];
+const ROAD = [ORIGIN, buildPosition(10_000, 0)];
 const EASTBOUND_ROUTE = polylineCodec.encode(ROAD);
 
 async function listStoryIds(query) {
@@ -30,12 +31,17 @@ describe("GET /drive-stories", () => {
     expect(await listStoryIds({ limit: 3, cursor: nextCursor })).toEqual(["tower"]);
   });
 
-  it("describes a story's track without its transcript or audio", async () => {
+  it("describes a story's track", async () => {
     const response = await app.inject("/drive-stories?region=FR-06");
 
     expect(response.json().stories).toMatchObject([
       { audioId: "story.cape", track: { id: "story.cape", isFree: false } },
     ]);
+  });
+
+  it("holds no transcript and no recording URL", async () => {
+    const response = await app.inject("/drive-stories?region=FR-06");
+
     expect(response.body).not.toMatch(/About cape|\.m4a/);
   });
 

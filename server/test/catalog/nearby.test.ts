@@ -1,7 +1,8 @@
 import * as fc from "fast-check";
 import { afterAll, beforeEach, describe, expect, it } from "vitest";
 import { getDistanceM } from "../../src/geo/distance.ts";
-import { buildPlace, offsetPosition, ORIGIN, publishRecords } from "../support/record-builders.ts";
+import { buildPosition, ORIGIN } from "../support/metric-grid.ts";
+import { buildPlace, publishRecords } from "../support/record-builders.ts";
 import { createTestApp } from "../support/test-app.ts";
 
 const testApp = await createTestApp();
@@ -24,8 +25,8 @@ async function listPlaces(query = {}) {
 
 describe("GET /nearby", () => {
   it("merges catalog and OSM places by distance", async () => {
-    await publishPlaces(buildPlace({ id: "bistro", ...offsetPosition({ northM: 300 }) }));
-    await insertOsmPlace("kiosk", offsetPosition({ eastM: 120 }));
+    await publishPlaces(buildPlace({ id: "bistro", ...buildPosition(0, 300) }));
+    await insertOsmPlace("kiosk", buildPosition(120, 0));
 
     expect(await listPlaces()).toMatchObject([
       { name: "kiosk", distanceM: 120, source: "osm", isRecommended: false, credit: "© OpenStreetMap contributors" },
@@ -50,8 +51,8 @@ describe("GET /nearby", () => {
   });
 
   it("searches up to 50 km", async () => {
-    await insertOsmPlace("inside", offsetPosition({ northM: 49_000 }));
-    await insertOsmPlace("outside", offsetPosition({ northM: 40_000, eastM: 40_000 }));
+    await insertOsmPlace("inside", buildPosition(0, 49_000));
+    await insertOsmPlace("outside", buildPosition(40_000, 40_000));
 
     expect(await listPlaces()).toMatchObject([{ name: "inside" }]);
   });
@@ -69,30 +70,25 @@ describe("GET /nearby", () => {
     [110, ["catalog", "osm"]],
   ])("lists a catalog place and its OSM namesake %i m away as %j", async (eastM, expectedSources) => {
     await publishPlaces(buildPlace({ name: { en: "Café de Paris" } }));
-    await insertOsmPlace("Cafe De Paris", offsetPosition({ eastM }));
+    await insertOsmPlace("Cafe De Paris", buildPosition(eastM, 0));
 
     expect((await listPlaces()).map((place) => place.source)).toEqual(expectedSources);
   });
 
   it("returns the same distances as a full scan", async () => {
-    const offset = fc.record({
-      northM: fc.integer({ min: -5000, max: 5000 }),
-      eastM: fc.integer({ min: -5000, max: 5000 }),
-    });
-    const positions = (await fc.sample(offset, { seed: 1, numRuns: 60 })).map((value) => offsetPosition(value));
+    const anyOffsetM = fc.integer({ min: -5000, max: 5000 });
+    const anyPosition = fc.tuple(anyOffsetM, anyOffsetM).map(([x, y]) => buildPosition(x, y));
+    const positions = await fc.sample(anyPosition, { seed: 1, numRuns: 60 });
     await Promise.all(positions.map((position, index) => insertOsmPlace(`place-${index}`, position)));
 
-    const property = fc.asyncProperty(
-      offset.map((value) => offsetPosition(value)),
-      async (center) => {
-        const distancesM = positions.map((position) => Math.round(getDistanceM(center, position)));
-        const expectedDistancesM = distancesM.sort((first, second) => first - second).slice(0, 5);
+    const property = fc.asyncProperty(anyPosition, async (center) => {
+      const distancesM = positions.map((position) => Math.round(getDistanceM(center, position)));
+      const expectedDistancesM = distancesM.sort((first, second) => first - second).slice(0, 5);
 
-        const places = await listPlaces({ ...center, limit: 5 });
+      const places = await listPlaces({ ...center, limit: 5 });
 
-        expect(places.map((place) => place.distanceM)).toEqual(expectedDistancesM);
-      },
-    );
+      expect(places.map((place) => place.distanceM)).toEqual(expectedDistancesM);
+    });
     await fc.assert(property, { seed: 2, numRuns: 25 });
   });
 

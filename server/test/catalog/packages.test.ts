@@ -87,7 +87,8 @@ describe("package access", () => {
     const { readEntry } = await downloadPackage("access=full");
 
     const { transcript, mediaUrl } = JSON.parse(readEntry("tracks.json")).at(-1);
-    expect([transcript, readEntry(mediaUrl.slice(1))]).toEqual(["About palace", "Audio: About palace"]);
+    expect(transcript).toBe("About palace");
+    expect(readEntry(mediaUrl.slice(1))).toBe("Audio: About palace");
   });
 
   it.each(["package", "package/manifest"])("withholds the full %s with another area's unlock", async (resource) => {
@@ -95,7 +96,8 @@ describe("package access", () => {
 
     const response = await app.inject({ url: `/areas/old-town/${resource}?access=full`, headers });
 
-    expect([response.statusCode, response.json().code]).toEqual([403, "content_locked"]);
+    expect(response.statusCode).toBe(403);
+    expect(response.json().code).toBe("content_locked");
   });
 
   it("serves the full package with the area's unlock", async () => {
@@ -127,7 +129,8 @@ describe("GET /areas/:id/package", () => {
       headers: { range: "bytes=5-8", [headerName]: etag },
     });
 
-    expect([response.statusCode, response.body]).toEqual([206, "json"]);
+    expect(response.statusCode).toBe(206);
+    expect(response.body).toBe("json");
   });
 
   it("serves the whole new package when it changed during a download", async () => {

@@ -24,7 +24,7 @@ await publishRecords(testApp, {
   cities: [
     buildCity({
       guides: [buildGuide("history"), buildGuide("welcome", { isPreview: true })],
-      videos: [buildVideo({ id: "film" }), buildVideo({ id: "trailer", isPreview: true })],
+      videos: [buildVideo({ id: "overview" }), buildVideo({ id: "trailer", isPreview: true })],
     }),
   ],
   areas: [
@@ -43,7 +43,7 @@ const OTHER_PAID_URLS = [
   "/tracks/area.harbor.palace/playback",
   "/tracks/city.monaco.history/playback",
   "/tracks/story.corniche/playback",
-  "/videos/city.monaco.film/playback",
+  "/videos/city.monaco.overview/playback",
 ];
 const PAID_URLS = [...OLD_TOWN_URLS, ...OTHER_PAID_URLS];
 

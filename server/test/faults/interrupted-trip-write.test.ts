@@ -1,11 +1,11 @@
-import { sql } from "kysely";
-import { afterAll, describe, expect, it, vi } from "vitest";
+import { afterAll, describe, expect, it } from "vitest";
 import { startSmtpInbox } from "../../dev/smtp-inbox.ts";
 import { createHttpClient, signInByEmail } from "../support/http-client.ts";
 import { spawnServer } from "../support/server-process.ts";
 import { createTestStorage } from "../support/test-storage.ts";
 import { generateEmail } from "../support/test-users.ts";
 import { buildTrip, buildTripStops } from "../support/user-data-builders.ts";
+import { waitForStatement } from "../support/wait-for-statement.ts";
 
 const storage = await createTestStorage();
 const inbox = await startSmtpInbox();
@@ -31,13 +31,6 @@ function buildEdit(trip) {
   return { ...trip, name: "Edited", stops: buildTripStops(20), updatedAt: "2027-02-01T10:00:00.000Z" };
 }
 
-async function isTripUpdateRunning() {
-  const { rows } = await sql`
-    SELECT id FROM information_schema.processlist
-    WHERE db = DATABASE() AND info LIKE 'update %trips%'`.execute(storage.database);
-  return rows.length > 0;
-}
-
 /** The server's transaction stops at its UPDATE statement until `callback` returns. */
 function runWithTripLocked(tripId, callback) {
   return storage.database.transaction().execute(async (transaction) => {
@@ -49,7 +42,7 @@ function runWithTripLocked(tripId, callback) {
 function killServerDuringWrite(server, client, edit) {
   return runWithTripLocked(edit.id, async () => {
     const write = Promise.allSettled([client.sendRequest("PUT", `/trips/${edit.id}`, edit)]);
-    await vi.waitUntil(isTripUpdateRunning, { timeout: 20_000 });
+    await waitForStatement(storage.database, "update %trips%");
     await server.killServer();
     await write;
   });

@@ -3,12 +3,13 @@ import http from "node:http";
 import * as fc from "fast-check";
 import { afterAll, describe, expect, it, onTestFinished } from "vitest";
 import { startSmtpInbox } from "../../dev/smtp-inbox.ts";
+import { OPERATIONS } from "../support/api-operations.ts";
 import { createHttpClient, signInByEmail } from "../support/http-client.ts";
 import { publishPlanCatalog } from "../support/plan-catalog.ts";
+import { createRequestArbitrary } from "../support/request-arbitraries.ts";
 import { spawnSharedServer } from "../support/server-process.ts";
 import { createTestStorage } from "../support/test-storage.ts";
 import { buildBearerHeaders, generateEmail } from "../support/test-users.ts";
-import { createRequestArbitrary, OPERATIONS } from "./request-arbitraries.ts";
 
 /** With the sign-ins of the tests, this stays below the 180 requests that a sign-in route allows. */
 const REQUESTS_PER_ROUTE = 100;

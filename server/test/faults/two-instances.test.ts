@@ -7,7 +7,7 @@ import { buildArea, publishRecords } from "../support/record-builders.ts";
 import { runConcurrently } from "../support/run-concurrently.ts";
 import { spawnSharedServer } from "../support/server-process.ts";
 import { createTestStorage } from "../support/test-storage.ts";
-import { generateEmail } from "../support/test-users.ts";
+import { generateEmail, getIncorrectCode } from "../support/test-users.ts";
 
 const PAID_TRACK_PATH = "/tracks/area.park.palace/playback";
 
@@ -57,9 +57,8 @@ it("sends an address 5 codes in total", async () => {
 it("voids a code at the fifth incorrect attempt in total", async () => {
   const email = generateEmail();
   const code = await requestSignInCode(createHttpClient(serverUrls[0]), inbox.httpUrl, email);
-  const incorrectCode = code === "000000" ? "000001" : "000000";
 
-  const statusCodes = await postToBothInstances(6, "/auth/code/verify", { email, code: incorrectCode });
+  const statusCodes = await postToBothInstances(6, "/auth/code/verify", { email, code: getIncorrectCode(code) });
 
   expect(statusCodes).toEqual([400, 400, 400, 400, 429, 429]);
 });

@@ -4,15 +4,15 @@ import { getCircleBoxes } from "../../src/geo/bounds.ts";
 import { getDistanceM } from "../../src/geo/distance.ts";
 import { getDistanceToPathM } from "../../src/geo/segments.ts";
 import { SpatialIndex } from "../../src/geo/spatial-index.ts";
-import { offsetPosition, ORIGIN } from "../support/record-builders.ts";
+import { buildPosition, ORIGIN } from "../support/metric-grid.ts";
 
-function generateDegrees(limit) {
+function createDegreesArbitrary(limit) {
   return fc.integer({ min: -limit * 100, max: limit * 100 }).map((hundredths) => hundredths / 100);
 }
 
-const anyPosition = fc.record({ lat: generateDegrees(90), lng: generateDegrees(180) });
+const anyPosition = fc.record({ lat: createDegreesArbitrary(90), lng: createDegreesArbitrary(180) });
 const anyOffsetM = fc.integer({ min: -20_000, max: 20_000 });
-const anyLocalPosition = fc.record({ northM: anyOffsetM, eastM: anyOffsetM }).map((offset) => offsetPosition(offset));
+const anyLocalPosition = fc.tuple(anyOffsetM, anyOffsetM).map(([x, y]) => buildPosition(x, y));
 
 describe("getDistanceM", () => {
   it.each([
@@ -26,12 +26,12 @@ describe("getDistanceM", () => {
 
 describe("getDistanceToPathM", () => {
   it.each([
-    ["beside a segment", { eastM: 500, northM: 30 }, 30],
-    ["beyond its end", { eastM: 1040, northM: 30 }, 50],
-  ])("measures a position %s", (_, offset, expectedDistanceM) => {
-    const path = [ORIGIN, offsetPosition({ eastM: 1000 })];
+    ["beside a segment", buildPosition(500, 30), 30],
+    ["beyond its end", buildPosition(1040, 30), 50],
+  ])("measures a position %s", (_, position, expectedDistanceM) => {
+    const path = [ORIGIN, buildPosition(1000, 0)];
 
-    expect(Math.round(getDistanceToPathM(offsetPosition(offset), path))).toBe(expectedDistanceM);
+    expect(Math.round(getDistanceToPathM(position, path))).toBe(expectedDistanceM);
   });
 });
 

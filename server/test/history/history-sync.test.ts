@@ -1,6 +1,7 @@
 import { afterAll, expect, it } from "vitest";
 import { upsertHistoryEntries } from "../../src/modules/history/repository.ts";
 import type { HistoryEntry } from "../../src/modules/history/schemas.ts";
+import { runConcurrently } from "../support/run-concurrently.ts";
 import { createTestApp } from "../support/test-app.ts";
 import { createTestUser } from "../support/test-users.ts";
 import { buildHistoryEntry } from "../support/user-data-builders.ts";
@@ -88,8 +89,10 @@ it("pages 201 entries as 200 and 1", async () => {
   const firstPage = await client.listChanges();
   const secondPage = await client.listChanges(firstPage.nextCursor);
 
-  expect([firstPage.entries.length, firstPage.hasMore]).toEqual([200, true]);
-  expect([secondPage.entries.length, secondPage.hasMore]).toEqual([1, false]);
+  expect(firstPage.entries.length).toBe(200);
+  expect(firstPage.hasMore).toBe(true);
+  expect(secondPage.entries.length).toBe(1);
+  expect(secondPage.hasMore).toBe(false);
 });
 
 it("keeps two users' entries separate when they share an id", async () => {
@@ -103,7 +106,7 @@ it("keeps two users' entries separate when they share an id", async () => {
 });
 
 it("accepts concurrent batches from ten users", async () => {
-  const clients = await Promise.all(Array.from({ length: 10 }, createHistoryClient));
+  const clients = await runConcurrently(10, createHistoryClient);
 
   const responses = await Promise.all(clients.map((client) => client.postEntries(buildEntries(50))));
 

@@ -1,5 +1,7 @@
 import { bbox } from "@turf/bbox";
+import { range } from "es-toolkit";
 import { describe, expect, it } from "vitest";
+import { convertToCoordinate } from "../../src/geo/coordinates.ts";
 import { convertOsmFeatures } from "../../src/publishing/map-rendering/osm-map-features.ts";
 import {
   buildBoundary,
@@ -8,8 +10,8 @@ import {
   buildPolygon,
   buildPosition,
   buildRing,
-  renderTestMap,
-} from "./builders.ts";
+} from "../support/map-builders.ts";
+import { renderTestMap } from "../support/test-map.ts";
 
 const INSIDE_RING = buildRing(100, 100, 200, 200);
 const OUTSIDE_RING = buildRing(-200, 100, -100, 200);
@@ -34,8 +36,8 @@ describe("kinds", () => {
     [{ building: "no" }, []],
     [{ building: "yes", location: "underground" }, []],
     [{ tourism: "attraction" }, []],
-  ])("converts a polygon tagged %j to %j", (tags, kinds) => {
-    expect(listKinds(convertFeatures(buildPolygon(tags, INSIDE_RING)))).toEqual(kinds);
+  ])("converts a polygon tagged %j to %j", (tags, expectedKinds) => {
+    expect(listKinds(convertFeatures(buildPolygon(tags, INSIDE_RING)))).toEqual(expectedKinds);
   });
 
   it.each([
@@ -47,8 +49,8 @@ describe("kinds", () => {
     [{ natural: "ridge" }, ["ridge"]],
     [{ natural: "coastline" }, ["sea"]],
     [{ building: "yes" }, []],
-  ])("converts a line tagged %j to %j", (tags, kinds) => {
-    expect(listKinds(convertFeatures(buildLine(tags, [-500, 500], [1500, 500])))).toEqual(kinds);
+  ])("converts a line tagged %j to %j", (tags, expectedKinds) => {
+    expect(listKinds(convertFeatures(buildLine("-500,500 1500,500", tags)))).toEqual(expectedKinds);
   });
 
   it.each([
@@ -56,8 +58,8 @@ describe("kinds", () => {
     [{ natural: "peak", ele: "888" }, ["peak"]],
     [{ natural: "peak", ele: "43.2" }, []],
     [{ amenity: "bench" }, []],
-  ])("converts a point tagged %j to %j", (tags, kinds) => {
-    expect(listKinds(convertFeatures(buildPoint(tags, 500, 500)))).toEqual(kinds);
+  ])("converts a point tagged %j to %j", (tags, expectedKinds) => {
+    expect(listKinds(convertFeatures(buildPoint(500, 500, tags)))).toEqual(expectedKinds);
   });
 });
 
@@ -90,12 +92,12 @@ describe("clipping", () => {
   it.each([
     [2000, ["peak"]],
     [4000, []],
-  ])("converts a peak %i m to the east to %j", (eastM, kinds) => {
-    expect(listKinds(convertFeatures(buildPoint({ natural: "peak" }, eastM, 500)))).toEqual(kinds);
+  ])("converts a peak %i m to the east to %j", (eastM, expectedKinds) => {
+    expect(listKinds(convertFeatures(buildPoint(eastM, 500, { natural: "peak" })))).toEqual(expectedKinds);
   });
 
   it("omits a tree outside the boundary", () => {
-    expect(convertFeatures(buildPoint({ natural: "tree" }, -50, 500))).toEqual([]);
+    expect(convertFeatures(buildPoint(-50, 500, { natural: "tree" }))).toEqual([]);
   });
 });
 
@@ -103,12 +105,12 @@ describe("buildings", () => {
   it.each([
     [{ historic: "yes" }, ["building"]],
     [{ tourism: "museum", wikidata: "Q1" }, ["landmark"]],
-  ])("converts a building outside the boundary tagged %j to %j", (tags, kinds) => {
-    expect(listKinds(convertFeatures(buildPolygon({ building: "yes", ...tags }, OUTSIDE_RING)))).toEqual(kinds);
+  ])("converts a building outside the boundary tagged %j to %j", (tags, expectedKinds) => {
+    expect(listKinds(convertFeatures(buildPolygon({ building: "yes", ...tags }, OUTSIDE_RING)))).toEqual(expectedKinds);
   });
 
   it("removes detail smaller than a pixel from a building outside the boundary", () => {
-    const ring = OUTSIDE_RING.toSpliced(1, 0, buildPosition(-150, 100.3));
+    const ring = OUTSIDE_RING.toSpliced(1, 0, convertToCoordinate(buildPosition(-150, 100.3)));
 
     const [building] = convertFeatures(buildPolygon({ building: "yes" }, ring));
 
@@ -124,14 +126,14 @@ describe("buildings", () => {
   it.each([
     [{}, "terrace"],
     [{ covered: "yes" }, "building"],
-  ])("converts a landmark's neighbor with paths tagged %j to a %s", (tags, kind) => {
-    const pointsM = Array.from({ length: 12 }, (_, index) => [110 + 5 * index, 150]);
-    const path = buildLine({ highway: "footway", ...tags }, ...pointsM);
+  ])("converts a landmark's neighbor with paths tagged %j to a %s", (tags, expectedKind) => {
+    const points = range(110, 170, 5).map((x) => `${x},150`);
+    const path = buildLine(points.join(" "), { highway: "footway", ...tags });
     const hall = buildPolygon({ building: "yes", historic: "palace" }, buildRing(100, 200, 200, 250));
 
     const features = convertFeatures(path, hall, buildPolygon({ building: "yes" }, INSIDE_RING));
 
-    expect(listKinds(features)).toEqual(["road", "landmark", kind]);
+    expect(listKinds(features)).toEqual(["road", "landmark", expectedKind]);
   });
 
   it.each([
@@ -139,10 +141,10 @@ describe("buildings", () => {
     ["Blue", "blue"],
     ["firebrick", undefined],
     ["not a color", undefined],
-  ])("converts the roof color %s to %s", (color, roof) => {
+  ])("converts the roof color %s to %s", (color, expectedRoof) => {
     const [building] = convertFeatures(buildPolygon({ building: "yes", "roof:colour": color }, INSIDE_RING));
 
-    expect(building.properties.roof).toBe(roof);
+    expect(building.properties.roof).toBe(expectedRoof);
   });
 
   it("gives the prevalent roof color to untagged buildings inside the boundary", () => {

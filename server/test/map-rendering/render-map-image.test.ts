@@ -1,14 +1,12 @@
+import { range } from "es-toolkit";
 import sharp from "sharp";
 import { describe, expect, it } from "vitest";
 import { renderMapImage } from "../../src/publishing/map-rendering/render-map-image.ts";
-import { buildLine, buildPoint, buildPolygon, buildRing, renderTestMap } from "./builders.ts";
+import { buildLine, buildPoint, buildPolygon, buildRing } from "../support/map-builders.ts";
+import { renderTestMap } from "../support/test-map.ts";
 
 const OUTER_RING = buildRing(300, 300, 700, 700);
 const INNER_RING = buildRing(450, 450, 550, 550);
-
-function listIntegers(start, end) {
-  return Array.from({ length: end - start }, (_, index) => start + index);
-}
 
 describe("georeferencing", () => {
   it("makes the longer side 2048 pixels and keeps the proportions of the ground", async () => {
@@ -46,10 +44,11 @@ describe("holes", () => {
     ["landmark", "roof"],
     ["water", "water"],
     ["sea", "water"],
-  ])("leaves the hole of a %s polygon open", async (kind, surface) => {
+  ])("leaves the hole of a %s polygon open", async (kind, expectedSurface) => {
     const map = await renderTestMap({ features: [buildPolygon({ kind }, OUTER_RING, INNER_RING)] });
 
-    expect([map.getSurface(370, 500), map.getSurface(500, 500)]).toEqual([surface, "land"]);
+    expect(map.getSurface(370, 500)).toBe(expectedSurface);
+    expect(map.getSurface(500, 500)).toBe("land");
   });
 
   it("draws land over the sea, whatever their order in the file", async () => {
@@ -57,7 +56,8 @@ describe("holes", () => {
 
     const map = await renderTestMap({ features });
 
-    expect([map.getSurface(370, 500), map.getSurface(500, 500)]).toEqual(["water", "land"]);
+    expect(map.getSurface(370, 500)).toBe("water");
+    expect(map.getSurface(500, 500)).toBe("land");
   });
 });
 
@@ -83,11 +83,11 @@ describe("style", () => {
   });
 
   it("keeps tree crowns off the center line of a path", async () => {
-    const paths = [buildLine({ highway: "footway" }, [300, 500], [700, 500])];
+    const paths = [buildLine("300,500 700,500", { highway: "footway" })];
 
     const map = await renderTestMap({ features: [buildPolygon({ kind: "forest" }, OUTER_RING)], paths });
 
-    const centerLineColors = listIntegers(310, 690).map((eastM) => map.getColor(eastM, 500));
+    const centerLineColors = range(310, 690).map((eastM) => map.getColor(eastM, 500));
     const crownColors = centerLineColors.filter(([red, green]) => green > red + 30);
     expect(crownColors).toEqual([]);
   });
@@ -97,7 +97,7 @@ describe("style", () => {
 
     const map = await renderTestMap({ features });
 
-    const surfaces = listIntegers(460, 540).map((eastM) => map.getSurface(eastM, 500));
+    const surfaces = range(460, 540).map((eastM) => map.getSurface(eastM, 500));
     expect(new Set(surfaces)).toEqual(new Set(["water"]));
   });
 
@@ -105,14 +105,14 @@ describe("style", () => {
     [{}, "path"],
     [{ tunnel: "yes" }, "land"],
     [{ area: "yes" }, "land"],
-  ])("shows a footway tagged %j as %s", async (tags, surface) => {
-    const map = await renderTestMap({ paths: [buildLine({ highway: "footway", ...tags }, [0, 500], [1000, 500])] });
+  ])("shows a footway tagged %j as %s", async (tags, expectedSurface) => {
+    const map = await renderTestMap({ paths: [buildLine("0,500 1000,500", { highway: "footway", ...tags })] });
 
-    expect(map.getSurface(500, 500)).toBe(surface);
+    expect(map.getSurface(500, 500)).toBe(expectedSurface);
   });
 
   it("surrounds three peaks with foothills", async () => {
-    const features = [100, 500, 900].map((eastM) => buildPoint({ kind: "peak" }, eastM, 950));
+    const features = [100, 500, 900].map((eastM) => buildPoint(eastM, 950, { kind: "peak" }));
 
     const map = await renderTestMap({ features });
 
@@ -120,8 +120,9 @@ describe("style", () => {
   });
 
   it("gives an isolated peak no foothills", async () => {
-    const map = await renderTestMap({ features: [buildPoint({ kind: "peak" }, 500, 950)] });
+    const map = await renderTestMap({ features: [buildPoint(500, 950, { kind: "peak" })] });
 
-    expect([map.getSurface(500, 940), map.getSurface(500, 200)]).toEqual(["vegetation", "land"]);
+    expect(map.getSurface(500, 940)).toBe("vegetation");
+    expect(map.getSurface(500, 200)).toBe("land");
   });
 });

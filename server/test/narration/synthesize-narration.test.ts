@@ -3,8 +3,9 @@ import path from "node:path";
 import { describe, expect, it } from "vitest";
 import { ProblemReport } from "../../src/publishing/catalog-files/problem-report.ts";
 import { readNarrations } from "../../src/publishing/catalog-import/sources/narration-source.ts";
-import { readFixture, writeDirectory } from "../catalog-import/catalog-fixture.ts";
-import { runFakeSynthesis } from "./fake-synthesizer.ts";
+import { runFakeSynthesis } from "../support/fake-synthesizer.ts";
+import { readFixture } from "../support/read-fixture.ts";
+import { writeDirectory } from "../support/temporary-files.ts";
 
 const TRANSCRIPT_FILES = { "narration/en/gate.txt": "Look up. Walk on." };
 

@@ -4,7 +4,7 @@ import { formatFestivalScript } from "../../src/publishing/narration/festival-sc
 import { readPlainTranscript, readTimedTranscript } from "../../src/publishing/narration/narration-files.ts";
 import { splitSentences } from "../../src/publishing/narration/transcript-text.ts";
 import { formatWebVtt, parseWebVtt } from "../../src/publishing/narration/webvtt.ts";
-import { writeFile } from "../catalog-import/catalog-fixture.ts";
+import { writeFile } from "../support/temporary-files.ts";
 
 const CLEAN_WEBVTT = `WEBVTT
 

@@ -9,7 +9,7 @@ import { getRealExtractPath, REAL_AREAS } from "../support/real-data.ts";
 import { buildCity, publishRecords } from "../support/record-builders.ts";
 import { createTestApp } from "../support/test-app.ts";
 
-const RECORDING_PATH = path.join(import.meta.dirname, "../catalog-import/fixtures/aac-3s.m4a");
+const RECORDING_PATH = path.join(import.meta.dirname, "../fixtures/aac-3s.m4a");
 const ON_PATH_TOLERANCE_M = 0.05;
 
 const testApp = await createTestApp();

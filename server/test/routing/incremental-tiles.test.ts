@@ -41,7 +41,8 @@ it("routes along a road in a cell that did not change", async () => {
 
   await publishRoads(buildRoad("east", [13.1, 13.15]));
 
-  expect([await getRouteStatus(7.1, 7.15), await getRouteStatus(13.1, 13.15)]).toEqual([200, 200]);
+  expect(await getRouteStatus(7.1, 7.15)).toBe(200);
+  expect(await getRouteStatus(13.1, 13.15)).toBe(200);
 });
 
 it("reuses the tile file of a cell that did not change", async () => {
@@ -59,7 +60,8 @@ it("routes from a new road across a cell border, onto a road that only the borde
 
   await publishRoads(buildRoad("west", [7.9, 7.95], "secondary"));
 
-  expect([await getRouteStatus(7.9, 8.1), await getRouteStatus(8.1, 7.9)]).toEqual([200, 200]);
+  expect(await getRouteStatus(7.9, 8.1)).toBe(200);
+  expect(await getRouteStatus(8.1, 7.9)).toBe(200);
 });
 
 it("drops the tiles of a cell whose only road was removed", async () => {
@@ -68,7 +70,8 @@ it("drops the tiles of a cell whose only road was removed", async () => {
 
   await publishRoads({ id: "east", kind: "roads", lines: [] });
 
-  expect([await getRouteStatus(7.1, 7.15), await getRouteStatus(13.1, 13.15)]).toEqual([200, 422]);
+  expect(await getRouteStatus(7.1, 7.15)).toBe(200);
+  expect(await getRouteStatus(13.1, 13.15)).toBe(422);
 });
 
 it("rebuilds every cell when the previous tiles are missing", async () => {

@@ -1,7 +1,7 @@
 import { afterAll, beforeEach, expect, it } from "vitest";
 import { createDatabaseClient } from "../../src/database/connection.ts";
 import { createAccountFixture } from "../support/account-fixture.ts";
-import { createTestUser } from "../support/test-users.ts";
+import { buildBearerHeaders, createTestUser } from "../support/test-users.ts";
 import { buildTrip, buildTripStop } from "../support/user-data-builders.ts";
 
 const POSITION = { lat: 43.731142, lng: 7.420165 };
@@ -28,7 +28,7 @@ it("logs a sign-in without its address, code or token", async () => {
   const code = await fixture.requestCode(email);
   const { token } = (await fixture.verifyCode({ email, code })).json();
 
-  await app.inject({ url: "/entitlement", headers: { authorization: `Bearer ${token}` } });
+  await app.inject({ url: "/entitlement", headers: buildBearerHeaders(token) });
 
   expect(readLog()).toContain("/auth/code/verify");
   expect([email, code, token].filter((secret) => readLog().includes(secret))).toEqual([]);

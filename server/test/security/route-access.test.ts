@@ -1,5 +1,5 @@
 import { afterAll, expect, it } from "vitest";
-import openApiDocument from "../../openapi.json" with { type: "json" };
+import { OPERATIONS } from "../support/api-operations.ts";
 import { createTestApp } from "../support/test-app.ts";
 import { createTestUser } from "../support/test-users.ts";
 
@@ -28,9 +28,8 @@ const PUBLIC_ROUTES = [
   "POST /auth/guest",
 ];
 
-const privateRoutes = Object.entries(openApiDocument.paths)
-  .flatMap(([path, operations]) => Object.keys(operations).map((method) => `${method.toUpperCase()} ${path}`))
-  .filter((route) => !PUBLIC_ROUTES.includes(route));
+const routes = OPERATIONS.map(({ method, path }) => `${method} ${path}`);
+const privateRoutes = routes.filter((route) => !PUBLIC_ROUTES.includes(route));
 
 const { app, database, startInstance, destroyApp } = await createTestApp();
 afterAll(destroyApp);

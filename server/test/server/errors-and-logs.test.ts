@@ -34,10 +34,8 @@ describe("error responses", () => {
   it("hides the message of an unexpected error", async () => {
     const response = await app.inject("/throws");
 
-    expect([response.statusCode, response.json()]).toEqual([
-      500,
-      { code: "internal_error", message: "Internal server error" },
-    ]);
+    expect(response.statusCode).toBe(500);
+    expect(response.json()).toEqual({ code: "internal_error", message: "Internal server error" });
   });
 
   it.each([

@@ -22,7 +22,8 @@ describe("request bodies", () => {
   it("refuses more than 256 KiB", async () => {
     const response = await postJson(JSON.stringify({ email: "a".repeat(256 * 1024) }));
 
-    expect([response.statusCode, response.json().code]).toEqual([413, "payload_too_large"]);
+    expect(response.statusCode).toBe(413);
+    expect(response.json().code).toBe("payload_too_large");
   });
 
   it.each([17, 100_000])("refuses %i levels of nesting", async (depth) => {
@@ -34,7 +35,8 @@ describe("request bodies", () => {
   it("refuses malformed JSON", async () => {
     const response = await postJson('{"email":');
 
-    expect([response.statusCode, response.json().code]).toEqual([400, "invalid_request"]);
+    expect(response.statusCode).toBe(400);
+    expect(response.json().code).toBe("invalid_request");
   });
 });
 
@@ -49,7 +51,8 @@ describe("the rate limit", () => {
 
     const response = await instance.inject("/areas");
 
-    expect([response.statusCode, response.json().code]).toEqual([429, "rate_limited"]);
+    expect(response.statusCode).toBe(429);
+    expect(response.json().code).toBe("rate_limited");
     expect(response.headers["retry-after"]).toMatch(/^\d+$/);
   });
 

@@ -1,18 +1,9 @@
 import { hash } from "node:crypto";
-import { METERS_PER_DEGREE, RADIANS_PER_DEGREE } from "../../src/geo/distance.ts";
 import { storeMediaFile } from "../../src/modules/media/media-store.ts";
 import { publishCatalog } from "../../src/publishing/catalog-store/publish-catalog.ts";
-
-export const ORIGIN = { lat: 43.731, lng: 7.423 };
+import { createMetricGrid, ORIGIN } from "./metric-grid.ts";
 
 const mediaFilesByName = new Map();
-
-export function offsetPosition({ northM = 0, eastM = 0 }, origin = ORIGIN) {
-  return {
-    lat: origin.lat + northM / METERS_PER_DEGREE,
-    lng: origin.lng + eastM / (METERS_PER_DEGREE * Math.cos(origin.lat * RADIANS_PER_DEGREE)),
-  };
-}
 
 /** Returns the file's name. `publishRecords` stores its content. */
 function buildMediaFile(content, extension) {
@@ -35,7 +26,7 @@ export function buildTrack(text, overrides = {}) {
   return { title: { en: text }, isPreview: false, narrations: { en: buildNarration(`About ${text}`) }, ...overrides };
 }
 
-export function buildVideo({ id = "film", ...overrides } = {}) {
+export function buildVideo({ id = "overview", ...overrides } = {}) {
   const files = { videoFile: buildMediaFile(`Video: ${id}`, "mp4"), posterFile: buildMediaFile("poster", "jpg") };
   return { id, title: { en: id }, isPreview: false, durationSec: 90, ...files, ...overrides };
 }
@@ -52,12 +43,6 @@ export function buildFacility(overrides = {}) {
 
 /** A 400 m square around `center`, with the free spot `gate` and the paid spot `palace`. */
 export function buildArea({ id = "old-town", center = ORIGIN, ...overrides } = {}) {
-  const cornerOffsets = [
-    { northM: -200, eastM: -200 },
-    { northM: -200, eastM: 200 },
-    { northM: 200, eastM: 200 },
-    { northM: 200, eastM: -200 },
-  ];
   return {
     id,
     type: "scenic",
@@ -65,7 +50,7 @@ export function buildArea({ id = "old-town", center = ORIGIN, ...overrides } = {
     cityId: "monaco",
     countryCode: "MC",
     center,
-    boundary: cornerOffsets.map((offset) => offsetPosition(offset, center)),
+    boundary: createMetricGrid(center).parseGridPoints("-200,-200 200,-200 200,200 -200,200"),
     defaultLanguage: "en",
     popularity: 50,
     freeSpotCount: 1,

@@ -9,6 +9,10 @@ export function generateEmail() {
   return `${randomUUID()}@example.com`;
 }
 
+export function getIncorrectCode(code: string) {
+  return code === "000000" ? "000001" : "000000";
+}
+
 export function buildBearerHeaders(token: string) {
   return { authorization: `Bearer ${token}` };
 }

@@ -1,4 +1,5 @@
 import { afterAll, describe, expect, it } from "vitest";
+import { runConcurrently } from "../support/run-concurrently.ts";
 import { createTestApp } from "../support/test-app.ts";
 import { DAY_MS } from "../support/test-clock.ts";
 import { createTripClient } from "../support/trip-client.ts";
@@ -133,13 +134,15 @@ describe("tombstones", () => {
 describe("change feed", () => {
   it("pages 21 trips as 20 and 1", async () => {
     const client = await createTripClient(app, database);
-    await Promise.all(Array.from({ length: 21 }, () => client.putTrip(buildTrip())));
+    await runConcurrently(21, () => client.putTrip(buildTrip()));
 
     const firstPage = await client.listChanges();
     const secondPage = await client.listChanges(firstPage.nextCursor);
 
-    expect([firstPage.versions.length, firstPage.hasMore]).toEqual([20, true]);
-    expect([secondPage.versions.length, secondPage.hasMore]).toEqual([1, false]);
+    expect(firstPage.versions.length).toBe(20);
+    expect(firstPage.hasMore).toBe(true);
+    expect(secondPage.versions.length).toBe(1);
+    expect(secondPage.hasMore).toBe(false);
   });
 
   it("returns only the tombstone of a trip deleted after the cursor", async () => {

@@ -38,12 +38,19 @@ describe("publishing collections", () => {
     expect(changes).toEqual({ areaCount: 0, cityCount: 0, driveStoryCount: 0, placeCount: 0, planCount: 0 });
   });
 
-  it("removes a story and its track when its collection no longer lists it", async () => {
+  it("removes a story that its collection no longer lists", async () => {
     await publishStories({ alps: ["pass", "glacier"] });
 
     await publishStories({ alps: ["pass"] });
 
     expect(await listStoryIds()).not.toContain("glacier");
+  });
+
+  it("removes the track of a removed story", async () => {
+    await publishStories({ alps: ["pass", "glacier"] });
+
+    await publishStories({ alps: ["pass"] });
+
     expect((await app.inject("/tracks/story.glacier/playback")).statusCode).toBe(404);
   });
 

@@ -1,4 +1,4 @@
-import { afterAll, afterEach, expect, it, vi } from "vitest";
+import { afterAll, expect, it } from "vitest";
 import { isMediaFileStored, storeMediaFile } from "../../src/modules/media/media-store.ts";
 import { removeArea } from "../../src/publishing/catalog-store/remove-area.ts";
 import {
@@ -9,13 +9,11 @@ import {
   buildTrack,
   publishRecords,
 } from "../support/record-builders.ts";
+import { advanceClock, DAY_MS } from "../support/test-clock.ts";
 import { createTestStorage } from "../support/test-storage.ts";
-
-const DAY_MS = 86_400_000;
 
 const storage = await createTestStorage();
 afterAll(storage.destroyStorage);
-afterEach(() => vi.useRealTimers());
 
 function isAudioStored(track) {
   return isMediaFileStored(storage.dataDirectory, track.narrations.en.audioFile);
@@ -34,7 +32,7 @@ function publishStoryTrack(id, track) {
 }
 
 function publishAfterDays(dayCount) {
-  vi.setSystemTime(Date.now() + dayCount * DAY_MS);
+  advanceClock(dayCount * DAY_MS);
   return publishRecords(storage, {});
 }
 

@@ -1,14 +1,5 @@
-import fs from "node:fs";
-import os from "node:os";
-import path from "node:path";
-import { onTestFinished } from "vitest";
-import { stringify } from "yaml";
-import { validateCatalog } from "../../src/publishing/catalog-import/validate-catalog.ts";
-import { buildLine, buildPosition, buildRectangle } from "../support/metric-grid.ts";
-
-export function readFixture(name) {
-  return fs.readFileSync(path.join(import.meta.dirname, "fixtures", name));
-}
+import { buildLine, buildPosition, buildRectangle } from "./metric-grid.ts";
+import { readFixture } from "./read-fixture.ts";
 
 export function buildSvg(color = "teal") {
   return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 800 600"><rect width="800" height="600" fill="${color}"/></svg>`;
@@ -16,30 +7,6 @@ export function buildSvg(color = "teal") {
 
 export function buildCollection(...features) {
   return { type: "FeatureCollection", features };
-}
-
-function serializeContent(name, content) {
-  if (typeof content === "string" || Buffer.isBuffer(content)) return content;
-  return /json$/i.test(name) ? JSON.stringify(content) : stringify(content);
-}
-
-/** Writes `files` to a directory named `name`, which is removed after the test. A null content omits the file. */
-export function writeDirectory(files, name = "park") {
-  const parentDirectory = fs.mkdtempSync(path.join(os.tmpdir(), "waytale-catalog-"));
-  onTestFinished(() => fs.rmSync(parentDirectory, { recursive: true }));
-  const directory = path.join(parentDirectory, name);
-  fs.mkdirSync(directory);
-  for (const [fileName, content] of Object.entries(files)) {
-    if (content === null) continue;
-    const filePath = path.join(directory, fileName);
-    fs.mkdirSync(path.dirname(filePath), { recursive: true });
-    fs.writeFileSync(filePath, serializeContent(fileName, content));
-  }
-  return directory;
-}
-
-export function writeFile(name, content) {
-  return path.join(writeDirectory({ [name]: content }), name);
 }
 
 export function prefixPaths(directory, files) {
@@ -108,12 +75,4 @@ export function buildStoryFiles(story = STORY) {
 
 export function buildCatalogFiles(areaFiles = buildAreaFiles()) {
   return { ...prefixPaths("areas/park", areaFiles), ...prefixPaths("cities/town", buildCityFiles()) };
-}
-
-export async function findErrors(files, directoryName) {
-  return (await validateCatalog(writeDirectory(files, directoryName))).getErrors();
-}
-
-export async function findWarnings(files, directoryName) {
-  return (await validateCatalog(writeDirectory(files, directoryName))).getWarnings();
 }

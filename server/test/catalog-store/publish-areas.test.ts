@@ -2,7 +2,6 @@ import fs from "node:fs/promises";
 import { afterAll, describe, expect, it } from "vitest";
 import { getCatalogVersion } from "../../src/modules/catalog/repository.ts";
 import { getPackageDirectory } from "../../src/modules/packages/package-store.ts";
-import { setClock } from "../support/test-clock.ts";
 import {
   buildArea,
   buildCity,
@@ -12,6 +11,7 @@ import {
   publishRecords,
 } from "../support/record-builders.ts";
 import { createTestApp } from "../support/test-app.ts";
+import { setClock } from "../support/test-clock.ts";
 
 const testApp = await createTestApp();
 const { app, database, dataDirectory, getJson } = testApp;

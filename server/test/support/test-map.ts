@@ -1,38 +1,6 @@
 import sharp from "sharp";
 import { renderMapImage } from "../../src/publishing/map-rendering/render-map-image.ts";
-
-/** A position in meters east and north of a point at 60° N, where Web Mercator stretches the map by a factor of 2. */
-export function buildPosition(eastM, northM) {
-  return [10 + eastM / 55_597, 60 + northM / 111_195];
-}
-
-export function buildRing(westM, southM, eastM, northM) {
-  const corners = [
-    [westM, southM],
-    [eastM, southM],
-    [eastM, northM],
-    [westM, northM],
-    [westM, southM],
-  ];
-  return corners.map(([x, y]) => buildPosition(x, y));
-}
-
-export function buildPolygon(properties, ...rings) {
-  return { type: "Feature", properties, geometry: { type: "Polygon", coordinates: rings } };
-}
-
-export function buildLine(properties, ...pointsM) {
-  const coordinates = pointsM.map(([x, y]) => buildPosition(x, y));
-  return { type: "Feature", properties, geometry: { type: "LineString", coordinates } };
-}
-
-export function buildPoint(properties, eastM, northM) {
-  return { type: "Feature", properties, geometry: { type: "Point", coordinates: buildPosition(eastM, northM) } };
-}
-
-export function buildBoundary(sideM = 1000) {
-  return { type: "Polygon", coordinates: [buildRing(0, 0, sideM, sideM)] };
-}
+import { buildBoundary, buildPosition } from "./map-builders.ts";
 
 function classifyColor([red, green, blue]) {
   if (blue > red && blue > 190) return "water";
@@ -48,7 +16,7 @@ export async function renderTestMap({ features = [], paths = [], sideM = 1000 })
   const getNorthing = (lat) => Math.log(Math.tan(Math.PI / 4 + (lat * Math.PI) / 360));
 
   function locatePixel(eastM, northM) {
-    const [lng, lat] = buildPosition(eastM, northM);
+    const { lat, lng } = buildPosition(eastM, northM);
     const top = getNorthing(bounds.neLat);
     return {
       x: (info.width * (lng - bounds.swLng)) / (bounds.neLng - bounds.swLng),

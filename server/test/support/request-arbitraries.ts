@@ -38,15 +38,6 @@ const HEADER_VALUES = {
   "if-unmodified-since": ["Thu, 01 Jan 1970 00:00:00 GMT"],
 };
 
-export const OPERATIONS = Object.entries(openApiDocument.paths).flatMap(([path, operationsByMethod]) =>
-  Object.entries(operationsByMethod).map(([method, operation]) => ({
-    method: method.toUpperCase(),
-    path,
-    parameters: operation.parameters ?? [],
-    bodySchema: operation.requestBody?.content["application/json"].schema,
-  })),
-);
-
 function createRecordArbitrary(schemaEntries, requiredKeys = []) {
   const fields = schemaEntries.map(([name, schema]) => [name, createValueArbitrary(schema, name)]);
   return fc.record(Object.fromEntries(fields), { requiredKeys });

@@ -1,5 +1,5 @@
 import { synthesizeNarration } from "../../src/publishing/narration/synthesize-narration.ts";
-import { readFixture } from "../catalog-import/catalog-fixture.ts";
+import { readFixture } from "./read-fixture.ts";
 
 /** Has an English voice only, which takes one second per sentence. */
 async function synthesizeSpeech(sentences, language) {

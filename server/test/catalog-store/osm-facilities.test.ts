@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { afterAll, beforeEach, describe, expect, it } from "vitest";
 import { republishAreas } from "../../src/publishing/catalog-store/publish-catalog.ts";
-import { buildArea, buildFacility, offsetPosition, publishRecords } from "../support/record-builders.ts";
+import { buildPosition } from "../support/metric-grid.ts";
+import { buildArea, buildFacility, publishRecords } from "../support/record-builders.ts";
 import { createTestApp } from "../support/test-app.ts";
 
 const testApp = await createTestApp();
@@ -16,8 +17,8 @@ beforeEach(async () => {
   });
 });
 
-function insertOsmFacility(kind, offset, overrides = {}) {
-  const row = { id: randomUUID(), kind, ...offsetPosition(offset), isCustomersOnly: 0, ...overrides };
+function insertOsmFacility(kind, position, overrides = {}) {
+  const row = { id: randomUUID(), kind, ...position, isCustomersOnly: 0, ...overrides };
   return database.insertInto("osmFacilities").values(row).execute();
 }
 
@@ -27,11 +28,11 @@ async function listOsmFacilities(areaId = "park") {
 
 describe("merging OSM facilities", () => {
   it("adds a facility with its name and its customers-only label", async () => {
-    await insertOsmFacility(
-      "toilet",
-      { eastM: 100 },
-      { id: "node/1", nameJson: '{"en":"Café WC"}', isCustomersOnly: 1 },
-    );
+    await insertOsmFacility("toilet", buildPosition(100, 0), {
+      id: "node/1",
+      nameJson: '{"en":"Café WC"}',
+      isCustomersOnly: 1,
+    });
 
     await republishAreas(testApp);
 
@@ -44,7 +45,7 @@ describe("merging OSM facilities", () => {
     ["an entrance just inside the boundary", "entrance", 190],
     ["an exit 1 m outside the boundary", "exit", 201],
   ])("adds %s", async (_, kind, eastM) => {
-    await insertOsmFacility(kind, { eastM });
+    await insertOsmFacility(kind, buildPosition(eastM, 0));
 
     await republishAreas(testApp);
 
@@ -57,7 +58,7 @@ describe("merging OSM facilities", () => {
     ["the door of a building inside the area", "entrance", 100],
     ["a door across the street", "entrance", 206],
   ])("omits %s", async (_, kind, eastM) => {
-    await insertOsmFacility(kind, { eastM });
+    await insertOsmFacility(kind, buildPosition(eastM, 0));
 
     await republishAreas(testApp);
 
@@ -65,8 +66,8 @@ describe("merging OSM facilities", () => {
   });
 
   it("merges the doors of one gate", async () => {
-    await insertOsmFacility("entrance", { eastM: 200, northM: 0 });
-    await insertOsmFacility("entrance", { eastM: 200, northM: 6 });
+    await insertOsmFacility("entrance", buildPosition(200, 0));
+    await insertOsmFacility("entrance", buildPosition(200, 6));
 
     await republishAreas(testApp);
 
@@ -74,15 +75,15 @@ describe("merging OSM facilities", () => {
   });
 
   it("fills an area that is published after the facilities", async () => {
-    await insertOsmFacility("toilet", { eastM: 5000 });
+    await insertOsmFacility("toilet", buildPosition(5000, 0));
 
-    await publishRecords(testApp, { areas: [buildArea({ id: "beach", center: offsetPosition({ eastM: 5000 }) })] });
+    await publishRecords(testApp, { areas: [buildArea({ id: "beach", center: buildPosition(5000, 0) })] });
 
     expect(await listOsmFacilities("beach")).toHaveLength(1);
   });
 
   it("puts the facility in the offline package", async () => {
-    await insertOsmFacility("toilet", { eastM: 100 }, { id: "node/2" });
+    await insertOsmFacility("toilet", buildPosition(100, 0), { id: "node/2" });
 
     await republishAreas(testApp);
 
@@ -90,7 +91,7 @@ describe("merging OSM facilities", () => {
   });
 
   it("changes no area when the facilities are unchanged", async () => {
-    await insertOsmFacility("toilet", { eastM: 100 });
+    await insertOsmFacility("toilet", buildPosition(100, 0));
     await republishAreas(testApp);
 
     expect(await republishAreas(testApp)).toBe(0);
