@@ -1,11 +1,25 @@
 import { defineConfig } from "vitest/config";
 
+/** These files mock a package, so each needs a process of its own. The others reuse the modules already loaded. */
+const ISOLATED_FILES = ["test/routing/unavailable-engine.test.ts"];
+
 export default defineConfig({
   test: {
-    include: ["test/**/*.test.ts"],
-    exclude: ["test/real-data/**"],
     sequence: { shuffle: { tests: true } },
+    restoreMocks: true,
     testTimeout: 60_000,
     hookTimeout: 120_000,
+    projects: [
+      { extends: true, test: { name: "isolated", include: ISOLATED_FILES } },
+      {
+        extends: true,
+        test: {
+          name: "shared",
+          include: ["test/**/*.test.ts"],
+          exclude: ["test/real-data/**", ...ISOLATED_FILES],
+          isolate: false,
+        },
+      },
+    ],
   },
 });

@@ -6,6 +6,7 @@ import path from "node:path";
 import { afterEach, beforeEach, describe, expect, it } from "vitest";
 import { importOsm } from "../../src/publishing/osm-import/import-osm.ts";
 import { buildPosition } from "../support/metric-grid.ts";
+import { buildProcessEnvironment } from "../support/process-environment.ts";
 import { getRealExtractPath } from "../support/real-data.ts";
 import { buildArea, publishRecords } from "../support/record-builders.ts";
 import { buildRouteUrl } from "../support/route-requests.ts";
@@ -134,9 +135,8 @@ describe("import-osm", () => {
 
   it("leaves the previous places and tiles serving when it is killed", async () => {
     await importLines(buildRegion(0));
-    const { databaseUrl, dataDirectory } = testApp;
     const child = spawn(process.execPath, [CATALOG_COMMAND_PATH, "import-osm", getRealExtractPath("andorra")], {
-      env: { ...process.env, DATABASE_URL: databaseUrl, DATA_DIRECTORY: dataDirectory, TMPDIR: dataDirectory },
+      env: { ...process.env, ...buildProcessEnvironment(testApp), TMPDIR: testApp.dataDirectory },
       detached: true,
     });
 

@@ -2,6 +2,7 @@ import { spawn } from "node:child_process";
 import { once } from "node:events";
 import path from "node:path";
 import { onTestFinished, vi } from "vitest";
+import { buildProcessEnvironment } from "./process-environment.ts";
 
 const MAIN_PATH = path.join(import.meta.dirname, "../../src/main.ts");
 const START_TIMEOUT_MS = 50_000;
@@ -16,8 +17,8 @@ const PRODUCTION_ENVIRONMENT = {
 };
 
 /** Runs the production entry point in a child process. The caller must kill it. */
-export function spawnSharedServer({ databaseUrl, dataDirectory }, environment = {}) {
-  const env = { ...PRODUCTION_ENVIRONMENT, DATABASE_URL: databaseUrl, DATA_DIRECTORY: dataDirectory, ...environment };
+export function spawnSharedServer(storage, environment = {}) {
+  const env = { ...PRODUCTION_ENVIRONMENT, ...buildProcessEnvironment(storage), ...environment };
   const child = spawn(process.execPath, [MAIN_PATH], { env });
   const closed = once(child, "close");
 

@@ -23,6 +23,10 @@ const SNAP_ATTEMPTS: Record<TileSet["name"], SnapOptions[]> = {
   ],
 };
 
+// The addon caches native state by an actor's address, for the whole process. A superseded actor therefore stays
+// referenced: otherwise a new actor could be allocated at its address and serve its tiles.
+const actorsByDirectory = new Map<string, Actor>();
+
 /** The distance from `from` to the start of the route, plus that from its end to `to`. */
 function getSnapDistanceM({ from, to }: RouteRequest, { path }: EngineRoute): number {
   return getDistanceM(from, path[0] ?? to) + getDistanceM(path.at(-1) ?? from, to);
@@ -38,10 +42,6 @@ function selectRoute(request: RouteRequest, routes: EngineRoute[]): EngineRoute 
 
 /** Reads the current tile versions on every request, so an import takes effect with no restart. */
 export function createValhallaEngine(database: Database, dataDirectory: string): RoutingEngine {
-  // The addon caches native state by an actor's address. A superseded actor therefore stays referenced: otherwise a new
-  // actor could be allocated at its address and serve its tiles.
-  const actorsByDirectory = new Map<string, Actor>();
-
   async function findRoute(request: RouteRequest): Promise<EngineRoute | null> {
     const valhalla = await loadValhalla();
     if (!valhalla) throw new ApiError("routing_unavailable", "The routing engine cannot load on this platform");
