@@ -2,7 +2,7 @@ import { sql, type Selectable } from "kysely";
 import { createBoundsFilter } from "../../database/bounds-filter.ts";
 import type { Database } from "../../database/connection.ts";
 import { getCircleBoxes } from "../../geo/bounds.ts";
-import { RADIANS_PER_DEGREE } from "../../geo/distance.ts";
+import { getLongitudeScale } from "../../geo/distance.ts";
 import type { Position } from "../../schemas/position.ts";
 import type { CatalogTables } from "../catalog/tables.ts";
 import type { PlaceKind } from "./schemas.ts";
@@ -14,7 +14,7 @@ export async function findNearestPlaces(
   database: Database,
   { center, radiusM, kind, maxCount }: { center: Position; radiusM: number; kind: PlaceKind; maxCount: number },
 ): Promise<PlaceRow[]> {
-  const lngScale = Math.cos(center.lat * RADIANS_PER_DEGREE);
+  const lngScale = getLongitudeScale(center.lat);
   const lngDifference = sql`LEAST(ABS(lng - ${center.lng}), 360 - ABS(lng - ${center.lng}))`;
 
   // The inner query reads only the position index, so whole rows are read for the selected places alone.

@@ -1,11 +1,11 @@
 import { Document } from "yaml";
+import { OSM_CREDIT } from "../../modules/nearby/responses.ts";
 import type { AreaDraft } from "./build-area-draft.ts";
 import type { DraftFacility } from "./draft-facilities.ts";
 import { describeRoute } from "./draft-report.ts";
 
 const FREE_SPOT_COUNT = 3;
 const DEFAULT_VISIT_DURATION_MIN = 60;
-const MAP_CREDIT = "© OpenStreetMap contributors";
 
 function describeFacilitySource({ feature }: DraftFacility): string {
   return feature?.id ?? "A path crosses the boundary here. Confirm that visitors can pass.";
@@ -46,7 +46,7 @@ export function formatAreaYaml(draft: AreaDraft): string {
     }),
   );
 
-  document.commentBefore = ` Drafted from map data ${MAP_CREDIT}, ODbL 1.0.`;
+  document.commentBefore = ` Drafted from map data ${OSM_CREDIT}, ODbL 1.0.`;
   document.contents = document.createNode({
     id: draft.id,
     type: draft.type,
@@ -56,7 +56,7 @@ export function formatAreaYaml(draft: AreaDraft): string {
     defaultLanguage: "en",
     freeSpotCount: Math.min(FREE_SPOT_COUNT, spots.length),
     visitDurationMin: draft.routes[0]?.durationMin ?? DEFAULT_VISIT_DURATION_MIN,
-    mapCredit: MAP_CREDIT,
+    mapCredit: OSM_CREDIT,
     spots,
     facilities,
     routes,
