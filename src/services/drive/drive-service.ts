@@ -10,6 +10,7 @@ import type { PlaybackEvent } from "../playback/playback-events";
 import type { ServiceContext } from "../service-context";
 import { createDriveGuide, type DriveGuide, type DriveGuideDependencies } from "./drive-guide";
 import { createDriveSessionStore } from "./drive-session-store";
+import { startRecordTranslation } from "./record-translation";
 import { DRIVE_OWNER_KEY } from "./story-feed";
 
 export interface DriveService {
@@ -93,6 +94,7 @@ export async function createDriveService(
   }
 
   restoreSession();
+  startRecordTranslation(context, driveStories, sessionStore);
   playback.subscribe(handlePlaybackEvent);
   store.sub(playbackStatusAtom, () => guide?.updateStatus());
   store.sub(locationIssueAtom, () => guide?.updateStatus());

@@ -27,6 +27,8 @@ export interface DriveStoryService {
   findNearbyStories: (position: Position) => Promise<DriveStory[]>;
   /** In driving order. */
   findStoriesToDestination: (from: Position, destination: DriveDestination) => Promise<DriveStory[]>;
+  /** `stories` in the current language, without those that the catalog no longer has. */
+  refetchStories: (stories: DriveStory[]) => Promise<DriveStory[]>;
   isStoryAccessible: (story: DriveStory) => boolean;
   /** Stores the stories along `paths`, and the audio of the accessible ones. */
   storeStoriesAlongPaths: (ownerKey: string, paths: Position[][]) => Promise<DriveStory[]>;
@@ -109,6 +111,13 @@ export function createDriveStoryService(
       const plannedPath = destination.path ?? [];
       const approachPath = await fetchDrivingPath(from, plannedPath[0] ?? destination);
       return fetchStoriesAlongPaths([approachPath, plannedPath]);
+    },
+    async refetchStories(stories) {
+      const storyIds = new Set(stories.map((story) => story.id));
+      const anchors = stories.map((story) => story.anchor);
+      // The first anchor is repeated because a path needs two positions.
+      const fetchedStories = await fetchStoriesAlongPaths([[...anchors.slice(0, 1), ...anchors]]);
+      return fetchedStories.filter((story) => storyIds.has(story.id));
     },
     isStoryAccessible,
     async storeStoriesAlongPaths(ownerKey, paths) {

@@ -1,4 +1,4 @@
-import { nextStoryAtom } from "@/atoms/drive-atoms";
+import { driveSummaryAtom, nextStoryAtom } from "@/atoms/drive-atoms";
 import { currentTrackAtom } from "@/atoms/playback-atoms";
 import type { DriveStory } from "@/domain/drive/drive-story";
 import { buildTrackPlayback } from "@/test/builders/catalog";
@@ -65,4 +65,30 @@ it("ignores a translation that arrives after the language was changed back", asy
   await harness.advanceSeconds(1);
 
   expect(harness.getPlayedTitles()).toEqual(["A (en)"]);
+});
+
+it("translates the stories in the summary of an ended drive", async () => {
+  const harness = await playStoredStory();
+  harness.drive.stopDrive();
+
+  await harness.settings.updateSettings({ language: "zh" });
+  await harness.advanceSeconds(1);
+
+  expect(harness.store.get(driveSummaryAtom)).toMatchObject({
+    playedStories: [{ title: "A (zh)" }],
+    missedStories: [{ title: "B (zh)" }],
+  });
+});
+
+it("translates the summary once online after a language change made offline", async () => {
+  const harness = await playStoredStory();
+  harness.drive.stopDrive();
+  harness.adapters.network.setCondition("offline");
+  await harness.settings.updateSettings({ language: "zh" });
+  await harness.advanceSeconds(1);
+
+  harness.adapters.network.setCondition("online");
+  await harness.advanceSeconds(1);
+
+  expect(harness.store.get(driveSummaryAtom).playedStories).toMatchObject([{ title: "A (zh)" }]);
 });
