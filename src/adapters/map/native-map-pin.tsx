@@ -22,6 +22,8 @@ export const NativeMapPin = memo(function NativeMapPin({
 }: Props): ReactNode {
   return (
     <Marker
+      // Android applies `zIndex` only when it creates a marker.
+      key={zIndex}
       identifier={id}
       coordinate={convertToLatLng({ lat, lng })}
       image={PIN_IMAGES[image]}

@@ -73,6 +73,16 @@ describe("drawing", () => {
     });
   });
 
+  it("replaces a pin's marker when its zIndex changes", async () => {
+    await renderLoadedMap({ pins: [{ ...PIN, zIndex: 1 }] });
+    const initialMarker = screen.getByLabelText("The Palace");
+
+    await screen.rerender(createMap({ pins: [{ ...PIN, zIndex: 11 }] }));
+
+    expect(initialMarker).not.toBeOnTheScreen();
+    expect(screen.getByLabelText("The Palace")).toHaveProp("zIndex", 11);
+  });
+
   it("draws a stroke above the overlay", async () => {
     await renderLoadedMap({ strokes: [{ id: "route", path: [{ lat: 1, lng: 2 }], color: "#123456", width: 4 }] });
 
