@@ -1,3 +1,4 @@
+import { getElapsedMs } from "@/utils/elapsed-time";
 import type { Proximity, TriggerSpot } from "./proximity";
 import { isSpotConsumed, type Visit } from "./visit";
 
@@ -23,7 +24,7 @@ interface TriggerResult {
 }
 
 export function isManualOverrideActive(lastManualPlayAtMs: number | null, nowMs: number): boolean {
-  return lastManualPlayAtMs !== null && nowMs - lastManualPlayAtMs < MANUAL_OVERRIDE_MS;
+  return lastManualPlayAtMs !== null && getElapsedMs(lastManualPlayAtMs, nowMs) < MANUAL_OVERRIDE_MS;
 }
 
 /** Rearms the spots that the user has left, and lists the deferred ones among them as missed. */

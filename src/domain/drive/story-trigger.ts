@@ -1,3 +1,4 @@
+import { getElapsedMs } from "@/utils/elapsed-time";
 import { getDistanceM } from "../geo/distance";
 import { canStoryTrigger, listStoriesInStates, type StoryRecord, type StoryRecords } from "./drive-session";
 import type { DriveStory } from "./drive-story";
@@ -27,8 +28,7 @@ export function isDrivingSpeed(speedMps: number): boolean {
 
 export function getCooldownRemainingMs(lastStoryEndedAtMs: number | null, nowMs: number): number {
   if (lastStoryEndedAtMs === null) return 0;
-  // The absolute value keeps a clock that is set back by an hour from adding that hour to the cooldown.
-  return Math.max(0, STORY_COOLDOWN_MS - Math.abs(nowMs - lastStoryEndedAtMs));
+  return Math.max(0, STORY_COOLDOWN_MS - getElapsedMs(lastStoryEndedAtMs, nowMs));
 }
 
 function isStartBlocked({ isPlaybackBusy, lastStoryEndedAtMs, nowMs }: DriveSnapshot): boolean {

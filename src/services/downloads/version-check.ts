@@ -1,6 +1,7 @@
 import { hasErrorCode } from "@/api/errors";
 import { fetchManifest } from "@/api/packages";
 import { isNewerVersion } from "@/domain/download/download-state";
+import { getElapsedMs } from "@/utils/elapsed-time";
 import type { ConnectivityService } from "../connectivity/connectivity-service";
 import type { ServiceContext } from "../service-context";
 import type { PackageStore } from "./package-store";
@@ -25,7 +26,7 @@ export function startVersionChecks(
 
   async function checkVersion(areaId: string, language: string): Promise<void> {
     const nowMs = adapters.clock.getNowMs();
-    if (nowMs - (checkTimesByAreaId.get(areaId) ?? -Infinity) < CHECK_INTERVAL_MS) return;
+    if (getElapsedMs(checkTimesByAreaId.get(areaId) ?? -Infinity, nowMs) < CHECK_INTERVAL_MS) return;
     try {
       const { version } = await fetchManifest(api, { areaId, language, access: "free" });
       await recordCatalogVersion(packages, areaId, version);

@@ -9,6 +9,7 @@ import { findStoryChanges, isDrivingSpeed, selectStoryToStart, type DriveSnapsho
 import { findUpcomingStories, hasLockedStoryAhead } from "@/domain/drive/upcoming-stories";
 import type { LocationFix } from "@/domain/location/fix";
 import { i18n } from "@/i18n/i18n";
+import { getElapsedMs } from "@/utils/elapsed-time";
 import type { GuideSession } from "../guide-session/guide-session";
 import { toStoryTrack } from "../playback/playable-tracks";
 import type { PlaybackService } from "../playback/playback-service";
@@ -106,7 +107,8 @@ export function createDriveGuide(
   function recordActivity(): void {
     const nowMs = adapters.clock.getNowMs();
     const lastActiveAtMs = sessionStore.getActiveSession()?.lastActiveAtMs ?? nowMs;
-    if (nowMs - lastActiveAtMs >= ACTIVITY_SAVE_INTERVAL_MS) sessionStore.updateSession({ lastActiveAtMs: nowMs });
+    if (getElapsedMs(lastActiveAtMs, nowMs) >= ACTIVITY_SAVE_INTERVAL_MS)
+      sessionStore.updateSession({ lastActiveAtMs: nowMs });
   }
 
   function handleAccurateFix(fix: LocationFix): void {
@@ -126,8 +128,9 @@ export function createDriveGuide(
       failureShownAtMs = null;
       return;
     }
-    failureShownAtMs ??= adapters.clock.getNowMs();
-    if (adapters.clock.getNowMs() - failureShownAtMs >= FAILURE_DISPLAY_DURATION_MS) playback.stopPlayback();
+    const nowMs = adapters.clock.getNowMs();
+    failureShownAtMs ??= nowMs;
+    if (getElapsedMs(failureShownAtMs, nowMs) >= FAILURE_DISPLAY_DURATION_MS) playback.stopPlayback();
   }
 
   return {

@@ -1,3 +1,4 @@
+import { getElapsedMs } from "@/utils/elapsed-time";
 import type { ServiceContext } from "../service-context";
 
 const RETRY_INTERVAL_MS = 30_000;
@@ -10,13 +11,13 @@ export function createTaskThrottle({
   adapters: { clock },
   reportError,
 }: ServiceContext): (task: () => Promise<void>) => void {
-  let nextAttemptAtMs = 0;
+  let lastAttemptAtMs = -Infinity;
 
   return (task) => {
-    if (clock.getNowMs() < nextAttemptAtMs) return;
-    nextAttemptAtMs = clock.getNowMs() + RETRY_INTERVAL_MS;
+    if (getElapsedMs(lastAttemptAtMs, clock.getNowMs()) < RETRY_INTERVAL_MS) return;
+    lastAttemptAtMs = clock.getNowMs();
     task().then(() => {
-      nextAttemptAtMs = 0;
+      lastAttemptAtMs = -Infinity;
     }, reportError);
   };
 }

@@ -139,6 +139,18 @@ describe("after a manual play", () => {
     expect(walk.getPlayedTitles()).toEqual(["Spot 6", "Spot 1"]);
   });
 
+  it("does not extend the 60 s when the clock is set back by an hour", async () => {
+    const walk = await createWalkHarness();
+    await walk.playSpot(6);
+    walk.adapters.audio.finishSource();
+    await walk.advanceSeconds(-3600);
+    await walk.advanceSeconds(60);
+
+    await walk.walkToSpots(1);
+
+    expect(walk.getPlayedTitles()).toEqual(["Spot 6", "Spot 1"]);
+  });
+
   it("lists a spot passed meanwhile as missed", async () => {
     const walk = await createWalkHarness();
     await walk.playSpot(6);

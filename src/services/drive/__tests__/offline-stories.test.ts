@@ -69,3 +69,15 @@ it.each([
 
   expect(harness.adapters.network.requestLog).toHaveLength(expectedRequestCount);
 });
+
+it("retries a failed request when the clock is set back by an hour", async () => {
+  const harness = await startDriveHarness(STORIES);
+  harness.adapters.network.setCondition("offline");
+  await harness.driveFor(5);
+  await harness.advanceSeconds(-3600);
+
+  harness.adapters.network.setCondition("online");
+  await harness.driveFor(60);
+
+  expect(harness.getPlayedTitles()).toEqual(["A"]);
+});
