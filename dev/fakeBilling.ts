@@ -2,10 +2,10 @@ import uuid from "react-native-uuid";
 import { EMPTY_BILLING_ENTITLEMENT, type Billing, type BillingEntitlement } from "@/adapters/billing/billing";
 import type { Plan, Purchase } from "@/api/membership";
 import type { Language } from "@/constants/languages";
+import { DAY_MS } from "@/constants/units";
 import type { Simulation } from "./simulation/simulation";
 
 const SLOW_RESPONSE_MS = 5000;
-const DAY_MS = 24 * 3_600_000;
 
 type FixedPlan = Omit<Plan, "name" | "description"> & Record<"name" | "description", Record<Language, string>>;
 

@@ -1,9 +1,9 @@
 import { spawnSync } from "node:child_process";
+import { BYTES_PER_MEGABYTE } from "@/constants/units";
 import { inspectExport, PLATFORMS } from "./bundle-check/inspect-export";
 import { CommandError, runCommand } from "./command-error";
 
 const OUTPUT_DIRECTORY = "dist";
-const BYTES_PER_MEGABYTE = 1_000_000;
 
 function exportBundles(): void {
   const platformArgs = PLATFORMS.flatMap((platform) => ["--platform", platform]);

@@ -1,7 +1,6 @@
 import type { FileStorage } from "@/adapters/file-storage/file-storage";
+import { BYTES_PER_MEGABYTE } from "@/constants/units";
 import type { Simulation } from "../simulation/simulation";
-
-const BYTES_PER_MEGABYTE = 1_000_000;
 
 function openCache(): Promise<Cache> {
   return caches.open("downloads");

@@ -3,16 +3,14 @@ import { Alert, Linking } from "react-native";
 import type { Services } from "@/services/services";
 import {
   createWalk,
+  DRIVE_DIRECTIONS,
   fetchSampleDrive,
   getDriveName,
   SAMPLE_AREA_ID,
-  type DriveDirection,
   type Journey,
 } from "../simulation/journey/journey";
 import { createJourneyRunner } from "../simulation/journey/journey-runner";
 import type { Simulation } from "../simulation/simulation";
-
-const DRIVE_DIRECTIONS: DriveDirection[] = ["eastbound", "westbound"];
 
 function showError(error: unknown): void {
   Alert.alert("The simulation could not start", String(error));

@@ -1,7 +1,8 @@
 import { QueryCache, QueryClient, MutationCache } from "@tanstack/react-query";
+import { MINUTE_MS } from "@/constants/units";
 import { NetworkError } from "./errors";
 
-const CATALOG_STALE_TIME_MS = 5 * 60_000;
+const CATALOG_STALE_TIME_MS = 5 * MINUTE_MS;
 const OFFLINE_REFETCH_INTERVAL_MS = 15_000;
 
 export function createQueryClient(onError: (error: Error) => void): QueryClient {

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { NearbyKind } from "./stop-kinds";
 import type { StoryCategory } from "./story-categories";
 
 export type TabParamList = {
@@ -28,7 +29,7 @@ export type RootStackParamList = {
   About: undefined;
   TripEditor: { tripId: string; dayIndex?: number };
   TripMap: { tripId: string; dayIndex?: number };
-  Nearby: { tripId: string; stopId: string; kind: "food" | "hotel" };
+  Nearby: { tripId: string; stopId: string; kind: NearbyKind };
   NotFound: undefined;
 };
 

@@ -1,4 +1,5 @@
-import { buildPlans, DAY_MS } from "./builders/membership";
+import { DAY_MS } from "@/constants/units";
+import { buildPlans } from "./builders/membership";
 import type { createFakeAdapters } from "./create-fake-adapters";
 import { buildErrorResponse } from "./fakes/fake-network";
 

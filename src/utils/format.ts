@@ -1,10 +1,10 @@
 import type { TFunction } from "i18next";
+import { BYTES_PER_MEGABYTE } from "@/constants/units";
 
 export type DistanceUnit = "kilometers" | "miles";
 
 const METERS_PER_FOOT = 0.3048;
 const METERS_PER_MILE = 1609.344;
-const BYTES_PER_MEGABYTE = 1_000_000;
 
 /** One decimal below 10, none from there on. */
 function roundForDisplay(value: number): number {

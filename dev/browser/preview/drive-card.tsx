@@ -1,17 +1,18 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState, type ReactNode } from "react";
-import { fetchSampleDrive, getDriveName, type DriveDirection } from "../../simulation/journey/journey";
+import {
+  DRIVE_DIRECTIONS,
+  fetchSampleDrive,
+  getDriveName,
+  type DriveDirection,
+} from "../../simulation/journey/journey";
 import { Button } from "./controls/button";
 import { Card } from "./controls/card";
-import type { Option } from "./controls/option";
 import { SelectField } from "./controls/select-field";
 import type { Device } from "./device";
 import { panelApi } from "./panel-api";
 
-const DIRECTION_OPTIONS: Option<DriveDirection>[] = [
-  { value: "eastbound", label: getDriveName("eastbound") },
-  { value: "westbound", label: getDriveName("westbound") },
-];
+const DIRECTION_OPTIONS = DRIVE_DIRECTIONS.map((value) => ({ value, label: getDriveName(value) }));
 
 interface Props {
   device: Device;

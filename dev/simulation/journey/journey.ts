@@ -19,7 +19,9 @@ const SAMPLE_DRIVES = {
   westbound: { from: CAP_MARTIN, to: EZE },
 };
 
-export type DriveDirection = keyof typeof SAMPLE_DRIVES;
+export const DRIVE_DIRECTIONS = ["eastbound", "westbound"] as const;
+
+export type DriveDirection = (typeof DRIVE_DIRECTIONS)[number];
 
 export interface JourneyStop {
   name: string;

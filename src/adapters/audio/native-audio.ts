@@ -1,5 +1,6 @@
 import { createAudioPlayer, type AudioPlayer, type AudioStatus, type PitchCorrectionQuality } from "expo-audio";
 import { Platform } from "react-native";
+import { SEEK_STEP_SEC } from "@/constants/player";
 import type { AudioAdapter, AudioCue, AudioEvent, LockScreenMetadata } from "./audio-adapter";
 import { createAudioSession } from "./audio-session";
 import { createCuePlayer } from "./cue-player";
@@ -10,8 +11,8 @@ const LOCK_SCREEN_OPTIONS = {
   isLiveStream: false,
   showSeekBackward: true,
   showSeekForward: true,
-  seekBackwardIntervalSeconds: 15,
-  seekForwardIntervalSeconds: 15,
+  seekBackwardIntervalSeconds: SEEK_STEP_SEC,
+  seekForwardIntervalSeconds: SEEK_STEP_SEC,
 };
 
 interface CurrentSource {

@@ -1,13 +1,14 @@
 import * as Location from "expo-location";
 import { defineTask } from "expo-task-manager";
 import { Linking, Platform } from "react-native";
+import { MINUTE_MS } from "@/constants/units";
 import type { LocationFix } from "@/domain/location/fix";
 import type { PermissionState } from "@/domain/location/permissions";
 import { createEmitter } from "@/utils/subscription";
 import type { LocationAdapter } from "./location-adapter";
 
 const LOCATION_TASK_NAME = "guide-location";
-const MAX_LAST_KNOWN_AGE_MS = 2 * 60_000;
+const MAX_LAST_KNOWN_AGE_MS = 2 * MINUTE_MS;
 
 /** Without `distanceInterval: 0`, Android reports only every 25 m, which is too coarse for a 30 m radius. */
 const UPDATE_OPTIONS = { accuracy: Location.Accuracy.Highest, distanceInterval: 0 };

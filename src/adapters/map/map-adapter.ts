@@ -1,5 +1,5 @@
 import type { Position } from "@/domain/geo/position";
-import type { MapBounds, MapCamera, MapPadding } from "@/domain/map/camera";
+import type { CameraTarget, MapBounds, MapCamera, MapPadding } from "@/domain/map/camera";
 import type { PinImageName } from "@/domain/map/pin-images";
 
 /** The user's dot is above ordinary pins. A pin with a greater `zIndex` covers it. */
@@ -34,7 +34,7 @@ export interface MapUserLocation extends Position {
 export interface MapAdapterProps {
   initialCamera: MapCamera;
   /** The camera moves whenever one of these values changes. Null leaves it where it is. */
-  camera: { center: Position; zoom?: number } | null;
+  camera: CameraTarget | null;
   isCameraAnimated: boolean;
   padding: MapPadding;
   hasBaseMap: boolean;

@@ -1,7 +1,7 @@
 import type { Area, Facility, Route } from "@/api/types";
 import { FACILITY_KINDS, type FacilityKind } from "@/constants/facilities";
 import type { SpotStates } from "@/domain/auto-play/visit";
-import { getDistanceM } from "@/domain/geo/distance";
+import { sortByDistance } from "@/domain/geo/distance";
 import type { Position } from "@/domain/geo/position";
 import type { GuideSpot } from "@/hooks/guide/useGuideSpots";
 
@@ -34,9 +34,7 @@ function createSpotSection(section: SectionName, spots: GuideSpot[]): GuideListI
 
 /** By kind, and nearest first within a kind. */
 function createFacilitySection(facilities: Facility[], { filter, userPosition }: ListOptions): GuideListItem[] {
-  const nearestFirst = userPosition
-    ? [...facilities].sort((first, second) => getDistanceM(userPosition, first) - getDistanceM(userPosition, second))
-    : facilities;
+  const nearestFirst = userPosition ? sortByDistance(facilities, userPosition) : facilities;
   const kinds = filter ? [filter] : FACILITY_KINDS;
   const listedFacilities = kinds.flatMap((kind) => nearestFirst.filter((facility) => facility.kind === kind));
   return createSection(

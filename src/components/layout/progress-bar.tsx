@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { ColorRole } from "@/constants/colors";
 import { useColors } from "@/hooks/app/useColors";
+import { clamp } from "@/utils/clamp";
 
 interface Props {
   /** From 0 to 1. */
@@ -20,7 +21,7 @@ export function ProgressBar({
   trackColor = "outlineVariant",
 }: Props): ReactNode {
   const colors = useColors();
-  const percent = Math.min(1, Math.max(0, fraction)) * 100;
+  const percent = clamp(fraction, 0, 1) * 100;
   return (
     <View
       accessible

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { playbackSpeedAtom } from "@/atoms/playback-atoms";
 import { MIN_TOUCH_SIZE, SPACING } from "@/constants/layout";
-import { PLAYBACK_SPEEDS } from "@/domain/playback/speed";
+import { PLAYBACK_SPEEDS } from "@/constants/player";
 import { useServices } from "@/hooks/app/useServices";
 import { Chip } from "../form/chip";
 import { Touchable } from "../form/touchable";

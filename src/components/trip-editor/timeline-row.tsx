@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { MIN_TOUCH_SIZE, SPACING } from "@/constants/layout";
 import { useColors } from "@/hooks/app/useColors";
+import { clamp } from "@/utils/clamp";
 
 export const MAX_MARKER_FONT_SCALE = 1.4;
 
@@ -15,7 +16,7 @@ interface Props {
 export function TimelineRow({ marker, hasLine, children }: Props): ReactNode {
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
-  const gutterWidth = MIN_TOUCH_SIZE * Math.min(Math.max(fontScale, 1), MAX_MARKER_FONT_SCALE);
+  const gutterWidth = MIN_TOUCH_SIZE * clamp(fontScale, 1, MAX_MARKER_FONT_SCALE);
   return (
     <View style={styles.row}>
       <View style={[styles.gutter, { minWidth: gutterWidth }]}>

@@ -2,7 +2,7 @@ import { atom, useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { latestFixAtom, locationIssueAtom } from "@/atoms/location-atoms";
-import { isFixAccurate } from "@/domain/auto-play/proximity";
+import { isFixAccurate } from "@/domain/location/fix";
 import { useAnnouncement } from "@/hooks/app/useAnnouncement";
 import { LocationBanner } from "../location/location-banner";
 import { Banner } from "../status/banner";

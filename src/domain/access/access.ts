@@ -1,4 +1,6 @@
-const CACHE_LIFETIME_MS = 7 * 24 * 3_600_000;
+import { DAY_MS } from "@/constants/units";
+
+const CACHE_LIFETIME_MS = 7 * DAY_MS;
 
 export type Access = "granted" | "locked" | "needs-connection";
 

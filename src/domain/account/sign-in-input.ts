@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { extractDigits } from "@/utils/digits";
 
 export const SIGN_IN_CODE_LENGTH = 6;
 
@@ -14,7 +15,7 @@ export function createEmailSchema(errorMessage: string): z.ZodString {
 
 /** Keeps the first digits of the field's text. A whole code pasted after `previousCode` replaces it. */
 export function extractSignInCode(text: string, previousCode: string): string {
-  const digits = text.normalize("NFKC").replace(/\D/g, "");
+  const digits = extractDigits(text);
   const appendedDigits = digits.startsWith(previousCode) ? digits.slice(previousCode.length) : "";
   const codeDigits = appendedDigits.length >= SIGN_IN_CODE_LENGTH ? appendedDigits : digits;
   return codeDigits.slice(0, SIGN_IN_CODE_LENGTH);

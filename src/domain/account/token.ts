@@ -1,7 +1,8 @@
 import { jwtDecode } from "jwt-decode";
+import { DAY_MS } from "@/constants/units";
 
 /** An account's token lasts 90 days, so it is renewed once it is 10 days old. */
-const RENEWAL_WINDOW_MS = 80 * 24 * 3_600_000;
+const RENEWAL_WINDOW_MS = 80 * DAY_MS;
 
 export function getTokenUserId(token: string): string {
   return jwtDecode<{ sub: string }>(token).sub;

@@ -1,4 +1,5 @@
 import { getElapsedMs } from "@/utils/elapsed-time";
+import type { Access } from "../access/access";
 import type { Proximity, TriggerSpot } from "./proximity";
 import { isSpotConsumed, type Visit } from "./visit";
 
@@ -12,7 +13,7 @@ export interface TriggerConditions {
   isManualOverrideActive: boolean;
   /** The current track and the queued ones. */
   activeTrackIds: ReadonlySet<string>;
-  getSpotAccess: (spot: TriggerSpot) => "granted" | "locked" | "needs-connection";
+  getSpotAccess: (spot: TriggerSpot) => Access;
 }
 
 interface TriggerResult {

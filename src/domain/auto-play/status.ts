@@ -1,6 +1,6 @@
-import { isFixFresh } from "../location/fix";
+import { isFixAccurate, isFixFresh } from "../location/fix";
 import type { LocationIssue } from "../location/permissions";
-import { findNearestSpot, isFixAccurate, type Proximity, type SpotDistance, type TriggerSpot } from "./proximity";
+import { findNearestSpot, type Proximity, type SpotDistance, type TriggerSpot } from "./proximity";
 import { getReachedSpots, type TriggerConditions } from "./spot-trigger";
 import { isSpotConsumed, type SpotStates } from "./visit";
 

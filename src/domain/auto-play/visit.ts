@@ -1,6 +1,8 @@
-const OUTSIDE_TIMEOUT_MS = 30 * 60_000;
+import { HOUR_MS, MINUTE_MS } from "@/constants/units";
+
+const OUTSIDE_TIMEOUT_MS = 30 * MINUTE_MS;
 /** Ends a visit whose departure was never observed, because location updates had stopped. */
-const INACTIVITY_TIMEOUT_MS = 8 * 60 * 60_000;
+const INACTIVITY_TIMEOUT_MS = 8 * HOUR_MS;
 /** Limits how often a fix changes the visit, since every change is written to storage. */
 const ACTIVITY_RESOLUTION_MS = 60_000;
 

@@ -1,4 +1,5 @@
-const BYTES_PER_MEGABYTE = 1_000_000;
+import { BYTES_PER_MEGABYTE } from "@/constants/units";
+
 const FREE_SPACE_MARGIN_BYTES = 50 * BYTES_PER_MEGABYTE;
 
 export class InsufficientSpaceError extends Error {

@@ -1,9 +1,10 @@
+import type { StoryCategory } from "@/constants/story-categories";
 import type { Position } from "../geo/position";
 import type { AudioTrack } from "../playback/audio-track";
 
 export interface DriveStory {
   id: string;
-  category: "story" | "food" | "geography";
+  category: StoryCategory;
   title: string;
   audioId: string;
   track: AudioTrack;

@@ -1,9 +1,8 @@
+import { RADIANS_PER_DEGREE } from "@/constants/units";
 import { getDistanceM } from "../geo/distance";
 import type { DriveStory } from "./drive-story";
 import type { Motion } from "./motion";
 import type { StoryIndex } from "./story-index";
-
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 type Pose = Pick<Motion, "position" | "headingDeg">;
 

@@ -1,3 +1,4 @@
+import { RADIANS_PER_DEGREE } from "@/constants/units";
 import { getDistanceM } from "./distance";
 import type { Position } from "./position";
 
@@ -22,7 +23,7 @@ export function getPathLengthM(path: Position[]): number {
 
 /** Uses an equirectangular projection at the latitude of `position`. */
 function projectOntoSegment(position: Position, start: Position, end: Position): Position {
-  const lngWeight = Math.cos((position.lat * Math.PI) / 180) ** 2;
+  const lngWeight = Math.cos(position.lat * RADIANS_PER_DEGREE) ** 2;
   const latSpan = end.lat - start.lat;
   const lngSpan = end.lng - start.lng;
   const dotProduct = (position.lat - start.lat) * latSpan + (position.lng - start.lng) * lngSpan * lngWeight;

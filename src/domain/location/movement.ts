@@ -1,9 +1,10 @@
+import { HOUR_MS } from "@/constants/units";
 import { getDistanceM } from "../geo/distance";
 import type { Position } from "../geo/position";
 import type { LocationFix } from "./fix";
 
 const MIN_MOVEMENT_M = 50;
-export const STATIONARY_TIMEOUT_MS = 2 * 60 * 60_000;
+export const STATIONARY_TIMEOUT_MS = 2 * HOUR_MS;
 
 export interface Movement {
   /** Null until the first fix. */

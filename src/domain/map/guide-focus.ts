@@ -1,3 +1,4 @@
+import { clamp } from "@/utils/clamp";
 import type { Position } from "../geo/position";
 import { getCorners, MAX_ZOOM, measureExtent, type MapBounds, type MapFocus } from "./camera";
 
@@ -31,7 +32,7 @@ export function resumeCameraMode(mode: CameraMode): CameraMode {
 export function getWalkingZoom(area: MappedArea): number {
   const { width, height } = measureExtent(getCorners(area.mapOverlay ?? area.bounds));
   const zoom = Math.log2(WALKING_MAP_SIZE / Math.max(width, height));
-  return Math.min(MAX_ZOOM, Math.max(MIN_WALKING_ZOOM, zoom));
+  return clamp(zoom, MIN_WALKING_ZOOM, MAX_ZOOM);
 }
 
 export function isOnAreaMap(area: MappedArea, { lat, lng }: Position): boolean {

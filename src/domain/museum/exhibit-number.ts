@@ -1,10 +1,12 @@
+import { extractDigits } from "@/utils/digits";
+
 interface NumberedExhibit {
   exhibitNumber: string | null;
 }
 
 /** The keypad has only digits, so "A-12", "1.2" and "012" are all typed as 12. */
 function normalizeNumber(exhibitNumber: string | null): string {
-  const digits = (exhibitNumber ?? "").normalize("NFKC").replace(/\D/g, "");
+  const digits = extractDigits(exhibitNumber ?? "");
   return digits.replace(/^0+(?=\d)/, "");
 }
 

@@ -1,11 +1,10 @@
 import type { NodeId } from "ngraph.graph";
-import { getDistanceM, MEAN_EARTH_RADIUS_M } from "../geo/distance";
+import { getDistanceM, METERS_PER_DEGREE_LAT } from "../geo/distance";
 import { getPathAfter, getPathBefore, getPathLengthM, projectOntoPath, type PathPoint } from "../geo/polyline";
 import type { Position } from "../geo/position";
 import type { PathEdge, PathLink } from "./path-graph";
 
 const MAX_SNAP_DISTANCE_M = 60;
-const METERS_PER_DEGREE_LAT = (MEAN_EARTH_RADIUS_M * Math.PI) / 180;
 
 export const ORIGIN_ID = "origin";
 export const DESTINATION_ID = "destination";

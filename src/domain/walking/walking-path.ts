@@ -1,6 +1,6 @@
 import type { NodeId } from "ngraph.graph";
 import { nba } from "ngraph.path";
-import { getDistanceM } from "../geo/distance";
+import { getDistanceM, sortByDistance } from "../geo/distance";
 import { getPathLengthM } from "../geo/polyline";
 import type { Position } from "../geo/position";
 import { createSnapLinks, DESTINATION_ID, ORIGIN_ID } from "./edge-snapping";
@@ -76,16 +76,14 @@ export function findNearestDestination<Destination extends Position>(
   destinations: Destination[],
   options: WalkingOptions,
 ): Destination | undefined {
-  const candidates = destinations
-    .map((destination) => ({ destination, straightDistanceM: getDistanceM(origin, destination) }))
-    .sort((first, second) => first.straightDistanceM - second.straightDistanceM);
+  const candidates = sortByDistance(destinations, origin);
 
-  let nearest = { destination: candidates[0]?.destination, cost: Infinity };
+  let nearest = { destination: candidates[0], cost: Infinity };
   if (!graph || candidates.length === 1) return nearest.destination;
 
-  for (const { destination, straightDistanceM } of candidates) {
+  for (const destination of candidates) {
     // No walk is shorter than the straight line, so no later candidate can be nearer.
-    if (straightDistanceM >= nearest.cost) break;
+    if (getDistanceM(origin, destination) >= nearest.cost) break;
     const walk = findWalkingPath(graph, origin, destination, options);
     if (!walk) continue;
     const cost = walk.distanceM + (options.avoidSteps && walk.hasSteps ? MAX_STEP_FREE_DETOUR_M : 0);

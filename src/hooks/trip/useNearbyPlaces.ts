@@ -1,8 +1,8 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { fetchNearbyPlaces, type NearbyPlace } from "@/api/nearby";
 import { QUERY_KEYS } from "@/constants/query-keys";
+import type { NearbyKind } from "@/constants/stop-kinds";
 import type { Position } from "@/domain/geo/position";
-import type { NearbyKind } from "@/domain/trip/trip";
 import { useServices } from "../app/useServices";
 import { useSettings } from "../settings/useSettings";
 

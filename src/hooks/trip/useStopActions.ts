@@ -1,7 +1,8 @@
 import { useTranslation } from "react-i18next";
 import type { SnackbarMessage } from "@/atoms/snackbar-atom";
+import type { NearbyKind } from "@/constants/stop-kinds";
 import { rescheduleStop, type Arrival } from "@/domain/trip/schedule";
-import type { NearbyKind, TripEdit, TripStop } from "@/domain/trip/trip";
+import type { TripEdit, TripStop } from "@/domain/trip/trip";
 import { moveStop, removeStop, restoreStop } from "@/domain/trip/trip-edits";
 import { useAppNavigation } from "../app/useAppNavigation";
 import { useRunAction } from "../app/useRunAction";

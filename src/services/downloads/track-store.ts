@@ -2,6 +2,7 @@ import { ApiError } from "@/api/errors";
 import { fetchTrackPlayback } from "@/api/tracks";
 import type { TrackPlayback } from "@/api/types";
 import type { Language } from "@/constants/languages";
+import { DAY_MS } from "@/constants/units";
 import { createStoredTrackRepository, type StoredTrack, type StoredTrackKey } from "@/db/stored-track-repository";
 import { createSerialQueue } from "@/utils/serial-queue";
 import type { ServiceContext } from "../service-context";
@@ -10,7 +11,7 @@ import { deleteFilesExcept, registerLocalMedia, type LocalPlayback } from "./loc
 import { ChecksumError } from "./package-files";
 import { fetchMediaFile, getMediaPath, removeSignature, TRACK_DIRECTORY } from "./track-files";
 
-const UPDATE_INTERVAL_MS = 24 * 3_600_000;
+const UPDATE_INTERVAL_MS = DAY_MS;
 
 interface TrackRequest {
   trackId: string;

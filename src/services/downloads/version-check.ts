@@ -1,5 +1,6 @@
 import { hasErrorCode } from "@/api/errors";
 import { fetchManifest } from "@/api/packages";
+import { HOUR_MS } from "@/constants/units";
 import { isNewerVersion } from "@/domain/download/download-state";
 import { getElapsedMs } from "@/utils/elapsed-time";
 import type { ConnectivityService } from "../connectivity/connectivity-service";
@@ -7,7 +8,7 @@ import type { ServiceContext } from "../service-context";
 import type { PackageStore } from "./package-store";
 import type { TrackStore } from "./track-store";
 
-const CHECK_INTERVAL_MS = 3_600_000;
+const CHECK_INTERVAL_MS = HOUR_MS;
 
 export async function recordCatalogVersion(packages: PackageStore, areaId: string, version: string): Promise<void> {
   const record = packages.findRecord(areaId);

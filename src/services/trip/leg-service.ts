@@ -3,13 +3,14 @@ import { hasErrorCode } from "@/api/errors";
 import { ownerIdAtom } from "@/atoms/session-atom";
 import type { Language } from "@/constants/languages";
 import { QUERY_KEYS } from "@/constants/query-keys";
+import { DAY_MS } from "@/constants/units";
 import { createLegRepository, type CachedLeg, type LegWithAreas } from "@/db/leg-repository";
 import { createRouteDownloadRepository } from "@/db/route-download-repository";
 import { listTripsOfAllOwners } from "@/db/trip-repository";
 import { createStraightLeg, listLegEndpoints, type LegEndpoints } from "@/domain/trip/legs";
 import type { ServiceContext } from "../service-context";
 
-const LEG_STALE_TIME_MS = 7 * 24 * 60 * 60_000;
+const LEG_STALE_TIME_MS = 7 * DAY_MS;
 
 export interface LegService {
   /** A cached leg resolves at once. If it is old or in another language, it is revalidated in the background. */

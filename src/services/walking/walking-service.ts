@@ -1,8 +1,7 @@
 import type { Area } from "@/api/types";
 import { latestFixAtom } from "@/atoms/location-atoms";
 import { guidanceAtom, walkingDestinationIdAtom } from "@/atoms/walking-atoms";
-import { isFixAccurate } from "@/domain/auto-play/proximity";
-import { isFixFresh, type LocationFix } from "@/domain/location/fix";
+import { isFixAccurate, isFixFresh, type LocationFix } from "@/domain/location/fix";
 import {
   getRouteGuidance,
   getStraightLineGuidance,

@@ -1,7 +1,6 @@
 import type { Plan } from "@/api/membership";
+import { DAY_MS } from "@/constants/units";
 import type { CachedEntitlement } from "@/domain/access/access";
-
-export const DAY_MS = 24 * 3_600_000;
 
 /** A membership with a year left, checked at `nowMs`. For an area unlock, override `expiresAt` and `areaIds`. */
 export function buildEntitlement(nowMs: number, overrides: Partial<CachedEntitlement> = {}): CachedEntitlement {

@@ -1,10 +1,10 @@
-import { MEAN_EARTH_RADIUS_M } from "@/domain/geo/distance";
+import { RADIANS_PER_DEGREE } from "@/constants/units";
+import { METERS_PER_DEGREE_LAT } from "@/domain/geo/distance";
 import type { Position } from "@/domain/geo/position";
 import type { PathNetwork } from "@/domain/walking/path-graph";
 import { AREA_CENTER } from "./catalog";
 
-const METERS_PER_DEGREE_LAT = (MEAN_EARTH_RADIUS_M * Math.PI) / 180;
-const METERS_PER_DEGREE_LNG = METERS_PER_DEGREE_LAT * Math.cos((AREA_CENTER.lat * Math.PI) / 180);
+const METERS_PER_DEGREE_LNG = METERS_PER_DEGREE_LAT * Math.cos(AREA_CENTER.lat * RADIANS_PER_DEGREE);
 
 export interface WayDescription {
   /** "east,north" pairs in meters from `AREA_CENTER`, as in "0,0 100,0". */

@@ -1,12 +1,13 @@
 import * as fc from "fast-check";
 import { tripRecordsAtom } from "@/atoms/trip-atoms";
+import { DAY_MS } from "@/constants/units";
 import type { TripVersion } from "@/domain/trip/trip-versions";
 import { buildStops, TRIP_DETAILS } from "../builders/trip";
 import { flushPromises } from "../guide/guide-harness";
 import { createFakeTripServer } from "./fake-trip-server";
 import { createSignedInPhone } from "./trip-phone";
 
-const YEAR_MS = 365 * 86_400_000;
+const YEAR_MS = 365 * DAY_MS;
 const UPLOAD_DELAY_STEP_COUNT = 4;
 const MAX_SYNC_ATTEMPT_COUNT = 50;
 

@@ -1,5 +1,6 @@
 import * as fc from "fast-check";
-import { buildEntitlement, DAY_MS } from "@/test/builders/membership";
+import { DAY_MS } from "@/constants/units";
+import { buildEntitlement } from "@/test/builders/membership";
 import { getAccess } from "../access";
 
 const CHECKED_AT_MS = Date.parse("2027-04-10T09:00:00.000Z");

@@ -1,7 +1,7 @@
 import { setImmediate } from "node:timers/promises";
 import { createServices } from "@/app/create-services";
 import { ownerIdAtom, sessionAtom } from "@/atoms/session-atom";
-import { DAY_MS } from "@/test/builders/membership";
+import { DAY_MS } from "@/constants/units";
 import { createAccountFixture, PAID_CONTENT } from "@/test/create-account-fixture";
 
 async function createSignedInFixture() {

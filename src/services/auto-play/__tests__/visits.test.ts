@@ -1,4 +1,5 @@
 import { resumableVisitAtom } from "@/atoms/visit-atoms";
+import { DAY_MS } from "@/constants/units";
 import { createHistoryRepository } from "@/db/history-repository";
 import { toHistoryTrack } from "@/services/playback/playable-tracks";
 import { createGuideHarness, createRestartedAdapters } from "@/test/guide/guide-harness";
@@ -168,7 +169,7 @@ describe("after the process dies", () => {
   it("has ended the visit by the next day", async () => {
     const walk = await createVisitWithPlayedSpot();
     const adapters = await createRestartedAdapters(walk.adapters);
-    adapters.clock.advanceTime(24 * 3_600_000);
+    adapters.clock.advanceTime(DAY_MS);
 
     const { store, visits } = await createGuideHarness(adapters);
 

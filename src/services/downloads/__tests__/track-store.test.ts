@@ -1,6 +1,7 @@
 import { hash } from "node:crypto";
 import { setImmediate } from "node:timers/promises";
 import { NetworkError } from "@/api/errors";
+import { HOUR_MS } from "@/constants/units";
 import { buildTrack, buildTrackPlayback } from "@/test/builders/catalog";
 import { createDownloadFixture, createInterruptedBody } from "@/test/download-fixture";
 import { buildErrorResponse } from "@/test/fakes/fake-network";
@@ -183,7 +184,7 @@ describe("a newer recording", () => {
   }
 
   async function enterForegroundAfter({ appState, clock }, elapsedHours: number) {
-    clock.advanceTime(elapsedHours * 3_600_000);
+    clock.advanceTime(elapsedHours * HOUR_MS);
     appState.setActive(true);
     await setImmediate();
   }

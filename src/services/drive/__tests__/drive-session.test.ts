@@ -1,5 +1,6 @@
 import { driveSessionAtom } from "@/atoms/drive-atoms";
 import { guideModeAtom, isForegroundOnlyAtom } from "@/atoms/location-atoms";
+import { HOUR_MS } from "@/constants/units";
 import { toStoryTrack } from "@/services/playback/playable-tracks";
 import { buildRoadStory } from "@/test/builders/drive-story";
 import { createFakeAdapters } from "@/test/create-fake-adapters";
@@ -23,7 +24,7 @@ describe("after the process restarts", () => {
     const firstProcess = await startDriveHarness(STORIES);
     await firstProcess.driveFor(5);
     const adapters = await createRestartedAdapters(firstProcess.adapters);
-    adapters.clock.advanceTime(2 * 3_600_000);
+    adapters.clock.advanceTime(2 * HOUR_MS);
 
     const harness = await createDriveHarness(STORIES, adapters);
 

@@ -1,7 +1,7 @@
 import { setImmediate } from "node:timers/promises";
 import { playbackFailureAtom } from "@/atoms/playback-atoms";
+import { DAY_MS } from "@/constants/units";
 import { buildArea } from "@/test/builders/catalog";
-import { DAY_MS } from "@/test/builders/membership";
 import { createAccountFixture } from "@/test/create-account-fixture";
 import { downloadArea } from "@/test/download-area";
 import { buildHistoryEntry } from "@/test/serve-history";

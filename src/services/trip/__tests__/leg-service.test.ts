@@ -1,3 +1,4 @@
+import { DAY_MS } from "@/constants/units";
 import { listLegEndpoints } from "@/domain/trip/legs";
 import { buildArea } from "@/test/builders/catalog";
 import { buildErrorResponse } from "@/test/fakes/fake-network";
@@ -40,7 +41,7 @@ it("revalidates a leg that was cached over 7 days ago", async () => {
   const { adapters, legs, endpoints } = await createLegFixture();
   await legs.getLeg(endpoints, "en");
   serveRoutes(adapters.network, [buildArea()]);
-  adapters.clock.advanceTime(7 * 86_400_000 + 1);
+  adapters.clock.advanceTime(7 * DAY_MS + 1);
 
   await legs.getLeg(endpoints, "en");
   await flushPromises();

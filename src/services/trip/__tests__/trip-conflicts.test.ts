@@ -1,7 +1,8 @@
+import { DAY_MS } from "@/constants/units";
 import { createRestartedAdapters, flushPromises } from "@/test/guide/guide-harness";
 import { createSyncedPhones, createTripPhone } from "@/test/trip/trip-phone";
 
-const YEAR_MS = 365 * 86_400_000;
+const YEAR_MS = 365 * DAY_MS;
 const DELETION = null;
 
 /** Both phones change the trip offline, `later` a minute after `earlier`. A change is a new name or a deletion. */

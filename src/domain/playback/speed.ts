@@ -1,1 +1,0 @@
-export const PLAYBACK_SPEEDS = [0.75, 1, 1.25, 1.5, 1.75, 2];
