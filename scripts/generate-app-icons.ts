@@ -2,6 +2,7 @@ import { mkdir } from "node:fs/promises";
 import path from "node:path";
 import sharp from "sharp";
 import { LOGO_COLORS, LOGO_SHAPE } from "@/constants/logo";
+import { runCommand } from "./command-error";
 
 const OUTPUT_DIRECTORY = "src/assets/app-icons";
 
@@ -50,4 +51,4 @@ async function generateAppIcons(): Promise<void> {
   await Promise.all(ICONS.map(writeIcon));
 }
 
-void generateAppIcons();
+runCommand(generateAppIcons);

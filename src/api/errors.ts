@@ -20,6 +20,7 @@ export class NetworkError extends Error {
   override readonly name = "NetworkError";
 }
 
-export function hasErrorCode(error: unknown, code: ErrorResponse["code"]): boolean {
-  return error instanceof ApiError && error.code === code;
+/** True when `error` is an `ApiError` with one of `codes`. */
+export function hasErrorCode(error: unknown, ...codes: ErrorResponse["code"][]): boolean {
+  return error instanceof ApiError && codes.includes(error.code);
 }

@@ -53,7 +53,6 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     ...guideServices,
     auth,
     catalog,
-    connectivity,
     downloads,
     entitlement,
     history,

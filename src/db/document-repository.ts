@@ -1,4 +1,5 @@
 import type { SqlConnection } from "@/adapters/database/sql-connection";
+import { selectJsonValue } from "./json-rows";
 
 /** Stores one JSON value under a key, for state that is always read and written whole. */
 export interface DocumentRepository<Document> {
@@ -13,10 +14,7 @@ export function createDocumentRepository<Document>(
   key: string,
 ): DocumentRepository<Document> {
   return {
-    async readDocument() {
-      const row = await connection.getFirstAsync<{ json: string }>("SELECT json FROM documents WHERE key = ?", [key]);
-      return row && (JSON.parse(row.json) as Document);
-    },
+    readDocument: () => selectJsonValue(connection, "SELECT json FROM documents WHERE key = ?", [key]),
     async writeDocument(document) {
       await connection.runAsync("INSERT OR REPLACE INTO documents (key, json) VALUES (?, ?)", [
         key,

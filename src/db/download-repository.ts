@@ -1,6 +1,7 @@
 import type { SqlConnection } from "@/adapters/database/sql-connection";
 import type { Area } from "@/api/types";
 import type { PackageRecord } from "@/domain/download/download-state";
+import { selectJsonValues } from "./json-rows";
 
 export interface DownloadRecord extends PackageRecord {
   /** The installed package's copy or, before there is one, the copy from which the download was started. */
@@ -16,10 +17,7 @@ interface DownloadRepository {
 
 export function createDownloadRepository(connection: SqlConnection): DownloadRepository {
   return {
-    async listRecords() {
-      const rows = await connection.getAllAsync<{ json: string }>("SELECT json FROM downloads ORDER BY rowid", []);
-      return rows.map((row) => JSON.parse(row.json) as DownloadRecord);
-    },
+    listRecords: () => selectJsonValues(connection, "SELECT json FROM downloads ORDER BY rowid"),
     async writeRecord(record) {
       await connection.runAsync(
         "INSERT INTO downloads (area_id, json) VALUES (?, ?) ON CONFLICT (area_id) DO UPDATE SET json = excluded.json",

@@ -1,6 +1,7 @@
 import type { DriveSession, StoryRecord } from "@/domain/drive/drive-session";
 import type { Database } from "./database";
 import { createDocumentRepository } from "./document-repository";
+import { selectJsonValues } from "./json-rows";
 
 const SESSION_KEY = "drive-session";
 
@@ -25,13 +26,7 @@ export function createDriveSessionRepository(database: Database): DriveSessionRe
         await transaction.runAsync("DELETE FROM drive_story_records", []);
         await createDocumentRepository(transaction, SESSION_KEY).writeDocument(session);
       }),
-    async listStoryRecords() {
-      const rows = await database.getAllAsync<{ json: string }>(
-        "SELECT json FROM drive_story_records ORDER BY rowid",
-        [],
-      );
-      return rows.map((row) => JSON.parse(row.json) as StoryRecord);
-    },
+    listStoryRecords: () => selectJsonValues(database, "SELECT json FROM drive_story_records ORDER BY rowid"),
     async saveStoryRecord(record) {
       await database.runAsync("INSERT OR REPLACE INTO drive_story_records (story_id, json) VALUES (?, ?)", [
         record.story.id,

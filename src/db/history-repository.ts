@@ -1,5 +1,6 @@
 import type { SqlConnection } from "@/adapters/database/sql-connection";
 import type { HistoryEntry } from "@/api/types";
+import { selectJsonValues } from "./json-rows";
 
 interface HistoryRepository {
   insertEntry: (ownerId: string, entry: HistoryEntry) => Promise<void>;
@@ -24,14 +25,13 @@ export function createHistoryRepository(connection: SqlConnection): HistoryRepos
         entry.id,
       ]);
     },
-    async listLatestEntries(ownerId) {
-      // With a single MAX, SQLite takes the other columns from the row that holds the maximum.
-      const rows = await connection.getAllAsync<{ json: string }>(
+    // With a single MAX, SQLite takes the other columns from the row that holds the maximum.
+    listLatestEntries: (ownerId) =>
+      selectJsonValues(
+        connection,
         `SELECT json, MAX(played_at) AS last_played_at FROM play_history
          WHERE owner_id = ? GROUP BY track_id ORDER BY last_played_at DESC`,
         [ownerId],
-      );
-      return rows.map((row) => JSON.parse(row.json) as HistoryEntry);
-    },
+      ),
   };
 }

@@ -2,6 +2,7 @@ import type { SqlConnection } from "@/adapters/database/sql-connection";
 import type { HistoryEntry } from "@/api/types";
 import { GUEST_OWNER_ID } from "@/domain/account/session";
 import { createDocumentRepository } from "./document-repository";
+import { selectJsonValues } from "./json-rows";
 
 interface HistorySyncRepository {
   listUnsyncedEntries: (limit: number) => Promise<HistoryEntry[]>;
@@ -11,19 +12,16 @@ interface HistorySyncRepository {
   mergeServerEntry: (entry: HistoryEntry) => Promise<void>;
   readCursor: () => Promise<string | null>;
   writeCursor: (cursor: string) => Promise<void>;
-  adoptGuestEntries: () => Promise<void>;
-  deleteEntries: () => Promise<void>;
+  adoptGuestRows: () => Promise<void>;
+  deleteRows: () => Promise<void>;
 }
 
 export function createHistorySyncRepository(connection: SqlConnection, userId: string): HistorySyncRepository {
   const cursorRepository = createDocumentRepository<string>(connection, `history-cursor:${userId}`);
   return {
-    async listUnsyncedEntries(limit) {
-      const rows = await connection.getAllAsync<{ json: string }>(
-        "SELECT json FROM play_history WHERE owner_id = ? AND is_synced = 0 LIMIT ?",
-        [userId, limit],
-      );
-      return rows.map((row) => JSON.parse(row.json) as HistoryEntry);
+    listUnsyncedEntries(limit) {
+      const query = "SELECT json FROM play_history WHERE owner_id = ? AND is_synced = 0 LIMIT ?";
+      return selectJsonValues(connection, query, [userId, limit]);
     },
     async markEntrySynced(entry) {
       const statement = "UPDATE play_history SET is_synced = 1 WHERE id = ? AND json = ?";
@@ -40,10 +38,10 @@ export function createHistorySyncRepository(connection: SqlConnection, userId: s
     },
     readCursor: cursorRepository.readDocument,
     writeCursor: cursorRepository.writeDocument,
-    async adoptGuestEntries() {
+    async adoptGuestRows() {
       await connection.runAsync("UPDATE play_history SET owner_id = ? WHERE owner_id = ?", [userId, GUEST_OWNER_ID]);
     },
-    async deleteEntries() {
+    async deleteRows() {
       await connection.runAsync("DELETE FROM play_history WHERE owner_id = ?", [userId]);
       await cursorRepository.deleteDocument();
     },

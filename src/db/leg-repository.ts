@@ -2,6 +2,7 @@ import type { SqlConnection } from "@/adapters/database/sql-connection";
 import type { AreaSummary } from "@/api/types";
 import type { Language } from "@/constants/languages";
 import type { Leg } from "@/domain/trip/legs";
+import { selectJsonValue } from "./json-rows";
 
 export interface LegWithAreas extends Leg {
   /** The catalog areas along the road, in driving order. */
@@ -22,10 +23,7 @@ interface LegRepository {
 
 export function createLegRepository(connection: SqlConnection): LegRepository {
   return {
-    async findLeg(key) {
-      const row = await connection.getFirstAsync<{ json: string }>("SELECT json FROM trip_legs WHERE key = ?", [key]);
-      return row && (JSON.parse(row.json) as CachedLeg);
-    },
+    findLeg: (key) => selectJsonValue(connection, "SELECT json FROM trip_legs WHERE key = ?", [key]),
     async writeLeg(key, cachedLeg) {
       const statement = "INSERT OR REPLACE INTO trip_legs (key, json) VALUES (?, ?)";
       await connection.runAsync(statement, [key, JSON.stringify(cachedLeg)]);

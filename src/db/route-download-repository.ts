@@ -1,5 +1,6 @@
 import type { SqlConnection } from "@/adapters/database/sql-connection";
 import type { PendingRouteDownload, RouteDownload } from "@/domain/trip/route-download";
+import { selectJsonValues } from "./json-rows";
 
 interface RouteDownloadRepository {
   listDownloads: () => Promise<RouteDownload[]>;
@@ -16,11 +17,7 @@ interface RouteDownloadRepository {
 
 export function createRouteDownloadRepository(connection: SqlConnection): RouteDownloadRepository {
   return {
-    async listDownloads() {
-      const query = "SELECT json FROM route_downloads WHERE json IS NOT NULL";
-      const rows = await connection.getAllAsync<{ json: string }>(query, []);
-      return rows.map((row) => JSON.parse(row.json) as RouteDownload);
-    },
+    listDownloads: () => selectJsonValues(connection, "SELECT json FROM route_downloads WHERE json IS NOT NULL"),
     async listOrphanedTripIds() {
       const rows = await connection.getAllAsync<{ tripId: string }>(
         "SELECT trip_id AS tripId FROM route_downloads WHERE trip_id NOT IN (SELECT id FROM trips WHERE json IS NOT NULL)",
@@ -28,11 +25,8 @@ export function createRouteDownloadRepository(connection: SqlConnection): RouteD
       );
       return rows.map((row) => row.tripId);
     },
-    async listPendingDownloads() {
-      const query = "SELECT pending_json AS json FROM route_downloads WHERE pending_json IS NOT NULL";
-      const rows = await connection.getAllAsync<{ json: string }>(query, []);
-      return rows.map((row) => JSON.parse(row.json) as PendingRouteDownload);
-    },
+    listPendingDownloads: () =>
+      selectJsonValues(connection, "SELECT pending_json AS json FROM route_downloads WHERE pending_json IS NOT NULL"),
     async writePendingDownload(pendingDownload) {
       await connection.runAsync(
         `INSERT INTO route_downloads (trip_id, pending_json) VALUES (?, ?)

@@ -3,6 +3,7 @@ import { GUEST_OWNER_ID } from "@/domain/account/session";
 import type { Trip } from "@/domain/trip/trip";
 import type { TripConflict, TripRecord } from "@/domain/trip/trip-versions";
 import { createDocumentRepository } from "./document-repository";
+import { selectJsonValues } from "./json-rows";
 
 const SELECT_RECORDS = `
   SELECT id, updated_at AS updatedAt, sync_state AS syncState, exchanged_version_key AS exchangedVersionKey, json
@@ -55,11 +56,8 @@ export function createTripRepository(connection: SqlConnection, ownerId: string)
         [ownerId, id, updatedAt, syncState, exchangedVersionKey, trip && JSON.stringify(trip)],
       );
     },
-    async listConflicts() {
-      const query = "SELECT json FROM trip_conflicts WHERE owner_id = ? ORDER BY rowid";
-      const rows = await connection.getAllAsync<{ json: string }>(query, [ownerId]);
-      return rows.map((row) => JSON.parse(row.json) as TripConflict);
-    },
+    listConflicts: () =>
+      selectJsonValues(connection, "SELECT json FROM trip_conflicts WHERE owner_id = ? ORDER BY rowid", [ownerId]),
     async writeConflict(conflict) {
       const statement = "INSERT OR REPLACE INTO trip_conflicts (owner_id, id, json) VALUES (?, ?, ?)";
       await connection.runAsync(statement, [ownerId, conflict.id, JSON.stringify(conflict)]);
@@ -82,7 +80,6 @@ export function createTripRepository(connection: SqlConnection, ownerId: string)
 }
 
 /** For cache cleanup only: the result includes the trips of signed-out accounts. */
-export async function listTripsOfAllOwners(connection: SqlConnection): Promise<Trip[]> {
-  const rows = await connection.getAllAsync<{ json: string }>("SELECT json FROM trips WHERE json IS NOT NULL", []);
-  return rows.map((row) => JSON.parse(row.json) as Trip);
+export function listTripsOfAllOwners(connection: SqlConnection): Promise<Trip[]> {
+  return selectJsonValues(connection, "SELECT json FROM trips WHERE json IS NOT NULL");
 }

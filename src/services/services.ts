@@ -3,7 +3,6 @@ import type { SessionService } from "./account/session-service";
 import type { AutoPlayService } from "./auto-play/auto-play-service";
 import type { VisitService } from "./auto-play/visit-service";
 import type { CatalogService } from "./catalog/catalog-service";
-import type { ConnectivityService } from "./connectivity/connectivity-service";
 import type { DownloadService } from "./downloads/download-service";
 import type { DriveService } from "./drive/drive-service";
 import type { DriveStoryService } from "./drive/drive-story-service";
@@ -18,6 +17,7 @@ import type { SettingsService } from "./settings/settings-service";
 import type { LegService } from "./trip/leg-service";
 import type { TripDownloadService } from "./trip/trip-download-service";
 import type { TripService } from "./trip/trip-service";
+import type { WalkingService } from "./walking/walking-service";
 
 /** The services between a location fix and sound. */
 export interface GuideServices {
@@ -29,12 +29,10 @@ export interface GuideServices {
   playback: PlaybackService;
   visits: VisitService;
 }
-import type { WalkingService } from "./walking/walking-service";
 
 export interface Services extends ServiceContext, GuideServices {
   auth: AuthService;
   catalog: CatalogService;
-  connectivity: ConnectivityService;
   downloads: DownloadService;
   entitlement: EntitlementService;
   history: HistoryService;

@@ -1,5 +1,5 @@
 import { nativeNetwork } from "@/adapters/network/native-network";
-import { fetchAreaPage } from "@/api/area-pages";
+import { fetchAreaPage } from "@/api/areas";
 import { createApiClient } from "@/api/client";
 import { fetchSearchResults } from "@/api/search";
 import type { AreaSummary } from "@/api/types";

@@ -1,5 +1,5 @@
 import type { UseInfiniteQueryResult } from "@tanstack/react-query";
-import { fetchAreaPage, type AreaFilter } from "@/api/area-pages";
+import { fetchAreaPage, type AreaFilter } from "@/api/areas";
 import type { AreaSummary } from "@/api/types";
 import { QUERY_KEYS } from "@/constants/query-keys";
 import { usePagedQuery } from "../app/usePagedQuery";

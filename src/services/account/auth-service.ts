@@ -8,7 +8,7 @@ import {
 } from "@/api/auth";
 import { hasErrorCode } from "@/api/errors";
 import { ownerIdAtom } from "@/atoms/session-atom";
-import { settingsAtom } from "@/atoms/settings-atom";
+import { languageAtom } from "@/atoms/settings-atom";
 import type { EntitlementService } from "../membership/entitlement-service";
 import type { ServiceContext } from "../service-context";
 import type { SessionService, SignInRequest } from "./session-service";
@@ -42,7 +42,7 @@ export function createAuthService(
 
   return {
     registerUserData: userData.registerUserData,
-    requestCode: (email) => requestSignInCode(api, email, store.get(settingsAtom).language),
+    requestCode: (email) => requestSignInCode(api, email, store.get(languageAtom)),
     signInWithCode: (email, code) => signIn((guestToken) => verifySignInCode(api, { email, code, guestToken })),
     async signInWithApple() {
       if (!adapters.appleSignIn) throw new Error("signInWithApple needs the appleSignIn adapter, which is iOS only");

@@ -5,10 +5,7 @@ import { assertFreeSpace } from "@/domain/download/free-space";
 import { getEntryPath, type PackageEntry, type PackageManifest } from "@/domain/download/package-manifest";
 import { countBytes, getNextRange, MAX_RANGE_BYTES, splitSegments, type Segment } from "@/domain/download/range-plan";
 import type { ServiceContext } from "../service-context";
-
-export class ChecksumError extends Error {
-  override readonly name = "ChecksumError";
-}
+import { ChecksumError } from "./download-failure";
 
 interface FetchOptions {
   signal: AbortSignal;

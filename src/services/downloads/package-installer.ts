@@ -7,9 +7,10 @@ import { getPackageAccess } from "@/domain/download/package-access";
 import { AREA_ENTRY_NAME, getNamedEntryPath } from "@/domain/download/package-manifest";
 import type { EntitlementService } from "../membership/entitlement-service";
 import type { ServiceContext } from "../service-context";
+import { ChecksumError } from "./download-failure";
 import { reportProgress } from "./download-progress";
 import { readJsonFile } from "./local-files";
-import { ChecksumError, fetchMissingFiles, verifyFiles } from "./package-files";
+import { fetchMissingFiles, verifyFiles } from "./package-files";
 import type { PackageStore } from "./package-store";
 
 const MAX_ATTEMPT_COUNT = 3;

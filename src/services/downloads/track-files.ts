@@ -2,7 +2,7 @@ import { fetchByteRange } from "@/api/byte-range";
 import { assertFreeSpace } from "@/domain/download/free-space";
 import { MAX_RANGE_BYTES } from "@/domain/download/range-plan";
 import type { ServiceContext } from "../service-context";
-import { ChecksumError } from "./package-files";
+import { ChecksumError } from "./download-failure";
 
 export const TRACK_DIRECTORY = "tracks";
 const FILE_NAME_PATTERN = /\/([\w-]+\.[a-z0-9]+)$/;

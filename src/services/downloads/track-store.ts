@@ -6,9 +6,8 @@ import { DAY_MS } from "@/constants/units";
 import { createStoredTrackRepository, type StoredTrack, type StoredTrackKey } from "@/db/stored-track-repository";
 import { createSerialQueue } from "@/utils/serial-queue";
 import type { ServiceContext } from "../service-context";
-import { isTransientError } from "./download-failure";
+import { ChecksumError, isTransientError } from "./download-failure";
 import { deleteFilesExcept, registerLocalMedia, type LocalPlayback } from "./local-files";
-import { ChecksumError } from "./package-files";
 import { fetchMediaFile, getMediaPath, removeSignature, TRACK_DIRECTORY } from "./track-files";
 
 const UPDATE_INTERVAL_MS = DAY_MS;

@@ -35,8 +35,6 @@ export interface DriveStoryService {
   storeStoryList: (ownerKey: string, stories: DriveStory[]) => Promise<void>;
   /** Adds the audio and the images of the accessible stories to those that `ownerKey` holds. */
   storeStoryMedia: (ownerKey: string, stories: DriveStory[]) => Promise<void>;
-  /** Null until `ownerKey` has stored a list. */
-  getStoredStories: (ownerKey: string) => Promise<DriveStory[] | null>;
   listStoredStories: () => Promise<DriveStory[]>;
   releaseStories: (ownerKey: string) => Promise<void>;
 }
@@ -67,7 +65,7 @@ export function createDriveStoryService(
     try {
       return (await fetchDirections(api, { from, to, mode: "drive", language: store.get(languageAtom) })).path;
     } catch (error) {
-      if (hasErrorCode(error, "route_not_covered") || hasErrorCode(error, "routing_unavailable")) return [from, to];
+      if (hasErrorCode(error, "route_not_covered", "routing_unavailable")) return [from, to];
       throw error;
     }
   }
@@ -129,7 +127,6 @@ export function createDriveStoryService(
     },
     storeStoryList: repository.writeStories,
     storeStoryMedia,
-    getStoredStories: repository.readStories,
     listStoredStories,
     async releaseStories(ownerKey) {
       await Promise.all([repository.deleteStories(ownerKey), downloads.releaseTracks(ownerKey)]);

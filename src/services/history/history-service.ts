@@ -80,8 +80,8 @@ export function createHistoryService(
   }
 
   auth.registerUserData({
-    adoptGuestRows: (transaction, userId) => createHistorySyncRepository(transaction, userId).adoptGuestEntries(),
-    deleteRows: (transaction, userId) => createHistorySyncRepository(transaction, userId).deleteEntries(),
+    adoptGuestRows: (transaction, userId) => createHistorySyncRepository(transaction, userId).adoptGuestRows(),
+    deleteRows: (transaction, userId) => createHistorySyncRepository(transaction, userId).deleteRows(),
     async hasUnsyncedRows(userId) {
       const entries = await createHistorySyncRepository(database, userId).listUnsyncedEntries(1);
       return entries.length > 0;

@@ -1,4 +1,4 @@
-import { fetchAreaPage } from "@/api/area-pages";
+import { fetchAreaPage } from "@/api/areas";
 import type { AreaSummary } from "@/api/types";
 import type { Language } from "@/constants/languages";
 import { findCurrentArea, isNearBounds } from "@/domain/catalog/area-presence";

@@ -66,7 +66,7 @@ export function createPurchaseService(
     try {
       await recordPurchase(client.api, purchase);
     } catch (error) {
-      if (!FINAL_REFUSAL_CODES.some((code) => hasErrorCode(error, code))) throw error;
+      if (!hasErrorCode(error, ...FINAL_REFUSAL_CODES)) throw error;
       await repository.deletePurchase(purchase);
       return "rejected";
     }

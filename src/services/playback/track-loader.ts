@@ -1,7 +1,7 @@
 import type { LockScreenMetadata } from "@/adapters/audio/audio-adapter";
 import { hasErrorCode, NetworkError } from "@/api/errors";
 import type { AudioTrack } from "@/api/types";
-import { settingsAtom } from "@/atoms/settings-atom";
+import { languageAtom } from "@/atoms/settings-atom";
 import type { Access } from "@/domain/access/access";
 import type { PlayableTrack, PlaybackFailure } from "@/domain/playback/playable-track";
 import type { Transcript } from "@/domain/playback/transcript";
@@ -44,7 +44,7 @@ export function createTrackLoader(
   }
 
   async function fetchMedia(playable: PlayableTrack): Promise<TrackMedia> {
-    const { language } = store.get(settingsAtom);
+    const language = store.get(languageAtom);
     const { track, mediaUrl, expiresAt, transcript, cues } = await catalog.getTrackPlayback(
       playable.track.id,
       language,

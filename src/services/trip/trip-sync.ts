@@ -61,7 +61,7 @@ export function startTripSync(
         void syncTrips();
         return;
       }
-      if (!TRIP_REFUSAL_CODES.some((code) => hasErrorCode(error, code))) throw error;
+      if (!hasErrorCode(error, ...TRIP_REFUSAL_CODES)) throw error;
       await updateRecord((record) => ({ record: { ...record, syncState: "refused" } }));
     }
   }
