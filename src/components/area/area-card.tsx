@@ -7,6 +7,7 @@ import { getDistanceM } from "@/domain/geo/distance";
 import type { Position } from "@/domain/geo/position";
 import { useAppNavigation } from "@/hooks/app/useAppNavigation";
 import { useFormatters } from "@/hooks/app/useFormatters";
+import { useIsNarrowLayout } from "@/hooks/app/useIsNarrowLayout";
 import { joinCaption } from "@/utils/format";
 import { Touchable } from "../form/touchable";
 import { AppText } from "../layout/app-text";
@@ -28,13 +29,14 @@ export function AreaCard({ area, userPosition }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatDistance } = useFormatters();
+  const isNarrow = useIsNarrowLayout();
   const distance = userPosition && formatDistance(getDistanceM(userPosition, area.center));
 
   return (
     <Touchable role="button" onPress={() => navigation.navigate("AreaDetail", { areaId: area.id })}>
-      <Card style={styles.card}>
-        <MediaImage url={area.thumbnailUrl} style={styles.image} />
-        <View style={styles.text}>
+      <Card style={!isNarrow && styles.row}>
+        <MediaImage url={area.thumbnailUrl} style={isNarrow ? styles.topImage : styles.sideImage} />
+        <View style={[styles.text, !isNarrow && styles.sideText]}>
           <AppText variant="row" numberOfLines={3}>
             {area.name}
           </AppText>
@@ -50,8 +52,10 @@ export function AreaCard({ area, userPosition }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", minHeight: AREA_CARD_HEIGHT },
-  image: { width: "27%" },
-  text: { flex: 1, justifyContent: "center", gap: 2, padding: SPACING.md },
+  row: { flexDirection: "row", minHeight: AREA_CARD_HEIGHT },
+  sideImage: { width: "27%" },
+  topImage: { height: AREA_CARD_HEIGHT },
+  sideText: { flex: 1 },
+  text: { justifyContent: "center", gap: 2, padding: SPACING.md },
   badges: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.xs, marginTop: SPACING.xs },
 });

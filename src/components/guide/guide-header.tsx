@@ -10,11 +10,15 @@ import type { FacilityKind } from "@/constants/facilities";
 import { BORDER_RADIUS, FLOATING_SHADOW, SCREEN_PADDING, SPACING } from "@/constants/layout";
 import { useAppNavigation } from "@/hooks/app/useAppNavigation";
 import { useColors } from "@/hooks/app/useColors";
+import { useIsNarrowLayout } from "@/hooks/app/useIsNarrowLayout";
 import { AreaOfflineBanner } from "../area/area-offline-banner";
 import { IconButton } from "../form/icon-button";
 import { AppText } from "../layout/app-text";
 import { AutoPlaySwitch } from "./auto-play-switch";
 import { FacilityFilter } from "./facility-filter";
+
+/** In a narrower window, a second line would break a long word of the title, so the title is truncated. */
+const MIN_WIDTH_FOR_TWO_LINES = 350;
 
 interface Props {
   area: Area;
@@ -29,6 +33,7 @@ export function GuideHeader({ area, filter, onFilterChange, onHeightChange }: Pr
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const navigation = useAppNavigation();
+  const titleLineCount = useIsNarrowLayout(MIN_WIDTH_FOR_TWO_LINES) ? 1 : 2;
   const isNavigating = useAtomValue(isNavigatingAtom);
 
   return (
@@ -50,7 +55,13 @@ export function GuideHeader({ area, filter, onFilterChange, onHeightChange }: Pr
             onPress={() => navigation.goBack()}
           />
           <View style={[styles.titleCard, { backgroundColor: colors.surface }]}>
-            <AppText variant="row" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.3} style={styles.title}>
+            <AppText
+              variant="row"
+              role="heading"
+              numberOfLines={titleLineCount}
+              maxFontSizeMultiplier={1.3}
+              style={styles.title}
+            >
               {area.name}
             </AppText>
             <AutoPlaySwitch />
@@ -74,8 +85,9 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: "row",
     alignItems: "center",
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.md,
+    gap: SPACING.xs,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.sm,
     borderRadius: BORDER_RADIUS,
     boxShadow: FLOATING_SHADOW,
   },

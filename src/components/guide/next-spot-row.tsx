@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import type { Spot } from "@/api/types";
 import { SPACING } from "@/constants/layout";
 import { useAnnouncement } from "@/hooks/app/useAnnouncement";
+import { useIsNarrowLayout } from "@/hooks/app/useIsNarrowLayout";
 import { useDistanceText } from "@/hooks/guide/useDistanceText";
 import { joinCaption } from "@/utils/format";
 import { Touchable } from "../form/touchable";
@@ -19,16 +20,17 @@ interface Props {
 export function NextSpotRow({ spot, onPress }: Props): ReactNode {
   const { t } = useTranslation();
   const distanceText = useDistanceText(spot);
+  const isNarrow = useIsNarrowLayout();
   useAnnouncement(t("guide.status.next.announcement", { name: spot.name }));
 
   const content = (
     <>
-      <Thumbnail url={spot.thumbnailUrl} />
+      {!isNarrow && <Thumbnail url={spot.thumbnailUrl} />}
       <View style={styles.text}>
         <AppText variant="captionStrong" color="tertiary">
           {joinCaption(t("guide.status.next.label"), distanceText)}
         </AppText>
-        <AppText variant="section" numberOfLines={2}>
+        <AppText variant="section" numberOfLines={2} maxFontSizeMultiplier={1.7}>
           {spot.name}
         </AppText>
       </View>

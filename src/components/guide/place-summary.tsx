@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "@/constants/layout";
 import { useAnnouncement } from "@/hooks/app/useAnnouncement";
+import { useIsNarrowLayout } from "@/hooks/app/useIsNarrowLayout";
 import { IconButton } from "../form/icon-button";
 import { AppText } from "../layout/app-text";
 
@@ -17,18 +18,19 @@ interface Props {
 /** Names the selected pin. */
 export function PlaceSummary({ leading, label, name, caption, onClose }: Props): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   useAnnouncement(name);
 
   return (
     <View style={styles.summary}>
-      {leading}
+      {!isNarrow && leading}
       <View style={styles.text}>
         {label ? (
           <AppText variant="label" color="tertiary" numberOfLines={1}>
             {label}
           </AppText>
         ) : null}
-        <AppText variant="section" role="heading" numberOfLines={3}>
+        <AppText variant="section" role="heading" numberOfLines={3} maxFontSizeMultiplier={1.7}>
           {name}
         </AppText>
         {caption ? <AppText variant="caption">{caption}</AppText> : null}

@@ -34,7 +34,7 @@ export function SpotPanel({ area, route, spot, onNavigate, onClose }: Props): Re
   return (
     <>
       <PlaceSummary
-        leading={<Thumbnail url={spot.thumbnailUrl} size={72} />}
+        leading={<Thumbnail url={spot.thumbnailUrl} size={64} />}
         label={label}
         name={spot.name}
         caption={joinCaption(distanceText, lengthText, isPlayed && t("area.played"))}

@@ -2,11 +2,15 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "@/constants/layout";
 import { useAnnouncement } from "@/hooks/app/useAnnouncement";
+import { useFontScale } from "@/hooks/app/useFontScale";
+import { useIsNarrowLayout } from "@/hooks/app/useIsNarrowLayout";
 import { joinCaption } from "@/utils/format";
 import { AppText } from "../layout/app-text";
 import type { IconName } from "../layout/icon";
 import { IconCircle } from "../layout/icon-circle";
 
+/** At the default text size. With less room, `action` moves under the text. */
+const MIN_TEXT_WIDTH = 120;
 const WARNING_COLORS = { color: "onTertiaryContainer", backgroundColor: "tertiaryContainer" } as const;
 
 interface Props {
@@ -20,11 +24,13 @@ interface Props {
 }
 
 export function StatusRow({ icon, title, message, announcement, isWarning = false, action }: Props): ReactNode {
+  const fontScale = useFontScale();
+  const isNarrow = useIsNarrowLayout();
   useAnnouncement(announcement ?? joinCaption(title, message));
   return (
     <View style={styles.row}>
-      <IconCircle icon={icon} size={44} {...(isWarning && WARNING_COLORS)} />
-      <View style={styles.text}>
+      {!isNarrow && <IconCircle icon={icon} size={44} {...(isWarning && WARNING_COLORS)} />}
+      <View style={[styles.text, { minWidth: MIN_TEXT_WIDTH * fontScale }]}>
         <AppText variant="row">{title}</AppText>
         <AppText variant="caption">{message}</AppText>
       </View>
@@ -44,5 +50,5 @@ const styles = StyleSheet.create({
     rowGap: SPACING.xs,
     minHeight: 52,
   },
-  text: { flex: 1, minWidth: "38%", gap: 2 },
+  text: { flex: 1, gap: 2 },
 });

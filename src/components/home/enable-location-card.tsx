@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { locationIssueAtom } from "@/atoms/location-atoms";
 import { SPACING } from "@/constants/layout";
+import { useIsNarrowLayout } from "@/hooks/app/useIsNarrowLayout";
 import { useRunAction } from "@/hooks/app/useRunAction";
 import { useServices } from "@/hooks/app/useServices";
 import { Button } from "../form/button";
@@ -15,6 +16,7 @@ export function EnableLocationCard(): ReactNode {
   const { t } = useTranslation();
   const { location } = useServices();
   const runAction = useRunAction();
+  const isNarrow = useIsNarrowLayout();
   const issue = useAtomValue(locationIssueAtom);
   // An approximate position is enough to sort areas.
   if (issue === null || issue === "approximate") return null;
@@ -22,7 +24,7 @@ export function EnableLocationCard(): ReactNode {
   return (
     <Callout>
       <View style={styles.row}>
-        <IconCircle icon="map-marker-radius" size={44} color="tertiary" backgroundColor="surface" />
+        {!isNarrow && <IconCircle icon="map-marker-radius" size={44} color="tertiary" backgroundColor="surface" />}
         <View style={styles.text}>
           <AppText variant="row">{t("home.locationTitle")}</AppText>
           <AppText variant="caption">{t(`location.issues.${issue}.message`)}</AppText>

@@ -3,9 +3,14 @@ import { StyleSheet, View } from "react-native";
 import type { ColorRole } from "@/constants/colors";
 import { SPACING } from "@/constants/layout";
 import { useColors } from "@/hooks/app/useColors";
+import { useFontScale } from "@/hooks/app/useFontScale";
+import { useIsNarrowLayout } from "@/hooks/app/useIsNarrowLayout";
 import { Touchable, type TouchableProps } from "../form/touchable";
 import { AppText } from "./app-text";
 import { Icon } from "./icon";
+
+/** At the default text size. With less room, `actions` move under the text. */
+const MIN_MAIN_WIDTH = 120;
 
 interface Props extends Pick<TouchableProps, "onPress" | "aria-label" | "aria-checked"> {
   title: string;
@@ -14,6 +19,7 @@ interface Props extends Pick<TouchableProps, "onPress" | "aria-label" | "aria-ch
   value?: string;
   caption?: string;
   role?: TouchableProps["role"];
+  /** Omitted in a narrow layout, unless it is the indicator of a radio row. */
   leading?: ReactNode;
   /** Static content at the end of the pressable part: a badge or a switch's indicator. */
   trailing?: ReactNode;
@@ -37,10 +43,12 @@ export function ListRow({
   ...touchableProps
 }: Props): ReactNode {
   const colors = useColors();
-  const mainStyle = [styles.main, actions ? styles.mainBeforeActions : null];
+  const fontScale = useFontScale();
+  const isNarrow = useIsNarrowLayout();
+  const mainStyle = [styles.main, { minWidth: MIN_MAIN_WIDTH * fontScale }, actions ? styles.mainBeforeActions : null];
   const content = (
     <>
-      {leading}
+      {(!isNarrow || role === "radio") && leading}
       <View style={styles.text}>
         <View style={styles.titleAndValue}>
           <AppText variant="row" color={titleColor} style={styles.title}>
@@ -51,7 +59,7 @@ export function ListRow({
         {caption ? <AppText variant="caption">{caption}</AppText> : null}
       </View>
       {trailing}
-      {hasChevron && <Icon name="chevron-right" color="onSurfaceVariant" />}
+      {hasChevron && !isNarrow && <Icon name="chevron-right" color="onSurfaceVariant" />}
     </>
   );
 
@@ -72,7 +80,7 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center" },
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "flex-end" },
   main: { flex: 1, flexDirection: "row", alignItems: "center", gap: SPACING.md, minHeight: 52, padding: SPACING.md },
   mainBeforeActions: { paddingRight: SPACING.xs },
   text: { flex: 1, gap: 2 },

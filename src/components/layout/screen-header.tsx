@@ -19,7 +19,7 @@ export function ScreenHeader({ title, actions }: Props): ReactNode {
       <IconButton icon="arrow-left" label={t("common.back")} onPress={() => navigation.goBack()} />
       <View style={styles.title}>
         {title !== undefined && (
-          <AppText variant="section" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+          <AppText variant="section" role="heading" numberOfLines={2} maxFontSizeMultiplier={actions ? 1.1 : 1.4}>
             {title}
           </AppText>
         )}
