@@ -64,7 +64,17 @@ export const DARK_COLORS: ThemeColors = {
 
 /** The gradient behind text on an image. `top` is dark enough for `onImageAccent` text over a white image. */
 export const SCRIM_COLORS = {
-  transparent: "rgba(6, 24, 29, 0)",
   top: "rgba(6, 24, 29, 0.68)",
   bottom: "rgba(6, 24, 29, 0.9)",
 };
+
+/** Eases from transparent to `SCRIM_COLORS.top`. A linear fade shows an edge at each end. */
+export const SCRIM_FADE_COLORS = [
+  "rgba(6, 24, 29, 0)",
+  "rgba(6, 24, 29, 0.04)",
+  "rgba(6, 24, 29, 0.15)",
+  "rgba(6, 24, 29, 0.31)",
+  "rgba(6, 24, 29, 0.48)",
+  "rgba(6, 24, 29, 0.61)",
+  SCRIM_COLORS.top,
+] as const;

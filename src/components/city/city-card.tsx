@@ -2,14 +2,14 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import type { CitySummary } from "@/api/types";
-import { BORDER_RADIUS, SPACING } from "@/constants/layout";
+import { BORDER_RADIUS } from "@/constants/layout";
 import { useAppNavigation } from "@/hooks/app/useAppNavigation";
 import { Touchable } from "../form/touchable";
 import { AppText } from "../layout/app-text";
 import { CoverImage } from "../layout/cover-image";
 import { formatCityCaption } from "./city-caption";
 
-export const CITY_CARD_HEIGHT = 164;
+export const CITY_CARD_HEIGHT = 184;
 
 interface Props {
   city: CitySummary;
@@ -34,5 +34,5 @@ export function CityCard({ city, width }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  cover: { height: CITY_CARD_HEIGHT, padding: SPACING.md, borderRadius: BORDER_RADIUS },
+  cover: { height: CITY_CARD_HEIGHT, borderRadius: BORDER_RADIUS },
 });

@@ -25,7 +25,7 @@ export function MapOffCard({ area }: Props): ReactNode {
 
   return (
     <Card>
-      <CoverImage url={area.coverUrl} style={styles.cover}>
+      <CoverImage url={area.coverUrl} textPadding={SPACING.lg} style={styles.cover}>
         <AppText variant="section" role="heading" color="onImage">
           {t(`location.issues.${issue}.title`)}
         </AppText>
@@ -43,6 +43,6 @@ export function MapOffCard({ area }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  cover: { paddingHorizontal: SPACING.lg, paddingTop: 88, paddingBottom: SPACING.md },
+  cover: { paddingTop: 56 },
   content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.md },
 });

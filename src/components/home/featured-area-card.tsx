@@ -9,6 +9,7 @@ import { BORDER_RADIUS, SPACING } from "@/constants/layout";
 import { getDistanceM } from "@/domain/geo/distance";
 import type { Position } from "@/domain/geo/position";
 import { useAppNavigation } from "@/hooks/app/useAppNavigation";
+import { useFontScale } from "@/hooks/app/useFontScale";
 import { useFormatters } from "@/hooks/app/useFormatters";
 import { useOpenGuide } from "@/hooks/area/useOpenGuide";
 import { joinCaption } from "@/utils/format";
@@ -18,9 +19,11 @@ import { Button } from "../form/button";
 import { Touchable } from "../form/touchable";
 import { AppText } from "../layout/app-text";
 import { Badge } from "../layout/badge";
-import { CoverImage } from "../layout/cover-image";
+import { MediaImage } from "../layout/media-image";
+import { TextScrim } from "../layout/text-scrim";
 
-export const FEATURED_CARD_HEIGHT = 228;
+export const FEATURED_CARD_HEIGHT = 240;
+const MIN_TEXT_WIDTH = 130;
 
 interface Props {
   area: AreaSummary;
@@ -33,6 +36,7 @@ export function FeaturedAreaCard({ area, userPosition, isUserInArea }: Props): R
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const openGuide = useOpenGuide();
+  const fontScale = useFontScale();
   const isDark = useTheme().dark;
   const hasVisitStarted = useAtomValue(resumableVisitAtom)?.areaId === area.id;
   const { formatDistance, formatDuration } = useFormatters();
@@ -48,14 +52,14 @@ export function FeaturedAreaCard({ area, userPosition, isUserInArea }: Props): R
         onPress={() => navigation.navigate("AreaDetail", { areaId: area.id })}
         style={StyleSheet.absoluteFill}
       >
-        <CoverImage url={area.coverUrl} style={StyleSheet.absoluteFill} />
+        <MediaImage url={area.coverUrl} style={StyleSheet.absoluteFill} />
       </Touchable>
       <View aria-hidden style={styles.badges}>
         <Badge tone="surface" icon={isUserInArea ? "crosshairs-gps" : "map-marker"} label={location} />
         <AccessBadge area={area} />
       </View>
-      <View style={styles.footer}>
-        <View aria-hidden style={styles.text}>
+      <TextScrim style={styles.footer}>
+        <View aria-hidden style={[styles.text, { minWidth: MIN_TEXT_WIDTH * fontScale }]}>
           <AppText variant="title" color="onImage" numberOfLines={2} maxFontSizeMultiplier={1.3} style={styles.title}>
             {area.name}
           </AppText>
@@ -72,7 +76,7 @@ export function FeaturedAreaCard({ area, userPosition, isUserInArea }: Props): R
             onPress={() => openGuide(area)}
           />
         )}
-      </View>
+      </TextScrim>
     </View>
   );
 }
@@ -81,8 +85,6 @@ const styles = StyleSheet.create({
   card: {
     minHeight: FEATURED_CARD_HEIGHT,
     justifyContent: "space-between",
-    gap: 64,
-    padding: SPACING.md,
     borderRadius: BORDER_RADIUS,
     overflow: "hidden",
   },
@@ -91,15 +93,10 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     justifyContent: "space-between",
     gap: SPACING.xs,
+    padding: SPACING.md,
     pointerEvents: "none",
   },
-  footer: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "flex-end",
-    gap: SPACING.xs,
-    pointerEvents: "box-none",
-  },
+  footer: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-end", gap: SPACING.sm },
   title: { fontSize: 22, lineHeight: 28 },
-  text: { flex: 1, minWidth: "58%", pointerEvents: "none" },
+  text: { flex: 1, pointerEvents: "none" },
 });

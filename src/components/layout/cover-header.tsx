@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { SCRIM_FADE_COLORS } from "@/constants/colors";
 import { MIN_TOUCH_SIZE, SCREEN_PADDING, SPACING } from "@/constants/layout";
 import { useAppNavigation } from "@/hooks/app/useAppNavigation";
 import { useColors } from "@/hooks/app/useColors";
@@ -13,6 +14,8 @@ import { IconButton } from "../form/icon-button";
 import { AppText } from "./app-text";
 
 const FADE_DURATION_MS = 160;
+/** How far the status bar's scrim extends below it. */
+const SCRIM_OVERHANG = 36;
 
 interface Props {
   title: string;
@@ -36,7 +39,12 @@ export function CoverHeader({ title, isOpaque, hasBackButton = true, actions }: 
   return (
     <View style={[styles.header, isOpaque ? null : styles.transparent, { paddingTop: insets.top + SPACING.sm }]}>
       {isFocused && !isOpaque && <StatusBar style="light" />}
-      <LinearGradient colors={[colors.backdrop, "transparent"]} style={[styles.layer, { height: insets.top * 1.5 }]} />
+      <LinearGradient
+        colors={SCRIM_FADE_COLORS}
+        start={{ x: 0.5, y: 1 }}
+        end={{ x: 0.5, y: 0 }}
+        style={[styles.layer, { height: insets.top + SCRIM_OVERHANG }]}
+      />
       <Animated.View style={[styles.layer, styles.background, colorStyle, fadeStyle]} />
       {hasBackButton && (
         <IconButton variant="floating" icon="arrow-left" label={t("common.back")} onPress={() => navigation.goBack()} />

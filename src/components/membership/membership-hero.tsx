@@ -7,8 +7,8 @@ import { SCREEN_PADDING } from "@/constants/layout";
 import { AppText } from "../layout/app-text";
 import { CoverImage } from "../layout/cover-image";
 
-/** The height of the image above the heading, as a fraction of the window's height. */
-const TOP_PADDING_RATIO = 0.23;
+/** The height of the image above the scrim, as a fraction of the window's height. */
+const TOP_PADDING_RATIO = 0.15;
 
 interface Props {
   area: Area | null;
@@ -21,6 +21,7 @@ export function MembershipHero({ area }: Props): ReactNode {
   return (
     <CoverImage
       url={area?.coverUrl ?? membershipImage}
+      textPadding={SCREEN_PADDING}
       style={[styles.hero, { paddingTop: height * TOP_PADDING_RATIO }]}
     >
       <AppText variant="title" color="onImage" role="heading" numberOfLines={3} maxFontSizeMultiplier={1.4}>
@@ -31,5 +32,5 @@ export function MembershipHero({ area }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  hero: { marginHorizontal: -SCREEN_PADDING, padding: SCREEN_PADDING },
+  hero: { marginHorizontal: -SCREEN_PADDING },
 });

@@ -31,6 +31,17 @@ export function TripCard({ trip, today }: Props): ReactNode {
     return dayCount === 1 ? t("trips.startsTomorrow") : t("trips.startsIn", { count: dayCount });
   }
 
+  const badgeArea = (
+    <View style={[styles.badgeArea, phase.kind === "past" && styles.pastBadgeArea]}>
+      {phase.kind === "upcoming" && phase.daysUntilStart <= MAX_COUNTDOWN_DAYS && (
+        <Badge tone="surface" label={formatCountdown(phase.daysUntilStart)} />
+      )}
+      {phase.kind === "ongoing" && (
+        <Badge tone="accent" icon="steering" label={t("trips.ongoing", { number: dayIndex + 1 })} />
+      )}
+    </View>
+  );
+
   return (
     <Touchable
       role="button"
@@ -38,15 +49,7 @@ export function TripCard({ trip, today }: Props): ReactNode {
       style={styles.card}
     >
       <Card>
-        <CoverImage url={getTripImage(trip, "imageUrl")} style={styles.cover}>
-          <View style={[styles.badgeArea, phase.kind === "past" && styles.pastBadgeArea]}>
-            {phase.kind === "upcoming" && phase.daysUntilStart <= MAX_COUNTDOWN_DAYS && (
-              <Badge tone="surface" label={formatCountdown(phase.daysUntilStart)} />
-            )}
-            {phase.kind === "ongoing" && (
-              <Badge tone="accent" icon="steering" label={t("trips.ongoing", { number: dayIndex + 1 })} />
-            )}
-          </View>
+        <CoverImage url={getTripImage(trip, "imageUrl")} header={badgeArea}>
           <AppText variant="title" color="onImage" numberOfLines={2} maxFontSizeMultiplier={1.4} style={styles.name}>
             {trip.name}
           </AppText>
@@ -65,9 +68,8 @@ export function TripCard({ trip, today }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   card: { marginBottom: SPACING.md },
-  cover: { padding: SPACING.md },
-  badgeArea: { alignItems: "flex-start", minHeight: 120 },
-  pastBadgeArea: { minHeight: 72 },
+  badgeArea: { alignItems: "flex-start", minHeight: 80, padding: SPACING.md },
+  pastBadgeArea: { minHeight: 32 },
   name: { fontSize: 22, lineHeight: 28 },
   footer: {
     flexDirection: "row",

@@ -30,7 +30,7 @@ export function VideoCard({ video, areaId }: Props): ReactNode {
       <CoverImage url={video.posterUrl} style={styles.poster}>
         <View style={styles.footer}>
           <View style={styles.text}>
-            <AppText variant="section" color="onImage" numberOfLines={2}>
+            <AppText variant="section" color="onImage" numberOfLines={2} maxFontSizeMultiplier={1.4}>
               {video.title}
             </AppText>
             <AppText variant="caption" color="onImage">
@@ -45,7 +45,7 @@ export function VideoCard({ video, areaId }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  poster: { padding: SPACING.md, paddingTop: 128, borderRadius: BORDER_RADIUS },
+  poster: { paddingTop: 76, borderRadius: BORDER_RADIUS },
   footer: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
   text: { flex: 1 },
 });
