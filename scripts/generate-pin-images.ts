@@ -6,12 +6,12 @@ import iconCodePoints from "@/assets/icon-font/code-points.json";
 import { FACILITY_ICONS, FACILITY_KINDS } from "@/constants/facilities";
 import { MAP_COLORS } from "@/constants/map-colors";
 import { MAX_CLUSTER_COUNT, MAX_PIN_NUMBER } from "@/domain/map/pin-images";
+import { runCommand } from "./command-error";
 
 const OUTPUT_DIRECTORY = "src/assets/pins";
 const PIXEL_RATIOS = [1, 2, 3];
 
-/** Room for the shadow and the halo, in points. It also enlarges the touch target. */
-const MARGIN = 8;
+const DEFAULT_MARGIN = 8;
 const POINTS_PER_INCH = 72;
 
 const ICON_FONT = {
@@ -22,6 +22,8 @@ const TEXT_FONT = { family: "Inter Bold", file: require.resolve("@expo-google-fo
 
 interface PinShape {
   size: number;
+  /** Room for the shadow and the halo, in points. It also enlarges the touch target. */
+  margin: number;
   cornerRadius: number;
   fillColor: string;
   glyphColor: string;
@@ -42,7 +44,15 @@ interface PinDesign {
 }
 
 function createShape(size: number, fillColor: string, overrides: Partial<PinShape> = {}): PinShape {
-  return { size, cornerRadius: size / 2, fillColor, glyphColor: MAP_COLORS.outline, hasHalo: false, ...overrides };
+  return {
+    size,
+    margin: DEFAULT_MARGIN,
+    cornerRadius: size / 2,
+    fillColor,
+    glyphColor: MAP_COLORS.outline,
+    hasHalo: false,
+    ...overrides,
+  };
 }
 
 function createIconGlyph(icon: keyof typeof iconCodePoints, scale = 0.58): PinGlyph {
@@ -58,7 +68,7 @@ function listPinDesigns(): PinDesign[] {
   const selectedSpot = createShape(42, MAP_COLORS.selection);
   const lockedSpot = createShape(28, MAP_COLORS.outline, { glyphColor: MAP_COLORS.spot });
   const cluster = createShape(32, MAP_COLORS.spot, { hasHalo: true });
-  const facility = createShape(26, MAP_COLORS.facility, { cornerRadius: 7 });
+  const facility = createShape(22, MAP_COLORS.facility, { cornerRadius: 6, margin: 11 });
   const selectedFacility = createShape(38, MAP_COLORS.selection, { cornerRadius: 10 });
 
   const designs: PinDesign[] = [
@@ -86,8 +96,8 @@ function listPinDesigns(): PinDesign[] {
   return designs;
 }
 
-function drawShape({ size, cornerRadius, fillColor, glyphColor, hasHalo }: PinShape): Buffer {
-  const imageSize = size + 2 * MARGIN;
+function drawShape({ size, margin, cornerRadius, fillColor, glyphColor, hasHalo }: PinShape): Buffer {
+  const imageSize = size + 2 * margin;
   const halo = `<circle cx="50%" cy="50%" r="${imageSize / 2 - 1}" fill="${fillColor}" opacity="0.26"/>`;
   return Buffer.from(`
     <svg xmlns="http://www.w3.org/2000/svg" width="${imageSize}" height="${imageSize}">
@@ -95,7 +105,7 @@ function drawShape({ size, cornerRadius, fillColor, glyphColor, hasHalo }: PinSh
         <feDropShadow dx="0" dy="1.5" stdDeviation="1.6" flood-opacity="0.32"/>
       </filter>
       ${hasHalo ? halo : ""}
-      <rect x="${MARGIN}" y="${MARGIN}" width="${size}" height="${size}" rx="${cornerRadius}"
+      <rect x="${margin}" y="${margin}" width="${size}" height="${size}" rx="${cornerRadius}"
         fill="${fillColor}" stroke="${glyphColor}" stroke-width="2" filter="url(#shadow)"/>
     </svg>`);
 }
@@ -136,4 +146,4 @@ async function generatePinImages(): Promise<void> {
   await writeIndexModule(designs.map(({ name }) => name));
 }
 
-void generatePinImages();
+runCommand(generatePinImages);

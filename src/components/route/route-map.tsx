@@ -1,12 +1,15 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { Area, Route, Spot } from "@/api/types";
-import { SPACING } from "@/constants/layout";
+import { SCREEN_PADDING, SPACING } from "@/constants/layout";
 import { isBaseMapAligned } from "@/domain/map/base-map";
-import { MAX_ZOOM } from "@/domain/map/camera";
+import { fitPositions, MAX_ZOOM } from "@/domain/map/camera";
 import { getNumberedPinImage } from "@/domain/map/pin-images";
+import { separatePins } from "@/domain/map/pin-separation";
 import { MapCanvas } from "../map/map-canvas";
 import { MapCredit } from "../map/map-credit";
+
+const ASPECT_RATIO = 0.94;
 
 interface Props {
   area: Area;
@@ -15,6 +18,9 @@ interface Props {
 }
 
 export function RouteMap({ area, route, stops }: Props): ReactNode {
+  const width = useWindowDimensions().width - 2 * SCREEN_PADDING;
+  const focus = { type: "fit" as const, positions: [...route.path, ...stops], maxZoom: MAX_ZOOM };
+  const { zoom } = fitPositions(focus, { width, height: width / ASPECT_RATIO });
   const credit = area.mapOverlay?.credit;
   const pins = stops.map(({ id, name, lat, lng }, index) => ({
     id,
@@ -28,11 +34,11 @@ export function RouteMap({ area, route, stops }: Props): ReactNode {
     <View>
       <MapCanvas
         style={styles.map}
-        focus={{ type: "fit", positions: [...route.path, ...stops], maxZoom: MAX_ZOOM }}
+        focus={focus}
         overlay={area.mapOverlay}
         hasBaseMap={isBaseMapAligned(area.countryCode)}
         lines={[{ id: route.id, kind: "route", path: route.path }]}
-        pins={pins}
+        pins={separatePins(pins, zoom)}
         isInteractive={false}
       />
       {credit ? (
@@ -45,6 +51,6 @@ export function RouteMap({ area, route, stops }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  map: { aspectRatio: 0.94 },
+  map: { aspectRatio: ASPECT_RATIO },
   credit: { position: "absolute", right: SPACING.xs, bottom: SPACING.xs },
 });

@@ -1,3 +1,5 @@
+import { RADIANS_PER_DEGREE } from "@/constants/units";
+import { clamp } from "@/utils/clamp";
 import type { Position } from "../geo/position";
 
 /** The width of the world at zoom 0, in points. */
@@ -7,7 +9,6 @@ export const MAX_ZOOM = 21;
 const DEFAULT_MAX_FIT_ZOOM = 16;
 /** Room for a pin at the edge of a fitted view, in points. */
 const DEFAULT_FIT_MARGIN = 40;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export interface MapBounds {
   swLat: number;
@@ -19,6 +20,12 @@ export interface MapBounds {
 export interface MapCamera {
   center: Position;
   zoom: number;
+}
+
+/** Without `zoom`, the map keeps its current one. */
+export interface CameraTarget {
+  center: Position;
+  zoom?: number;
 }
 
 export interface ViewportSize {
@@ -41,7 +48,7 @@ export type MapFocus =
   /** Fills the map with `bounds`, centered as near to `position` as that allows. */
   | { type: "cover"; bounds: MapBounds; position: Position };
 
-interface Point {
+export interface Point {
   x: number;
   y: number;
 }
@@ -52,8 +59,8 @@ export function projectPosition({ lat, lng }: Position, zoom = 0): Point {
   return { x: lng * RADIANS_PER_DEGREE * scale, y: Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE)) * scale };
 }
 
-function unprojectPoint({ x, y }: Point): Position {
-  const scale = WORLD_SIZE / (2 * Math.PI);
+export function unprojectPoint({ x, y }: Point, zoom = 0): Position {
+  const scale = (WORLD_SIZE * 2 ** zoom) / (2 * Math.PI);
   return { lat: Math.atan(Math.sinh(y / scale)) / RADIANS_PER_DEGREE, lng: x / scale / RADIANS_PER_DEGREE };
 }
 
@@ -79,7 +86,7 @@ export function measureExtent(positions: Position[]): ViewportSize & { center: P
   return { center, width: max.x - min.x, height: max.y - min.y };
 }
 
-function fitPositions(focus: FitFocus, viewport: ViewportSize): MapCamera {
+export function fitPositions(focus: FitFocus, viewport: ViewportSize): MapCamera {
   const { positions, maxZoom = DEFAULT_MAX_FIT_ZOOM, margin = DEFAULT_FIT_MARGIN } = focus;
   if (positions.length === 0) return { center: { lat: 0, lng: 0 }, zoom: 1 };
   const { center, width, height } = measureExtent(positions);
@@ -89,7 +96,7 @@ function fitPositions(focus: FitFocus, viewport: ViewportSize): MapCamera {
 }
 
 function clampToRange(value: number, middle: number, range: number): number {
-  return Math.min(middle + range / 2, Math.max(middle - range / 2, value));
+  return clamp(value, middle - range / 2, middle + range / 2);
 }
 
 function coverBounds(bounds: MapBounds, position: Position, viewport: ViewportSize): MapCamera {
@@ -110,11 +117,7 @@ export interface MapPadding {
   bottom: number;
 }
 
-export function getFocusCamera(
-  focus: MapFocus,
-  { width, height }: ViewportSize,
-  padding: MapPadding,
-): { center: Position; zoom?: number } {
+export function getFocusCamera(focus: MapFocus, { width, height }: ViewportSize, padding: MapPadding): CameraTarget {
   const visibleHeight = height - padding.top - padding.bottom;
   switch (focus.type) {
     case "center":

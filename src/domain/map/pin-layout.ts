@@ -1,11 +1,11 @@
 import Supercluster from "supercluster";
-import type { FacilityKind } from "@/constants/facilities";
+import { FACILITY_KINDS, type FacilityKind } from "@/constants/facilities";
 import type { Position } from "../geo/position";
 import { MAX_ZOOM, projectPosition, WORLD_SIZE } from "./camera";
 
 // Distances on the screen, in points.
 const CLUSTER_RADIUS = 30;
-const MIN_FACILITY_GAP = 26;
+const MIN_FACILITY_GAP = 36;
 
 interface Place extends Position {
   id: string;
@@ -90,6 +90,8 @@ export function layoutPins<Spot extends Place, Facility extends Place & { kind: 
 
   const highlightedFacilities = facilities.filter(isHighlighted);
   const otherPins = [...singleSpots, ...clusters, ...highlightedFacilities];
-  const plainFacilities = removeCoveredFacilities(facilities.filter(isPlain), otherPins, zoom);
+  // Of two close facilities the first remains, and `FACILITY_KINDS` starts with toilets.
+  const facilitiesByKind = FACILITY_KINDS.flatMap((kind) => facilities.filter((facility) => facility.kind === kind));
+  const plainFacilities = removeCoveredFacilities(facilitiesByKind.filter(isPlain), otherPins, zoom);
   return { spots: singleSpots, clusters, facilities: [...plainFacilities, ...highlightedFacilities] };
 }

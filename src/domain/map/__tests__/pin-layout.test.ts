@@ -49,6 +49,13 @@ it("hides a facility that a spot's pin would cover", () => {
   expect(getIds(layoutPins([buildSpot()], [covered, clear], STREET_ZOOM).facilities)).toEqual(["clear"]);
 });
 
+it("prefers a toilet to another facility beside it", () => {
+  const ticketOffice = buildFacility({ id: "ticket", kind: "ticket", ...getGridPosition(0, 0) });
+  const toilet = buildFacility({ id: "toilet", kind: "toilet", ...getGridPosition(5, 0) });
+
+  expect(getIds(layoutPins([], [ticketOffice, toilet], STREET_ZOOM).facilities)).toEqual(["toilet"]);
+});
+
 it("shows a covered facility once it is highlighted", () => {
   const covered = buildFacility({ id: "covered", ...getGridPosition(5, 0) });
 
