@@ -64,7 +64,9 @@ export function MiniPlayer(): ReactNode {
         )}
         <PlayButton playable={currentTrack} variant="inverse" size={38} />
       </View>
-      <PlaybackProgressBar durationSec={currentTrack.track.durationSec} height={3} trackColor="inverseSurface" />
+      <View style={styles.progress}>
+        <PlaybackProgressBar durationSec={currentTrack.track.durationSec} height={2} trackColor="outline" />
+      </View>
     </View>
   );
 }
@@ -81,4 +83,5 @@ const styles = StyleSheet.create({
     paddingVertical: 5,
   },
   text: { flex: 1 },
+  progress: { paddingHorizontal: SPACING.sm, paddingBottom: SPACING.xs },
 });

@@ -12,13 +12,14 @@ import { IconCircle } from "../layout/icon-circle";
 
 const VARIANTS = {
   tonal: { background: "primaryContainer", foreground: "primary" },
+  muted: { background: "surfaceVariant", foreground: "onSurfaceVariant" },
   filled: { background: "primary", foreground: "onPrimary" },
   inverse: { background: "inverseOnSurface", foreground: "inverseSurface" },
 } satisfies Record<string, { background: ColorRole; foreground: ColorRole }>;
 
 interface Props {
   playable: PlayableTrack;
-  /** By default, `filled` for the current track and `tonal` for any other. */
+  /** By default, `filled` for the current track, `muted` for a locked one and `tonal` for any other. */
   variant?: keyof typeof VARIANTS;
   size?: number;
 }
@@ -27,7 +28,8 @@ export function PlayButton({ playable, variant, size = 40 }: Props): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const { status, action, performAction } = usePlayTrack(playable);
-  const { background, foreground } = VARIANTS[variant ?? (status === "idle" ? "tonal" : "filled")];
+  const idleVariant = action === "unlock" ? "muted" : "tonal";
+  const { background, foreground } = VARIANTS[variant ?? (status === "idle" ? idleVariant : "filled")];
   const isLoading = status === "loading";
   const circleStyle = { width: size, height: size, borderRadius: size / 2, backgroundColor: colors[background] };
 

@@ -1,9 +1,7 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { SPACING } from "@/constants/layout";
-import { RowGroup } from "../layout/row-group";
 import { Skeleton } from "./skeleton";
 import { SkeletonBlock } from "./skeleton-block";
+import { SkeletonRows } from "./skeleton-rows";
 
 interface Props {
   rowCount?: number;
@@ -15,22 +13,7 @@ export function RowListSkeleton({ rowCount = 5, headerHeight }: Props): ReactNod
   return (
     <Skeleton>
       {headerHeight !== undefined && <SkeletonBlock height={headerHeight} />}
-      <RowGroup>
-        {Array.from({ length: rowCount }, (_, rowIndex) => (
-          <View key={rowIndex} style={styles.row}>
-            <SkeletonBlock width={52} height={52} />
-            <View style={styles.text}>
-              <SkeletonBlock width="70%" height={14} />
-              <SkeletonBlock width="40%" height={12} />
-            </View>
-          </View>
-        ))}
-      </RowGroup>
+      <SkeletonRows rowCount={rowCount} />
     </Skeleton>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: SPACING.md, padding: SPACING.md },
-  text: { flex: 1, gap: SPACING.sm },
-});

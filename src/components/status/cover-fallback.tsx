@@ -8,6 +8,7 @@ import { Screen } from "../layout/screen";
 import { ScreenHeader } from "../layout/screen-header";
 import { Skeleton } from "../skeletons/skeleton";
 import { SkeletonBlock } from "../skeletons/skeleton-block";
+import { SkeletonRows } from "../skeletons/skeleton-rows";
 import { ScreenFallback } from "./screen-fallback";
 
 interface Props {
@@ -27,9 +28,9 @@ export function CoverFallback({ query }: Props): ReactNode {
       <Skeleton style={styles.skeleton}>
         <SkeletonBlock height={insets.top + COVER_HEIGHT} borderRadius={0} />
         <View style={styles.sections}>
-          <SkeletonBlock height={132} />
+          <SkeletonRows rowCount={2} />
           <SkeletonBlock width="40%" height={20} />
-          <SkeletonBlock height={256} />
+          <SkeletonRows rowCount={3} />
         </View>
       </Skeleton>
     </Screen>
