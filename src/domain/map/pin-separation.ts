@@ -2,22 +2,26 @@ import type { Position } from "../geo/position";
 import { projectPosition, unprojectPoint, type Point } from "./camera";
 import { MAX_PIN_NUMBER } from "./pin-images";
 
-/** The diameter of a spot's pin with its outline, in points. */
-const MIN_PIN_DISTANCE = 32;
-/** Separating one pair can make another overlap, so all pairs are visited repeatedly. */
+// Distances on the screen, in points.
+const PIN_DIAMETER = 32;
+/** Gives coincident pins a direction in which to separate. */
+const TIE_BREAK_OFFSET = 0.001;
+
+/** Separating one pair can make another overlap, so the step is repeated. */
 const ITERATION_COUNT = 20;
 
-/** Mutates both points by the same amount. Coincident points separate horizontally. */
-function separatePair(first: Point, second: Point): void {
-  const overlap = MIN_PIN_DISTANCE - Math.hypot(second.x - first.x, second.y - first.y);
-  if (overlap <= 0) return;
+/** Moves `point` away from each of `otherPoints` by half of their overlap. */
+function getDisplacedPoint(point: Point, otherPoints: Point[]): Point {
+  let { x, y } = point;
+  for (const otherPoint of otherPoints) {
+    const distance = Math.hypot(point.x - otherPoint.x, point.y - otherPoint.y);
+    if (distance === 0 || distance >= PIN_DIAMETER) continue;
 
-  const angle = Math.atan2(second.y - first.y, second.x - first.x);
-  const offset = { x: (Math.cos(angle) * overlap) / 2, y: (Math.sin(angle) * overlap) / 2 };
-  first.x -= offset.x;
-  first.y -= offset.y;
-  second.x += offset.x;
-  second.y += offset.y;
+    const scale = (PIN_DIAMETER - distance) / 2 / distance;
+    x += (point.x - otherPoint.x) * scale;
+    y += (point.y - otherPoint.y) * scale;
+  }
+  return { x, y };
 }
 
 /**
@@ -27,11 +31,13 @@ function separatePair(first: Point, second: Point): void {
 export function separatePins<Pin extends Position>(pins: Pin[], zoom: number): Pin[] {
   if (pins.length > MAX_PIN_NUMBER) return pins;
 
-  const projections = pins.map((pin) => ({ pin, point: projectPosition(pin, zoom) }));
+  let points = pins.map((pin, index) => {
+    const { x, y } = projectPosition(pin, zoom);
+    return { pin, x: x + index * TIE_BREAK_OFFSET, y };
+  });
   for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
-    for (const [index, first] of projections.entries()) {
-      for (const second of projections.slice(index + 1)) separatePair(first.point, second.point);
-    }
+    const previousPoints = points;
+    points = previousPoints.map((point) => ({ ...point, ...getDisplacedPoint(point, previousPoints) }));
   }
-  return projections.map(({ pin, point }) => ({ ...pin, ...unprojectPoint(point, zoom) }));
+  return points.map((point) => ({ ...point.pin, ...unprojectPoint(point, zoom) }));
 }

@@ -16,7 +16,7 @@ it.each([0, 5])("separates two pins that are %i m apart by a pin's diameter", (d
   expect(getScreenDistance(first, second)).toBe(32);
 });
 
-it("separates each pair in a row of close pins", () => {
+it("keeps the order of a row of close pins", () => {
   const pins = [getGridPosition(0, 0), getGridPosition(5, 0), getGridPosition(10, 0)];
 
   const [first, second, third] = separatePins(pins, ZOOM);
