@@ -4,7 +4,9 @@ import { autoPlayStatusAtom } from "@/atoms/visit-atoms";
 import type { GuideMode } from "@/domain/location/guide-mode";
 import { buildArea, buildSpot, buildTrack, buildTrackPlayback } from "@/test/builders/catalog";
 import { buildRoadStory } from "@/test/builders/drive-story";
-import { createGuideHarness, flushPromises, type FakeAdapters } from "@/test/guide/guide-harness";
+import type { FakeAdapters } from "@/test/create-fake-adapters";
+import { flushPromises } from "@/test/flush-promises";
+import { createGuideHarness, type GuideHarness } from "@/test/guide/guide-harness";
 import type { Trigger } from "./input-files";
 
 /** No fix is outside this boundary, so a walk is one visit. */
@@ -14,8 +16,6 @@ const WORLD_BOUNDARY = [
   { lat: 90, lng: 180 },
   { lat: 90, lng: -180 },
 ];
-
-type GuideHarness = Awaited<ReturnType<typeof createGuideHarness>>;
 
 interface Narration {
   trigger: Trigger;

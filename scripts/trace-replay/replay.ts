@@ -1,6 +1,6 @@
 import type { LocationFix } from "@/domain/location/fix";
 import type { GuideMode } from "@/domain/location/guide-mode";
-import { flushPromises } from "@/test/guide/guide-harness";
+import { flushPromises } from "@/test/flush-promises";
 import type { Trigger } from "./input-files";
 import { startReplayGuide } from "./replay-guide";
 

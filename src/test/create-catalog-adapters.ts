@@ -1,9 +1,9 @@
 import type { Area, City } from "@/api/types";
-import { buildTrackPlayback } from "./builders/catalog";
 import { buildVideoPlayback } from "./builders/city";
 import { createFakeAdapters } from "./create-fake-adapters";
-import { serveAccounts } from "./serve-accounts";
-import { servePackages } from "./serve-packages";
+import { serveAccounts } from "./fake-api/serve-accounts";
+import { servePackages } from "./fake-api/serve-packages";
+import { serveTracks } from "./fake-api/serve-tracks";
 
 /** Fake adapters whose API serves `areas` and `cities`, listed in the given order, and sells the plans. */
 export function createCatalogAdapters({ areas = [], cities = [] }: { areas?: Area[]; cities?: City[] } = {}) {
@@ -19,9 +19,8 @@ export function createCatalogAdapters({ areas = [], cities = [] }: { areas?: Are
   }));
   for (const area of areas) servePackages(network, area);
   for (const city of cities) network.addRoute("GET", `/cities/${city.id}`, () => city);
-  for (const { track } of cities.flatMap((city) => city.guides)) {
-    network.addRoute("GET", `/tracks/${track.id}/playback`, () => buildTrackPlayback(track));
-  }
+  const guideTracks = cities.flatMap((city) => city.guides).map((guide) => guide.track);
+  serveTracks(network, guideTracks);
   for (const video of [...areas, ...cities].flatMap(({ videos }) => videos)) {
     network.addRoute("GET", `/videos/${video.id}/playback`, () => buildVideoPlayback(video));
   }

@@ -15,6 +15,8 @@ import { createFakeShare } from "./fakes/fake-share";
 import { createFakeTokenStore } from "./fakes/fake-token-store";
 import { createNodeSqlConnection } from "./fakes/node-sql-connection";
 
+export type FakeAdapters = ReturnType<typeof createFakeAdapters>;
+
 /**
  * One fake device. Its storage outlives the services, so a second `createServices(adapters)` is an app restart.
  * Scripts and benchmarks use it too, so no fake depends on Jest or React Native.

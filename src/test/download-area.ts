@@ -2,18 +2,12 @@ import type { Area } from "@/api/types";
 import { downloadsAtom, type Download } from "@/atoms/download-atoms";
 import { getStateDetail } from "@/domain/download/download-state";
 import type { Services } from "@/services/services";
+import { waitForAtom } from "./wait-for-atom";
 
-function waitForDownload({ downloads, store }: Services, areaId: string, predicate: (download: Download) => boolean) {
-  return new Promise<Download>((resolve) => {
-    const unsubscribe = store.sub(downloadsAtom, checkDownload);
-    function checkDownload() {
-      const download = downloads.findDownload(areaId);
-      if (!download || !predicate(download)) return;
-      unsubscribe();
-      resolve(download);
-    }
-    checkDownload();
-  });
+async function waitForDownload({ store }: Services, areaId: string, predicate: (download: Download) => boolean) {
+  const isMatch = (download: Download) => download.areaId === areaId && predicate(download);
+  const downloads = await waitForAtom(store, downloadsAtom, (value) => value.some(isMatch));
+  return downloads.find(isMatch) as Download;
 }
 
 /** Resolves once the download is done, stale or failed. */

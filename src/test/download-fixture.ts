@@ -2,8 +2,8 @@ import { createHash } from "node:crypto";
 import type { Area } from "@/api/types";
 import { createServices } from "@/app/create-services";
 import { buildArea } from "./builders/catalog";
-import { createFakeAdapters } from "./create-fake-adapters";
-import { servePackages } from "./serve-packages";
+import { createFakeAdapters, type FakeAdapters } from "./create-fake-adapters";
+import { servePackages } from "./fake-api/serve-packages";
 
 export const NEWER_VERSION = "2027-02-01T00:00:00.000Z";
 
@@ -27,7 +27,7 @@ export function createInterruptedBody(bytes: Uint8Array, ending: "error" | "stal
 }
 
 /** Starts the services on adapters that reject every call, and deliver no event, after `killProcess`. */
-async function startProcess(adapters: ReturnType<typeof createFakeAdapters>) {
+async function startProcess(adapters: FakeAdapters) {
   let isAlive = true;
 
   function guardAdapter(adapter: object) {

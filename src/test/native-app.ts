@@ -4,7 +4,7 @@ import { createNativeAdapters } from "@/adapters/create-native-adapters";
 import { nativePlatformComponents } from "@/adapters/native-platform-components";
 import { createServices } from "@/app/create-services";
 import type { Position } from "@/domain/geo/position";
-import { flushPromises } from "./guide/guide-harness";
+import { flushPromises } from "./flush-promises";
 import { mockAppState } from "./native-modules/app-state";
 import { getMockPlayers, mockAudioSystem } from "./native-modules/expo-audio";
 import { mockFileDigest } from "./native-modules/expo-file-system";

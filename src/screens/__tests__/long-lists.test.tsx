@@ -5,10 +5,10 @@ import { createHistoryRepository } from "@/db/history-repository";
 import { buildArea, buildRoute, buildSpot } from "@/test/builders/catalog";
 import { buildCity } from "@/test/builders/city";
 import { buildRoadStory } from "@/test/builders/drive-story";
+import { buildHistoryEntry } from "@/test/builders/history";
 import { createFakeAdapters } from "@/test/create-fake-adapters";
+import { serveArea } from "@/test/fake-api/serve-area";
 import { renderApp } from "@/test/render-app";
-import { serveArea } from "@/test/serve-area";
-import { buildHistoryEntry } from "@/test/serve-history";
 
 jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });
 

@@ -2,11 +2,11 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { positionSecAtom } from "@/atoms/playback-atoms";
 import { settingsAtom } from "@/atoms/settings-atom";
 import { createHistoryRepository } from "@/db/history-repository";
+import { createAccountFixture } from "@/test/account-fixture";
 import { buildArea } from "@/test/builders/catalog";
-import { createAccountFixture } from "@/test/create-account-fixture";
+import { buildHistoryEntry } from "@/test/builders/history";
+import { serveArea } from "@/test/fake-api/serve-area";
 import { renderApp } from "@/test/render-app";
-import { serveArea } from "@/test/serve-area";
-import { buildHistoryEntry } from "@/test/serve-history";
 
 jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask"] });
 

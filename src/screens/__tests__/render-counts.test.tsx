@@ -7,7 +7,7 @@ import * as exhibitRowModule from "@/components/museum/exhibit-row";
 import { toSpotTrack } from "@/services/playback/playable-tracks";
 import { getGridPosition } from "@/test/builders/path-network";
 import { fakePlatformComponents } from "@/test/fake-platform-components";
-import { flushPromises } from "@/test/guide/guide-harness";
+import { flushPromises } from "@/test/flush-promises";
 import { GUIDE_AREA, LANE_POSITION, renderGuideMap } from "@/test/guide/render-guide-map";
 import { createWalkHarness } from "@/test/guide/walk-harness";
 import { Marker } from "@/test/native-modules/react-native-maps";

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { signInAsync } from "expo-apple-authentication";
 import { NativeAppleButton } from "@/adapters/apple-sign-in/native-apple-button";
 import { nativeAppleSignIn } from "@/adapters/apple-sign-in/native-apple-sign-in";
-import { createAccountFixture } from "@/test/create-account-fixture";
+import { createAccountFixture } from "@/test/account-fixture";
 import { fakePlatformComponents } from "@/test/fake-platform-components";
 import { buildErrorResponse } from "@/test/fakes/fake-network";
 import { renderApp } from "@/test/render-app";

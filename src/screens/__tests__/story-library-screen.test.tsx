@@ -1,8 +1,8 @@
 import { act, screen } from "@testing-library/react-native";
 import { buildRoadStory, getRoadPosition } from "@/test/builders/drive-story";
+import { serveAccounts } from "@/test/fake-api/serve-accounts";
 import { createDriveHarness } from "@/test/guide/drive-harness";
 import { renderApp } from "@/test/render-app";
-import { serveAccounts } from "@/test/serve-accounts";
 
 jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });
 

@@ -1,8 +1,8 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { findStop } from "@/domain/trip/trip";
 import { moveStop, removeStop } from "@/domain/trip/trip-edits";
+import { serveRoutes } from "@/test/fake-api/serve-routes";
 import { renderApp } from "@/test/render-app";
-import { serveRoutes } from "@/test/trip/serve-routes";
 import { createSignedInPhone, saveTrip } from "@/test/trip/trip-phone";
 
 jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask"] });

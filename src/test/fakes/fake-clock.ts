@@ -1,8 +1,10 @@
 import { createEmitter } from "@/utils/subscription";
 
-export function createFakeClock(startTime = "2027-04-10T09:00:00.000Z") {
+const START_TIME = "2027-04-10T09:00:00.000Z";
+
+export function createFakeClock() {
   const timeChanges = createEmitter();
-  let nowMs = Date.parse(startTime);
+  let nowMs = Date.parse(START_TIME);
   return {
     getNowMs: () => nowMs,
     /** An interval that is due runs once for each `advanceTime`, however long the step. */

@@ -12,7 +12,6 @@ type PermissionKind = "foreground" | "background";
 export function createFakeLocation(clock: Clock, appState: AppStateAdapter) {
   const fixListeners = new Set<{ listener: (fix: LocationFix) => void }>();
   const backgroundFixes = createEmitter<LocationFix[]>();
-  const headings = createEmitter<number>();
   const shownPrompts: PermissionKind[] = [];
   const openedSettingsPages: string[] = [];
   const promptAnswers: Record<PermissionKind, PermissionState> = { foreground: "granted", background: "granted" };
@@ -38,7 +37,7 @@ export function createFakeLocation(clock: Clock, appState: AppStateAdapter) {
       fixListeners.add(subscription);
       return () => fixListeners.delete(subscription);
     },
-    watchHeading: async (listener: (headingDeg: number) => void) => headings.subscribe(listener),
+    watchHeading: async () => () => undefined,
     async startBackgroundUpdates(mode: GuideMode) {
       if (!appState.isActive()) throw new Error("Background updates must start in the foreground");
       backgroundMode = mode;
@@ -54,7 +53,6 @@ export function createFakeLocation(clock: Clock, appState: AppStateAdapter) {
     getBackgroundMode: () => backgroundMode,
     setPermissions: (changes: Partial<LocationPermissions>) => Object.assign(permissions, changes),
     setPromptAnswers: (changes: Partial<typeof promptAnswers>) => Object.assign(promptAnswers, changes),
-    emitHeading: headings.emit,
     emitBackgroundFixes: backgroundFixes.emit,
     /** Delivers a fix as a device does: to watches in the foreground only, and to the task while it runs. */
     emitFix({ lat, lng, ...measurements }: Position & Partial<LocationFix>) {

@@ -2,7 +2,7 @@ import { URL, URLPattern } from "node:url";
 import type { ErrorResponse } from "@/api/errors";
 import { createEmitter } from "@/utils/subscription";
 
-type Condition = "online" | "offline" | "unresponsive" | "captive-portal";
+type NetworkCondition = "online" | "offline" | "unresponsive" | "captive-portal";
 
 interface RouteRequest {
   request: Request;
@@ -13,8 +13,14 @@ interface RouteRequest {
 /** Returns a Response, or a value to send as JSON with status 200. */
 type RouteHandler = (routeRequest: RouteRequest) => unknown;
 
+export type FakeNetwork = ReturnType<typeof createFakeNetwork>;
+
 export function buildErrorResponse(status: number, code: ErrorResponse["code"]) {
   return Response.json({ code, message: code }, { status });
+}
+
+export function buildCaptivePortalResponse() {
+  return new Response("<h1>Log in</h1>", { headers: { "Content-Type": "text/html" } });
 }
 
 function rejectOnAbort(signal: AbortSignal) {
@@ -27,7 +33,7 @@ export function createFakeNetwork() {
   const connectionChanges = createEmitter<boolean>();
   /** Every attempted request, as "GET /areas/le-rocher". */
   const requestLog: string[] = [];
-  let condition: Condition = "online";
+  let condition: NetworkCondition = "online";
 
   async function dispatchRequest(request: Request, url: URL) {
     for (const { method, pattern, handler } of routes) {
@@ -51,15 +57,14 @@ export function createFakeNetwork() {
       requestLog.push(`${request.method} ${url.pathname}`);
       if (condition === "offline") throw new TypeError("Network request failed");
       if (condition === "unresponsive") return rejectOnAbort(signal);
-      if (condition === "captive-portal")
-        return new Response("<h1>Log in</h1>", { headers: { "Content-Type": "text/html" } });
+      if (condition === "captive-portal") return buildCaptivePortalResponse();
       return Promise.race([dispatchRequest(request, url), rejectOnAbort(signal)]);
     },
     /** A later route takes precedence. `pathname` may have parameters, as in "/areas/:id". */
     addRoute(method: string, pathname: string, handler: RouteHandler) {
       routes.unshift({ method, pattern: new URLPattern({ pathname }), handler });
     },
-    setCondition(value: Condition) {
+    setCondition(value: NetworkCondition) {
       condition = value;
       connectionChanges.emit(value !== "offline");
     },

@@ -1,25 +1,17 @@
 import { driveStatusAtom, driveSummaryAtom } from "@/atoms/drive-atoms";
 import type { DriveStory } from "@/domain/drive/drive-story";
 import type { LocationFix } from "@/domain/location/fix";
-import { buildTrackPlayback } from "../builders/catalog";
 import { getRoadPosition } from "../builders/drive-story";
 import { createFakeAdapters } from "../create-fake-adapters";
-import { serveMediaFiles } from "../serve-packages";
-import { createGuideHarness, type FakeAdapters } from "./guide-harness";
+import { serveStories } from "../fake-api/serve-stories";
+import { createGuideHarness } from "./guide-harness";
 
 export const SPEED_60_KMH_MPS = 60 / 3.6;
-
-export function serveRoadStories(network: FakeAdapters["network"], stories: DriveStory[]) {
-  network.addRoute("GET", "/drive-stories", () => ({ stories, nextCursor: null }));
-  for (const { track } of stories) {
-    network.addRoute("GET", `/tracks/${track.id}/playback`, () => buildTrackPlayback(track));
-  }
-  serveMediaFiles(network);
-}
+export const UNKNOWN_MOTION = { speedMps: null, headingDeg: null };
 
 /** A car at the start of a road with `stories`. The drive has not been started. */
 export async function createDriveHarness(stories: DriveStory[], adapters = createFakeAdapters()) {
-  serveRoadStories(adapters.network, stories);
+  serveStories(adapters.network, stories);
   const harness = await createGuideHarness(adapters);
   const startedAtMs = adapters.clock.getNowMs();
   let distanceM = 0;

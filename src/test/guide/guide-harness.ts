@@ -1,4 +1,3 @@
-import { setImmediate } from "node:timers/promises";
 import { createServices } from "@/app/create-services";
 import { entitlementAtom } from "@/atoms/entitlement-atom";
 import { queueAtom } from "@/atoms/playback-atoms";
@@ -6,26 +5,9 @@ import type { Position } from "@/domain/geo/position";
 import type { LocationFix } from "@/domain/location/fix";
 import { buildEntitlement } from "../builders/membership";
 import { createFakeAdapters } from "../create-fake-adapters";
+import { flushPromises } from "../flush-promises";
 
-export type FakeAdapters = ReturnType<typeof createFakeAdapters>;
-
-/** Resolves once every promise that does not wait for a timer has settled. */
-export function flushPromises() {
-  return setImmediate();
-}
-
-/** The device after its process has died: the same storage and time, with none of the old subscriptions. */
-export async function createRestartedAdapters({
-  clock,
-  fileStorage,
-  openSqlConnection,
-  tokenStore,
-}: FakeAdapters): Promise<FakeAdapters> {
-  await flushPromises();
-  const adapters = { ...createFakeAdapters(), fileStorage, openSqlConnection, tokenStore };
-  adapters.clock.advanceTime(clock.getNowMs() - adapters.clock.getNowMs());
-  return adapters;
-}
+export type GuideHarness = Awaited<ReturnType<typeof createGuideHarness>>;
 
 /** The real services on a fake device, with no React tree. */
 export async function createGuideHarness(adapters = createFakeAdapters()) {

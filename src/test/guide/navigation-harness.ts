@@ -1,12 +1,13 @@
-import { setImmediate } from "node:timers/promises";
-import { createServices } from "@/app/create-services";
 import { guidanceAtom } from "@/atoms/walking-atoms";
 import type { Position } from "@/domain/geo/position";
+import type { LocationFix } from "@/domain/location/fix";
 import type { WalkingDestination } from "@/domain/walking/guidance";
 import { buildArea } from "../builders/catalog";
 import { buildPathNetwork, formatGridPath, getGridPosition } from "../builders/path-network";
 import { createFakeAdapters } from "../create-fake-adapters";
 import { buildErrorResponse } from "../fakes/fake-network";
+import { flushPromises } from "../flush-promises";
+import { createGuideHarness } from "./guide-harness";
 
 /** A lane to the east, steps to the north from its middle, and a longer level way to the top of the steps. */
 const WAYS = [
@@ -18,18 +19,16 @@ const WAYS = [
 /** The real services with GPS on. Positions are in meters on the grid of `getGridPosition`. */
 export async function createNavigationHarness() {
   const adapters = createFakeAdapters();
-  const { clock, network } = adapters;
+  const { network } = adapters;
   const area = buildArea({ pathNetworkUrl: "/media/paths.json" });
   network.addRoute("GET", "/media/paths.json", () => buildPathNetwork(WAYS));
   network.addRoute("GET", "/route", () => buildErrorResponse(422, "route_not_covered"));
-  const { location, store, walking } = await createServices(adapters);
+  const { location, sendFix, store, walking } = await createGuideHarness(adapters);
   location.watchFixes();
-  await setImmediate();
+  await flushPromises();
 
-  async function moveTo(eastM: number, northM: number, { accuracyM = 5 } = {}) {
-    clock.advanceTime(1000);
-    adapters.location.emitFix({ ...getGridPosition(eastM, northM), accuracyM });
-    await setImmediate();
+  function moveTo(eastM: number, northM: number, measurements: Partial<LocationFix> = {}) {
+    return sendFix(getGridPosition(eastM, northM), measurements);
   }
 
   return {
@@ -38,7 +37,6 @@ export async function createNavigationHarness() {
     store,
     walking,
     moveTo,
-    flushRequests: () => setImmediate(),
     getGuidance: () => store.get(guidanceAtom),
     getPath() {
       const guidance = store.get(guidanceAtom);
@@ -46,12 +44,12 @@ export async function createNavigationHarness() {
     },
     async preloadPaths() {
       walking.preloadPaths(area);
-      await setImmediate();
+      await flushPromises();
     },
     async startAt(eastM: number, northM: number, destinations: WalkingDestination[]) {
       await moveTo(eastM, northM);
       walking.startNavigation(area, destinations);
-      await setImmediate();
+      await flushPromises();
     },
     /** Returns a list that collects the query of each route request. */
     serveRoute(path: Position[]) {

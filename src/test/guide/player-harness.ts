@@ -3,8 +3,9 @@ import type { QueueItem } from "@/domain/playback/playable-track";
 import { toSpotTrack } from "@/services/playback/playable-tracks";
 import { buildArea, buildSpots, buildTrack, buildTrackPlayback } from "../builders/catalog";
 import { createFakeAdapters } from "../create-fake-adapters";
-import { serveArea } from "../serve-area";
-import { createGuideHarness, flushPromises } from "./guide-harness";
+import { serveArea } from "../fake-api/serve-area";
+import { flushPromises } from "../flush-promises";
+import { createGuideHarness } from "./guide-harness";
 
 interface Options {
   spotCount?: number;

@@ -4,9 +4,9 @@ import type { LocationPermissions } from "@/domain/location/permissions";
 import { buildArea, buildFacility, buildRoute } from "../builders/catalog";
 import { buildPathNetwork, getGridPosition } from "../builders/path-network";
 import { createFakeAdapters } from "../create-fake-adapters";
+import { serveArea } from "../fake-api/serve-area";
 import { fakePlatformComponents } from "../fake-platform-components";
 import { renderApp } from "../render-app";
-import { serveArea } from "../serve-area";
 import { createGuideHarness } from "./guide-harness";
 
 /** Four spots along a lane to the east, the last one locked, and two toilets and an exit. */

@@ -2,8 +2,9 @@ import { autoPlayStatusAtom } from "@/atoms/visit-atoms";
 import { toSpotTrack } from "@/services/playback/playable-tracks";
 import { AREA_CENTER, buildArea, buildSpots, offsetPosition } from "../builders/catalog";
 import { createFakeAdapters } from "../create-fake-adapters";
-import { serveArea } from "../serve-area";
-import { createGuideHarness, flushPromises } from "./guide-harness";
+import { serveArea } from "../fake-api/serve-area";
+import { flushPromises } from "../flush-promises";
+import { createGuideHarness } from "./guide-harness";
 
 /** Inside the boundary, and in range of no spot. */
 export const INSIDE_POSITION = offsetPosition(AREA_CENTER, 200, 270);

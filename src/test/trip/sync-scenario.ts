@@ -3,7 +3,7 @@ import { tripRecordsAtom } from "@/atoms/trip-atoms";
 import { DAY_MS } from "@/constants/units";
 import type { TripVersion } from "@/domain/trip/trip-versions";
 import { buildStops, TRIP_DETAILS } from "../builders/trip";
-import { flushPromises } from "../guide/guide-harness";
+import { flushPromises } from "../flush-promises";
 import { createFakeTripServer } from "./fake-trip-server";
 import { createSignedInPhone } from "./trip-phone";
 

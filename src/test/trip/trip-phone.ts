@@ -5,7 +5,7 @@ import type { TripVersion } from "@/domain/trip/trip-versions";
 import type { Services } from "@/services/services";
 import { buildStops, TRIP_DETAILS, type StopInput } from "../builders/trip";
 import { createFakeAdapters } from "../create-fake-adapters";
-import { serveAccounts, SIGN_IN_CODE } from "../serve-accounts";
+import { serveAccounts, SIGN_IN_CODE } from "../fake-api/serve-accounts";
 import { createFakeTripServer } from "./fake-trip-server";
 
 type Interceptor = () => unknown;

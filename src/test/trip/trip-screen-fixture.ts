@@ -2,8 +2,8 @@ import { screen } from "@testing-library/react-native";
 import { buildArea } from "../builders/catalog";
 import { getStopNamesByDay, type StopInput } from "../builders/trip";
 import { createCatalogAdapters } from "../create-catalog-adapters";
+import { serveRoutes } from "../fake-api/serve-routes";
 import { renderApp } from "../render-app";
-import { serveRoutes } from "./serve-routes";
 import { createTripPhone, saveTrip } from "./trip-phone";
 
 /** A guest's phone with one trip, on an API that has routes and the area Le Rocher. */

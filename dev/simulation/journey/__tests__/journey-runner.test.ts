@@ -1,11 +1,12 @@
 import { createServices } from "@/app/create-services";
 import { toIntroTrack } from "@/services/playback/playable-tracks";
-import { buildArea, buildRoute, buildTrackPlayback } from "@/test/builders/catalog";
+import { buildArea, buildRoute } from "@/test/builders/catalog";
 import { buildRoadStory, getRoadPosition } from "@/test/builders/drive-story";
 import { createFakeAdapters } from "@/test/create-fake-adapters";
-import { flushPromises } from "@/test/guide/guide-harness";
-import { serveAccounts } from "@/test/serve-accounts";
-import { serveArea } from "@/test/serve-area";
+import { serveAccounts } from "@/test/fake-api/serve-accounts";
+import { serveArea } from "@/test/fake-api/serve-area";
+import { serveStories } from "@/test/fake-api/serve-stories";
+import { flushPromises } from "@/test/flush-promises";
 import { createSimulatedClock } from "../../simulated-clock";
 import { createSimulatedLocation } from "../../simulated-location";
 import { createSimulation } from "../../simulation";
@@ -104,9 +105,7 @@ it("shortens the 90 s between two stories to 4.5 s at 20 times the speed", async
   const { audio, network } = harness.adapters;
   const stories = [buildRoadStory("first", 500), buildRoadStory("second", 1500)];
   network.addRoute("GET", "/route", () => ({ path: [getRoadPosition(0), getRoadPosition(5000)] }));
-  network.addRoute("GET", "/drive-stories", () => ({ stories, nextCursor: null }));
-  for (const { track } of stories)
-    network.addRoute("GET", `/tracks/${track.id}/playback`, () => buildTrackPlayback(track));
+  serveStories(network, stories);
   harness.runner.startJourney(await fetchSampleDrive(harness.api, "eastbound"));
 
   await harness.advanceRealTime(70);

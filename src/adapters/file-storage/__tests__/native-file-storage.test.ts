@@ -3,8 +3,8 @@ import { createServices } from "@/app/create-services";
 import { buildArea } from "@/test/builders/catalog";
 import { createFakeAdapters } from "@/test/create-fake-adapters";
 import { downloadArea } from "@/test/download-area";
+import { servePackages } from "@/test/fake-api/serve-packages";
 import { mockFileDigest } from "@/test/native-modules/expo-file-system";
-import { servePackages } from "@/test/serve-packages";
 import { createNativeFileStorage } from "../native-file-storage";
 
 const PATH = "areas/track.m4a";

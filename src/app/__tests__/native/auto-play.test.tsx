@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 import { buildArea, offsetPosition } from "@/test/builders/catalog";
+import { serveArea } from "@/test/fake-api/serve-area";
 import { startNativeApp } from "@/test/native-app";
 import { mockLocationSystem } from "@/test/native-modules/expo-location";
 import { getMockNetwork } from "@/test/native-modules/expo-network";
-import { serveArea } from "@/test/serve-area";
 
 const area = buildArea();
 const [firstSpot, secondSpot] = area.spots;

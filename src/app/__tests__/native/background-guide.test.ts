@@ -1,6 +1,7 @@
 import { Platform } from "react-native";
 import { buildArea } from "@/test/builders/catalog";
-import { flushPromises } from "@/test/guide/guide-harness";
+import { serveArea } from "@/test/fake-api/serve-area";
+import { flushPromises } from "@/test/flush-promises";
 import { INSIDE_POSITION, OUTSIDE_POSITION } from "@/test/guide/walk-harness";
 import { startNativeApp } from "@/test/native-app";
 import { mockAppState } from "@/test/native-modules/app-state";
@@ -9,7 +10,6 @@ import { impactAsync } from "@/test/native-modules/expo-haptics";
 import { emitMockLocation, mockLocationSystem } from "@/test/native-modules/expo-location";
 import { getMockNetwork } from "@/test/native-modules/expo-network";
 import { mockNotificationSystem, pressMockAction } from "@/test/native-modules/notifee";
-import { serveArea } from "@/test/serve-area";
 
 const area = buildArea();
 const [firstSpot, secondSpot] = area.spots;

@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { buildRoadStory, getRoadPosition } from "@/test/builders/drive-story";
-import { serveRoadStories, SPEED_60_KMH_MPS } from "@/test/guide/drive-harness";
+import { serveStories } from "@/test/fake-api/serve-stories";
+import { SPEED_60_KMH_MPS } from "@/test/guide/drive-harness";
 import { startNativeApp } from "@/test/native-app";
 import { mockLocationSystem } from "@/test/native-modules/expo-location";
 import { getMockNetwork } from "@/test/native-modules/expo-network";
@@ -9,7 +10,7 @@ import { getMockNetwork } from "@/test/native-modules/expo-network";
 const STORIES = [buildRoadStory("A", 2160), buildRoadStory("B", 3160)];
 
 async function startDrive() {
-  serveRoadStories(getMockNetwork(), STORIES);
+  serveStories(getMockNetwork(), STORIES);
   const app = await startNativeApp();
   const user = await app.renderScreen("/drive");
   await user.press(await screen.findByRole("button", { name: "Start drive" }));

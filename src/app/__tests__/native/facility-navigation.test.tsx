@@ -1,10 +1,10 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { convertToPosition } from "@/adapters/map/map-coordinates";
 import { formatGridPath } from "@/test/builders/path-network";
+import { serveArea } from "@/test/fake-api/serve-area";
 import { GUIDE_AREA, GUIDE_PATHS, LANE_POSITION, withinPanel } from "@/test/guide/render-guide-map";
 import { startNativeApp } from "@/test/native-app";
 import { getMockNetwork } from "@/test/native-modules/expo-network";
-import { serveArea } from "@/test/serve-area";
 
 async function filterToToilets() {
   serveArea(getMockNetwork(), GUIDE_AREA);

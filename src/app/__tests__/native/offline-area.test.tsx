@@ -1,11 +1,11 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { File } from "expo-file-system";
 import { downloadArea } from "@/test/download-area";
+import { servePackages } from "@/test/fake-api/serve-packages";
 import { GUIDE_AREA, GUIDE_PATHS, LANE_POSITION, withinPanel } from "@/test/guide/render-guide-map";
 import { startNativeApp } from "@/test/native-app";
 import { mockAudioSystem } from "@/test/native-modules/expo-audio";
 import { getMockNetwork } from "@/test/native-modules/expo-network";
-import { servePackages } from "@/test/serve-packages";
 import { saveTrip } from "@/test/trip/trip-phone";
 
 async function downloadAndRestartOffline() {

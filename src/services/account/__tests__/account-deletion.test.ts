@@ -1,8 +1,8 @@
-import { setImmediate } from "node:timers/promises";
 import { deleteAccount } from "@/api/auth";
 import { sessionAtom } from "@/atoms/session-atom";
 import { snackbarAtom } from "@/atoms/snackbar-atom";
-import { createAccountFixture } from "@/test/create-account-fixture";
+import { createAccountFixture } from "@/test/account-fixture";
+import { enterForeground } from "@/test/app-lifecycle";
 
 describe("when the account was deleted on another phone", () => {
   async function returnAfterDeletion() {
@@ -10,8 +10,7 @@ describe("when the account was deleted on another phone", () => {
     await fixture.signIn();
     await fixture.trips.createTrip({ name: "Spring drive", startDate: "2027-04-10", days: 2 });
     await deleteAccount(fixture.api);
-    fixture.adapters.appState.setActive(true);
-    await setImmediate();
+    await enterForeground(fixture.adapters);
     return fixture;
   }
 

@@ -1,5 +1,5 @@
 import { sessionAtom } from "@/atoms/session-atom";
-import { createAccountFixture, PAID_CONTENT } from "@/test/create-account-fixture";
+import { createAccountFixture, PAID_CONTENT } from "@/test/account-fixture";
 import { buildErrorResponse } from "@/test/fakes/fake-network";
 
 it("requests the code in the user's language", async () => {

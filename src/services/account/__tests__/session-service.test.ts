@@ -1,18 +1,14 @@
-import { setImmediate } from "node:timers/promises";
 import { createServices } from "@/app/create-services";
 import { ownerIdAtom, sessionAtom } from "@/atoms/session-atom";
 import { DAY_MS } from "@/constants/units";
-import { createAccountFixture, PAID_CONTENT } from "@/test/create-account-fixture";
+import { createAccountFixture, PAID_CONTENT } from "@/test/account-fixture";
+import { enterForeground } from "@/test/app-lifecycle";
+import { flushPromises } from "@/test/flush-promises";
 
 async function createSignedInFixture() {
   const fixture = await createAccountFixture();
   await fixture.signIn();
   return fixture;
-}
-
-async function returnToForeground({ appState }) {
-  appState.setActive(true);
-  await setImmediate();
 }
 
 it("stays signed in after a restart without a network", async () => {
@@ -56,7 +52,7 @@ describe("when the secure store is locked at start-up", () => {
     const { session } = await createServices(adapters);
     adapters.tokenStore.setLocked(false);
 
-    await returnToForeground(adapters);
+    await enterForeground(adapters);
 
     expect(session.getAccountClient()?.userId).toBe("user-ana");
   });
@@ -70,7 +66,7 @@ it.each([
   const oldToken = await adapters.tokenStore.readToken();
   adapters.clock.advanceTime(dayCount * DAY_MS);
 
-  await returnToForeground(adapters);
+  await enterForeground(adapters);
 
   expect((await adapters.tokenStore.readToken()) !== oldToken).toBe(isReplaced);
 });
@@ -80,7 +76,7 @@ it("stays signed in offline when the device clock is past the token's expiry", a
   adapters.network.setCondition("offline");
   adapters.clock.advanceTime(365 * DAY_MS);
 
-  await returnToForeground(adapters);
+  await enterForeground(adapters);
 
   expect(store.get(sessionAtom).status).toBe("signed-in");
 });
@@ -90,7 +86,7 @@ describe("when the server rejects an expired token", () => {
     const { adapters, server, store } = await createSignedInFixture();
     server.expireTokens();
 
-    await returnToForeground(adapters);
+    await enterForeground(adapters);
 
     expect(store.get(sessionAtom)).toMatchObject({ status: "expired", email: "ana@example.com" });
   });
@@ -99,7 +95,7 @@ describe("when the server rejects an expired token", () => {
     const { adapters, server } = await createSignedInFixture();
     server.expireTokens();
 
-    await returnToForeground(adapters);
+    await enterForeground(adapters);
 
     expect(await adapters.tokenStore.readToken()).toBeNull();
   });
@@ -108,7 +104,7 @@ describe("when the server rejects an expired token", () => {
     const { adapters, server, store } = await createSignedInFixture();
     server.expireTokens();
 
-    await returnToForeground(adapters);
+    await enterForeground(adapters);
 
     expect(store.get(ownerIdAtom)).toBe("user-ana");
   });
@@ -118,7 +114,7 @@ describe("when the server rejects an expired token", () => {
     await purchases.purchasePlan("pass-1-year");
     server.expireTokens();
 
-    await returnToForeground(adapters);
+    await enterForeground(adapters);
 
     expect(entitlement.getAccess(PAID_CONTENT)).toBe("locked");
   });
@@ -131,7 +127,7 @@ it("ignores the rejection of an earlier user's token", async () => {
   await signIn("ben@example.com");
 
   await earlierClient.api.callOperation((http) => http.GET("/entitlement")).catch(() => undefined);
-  await setImmediate();
+  await flushPromises();
 
   expect(store.get(sessionAtom)).toMatchObject({ status: "signed-in", userId: "user-ben" });
 });

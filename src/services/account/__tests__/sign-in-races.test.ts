@@ -1,14 +1,12 @@
-import { setImmediate } from "node:timers/promises";
-import { createAccountFixture, overrideBilling, PAID_CONTENT } from "@/test/create-account-fixture";
+import { createAccountFixture, overrideBilling, PAID_CONTENT, STORE_PURCHASE } from "@/test/account-fixture";
 import { buildErrorResponse } from "@/test/fakes/fake-network";
-
-const STORE_PURCHASE = { receipt: "store:area-unlock:1", areaId: "le-rocher" };
+import { flushPromises } from "@/test/flush-promises";
 
 it("gives the account a first purchase that starts during the sign-in request", async () => {
   const { entitlement, interceptNextResponse, purchases, signIn } = await createAccountFixture();
   interceptNextResponse("/auth/code/verify", async () => {
     void purchases.purchasePlan("area-unlock", "le-rocher");
-    await setImmediate();
+    await flushPromises();
   });
 
   await signIn();

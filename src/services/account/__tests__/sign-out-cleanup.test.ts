@@ -1,8 +1,8 @@
 import { driveSessionAtom } from "@/atoms/drive-atoms";
 import { currentTrackAtom } from "@/atoms/playback-atoms";
 import { resumableVisitAtom } from "@/atoms/visit-atoms";
+import { serveAccounts, SIGN_IN_CODE } from "@/test/fake-api/serve-accounts";
 import { createWalkHarness } from "@/test/guide/walk-harness";
-import { serveAccounts, SIGN_IN_CODE } from "@/test/serve-accounts";
 
 /** A guest has walked to spot 1, and signed in during its narration. */
 async function signInDuringWalk() {

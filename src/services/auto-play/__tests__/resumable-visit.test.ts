@@ -1,7 +1,8 @@
 import { guideModeAtom } from "@/atoms/location-atoms";
 import { resumableVisitAtom } from "@/atoms/visit-atoms";
+import { createRestartedAdapters } from "@/test/app-lifecycle";
 import { createFakeAdapters } from "@/test/create-fake-adapters";
-import { createGuideHarness, createRestartedAdapters } from "@/test/guide/guide-harness";
+import { createGuideHarness } from "@/test/guide/guide-harness";
 import { createWalkHarness, OUTSIDE_POSITION } from "@/test/guide/walk-harness";
 
 async function restartApp({ adapters }) {

@@ -1,5 +1,5 @@
 import { playbackStatusAtom } from "@/atoms/playback-atoms";
-import { flushPromises } from "@/test/guide/guide-harness";
+import { flushPromises } from "@/test/flush-promises";
 import { createWalkHarness, INSIDE_POSITION } from "@/test/guide/walk-harness";
 
 it("plays a queued spot after the current one ends", async () => {

@@ -1,7 +1,7 @@
 import { buildArea, buildSpot, offsetPosition, AREA_CENTER } from "@/test/builders/catalog";
 import { downloadArea } from "@/test/download-area";
+import { servePackages } from "@/test/fake-api/serve-packages";
 import { createWalkHarness, INSIDE_POSITION } from "@/test/guide/walk-harness";
-import { servePackages } from "@/test/serve-packages";
 
 describe("proximity", () => {
   it.each([

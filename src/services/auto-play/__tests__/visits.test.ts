@@ -2,7 +2,8 @@ import { resumableVisitAtom } from "@/atoms/visit-atoms";
 import { DAY_MS } from "@/constants/units";
 import { createHistoryRepository } from "@/db/history-repository";
 import { toHistoryTrack } from "@/services/playback/playable-tracks";
-import { createGuideHarness, createRestartedAdapters } from "@/test/guide/guide-harness";
+import { createRestartedAdapters } from "@/test/app-lifecycle";
+import { createGuideHarness } from "@/test/guide/guide-harness";
 import { createWalkHarness, INSIDE_POSITION, OUTSIDE_POSITION } from "@/test/guide/walk-harness";
 
 async function createVisitWithPlayedSpot() {

@@ -1,9 +1,9 @@
-import { setImmediate } from "node:timers/promises";
 import { NetworkError } from "@/api/errors";
 import { QUERY_KEYS } from "@/constants/query-keys";
 import { buildArea, buildFacility, buildRoute } from "@/test/builders/catalog";
 import { downloadArea } from "@/test/download-area";
 import { createDownloadFixture, NEWER_VERSION, translateArea } from "@/test/download-fixture";
+import { flushPromises } from "@/test/flush-promises";
 
 const PATH_NETWORK = { nodes: [[43.731, 7.423]], ways: [] };
 const AREA = buildArea({
@@ -79,7 +79,7 @@ it("keeps returning the downloaded version until it is updated", async () => {
   const { catalog, server } = await createInstalledDownload();
   server.publishArea({ ...AREA, name: "The Rock", updatedAt: NEWER_VERSION });
   await catalog.getArea("le-rocher", "en");
-  await setImmediate();
+  await flushPromises();
 
   expect(await catalog.getArea("le-rocher", "en")).toMatchObject({ name: "Le Rocher" });
 });
@@ -89,7 +89,7 @@ describe("in a language other than the download's", () => {
     const { catalog, services } = await createInstalledDownload();
 
     const area = await catalog.getArea("le-rocher", "zh");
-    await setImmediate();
+    await flushPromises();
 
     expect(area.name).toBe("Le Rocher");
     expect(services.queryClient.getQueryData(QUERY_KEYS.area("le-rocher", "zh")).name).toBe("摩纳哥岩");

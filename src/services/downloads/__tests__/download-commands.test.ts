@@ -3,7 +3,7 @@ import { isOnlineAtom } from "@/atoms/connectivity-atom";
 import { buildArea } from "@/test/builders/catalog";
 import { downloadArea, waitUntilFinished } from "@/test/download-area";
 import { buildBytes, createDownloadFixture } from "@/test/download-fixture";
-import { servePackages } from "@/test/serve-packages";
+import { servePackages } from "@/test/fake-api/serve-packages";
 
 const AUDIO = buildBytes(5_000_000);
 const OTHER_AREA = buildArea({ id: "central-park", name: "Central Park" });

@@ -2,7 +2,7 @@ import { isOnlineAtom } from "@/atoms/connectivity-atom";
 import { buildArea } from "@/test/builders/catalog";
 import { downloadArea, waitUntilFinished, waitUntilInterrupted } from "@/test/download-area";
 import { buildBytes, createDownloadFixture, createInterruptedBody, NEWER_VERSION } from "@/test/download-fixture";
-import { buildErrorResponse } from "@/test/fakes/fake-network";
+import { buildCaptivePortalResponse, buildErrorResponse } from "@/test/fakes/fake-network";
 
 const AUDIO = buildBytes(5_000_000);
 const NEW_AUDIO = buildBytes(5_000_000, "new audio");
@@ -102,8 +102,7 @@ it.each(["/areas/le-rocher/package/manifest", "/areas/le-rocher/package"])(
   "counts a Wi-Fi login page at %s as no connection, and stores nothing",
   async (pathname) => {
     const { adapters, area, services } = await createDownloadFixture();
-    const headers = { "Content-Type": "text/html" };
-    adapters.network.addRoute("GET", pathname, () => new Response("<h1>Log in</h1>", { headers }));
+    adapters.network.addRoute("GET", pathname, buildCaptivePortalResponse);
 
     await services.downloads.startDownload(area);
     await waitUntilInterrupted(services);

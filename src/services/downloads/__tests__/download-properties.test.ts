@@ -1,9 +1,9 @@
 import { hash } from "node:crypto";
-import { setImmediate } from "node:timers/promises";
 import * as fc from "fast-check";
 import { buildArea } from "@/test/builders/catalog";
 import { downloadArea } from "@/test/download-area";
 import { buildBytes, createDownloadFixture } from "@/test/download-fixture";
+import { flushPromises } from "@/test/flush-promises";
 
 const MAX_REFETCHED_BYTES = 2 * 1024 * 1024;
 const RUN_OPTIONS = { seed: 20270410, numRuns: 15 };
@@ -35,7 +35,7 @@ async function downloadWithInterruptions(fileSizes: number[], interruptions: { k
     else void fixture.blockAtOffset(offset);
     adapters.network.setCondition("online");
     await services.downloads.startDownload(area);
-    await setImmediate();
+    await flushPromises();
 
     if (kind === "pause") await services.downloads.pauseDownload(area.id);
     if (kind === "cancel") await services.downloads.cancelDownload(area.id);
@@ -43,14 +43,14 @@ async function downloadWithInterruptions(fileSizes: number[], interruptions: { k
     if (kind === "kill") {
       adapters.network.setCondition("offline");
       services = await fixture.restartApp();
-      await setImmediate();
+      await flushPromises();
     }
   }
 
   server.setBodyFactory((bytes) => bytes);
   adapters.network.setCondition("online");
   const download = await downloadArea(services, area);
-  await setImmediate();
+  await flushPromises();
   return { adapters, download, server };
 }
 

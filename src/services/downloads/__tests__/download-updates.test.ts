@@ -1,10 +1,11 @@
-import { setImmediate } from "node:timers/promises";
 import { entitlementAtom } from "@/atoms/entitlement-atom";
+import { enterForeground } from "@/test/app-lifecycle";
 import { buildArea } from "@/test/builders/catalog";
 import { downloadArea } from "@/test/download-area";
 import { buildBytes, createDownloadFixture, NEWER_VERSION, translateArea } from "@/test/download-fixture";
+import { serveAccounts } from "@/test/fake-api/serve-accounts";
 import { buildErrorResponse } from "@/test/fakes/fake-network";
-import { serveAccounts } from "@/test/serve-accounts";
+import { flushPromises } from "@/test/flush-promises";
 
 const AREA = buildArea({ narrationLanguages: ["en", "zh"] });
 const FILES = { "/media/overlay.jpg": buildBytes(1_000_000), "/media/track-4.m4a": buildBytes(300_000, "paid") };
@@ -22,7 +23,7 @@ async function createStaleDownload() {
   const files = { ...FILES, "/media/track-1.m4a": NEW_AUDIO };
   fixture.server.publishArea({ ...AREA, name: "The Rock", updatedAt: NEWER_VERSION }, { files });
   await fixture.services.catalog.getArea("le-rocher", "en");
-  await setImmediate();
+  await flushPromises();
   return fixture;
 }
 
@@ -38,7 +39,7 @@ describe("a newer catalog version", () => {
     server.publishArea({ ...AREA, updatedAt: NEWER_VERSION });
 
     const { downloads } = await restartApp();
-    await setImmediate();
+    await flushPromises();
 
     expect(downloads.findDownload("le-rocher").status).toBe("stale");
   });
@@ -51,12 +52,11 @@ describe("a newer catalog version", () => {
     async ({ elapsedMin, expectedStatus }) => {
       const { adapters, server, restartApp } = await createInstalledDownload();
       const { downloads } = await restartApp();
-      await setImmediate();
+      await flushPromises();
       server.publishArea({ ...AREA, updatedAt: NEWER_VERSION });
 
       adapters.clock.advanceTime(elapsedMin * 60_000);
-      adapters.appState.setActive(true);
-      await setImmediate();
+      await enterForeground(adapters);
 
       expect(downloads.findDownload("le-rocher").status).toBe(expectedStatus);
     },
@@ -77,7 +77,7 @@ describe("an update", () => {
     const { services, hasFile } = await createStaleDownload();
 
     await downloadArea(services, AREA);
-    await setImmediate();
+    await flushPromises();
 
     expect(hasFile(Buffer.from("Content of /media/track-1.m4a"))).toBe(false);
   });
@@ -103,7 +103,7 @@ describe("an update", () => {
     });
 
     const { status } = await downloadArea(services, AREA);
-    await setImmediate();
+    await flushPromises();
 
     expect(status).toBe("failed");
     expect(await adapters.fileStorage.listFiles("areas")).toEqual(oldPaths);

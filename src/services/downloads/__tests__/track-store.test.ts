@@ -1,11 +1,11 @@
 import { hash } from "node:crypto";
-import { setImmediate } from "node:timers/promises";
 import { NetworkError } from "@/api/errors";
 import { HOUR_MS } from "@/constants/units";
+import { enterForeground } from "@/test/app-lifecycle";
 import { buildTrack, buildTrackPlayback } from "@/test/builders/catalog";
 import { createDownloadFixture, createInterruptedBody } from "@/test/download-fixture";
-import { buildErrorResponse } from "@/test/fakes/fake-network";
-import { serveMediaFiles } from "@/test/serve-packages";
+import { serveMediaFiles } from "@/test/fake-api/serve-packages";
+import { buildCaptivePortalResponse, buildErrorResponse } from "@/test/fakes/fake-network";
 
 const FIRST_STORY = { trackId: "story-1", imageUrls: ["/media/road.jpg"] };
 const SECOND_STORY = { trackId: "story-2", imageUrls: ["/media/road.jpg"] };
@@ -117,7 +117,7 @@ it("completes a file whose first response was cut short", async () => {
 
 it("stores nothing of a track whose image is answered by a Wi-Fi login page", async () => {
   const { adapters, downloads } = await createStoryFixture();
-  adapters.network.addRoute("GET", "/media/road.jpg", () => new Response("<h1>Log in</h1>"));
+  adapters.network.addRoute("GET", "/media/road.jpg", buildCaptivePortalResponse);
 
   const result = downloads.storeTracks("drive", [FIRST_STORY], "en");
 
@@ -183,10 +183,9 @@ describe("a newer recording", () => {
     return fixture;
   }
 
-  async function enterForegroundAfter({ appState, clock }, elapsedHours: number) {
-    clock.advanceTime(elapsedHours * HOUR_MS);
-    appState.setActive(true);
-    await setImmediate();
+  async function enterForegroundAfter(adapters, elapsedHours: number) {
+    adapters.clock.advanceTime(elapsedHours * HOUR_MS);
+    await enterForeground(adapters);
   }
 
   it.each([
@@ -211,7 +210,7 @@ describe("a newer recording", () => {
 
   it("leaves the old recording when its download fails", async () => {
     const { adapters, readTrackAudio } = await createOutdatedStory();
-    adapters.network.addRoute("GET", "/media/new.m4a", () => new Response("<h1>Log in</h1>"));
+    adapters.network.addRoute("GET", "/media/new.m4a", buildCaptivePortalResponse);
 
     await enterForegroundAfter(adapters, 24);
 

@@ -2,10 +2,11 @@ import { driveSessionAtom } from "@/atoms/drive-atoms";
 import { guideModeAtom, isForegroundOnlyAtom } from "@/atoms/location-atoms";
 import { HOUR_MS } from "@/constants/units";
 import { toStoryTrack } from "@/services/playback/playable-tracks";
+import { createRestartedAdapters } from "@/test/app-lifecycle";
 import { buildRoadStory } from "@/test/builders/drive-story";
 import { createFakeAdapters } from "@/test/create-fake-adapters";
+import { flushPromises } from "@/test/flush-promises";
 import { createDriveHarness, startDriveHarness } from "@/test/guide/drive-harness";
-import { createRestartedAdapters, flushPromises } from "@/test/guide/guide-harness";
 
 const STORIES = [buildRoadStory("A", 1000), buildRoadStory("B", 1500)];
 

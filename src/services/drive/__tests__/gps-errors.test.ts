@@ -1,7 +1,5 @@
 import { buildRoadStory, getRoadPosition } from "@/test/builders/drive-story";
-import { startDriveHarness } from "@/test/guide/drive-harness";
-
-const UNKNOWN_MOTION = { speedMps: null, headingDeg: null };
+import { startDriveHarness, UNKNOWN_MOTION } from "@/test/guide/drive-harness";
 
 describe("when one fix jumps 1.7 km while the car is parked", () => {
   it.each([null, 0, 30])("and reports speedMps %s, plays no story, then or later", async (speedMps) => {

@@ -1,6 +1,6 @@
+import { createRestartedAdapters } from "@/test/app-lifecycle";
 import { buildRoadStory, getRoadPosition } from "@/test/builders/drive-story";
 import { createDriveHarness, startDriveHarness } from "@/test/guide/drive-harness";
-import { createRestartedAdapters } from "@/test/guide/guide-harness";
 
 const STORIES = [buildRoadStory("A", 3000), buildRoadStory("B", 7000)];
 const TRIP_PATHS = [[getRoadPosition(0), getRoadPosition(9000)]];

@@ -1,8 +1,6 @@
 import * as fc from "fast-check";
 import { buildRoadStory } from "@/test/builders/drive-story";
-import { startDriveHarness } from "@/test/guide/drive-harness";
-
-const UNKNOWN_MOTION = { speedMps: null, headingDeg: null };
+import { startDriveHarness, UNKNOWN_MOTION } from "@/test/guide/drive-harness";
 
 it("starts a story on the first fix inside its radius", async () => {
   const harness = await startDriveHarness([buildRoadStory("A", 2190)]);

@@ -1,7 +1,8 @@
 import { guideModeAtom } from "@/atoms/location-atoms";
 import { buildArea, buildSpot, offsetPosition } from "@/test/builders/catalog";
 import { buildFix } from "@/test/builders/fix";
-import { createGuideHarness, flushPromises } from "@/test/guide/guide-harness";
+import { flushPromises } from "@/test/flush-promises";
+import { createGuideHarness } from "@/test/guide/guide-harness";
 import { createWalkHarness, INSIDE_POSITION, OUTSIDE_POSITION } from "@/test/guide/walk-harness";
 
 async function startWalk() {

@@ -1,8 +1,9 @@
-import { setImmediate } from "node:timers/promises";
 import { resumePositionsAtom } from "@/atoms/playback-atoms";
 import { createHistoryRepository } from "@/db/history-repository";
-import { createAccountFixture } from "@/test/create-account-fixture";
-import { buildHistoryEntry, serveHistory } from "@/test/serve-history";
+import { createAccountFixture } from "@/test/account-fixture";
+import { buildHistoryEntry } from "@/test/builders/history";
+import { serveHistory } from "@/test/fake-api/serve-history";
+import { flushPromises } from "@/test/flush-promises";
 
 const LATER_TIME = "2027-04-10T10:00:00.000Z";
 
@@ -74,7 +75,7 @@ it("uploads on reconnect what was played offline", async () => {
   await repository.insertEntry("user-ana", buildHistoryEntry(1));
 
   adapters.network.setCondition("online");
-  await setImmediate();
+  await flushPromises();
 
   expect(getServerEntries("user-ana")).toHaveLength(1);
 });

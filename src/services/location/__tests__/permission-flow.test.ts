@@ -1,6 +1,8 @@
 import { isDisclosureVisibleAtom, isForegroundOnlyAtom } from "@/atoms/location-atoms";
+import { createRestartedAdapters } from "@/test/app-lifecycle";
 import { createFakeAdapters } from "@/test/create-fake-adapters";
-import { createGuideHarness, createRestartedAdapters, flushPromises } from "@/test/guide/guide-harness";
+import { flushPromises } from "@/test/flush-promises";
+import { createGuideHarness } from "@/test/guide/guide-harness";
 import { createWalkHarness, INSIDE_POSITION, OUTSIDE_POSITION } from "@/test/guide/walk-harness";
 
 async function openGuideAt(position, background = "undetermined", adapters = createFakeAdapters()) {

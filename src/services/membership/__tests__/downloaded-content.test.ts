@@ -1,11 +1,11 @@
-import { setImmediate } from "node:timers/promises";
 import { playbackFailureAtom } from "@/atoms/playback-atoms";
 import { DAY_MS } from "@/constants/units";
+import { createAccountFixture } from "@/test/account-fixture";
 import { buildArea } from "@/test/builders/catalog";
-import { createAccountFixture } from "@/test/create-account-fixture";
+import { buildHistoryEntry } from "@/test/builders/history";
 import { downloadArea } from "@/test/download-area";
-import { buildHistoryEntry } from "@/test/serve-history";
-import { servePackages } from "@/test/serve-packages";
+import { servePackages } from "@/test/fake-api/serve-packages";
+import { flushPromises } from "@/test/flush-promises";
 import { toHistoryTrack, toSpotTrack } from "../../playback/playable-tracks";
 
 const AREA = buildArea();
@@ -36,12 +36,12 @@ it.each([
 it("does not resume a paid track whose membership expired during a pause", async () => {
   const { adapters, playback, store } = await downloadAsMember();
   playback.playTrack(PAID_SPOT_TRACK);
-  await setImmediate();
+  await flushPromises();
   playback.pausePlayback();
   adapters.clock.advanceTime(7 * DAY_MS);
 
   playback.resumePlayback();
-  await setImmediate();
+  await flushPromises();
 
   expect(store.get(playbackFailureAtom)).toBe("locked");
 });
@@ -51,7 +51,7 @@ it("locks a downloaded paid track that a history entry lists as free", async () 
   await auth.signOut();
 
   playback.playTrack(toHistoryTrack(buildHistoryEntry(4, { isFree: true })));
-  await setImmediate();
+  await flushPromises();
 
   expect(store.get(playbackFailureAtom)).toBe("locked");
 });

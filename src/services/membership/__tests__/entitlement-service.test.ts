@@ -1,7 +1,7 @@
-import { setImmediate } from "node:timers/promises";
 import { createServices } from "@/app/create-services";
 import { DAY_MS } from "@/constants/units";
-import { createAccountFixture, PAID_CONTENT } from "@/test/create-account-fixture";
+import { createAccountFixture, PAID_CONTENT } from "@/test/account-fixture";
+import { flushPromises } from "@/test/flush-promises";
 
 async function createMemberFixture() {
   const fixture = await createAccountFixture();
@@ -14,7 +14,7 @@ it("grants paid content after an offline restart within 7 days", async () => {
   const { adapters } = await createMemberFixture();
   adapters.network.setCondition("offline");
   adapters.clock.advanceTime(7 * DAY_MS);
-  await setImmediate();
+  await flushPromises();
 
   const { entitlement } = await createServices(adapters);
 
@@ -47,7 +47,7 @@ it("refreshes a stale entitlement on reconnect", async () => {
   adapters.clock.advanceTime(8 * DAY_MS);
 
   adapters.network.setCondition("online");
-  await setImmediate();
+  await flushPromises();
 
   expect(entitlement.getAccess(PAID_CONTENT)).toBe("granted");
 });

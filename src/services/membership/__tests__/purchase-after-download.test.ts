@@ -1,9 +1,9 @@
-import { setImmediate } from "node:timers/promises";
 import { playbackStatusAtom } from "@/atoms/playback-atoms";
+import { createAccountFixture } from "@/test/account-fixture";
 import { buildArea } from "@/test/builders/catalog";
-import { createAccountFixture } from "@/test/create-account-fixture";
 import { downloadArea } from "@/test/download-area";
-import { servePackages } from "@/test/serve-packages";
+import { servePackages } from "@/test/fake-api/serve-packages";
+import { flushPromises } from "@/test/flush-promises";
 import { toSpotTrack } from "../../playback/playable-tracks";
 
 const AREA = buildArea();
@@ -19,7 +19,7 @@ async function downloadFreePartAndPurchase() {
 
 async function playPaidSpot({ adapters, playback }) {
   playback.playTrack(PAID_SPOT_TRACK);
-  await setImmediate();
+  await flushPromises();
   adapters.clock.advanceTime(1000);
 }
 

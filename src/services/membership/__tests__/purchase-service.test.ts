@@ -1,11 +1,10 @@
-import { setImmediate } from "node:timers/promises";
 import { createServices } from "@/app/create-services";
 import { hasPendingReceiptAtom } from "@/atoms/purchase-atoms";
-import { createAccountFixture, overrideBilling, PAID_CONTENT } from "@/test/create-account-fixture";
+import { createAccountFixture, overrideBilling, PAID_CONTENT, STORE_PURCHASE } from "@/test/account-fixture";
+import { serveAccounts } from "@/test/fake-api/serve-accounts";
 import { createFakeNetwork, buildErrorResponse } from "@/test/fakes/fake-network";
-import { serveAccounts } from "@/test/serve-accounts";
+import { flushPromises } from "@/test/flush-promises";
 
-const STORE_PURCHASE = { receipt: "store:area-unlock:1", areaId: "le-rocher" };
 const STORE_BILLING = overrideBilling({
   purchase: async () => STORE_PURCHASE,
   restore: async () => ({
@@ -84,7 +83,7 @@ describe("when the payment completes but the server is unreachable", () => {
     await purchaseOffline(fixture);
 
     fixture.adapters.network.setCondition("online");
-    await setImmediate();
+    await flushPromises();
 
     expect(fixture.entitlement.getAccess(PAID_CONTENT)).toBe("granted");
   });
@@ -96,7 +95,7 @@ describe("when the payment completes but the server is unreachable", () => {
     serveAccounts(adapters);
 
     const { entitlement } = await createServices(adapters);
-    await setImmediate();
+    await flushPromises();
 
     expect(entitlement.getAccess(PAID_CONTENT)).toBe("granted");
   });
@@ -118,7 +117,7 @@ describe("when the payment completes but the server is unreachable", () => {
     fixture.adapters.network.setCondition("online");
 
     await fixture.signIn("ben@example.com");
-    await setImmediate();
+    await flushPromises();
 
     expect(fixture.server.getGrantCount()).toBe(0);
   });

@@ -1,6 +1,7 @@
 import { resumePositionsAtom } from "@/atoms/playback-atoms";
 import { createHistoryRepository } from "@/db/history-repository";
-import { createGuideHarness, createRestartedAdapters } from "@/test/guide/guide-harness";
+import { createRestartedAdapters } from "@/test/app-lifecycle";
+import { createGuideHarness } from "@/test/guide/guide-harness";
 import { createWalkHarness } from "@/test/guide/walk-harness";
 
 function listGuestHistory({ database }) {

@@ -1,7 +1,9 @@
 import { activeCueIndexAtom, playbackFailureAtom, playbackStatusAtom, positionSecAtom } from "@/atoms/playback-atoms";
+import { createRestartedAdapters } from "@/test/app-lifecycle";
 import { buildArea, buildTrack, buildTrackPlayback } from "@/test/builders/catalog";
 import { buildErrorResponse } from "@/test/fakes/fake-network";
-import { createGuideHarness, createRestartedAdapters, flushPromises } from "@/test/guide/guide-harness";
+import { flushPromises } from "@/test/flush-promises";
+import { createGuideHarness } from "@/test/guide/guide-harness";
 import { createWalkHarness } from "@/test/guide/walk-harness";
 
 it("shows the title, the area and the artwork on the lock screen", async () => {

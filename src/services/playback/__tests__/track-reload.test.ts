@@ -1,6 +1,6 @@
 import { currentTrackAtom, playbackStatusAtom, transcriptAtom } from "@/atoms/playback-atoms";
 import { buildArea, buildSpot, buildTrack, buildTrackPlayback } from "@/test/builders/catalog";
-import { flushPromises } from "@/test/guide/guide-harness";
+import { flushPromises } from "@/test/flush-promises";
 import { createWalkHarness } from "@/test/guide/walk-harness";
 
 async function playFor20Seconds(getPlayback) {

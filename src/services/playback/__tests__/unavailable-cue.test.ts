@@ -1,5 +1,5 @@
 import { buildArea } from "@/test/builders/catalog";
-import { flushPromises } from "@/test/guide/guide-harness";
+import { flushPromises } from "@/test/flush-promises";
 import { createWalkHarness } from "@/test/guide/walk-harness";
 
 describe("a track that fails", () => {

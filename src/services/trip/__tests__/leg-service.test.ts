@@ -1,9 +1,10 @@
 import { DAY_MS } from "@/constants/units";
 import { listLegEndpoints } from "@/domain/trip/legs";
+import { createRestartedAdapters } from "@/test/app-lifecycle";
 import { buildArea } from "@/test/builders/catalog";
+import { serveRoutes } from "@/test/fake-api/serve-routes";
 import { buildErrorResponse } from "@/test/fakes/fake-network";
-import { createRestartedAdapters, flushPromises } from "@/test/guide/guide-harness";
-import { serveRoutes } from "@/test/trip/serve-routes";
+import { flushPromises } from "@/test/flush-promises";
 import { createTripPhone, saveTrip } from "@/test/trip/trip-phone";
 
 async function createLegFixture() {

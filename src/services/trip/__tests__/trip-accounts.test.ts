@@ -1,4 +1,4 @@
-import { flushPromises } from "@/test/guide/guide-harness";
+import { flushPromises } from "@/test/flush-promises";
 import { createSignedInPhone, createTripPhone, saveTrip } from "@/test/trip/trip-phone";
 
 /** Ana has signed out with a trip that never reached the server. */

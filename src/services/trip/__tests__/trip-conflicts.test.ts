@@ -1,5 +1,6 @@
 import { DAY_MS } from "@/constants/units";
-import { createRestartedAdapters, flushPromises } from "@/test/guide/guide-harness";
+import { createRestartedAdapters } from "@/test/app-lifecycle";
+import { flushPromises } from "@/test/flush-promises";
 import { createSyncedPhones, createTripPhone } from "@/test/trip/trip-phone";
 
 const YEAR_MS = 365 * DAY_MS;

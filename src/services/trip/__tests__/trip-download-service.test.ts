@@ -1,52 +1,52 @@
 import { routeDownloadsAtom, tripTransfersAtom } from "@/atoms/trip-atoms";
 import { getDayDestination } from "@/domain/trip/day-destination";
 import { listLegEndpoints } from "@/domain/trip/legs";
+import { createRestartedAdapters } from "@/test/app-lifecycle";
 import { buildArea, buildTrackPlayback } from "@/test/builders/catalog";
 import { buildRoadStory, getRoadPosition } from "@/test/builders/drive-story";
 import type { StopInput } from "@/test/builders/trip";
 import { waitUntilFinished } from "@/test/download-area";
+import { servePackages } from "@/test/fake-api/serve-packages";
+import { serveRoutes } from "@/test/fake-api/serve-routes";
+import { serveTracks } from "@/test/fake-api/serve-tracks";
 import { buildErrorResponse } from "@/test/fakes/fake-network";
+import { flushPromises } from "@/test/flush-promises";
 import { createDriveHarness } from "@/test/guide/drive-harness";
-import { createRestartedAdapters, flushPromises } from "@/test/guide/guide-harness";
-import { servePackages } from "@/test/serve-packages";
-import { serveRoutes } from "@/test/trip/serve-routes";
 import { saveTrip } from "@/test/trip/trip-phone";
+import { waitForAtom } from "@/test/wait-for-atom";
 
 const STORIES = [buildRoadStory("A", 3000), buildRoadStory("B", 7000), buildRoadStory("C", 11_000, { isFree: false })];
 const ROAD_DAY = ["Start", "Coffee", { name: "End", ...getRoadPosition(12_000) }];
 
-async function createCar(days: StopInput[][] = [ROAD_DAY]) {
-  const car = await createDriveHarness(STORIES);
-  serveRoutes(car.adapters.network);
-  return { ...car, trip: await saveTrip(car, days) };
+async function createTripHarness(days: StopInput[][] = [ROAD_DAY]) {
+  const harness = await createDriveHarness(STORIES);
+  serveRoutes(harness.adapters.network);
+  return { ...harness, trip: await saveTrip(harness, days) };
 }
 
-async function waitForRouteDownloads(store) {
-  while (store.get(routeDownloadsAtom).length === 0) {
-    await new Promise<void>((resolve) => store.sub(routeDownloadsAtom, resolve));
-  }
-  return store.get(routeDownloadsAtom);
+function waitForRouteDownloads(store) {
+  return waitForAtom(store, routeDownloadsAtom, (downloads) => downloads.length > 0);
 }
 
 it("plays a downloaded trip's stories with the network off from start to finish", async () => {
-  const { adapters, grantMembership, tripDownloads, trip } = await createCar();
+  const { adapters, grantMembership, tripDownloads, trip } = await createTripHarness();
   grantMembership();
   await tripDownloads.downloadTrip(trip);
   const offlineAdapters = await createRestartedAdapters(adapters);
   offlineAdapters.network.setCondition("offline");
-  const car = await createDriveHarness(STORIES, offlineAdapters);
-  car.grantMembership();
+  const harness = await createDriveHarness(STORIES, offlineAdapters);
+  harness.grantMembership();
 
-  const legs = await Promise.all(listLegEndpoints(trip.stops).map((endpoints) => car.legs.getLeg(endpoints, "en")));
-  await car.drive.startDrive(getDayDestination({ stops: trip.stops, legs }));
-  await car.driveFor(720);
-  car.drive.stopDrive();
+  const legs = await Promise.all(listLegEndpoints(trip.stops).map((endpoints) => harness.legs.getLeg(endpoints, "en")));
+  await harness.drive.startDrive(getDayDestination({ stops: trip.stops, legs }));
+  await harness.driveFor(720);
+  harness.drive.stopDrive();
 
-  expect(car.getSummaryIds()).toEqual({ played: ["A", "B", "C"], missed: [], locked: [] });
+  expect(harness.getSummaryIds()).toEqual({ played: ["A", "B", "C"], missed: [], locked: [] });
 });
 
 it("counts the stories that a non-member cannot download", async () => {
-  const { store, tripDownloads, trip } = await createCar();
+  const { store, tripDownloads, trip } = await createTripHarness();
 
   await tripDownloads.downloadTrip(trip);
 
@@ -54,7 +54,7 @@ it("counts the stories that a non-member cannot download", async () => {
 });
 
 it("stores the legs of every day", async () => {
-  const { adapters, legs, tripDownloads, trip } = await createCar([ROAD_DAY, ["Hotel", "Airport"]]);
+  const { adapters, legs, tripDownloads, trip } = await createTripHarness([ROAD_DAY, ["Hotel", "Airport"]]);
 
   await tripDownloads.downloadTrip(trip);
   adapters.network.setCondition("offline");
@@ -63,7 +63,7 @@ it("stores the legs of every day", async () => {
 });
 
 it("stores the stories between one day's last stop and the next day's first", async () => {
-  const { store, tripDownloads, trip } = await createCar([["Hotel"], [ROAD_DAY.at(-1)]]);
+  const { store, tripDownloads, trip } = await createTripHarness([["Hotel"], [ROAD_DAY.at(-1)]]);
 
   await tripDownloads.downloadTrip(trip);
 
@@ -71,16 +71,18 @@ it("stores the stories between one day's last stop and the next day's first", as
 });
 
 it("downloads the trip's areas", async () => {
-  const car = await createCar([[{ name: "Le Rocher", kind: "area", refId: "le-rocher" }]]);
-  servePackages(car.adapters.network, buildArea());
+  const harness = await createTripHarness([[{ name: "Le Rocher", kind: "area", refId: "le-rocher" }]]);
+  servePackages(harness.adapters.network, buildArea());
 
-  await car.tripDownloads.downloadTrip(car.trip);
+  await harness.tripDownloads.downloadTrip(harness.trip);
 
-  expect(await waitUntilFinished(car)).toMatchObject({ status: "done" });
+  expect(await waitUntilFinished(harness)).toMatchObject({ status: "done" });
 });
 
 it("skips an area that has left the catalog", async () => {
-  const { store, tripDownloads, trip } = await createCar([[{ name: "Closed", kind: "area", refId: "closed" }, "B"]]);
+  const { store, tripDownloads, trip } = await createTripHarness([
+    [{ name: "Closed", kind: "area", refId: "closed" }, "B"],
+  ]);
 
   await tripDownloads.downloadTrip(trip);
 
@@ -88,9 +90,9 @@ it("skips an area that has left the catalog", async () => {
 });
 
 it("stores the introductions of the scenery", async () => {
-  const { adapters, catalog, tripDownloads, trip } = await createCar();
+  const { adapters, catalog, tripDownloads, trip } = await createTripHarness();
   const { track } = buildRoadStory("intro", 0);
-  adapters.network.addRoute("GET", `/tracks/${track.id}/playback`, () => buildTrackPlayback(track));
+  serveTracks(adapters.network, [track]);
   serveRoutes(adapters.network, [buildArea({ introTrack: track })]);
 
   await tripDownloads.downloadTrip(trip);
@@ -100,7 +102,7 @@ it("stores the introductions of the scenery", async () => {
 });
 
 it("publishes an error that a retry would not fix", async () => {
-  const { adapters, store, tripDownloads, trip } = await createCar();
+  const { adapters, store, tripDownloads, trip } = await createTripHarness();
   adapters.network.addRoute("GET", "/drive-stories", () => buildErrorResponse(400, "invalid_request"));
 
   await tripDownloads.downloadTrip(trip);
@@ -110,17 +112,17 @@ it("publishes an error that a retry would not fix", async () => {
 
 describe("when the connection drops during the second story", () => {
   async function createInterruptedDownload(days?: StopInput[][]) {
-    const car = await createCar(days);
-    const { network } = car.adapters;
+    const harness = await createTripHarness(days);
+    const { network } = harness.adapters;
     const { track } = STORIES[1];
     servePackages(network, buildArea());
     network.addRoute("GET", `/tracks/${track.id}/playback`, () => {
       network.setCondition("offline");
       return buildTrackPlayback(track);
     });
-    await car.tripDownloads.downloadTrip(car.trip);
-    network.addRoute("GET", `/tracks/${track.id}/playback`, () => buildTrackPlayback(track));
-    return car;
+    await harness.tripDownloads.downloadTrip(harness.trip);
+    serveTracks(network, [track]);
+    return harness;
   }
 
   it("waits", async () => {
@@ -168,7 +170,7 @@ describe("when the connection drops during the second story", () => {
 });
 
 it("deletes the stories of a deleted trip", async () => {
-  const { adapters, tripDownloads, trips, trip } = await createCar();
+  const { adapters, tripDownloads, trips, trip } = await createTripHarness();
   await tripDownloads.downloadTrip(trip);
 
   await trips.deleteTrip(trip.id);

@@ -1,5 +1,5 @@
+import { createRestartedAdapters } from "@/test/app-lifecycle";
 import { buildFullDays, buildStops, getStopNamesByDay } from "@/test/builders/trip";
-import { createRestartedAdapters } from "@/test/guide/guide-harness";
 import { createTripPhone, saveTrip } from "@/test/trip/trip-phone";
 
 const [PLACE_A, PLACE_B] = buildStops([["A", "B"]]);

@@ -1,5 +1,6 @@
+import { enterForeground } from "@/test/app-lifecycle";
 import { buildErrorResponse } from "@/test/fakes/fake-network";
-import { flushPromises } from "@/test/guide/guide-harness";
+import { flushPromises } from "@/test/flush-promises";
 import { createFakeTripServer } from "@/test/trip/fake-trip-server";
 import { createSignedInPhone, createSyncedPhones, saveTrip } from "@/test/trip/trip-phone";
 
@@ -30,8 +31,7 @@ it("pulls on return to the foreground", async () => {
   await first.renameTrip(tripId, "Renamed");
   await flushPromises();
 
-  second.adapters.appState.setActive(true);
-  await flushPromises();
+  await enterForeground(second.adapters);
 
   expect(second.getTripNames()).toEqual(["Renamed"]);
 });

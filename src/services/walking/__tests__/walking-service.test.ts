@@ -2,6 +2,7 @@ import { walkingDestinationIdAtom } from "@/atoms/walking-atoms";
 import { buildSpot } from "@/test/builders/catalog";
 import { getGridPosition } from "@/test/builders/path-network";
 import { buildErrorResponse } from "@/test/fakes/fake-network";
+import { flushPromises } from "@/test/flush-promises";
 import { createNavigationHarness } from "@/test/guide/navigation-harness";
 
 const TOILET = { id: "toilet", ...getGridPosition(300, 300) };
@@ -77,7 +78,7 @@ describe("the source of directions", () => {
     await navigation.startAt(0, 0, [TOILET]);
 
     navigation.network.setCondition("online");
-    await navigation.flushRequests();
+    await flushPromises();
 
     expect(navigation.getPath()).toBe("0,0 300,0 300,300");
   });
@@ -200,7 +201,7 @@ describe("starting and stopping", () => {
       const navigation = await createNavigationHarness();
       await navigation.moveTo(550, 0, { accuracyM });
       navigation.walking.startNavigation(navigation.area, [TOILET, { id: "east-toilet", ...getGridPosition(600, 0) }]);
-      await navigation.flushRequests();
+      await flushPromises();
 
       await navigation.moveTo(300, 200);
 
@@ -213,7 +214,7 @@ describe("starting and stopping", () => {
     await navigation.startAt(0, 0, [TOILET]);
 
     await navigation.walking.setAvoidSteps(true);
-    await navigation.flushRequests();
+    await flushPromises();
 
     expect(navigation.getPath()).toBe("0,0 300,0 600,0 600,300 300,300");
   });
@@ -224,7 +225,7 @@ describe("starting and stopping", () => {
     navigation.walking.startNavigation(navigation.area, [TOILET]);
 
     navigation.walking.stopNavigation();
-    await navigation.flushRequests();
+    await flushPromises();
 
     expect(navigation.getGuidance()).toBeNull();
   });

@@ -1,12 +1,13 @@
-import { setImmediate } from "node:timers/promises";
 import type { Adapters } from "@/adapters/adapters";
 import type { Billing } from "@/adapters/billing/billing";
 import { createServerBilling } from "@/adapters/billing/server-billing";
 import { createServices } from "@/app/create-services";
 import { createFakeAdapters } from "./create-fake-adapters";
-import { serveAccounts, SIGN_IN_CODE } from "./serve-accounts";
+import { serveAccounts, SIGN_IN_CODE } from "./fake-api/serve-accounts";
+import { flushPromises } from "./flush-promises";
 
 export const PAID_CONTENT = { isFree: false, areaId: "le-rocher" };
+export const STORE_PURCHASE = { receipt: "store:area-unlock:1", areaId: "le-rocher" };
 
 export function overrideBilling(methods: Partial<Billing>): Pick<Adapters, "createBilling"> {
   return { createBilling: (api) => ({ ...createServerBilling(api), ...methods }) };
@@ -21,7 +22,7 @@ export async function createAccountFixture(adapterOverrides: Partial<Adapters> =
   /** Also waits for the syncs that sign-in starts. */
   async function signIn(email = "ana@example.com") {
     await services.auth.signInWithCode(email, SIGN_IN_CODE);
-    await setImmediate();
+    await flushPromises();
   }
 
   /** Runs `callback` after the server has handled the next request for `pathname`, before the app has the response. */

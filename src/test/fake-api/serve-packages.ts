@@ -1,9 +1,7 @@
 import { hash } from "node:crypto";
 import type { Area, TrackPlayback } from "@/api/types";
-import { buildTrackPlayback } from "./builders/catalog";
-import type { createFakeNetwork } from "./fakes/fake-network";
-
-type FakeNetwork = ReturnType<typeof createFakeNetwork>;
+import { buildTrackPlayback } from "../builders/catalog";
+import type { FakeNetwork } from "../fakes/fake-network";
 
 /** Turns the bytes of a range into the response's body. A test replaces it to delay, cut or corrupt them. */
 type BodyFactory = (bytes: Buffer<ArrayBuffer>) => Promise<BodyInit> | BodyInit;

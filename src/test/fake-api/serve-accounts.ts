@@ -1,7 +1,7 @@
 import { DAY_MS } from "@/constants/units";
-import { buildPlans } from "./builders/membership";
-import type { createFakeAdapters } from "./create-fake-adapters";
-import { buildErrorResponse } from "./fakes/fake-network";
+import { buildPlans } from "../builders/membership";
+import type { FakeAdapters } from "../create-fake-adapters";
+import { buildErrorResponse } from "../fakes/fake-network";
 
 export const SIGN_IN_CODE = "123456";
 
@@ -17,7 +17,7 @@ interface FakeUser {
  * Makes the fake API answer for sign-in, purchases and entitlements. An account's user id is "user-" and the local
  * part of its address. A receipt is accepted if its second field is a plan's id.
  */
-export function serveAccounts({ network, clock }: Pick<ReturnType<typeof createFakeAdapters>, "network" | "clock">) {
+export function serveAccounts({ network, clock }: Pick<FakeAdapters, "network" | "clock">) {
   const usersById = new Map<string, FakeUser>();
   const userIdsByToken = new Map<string, string>();
   const userIdsByReceipt = new Map<string, string>();

@@ -1,5 +1,5 @@
 import type { AreaSummary } from "@/api/types";
-import type { createFakeNetwork } from "../fakes/fake-network";
+import type { FakeNetwork } from "../fakes/fake-network";
 
 function parsePosition(text = "") {
   const [lat, lng] = text.split(",").map(Number);
@@ -7,7 +7,7 @@ function parsePosition(text = "") {
 }
 
 /** Every drive is 11 km, takes 24 minutes and passes `areas`. Returns a function that counts the requests. */
-export function serveRoutes(network: ReturnType<typeof createFakeNetwork>, areas: AreaSummary[] = []) {
+export function serveRoutes(network: FakeNetwork, areas: AreaSummary[] = []) {
   network.addRoute("GET", "/route", ({ query }) => ({
     distanceM: 11_000,
     durationSec: 24 * 60,
