@@ -19,10 +19,14 @@ const UNCOMPILED_PACKAGES = [
 /** Native adapters, and the whole app on them. These run once for each platform. */
 const NATIVE_TESTS = "<rootDir>/src/{adapters,app/__tests__/native}/**/*.test.{ts,tsx}";
 
+/** Promises, streams and act() wait for these. */
+const REAL_TIMER_APIS = ["nextTick", "queueMicrotask", "setImmediate", "clearImmediate"];
+
 const sharedOptions = {
   roots: ["<rootDir>/src", "<rootDir>/dev", "<rootDir>/plugins", "<rootDir>/scripts"],
   clearMocks: true,
   restoreMocks: true,
+  fakeTimers: { doNotFake: REAL_TIMER_APIS },
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
   transformIgnorePatterns: [
     `/node_modules/(?!${UNCOMPILED_PACKAGES.join("|")})`,
@@ -51,6 +55,8 @@ module.exports = {
     {
       ...sharedOptions,
       displayName: "node",
+      // A request times out only when a test advances the timers, however slow the machine is.
+      fakeTimers: { doNotFake: REAL_TIMER_APIS, enableGlobally: true },
       testMatch: ["**/__tests__/**/*.test.ts"],
       testPathIgnorePatterns: ["<rootDir>/src/(adapters|app/__tests__/native)/"],
     },

@@ -5,8 +5,7 @@ function createTestBilling(billingOutcome = "success") {
   return createFakeBilling(createSimulation({ billingOutcome }));
 }
 
-beforeEach(() => jest.useFakeTimers({ now: new Date("2027-04-10T09:00:00.000Z") }));
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.setSystemTime(new Date("2027-04-10T09:00:00.000Z")));
 
 it("issues a receipt in the dev server's format", async () => {
   const purchase = await createTestBilling().purchase("pass-7-day");

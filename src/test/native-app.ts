@@ -30,7 +30,7 @@ jest.mock("expo-sqlite", () => jest.requireActual("./native-modules/expo-sqlite"
 jest.mock("expo-task-manager", () => jest.requireActual("./native-modules/expo-task-manager"));
 jest.mock("expo-video", () => jest.requireActual("./native-modules/expo-video"));
 jest.mock("react-native-maps", () => jest.requireActual("./native-modules/react-native-maps"));
-jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });
+jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
 
 process.env.EXPO_PUBLIC_API_URL = "https://api.waytale.test";

@@ -10,8 +10,6 @@ function createTestClient() {
   return { api, network, onReachabilityChange };
 }
 
-afterEach(() => jest.useRealTimers());
-
 it("returns the response body", async () => {
   const { api, network } = createTestClient();
   network.addRoute("GET", "/areas/:id", ({ params, query }) => ({ id: params.id, language: query.language }));
@@ -34,7 +32,6 @@ it.each(["offline", "captive-portal"])("rejects with a NetworkError when the net
 });
 
 it("times out after 10 s without a response", async () => {
-  jest.useFakeTimers();
   const { api, network } = createTestClient();
   network.setCondition("unresponsive");
 

@@ -6,7 +6,7 @@ import { createCatalogAdapters } from "@/test/create-catalog-adapters";
 import { renderApp } from "@/test/render-app";
 import { createTripPhone, saveTrip } from "@/test/trip/trip-phone";
 
-jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });
+jest.useFakeTimers();
 
 /** A cold start from `waytale://path`, in which TRIP is replaced by the id of a stored trip. */
 async function launchFromLink(path: string) {

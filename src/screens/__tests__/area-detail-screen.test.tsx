@@ -7,7 +7,7 @@ import { createCatalogAdapters } from "@/test/create-catalog-adapters";
 import { downloadArea } from "@/test/download-area";
 import { renderApp } from "@/test/render-app";
 
-jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });
+jest.useFakeTimers();
 
 async function renderArea(area = buildArea(), path = "/areas/le-rocher") {
   const adapters = createCatalogAdapters({ areas: [area] });

@@ -5,7 +5,7 @@ import { createCatalogAdapters } from "@/test/create-catalog-adapters";
 import { buildErrorResponse } from "@/test/fakes/fake-network";
 import { renderApp } from "@/test/render-app";
 
-jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });
+jest.useFakeTimers();
 
 const firstPage = { areas: [buildArea()], nextCursor: "20" };
 const lastPage = { areas: [buildArea({ id: "aquarium", name: "Aquarium", type: "museum" })], nextCursor: null };

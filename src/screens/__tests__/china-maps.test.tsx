@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { renderApp } from "@/test/render-app";
 import { createTripScreenFixture, renderTripEditor } from "@/test/trip/trip-screen-fixture";
 
-jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask"] });
+jest.useFakeTimers();
 
 const WGS84_POSITION = { lat: 39.915, lng: 116.404 };
 const GCJ02_POSITION = { lat: 39.9164, lng: 116.41024 };

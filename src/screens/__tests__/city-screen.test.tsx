@@ -6,7 +6,7 @@ import { buildCity, buildVideo } from "@/test/builders/city";
 import { createCatalogAdapters } from "@/test/create-catalog-adapters";
 import { renderApp } from "@/test/render-app";
 
-jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });
+jest.useFakeTimers();
 
 async function renderCity(overrides: Partial<City>) {
   const city = buildCity(overrides);

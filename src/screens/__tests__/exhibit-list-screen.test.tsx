@@ -6,7 +6,7 @@ import { createCatalogAdapters } from "@/test/create-catalog-adapters";
 import { downloadArea } from "@/test/download-area";
 import { renderApp } from "@/test/render-app";
 
-jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });
+jest.useFakeTimers();
 
 const EXHIBIT_LIST_PATH = "/areas/le-rocher/exhibits";
 

@@ -11,7 +11,7 @@ import {
   withinPanel,
 } from "@/test/guide/render-guide-map";
 
-jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });
+jest.useFakeTimers();
 
 describe("pins", () => {
   it("marks heard and locked spots", async () => {

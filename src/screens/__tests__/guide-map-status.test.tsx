@@ -12,7 +12,7 @@ import {
 const DISCLOSURE_TITLE = "Listen with your phone in your pocket";
 const FOREGROUND_ONLY_MESSAGE = /only while Waytale is open/;
 
-jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });
+jest.useFakeTimers();
 
 describe("status line", () => {
   it("names the next spot and its distance", async () => {

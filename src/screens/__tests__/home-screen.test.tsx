@@ -8,7 +8,7 @@ import { downloadArea } from "@/test/download-area";
 import { buildErrorResponse } from "@/test/fakes/fake-network";
 import { renderApp } from "@/test/render-app";
 
-jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });
+jest.useFakeTimers();
 
 const area = buildArea();
 const catalog = { areas: [area], cities: [buildCity({ id: "beijing", name: "Beijing" })] };

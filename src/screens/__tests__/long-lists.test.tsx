@@ -10,7 +10,7 @@ import { createFakeAdapters } from "@/test/create-fake-adapters";
 import { serveArea } from "@/test/fake-api/serve-area";
 import { renderApp } from "@/test/render-app";
 
-jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });
+jest.useFakeTimers();
 
 const FULL_IMAGE_URL = "/media/item-full.jpg";
 const ITEMS = Array.from({ length: 200 }, (_, index) => ({

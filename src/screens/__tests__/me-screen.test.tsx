@@ -8,7 +8,7 @@ import { buildHistoryEntry } from "@/test/builders/history";
 import { serveArea } from "@/test/fake-api/serve-area";
 import { renderApp } from "@/test/render-app";
 
-jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask"] });
+jest.useFakeTimers();
 
 describe("settings", () => {
   it.each([

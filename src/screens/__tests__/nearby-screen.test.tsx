@@ -5,7 +5,7 @@ import { buildNearbyPlace } from "@/test/builders/trip";
 import { renderApp } from "@/test/render-app";
 import { createTripScreenFixture, getShownStopNames } from "@/test/trip/trip-screen-fixture";
 
-jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask"] });
+jest.useFakeTimers();
 
 async function renderNearbyFood(places: NearbyPlace[], isOnline = true) {
   const { phone, editorPath } = await createTripScreenFixture([["A", "B"]]);

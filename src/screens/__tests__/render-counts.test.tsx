@@ -14,7 +14,7 @@ import { Marker } from "@/test/native-modules/react-native-maps";
 import { renderApp } from "@/test/render-app";
 
 jest.mock("react-native-maps", () => jest.requireActual("@/test/native-modules/react-native-maps"));
-jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });
+jest.useFakeTimers();
 
 const [firstSpot] = GUIDE_AREA.spots;
 

@@ -6,7 +6,7 @@ import { createCatalogAdapters } from "@/test/create-catalog-adapters";
 import { downloadArea } from "@/test/download-area";
 import { renderApp } from "@/test/render-app";
 
-jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });
+jest.useFakeTimers();
 
 const area = buildArea();
 const catalog = { areas: [area], cities: [buildCity({ id: "beijing", name: "Beijing" })] };

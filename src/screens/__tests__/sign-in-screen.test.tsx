@@ -7,7 +7,7 @@ import { fakePlatformComponents } from "@/test/fake-platform-components";
 import { buildErrorResponse } from "@/test/fakes/fake-network";
 import { renderApp } from "@/test/render-app";
 
-jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask"] });
+jest.useFakeTimers();
 
 jest.mock("expo-apple-authentication", () => jest.requireActual("@/test/native-modules/expo-apple-authentication"));
 

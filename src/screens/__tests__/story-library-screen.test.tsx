@@ -4,7 +4,7 @@ import { serveAccounts } from "@/test/fake-api/serve-accounts";
 import { createDriveHarness } from "@/test/guide/drive-harness";
 import { renderApp } from "@/test/render-app";
 
-jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });
+jest.useFakeTimers();
 
 const STORIES = [
   buildRoadStory("Castle", 1000),

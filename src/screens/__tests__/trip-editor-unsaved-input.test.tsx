@@ -5,7 +5,7 @@ import { serveRoutes } from "@/test/fake-api/serve-routes";
 import { renderApp } from "@/test/render-app";
 import { createSignedInPhone, saveTrip } from "@/test/trip/trip-phone";
 
-jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask"] });
+jest.useFakeTimers();
 
 const deleteTrip = (trips, tripId) => trips.deleteTrip(tripId);
 const deleteStop = (trips, tripId) => trips.editTrip(tripId, (trip) => removeStop(trip, "B"));

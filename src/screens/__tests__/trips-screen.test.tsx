@@ -5,7 +5,7 @@ import { renderApp } from "@/test/render-app";
 import { createSignedInPhone, createSyncedPhones, createTripPhone, saveTrip } from "@/test/trip/trip-phone";
 import { createTripScreenFixture, renderTripEditor } from "@/test/trip/trip-screen-fixture";
 
-jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask"] });
+jest.useFakeTimers();
 
 describe("the list", () => {
   it.each([

@@ -10,7 +10,7 @@ import { buildErrorResponse } from "@/test/fakes/fake-network";
 import { startDriveHarness } from "@/test/guide/drive-harness";
 import { renderApp } from "@/test/render-app";
 
-jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });
+jest.useFakeTimers();
 
 const VIDEO_PATH = "/videos/video-1";
 const PLAYBACK_PATH = "/videos/video-1/playback";

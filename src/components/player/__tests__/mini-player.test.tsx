@@ -4,7 +4,7 @@ import { createFakeAdapters } from "@/test/create-fake-adapters";
 import { startPlayerHarness } from "@/test/guide/player-harness";
 import { renderApp } from "@/test/render-app";
 
-jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });
+jest.useFakeTimers();
 
 it("shows the time left and the area", async () => {
   const harness = await startPlayerHarness();

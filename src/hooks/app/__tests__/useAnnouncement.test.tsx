@@ -6,7 +6,7 @@ import { createGuideHarness } from "@/test/guide/guide-harness";
 import { startPlayerHarness } from "@/test/guide/player-harness";
 import { renderApp } from "@/test/render-app";
 
-jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });
+jest.useFakeTimers();
 
 it("announces a snackbar once, although two screens are mounted", async () => {
   const harness = await createGuideHarness();

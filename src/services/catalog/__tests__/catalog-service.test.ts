@@ -27,10 +27,6 @@ async function restartWithNetwork(condition: string) {
   return { ...fixture, services, catalog: services.catalog };
 }
 
-// No request can time out unless a test advances the timers.
-beforeEach(() => jest.useFakeTimers({ doNotFake: ["queueMicrotask", "nextTick", "setImmediate"] }));
-afterEach(() => jest.useRealTimers());
-
 describe.each(["offline", "unresponsive", "captive-portal"])("after a cold start with the network %s", (condition) => {
   it("returns the downloaded area with its spots, facilities and routes", async () => {
     const { catalog } = await restartWithNetwork(condition);

@@ -17,9 +17,6 @@ async function createRunningDownload() {
   return fixture;
 }
 
-beforeEach(() => jest.useFakeTimers({ doNotFake: ["queueMicrotask", "nextTick", "setImmediate"] }));
-afterEach(() => jest.useRealTimers());
-
 it("is done once every file is stored", async () => {
   const { area, server, services } = await createDownloadFixture();
 

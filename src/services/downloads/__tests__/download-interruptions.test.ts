@@ -20,9 +20,6 @@ async function createInterruptedDownload(offset: number) {
   return fixture;
 }
 
-beforeEach(() => jest.useFakeTimers({ doNotFake: ["queueMicrotask", "nextTick", "setImmediate"] }));
-afterEach(() => jest.useRealTimers());
-
 it.each([
   { offset: 2_000_000, expectedBytes: 3_000_000 },
   { offset: 3_500_000, expectedBytes: 1_500_000 },

@@ -54,9 +54,6 @@ async function downloadWithInterruptions(fileSizes: number[], interruptions: { k
   return { adapters, download, server };
 }
 
-beforeEach(() => jest.useFakeTimers({ doNotFake: ["queueMicrotask", "nextTick", "setImmediate"] }));
-afterEach(() => jest.useRealTimers());
-
 it("ends with exactly the files of one manifest after any interruptions", async () => {
   const interruptionsArbitrary = createInterruptionsArbitrary("disconnect", "kill", "pause", "cancel", "republish");
 
