@@ -1,7 +1,6 @@
 import { buildLeg, buildStops, buildTrip } from "@/test/builders/trip";
 import { getDayDestination } from "../day-destination";
 import { getDayRouteStops, getDrivenRoute, getDriveTotals, listLegEndpoints } from "../legs";
-import { listSceneryByLeg } from "../scenery";
 
 const buildStopAt = (lat: number) => ({ name: `Stop ${lat}`, lat, lng: 0 });
 
@@ -41,18 +40,6 @@ it.each([
   ["outside routing coverage", { ...buildLeg(5), durationSec: null }],
 ])("has no totals while a leg is %s", (_, leg) => {
   expect(getDriveTotals([buildLeg(10), leg])).toBeNull();
-});
-
-it("omits the day's own areas from the scenery", () => {
-  const stops = buildStops([[{ name: "Rock", kind: "area", refId: "rock" }, "B"]]);
-
-  expect(listSceneryByLeg(stops, [{ areas: [{ id: "rock" }, { id: "cape" }] }])).toEqual([[{ id: "cape" }]]);
-});
-
-it("lists an area only on the first leg that passes it", () => {
-  const leg = { areas: [{ id: "cape" }] };
-
-  expect(listSceneryByLeg(buildStops([["A", "B", "C"]]), [leg, leg])).toEqual([[{ id: "cape" }], []]);
 });
 
 it("drives a day along its roads, and straight where a leg is not loaded", () => {

@@ -3,7 +3,7 @@ import { buildPathNetwork, getGridPosition } from "@/test/builders/path-network"
 import { buildPathGraph } from "../path-graph";
 import { findWalkingPath } from "../walking-path";
 
-const SETTINGS = { seed: 1, numRuns: 60 };
+const PROPERTY_OPTIONS = { seed: 1, numRuns: 60 };
 const OPTIONS = { avoidSteps: false };
 const STREET_OFFSETS_M = [0, 100, 200, 300];
 const STREET_GRID = STREET_OFFSETS_M.flatMap((streetM) => [
@@ -11,18 +11,20 @@ const STREET_GRID = STREET_OFFSETS_M.flatMap((streetM) => [
   { points: STREET_OFFSETS_M.map((offsetM) => `${offsetM},${streetM}`).join(" ") },
 ]);
 
-const anyOffsetM = fc.integer({ min: 0, max: 300 });
-const anyStreetM = fc.constantFrom(...STREET_OFFSETS_M);
-const anyPosition = fc.tuple(anyOffsetM, anyOffsetM).map(([eastM, northM]) => getGridPosition(eastM, northM));
+const offsetArbitrary = fc.integer({ min: 0, max: 300 });
+const streetArbitrary = fc.constantFrom(...STREET_OFFSETS_M);
+const positionArbitrary = fc
+  .tuple(offsetArbitrary, offsetArbitrary)
+  .map(([eastM, northM]) => getGridPosition(eastM, northM));
 
 it("finds the Manhattan distance between crossing streets of a grid", () => {
   const graph = buildPathGraph(buildPathNetwork(STREET_GRID));
 
   const property = fc.property(
-    anyOffsetM,
-    anyStreetM,
-    anyStreetM,
-    anyOffsetM,
+    offsetArbitrary,
+    streetArbitrary,
+    streetArbitrary,
+    offsetArbitrary,
     (fromEast, fromNorth, toEast, toNorth) => {
       const walk = findWalkingPath(
         graph,
@@ -34,11 +36,11 @@ it("finds the Manhattan distance between crossing streets of a grid", () => {
     },
   );
 
-  return fc.assert(property, SETTINGS);
+  return fc.assert(property, PROPERTY_OPTIONS);
 });
 
 it("gives the same result after an earlier query on the graph", () => {
-  const property = fc.property(anyPosition, anyPosition, anyPosition, (first, second, third) => {
+  const property = fc.property(positionArbitrary, positionArbitrary, positionArbitrary, (first, second, third) => {
     const usedGraph = buildPathGraph(buildPathNetwork(STREET_GRID));
     const newGraph = buildPathGraph(buildPathNetwork(STREET_GRID));
     findWalkingPath(usedGraph, third, first, OPTIONS);
@@ -48,5 +50,5 @@ it("gives the same result after an earlier query on the graph", () => {
     );
   });
 
-  return fc.assert(property, SETTINGS);
+  return fc.assert(property, PROPERTY_OPTIONS);
 });

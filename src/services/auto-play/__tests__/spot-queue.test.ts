@@ -11,12 +11,19 @@ it("plays a queued spot after the current one ends", async () => {
   expect(walk.getPlayedTitles()).toEqual(["Spot 1", "Spot 2"]);
 });
 
-it("drops the oldest of four queued spots, and lists it as missed", async () => {
+it("drops the oldest of four queued spots", async () => {
   const walk = await createWalkHarness();
 
   await walk.walkToSpots(1, 2, 3, 4, 5);
 
   expect(walk.getQueuedTitles()).toEqual(["Spot 3", "Spot 4", "Spot 5"]);
+});
+
+it("lists a dropped spot as missed", async () => {
+  const walk = await createWalkHarness();
+
+  await walk.walkToSpots(1, 2, 3, 4, 5);
+
   expect(walk.getSpotStates()["spot-2"]).toBe("missed");
 });
 
@@ -51,27 +58,30 @@ it("does not trigger a spot that the user skipped before it started", async () =
 });
 
 describe("when audio does not start", () => {
-  it("lists the spot as missed and moves on after a load error", async () => {
-    const walk = await createWalkHarness();
-    walk.adapters.audio.setStalled(true);
-    await walk.walkToSpots(1, 2);
+  describe.each([
+    ["a load error", (walk) => walk.adapters.audio.failSource()],
+    ["a stall of 15 s", (walk) => walk.advanceSeconds(14)],
+  ])("after %s", (_, causeFailure) => {
+    async function failFirstOfTwoSpots() {
+      const walk = await createWalkHarness();
+      walk.adapters.audio.setStalled(true);
+      await walk.walkToSpots(1, 2);
+      await causeFailure(walk);
+      await flushPromises();
+      return walk;
+    }
 
-    walk.adapters.audio.failSource();
-    await flushPromises();
+    it("lists the spot as missed", async () => {
+      const walk = await failFirstOfTwoSpots();
 
-    expect(walk.getSpotStates()).toEqual({ "spot-1": "missed" });
-    expect(walk.getPlayedTitles()).toEqual(["Spot 1", "Spot 2"]);
-  });
+      expect(walk.getSpotStates()).toEqual({ "spot-1": "missed" });
+    });
 
-  it("lists the spot as missed and moves on after a stall of 15 s", async () => {
-    const walk = await createWalkHarness();
-    walk.adapters.audio.setStalled(true);
-    await walk.walkToSpots(1, 2);
+    it("plays the next spot", async () => {
+      const walk = await failFirstOfTwoSpots();
 
-    await walk.advanceSeconds(14);
-
-    expect(walk.getSpotStates()).toEqual({ "spot-1": "missed" });
-    expect(walk.getPlayedTitles()).toEqual(["Spot 1", "Spot 2"]);
+      expect(walk.getPlayedTitles()).toEqual(["Spot 1", "Spot 2"]);
+    });
   });
 
   it("does not retry while the user stays in range", async () => {
@@ -136,7 +146,7 @@ describe("during a video", () => {
     expect(walk.getQueuedTitles()).toEqual(["Spot 1"]);
   });
 
-  it("restores the audio mode and plays the queued spot afterwards", async () => {
+  it("restores the audio mode afterwards", async () => {
     const walk = await createWalkHarness();
     const endSuspension = walk.playback.suspendPlayback();
     await walk.walkToSpots(1);
@@ -145,6 +155,16 @@ describe("during a video", () => {
     await flushPromises();
 
     expect(walk.adapters.audio.getState().modeRestoreCount).toBe(1);
+  });
+
+  it("plays the queued spot afterwards", async () => {
+    const walk = await createWalkHarness();
+    const endSuspension = walk.playback.suspendPlayback();
+    await walk.walkToSpots(1);
+
+    endSuspension();
+    await flushPromises();
+
     expect(walk.getPlayedTitles()).toEqual(["Spot 1"]);
   });
 });

@@ -18,12 +18,19 @@ describe("proximity", () => {
     expect(walk.getPlayedTitles()).toEqual(testCase.expectedTitles);
   });
 
-  it("precedes a triggered spot with a haptic and a chime", async () => {
+  it("vibrates for a triggered spot", async () => {
     const walk = await createWalkHarness();
 
     await walk.walkToSpots(1);
 
     expect(walk.adapters.haptics.getSignalCount()).toBe(1);
+  });
+
+  it("precedes a triggered spot with a chime", async () => {
+    const walk = await createWalkHarness();
+
+    await walk.walkToSpots(1);
+
     expect(walk.adapters.audio.playedSources[0].hasChime).toBe(true);
   });
 

@@ -21,7 +21,7 @@ it("does not count a spot as played before its position advances", async () => {
   expect(walk.getSpotStates()).toEqual({});
 });
 
-it("counts a spot played by hand", async () => {
+it("counts a spot played manually", async () => {
   const walk = await createWalkHarness();
   await walk.playSpot(2);
 
@@ -62,7 +62,7 @@ it("removes a spot from the queue when it is marked as played", async () => {
 it.each([
   ["outside the area", OUTSIDE_POSITION, ["Spot 1", "Spot 1"]],
   ["inside the area", INSIDE_POSITION, ["Spot 1"]],
-])("applies the visit's end to a spot played by hand %s with no guide open", async (_, position, expectedTitles) => {
+])("applies the visit's end to a spot played manually %s with no guide open", async (_, position, expectedTitles) => {
   const walk = await createWalkHarness();
   walk.closeArea();
   await walk.sendFix(position);

@@ -81,13 +81,20 @@ it("keeps returning the downloaded version until it is updated", async () => {
 });
 
 describe("in a language other than the download's", () => {
-  it("returns the download at once, and then puts the translation in its query", async () => {
+  it("returns the download at once", async () => {
     const { catalog, services } = await createInstalledDownload();
 
     const area = await catalog.getArea("le-rocher", "zh");
-    await flushPromises();
 
     expect(area.name).toBe("Le Rocher");
+  });
+
+  it("puts the translation in the area's query", async () => {
+    const { catalog, services } = await createInstalledDownload();
+
+    await catalog.getArea("le-rocher", "zh");
+    await flushPromises();
+
     expect(services.queryClient.getQueryData(QUERY_KEYS.area("le-rocher", "zh")).name).toBe("摩纳哥岩");
   });
 

@@ -92,7 +92,7 @@ it("starts the next download when the first is paused", async () => {
   expect(await waitUntilFinished(services, "central-park")).toMatchObject({ status: "done" });
 });
 
-it("does not take a pause for a lost connection", async () => {
+it("does not report a pause as a lost connection", async () => {
   const { services } = await createRunningDownload();
 
   await services.downloads.pauseDownload("le-rocher");
@@ -100,13 +100,21 @@ it("does not take a pause for a lost connection", async () => {
   expect(services.store.get(isOnlineAtom)).toBe(true);
 });
 
-it("stays paused, with its progress, after a restart", async () => {
+it("stays paused after a restart", async () => {
   const { services, restartApp } = await createRunningDownload();
   await services.downloads.pauseDownload("le-rocher");
 
   const { downloads, store } = await restartApp();
 
   expect(downloads.findDownload("le-rocher")).toMatchObject({ status: "queued", waitReason: "paused" });
+});
+
+it("keeps the progress of a paused download after a restart", async () => {
+  const { services, restartApp } = await createRunningDownload();
+  await services.downloads.pauseDownload("le-rocher");
+
+  const { downloads, store } = await restartApp();
+
   expect(store.get(bytesDoneByAreaIdAtom)["le-rocher"]).toBeCloseTo(2_000_000, -5);
 });
 
@@ -121,22 +129,37 @@ it("resumes a paused download where it stopped", async () => {
   expect(hasFile(AUDIO)).toBe(true);
 });
 
-it("removes the record and the partial files of a cancelled download", async () => {
-  const { adapters, services } = await createRunningDownload();
+it("removes the record of a cancelled download", async () => {
+  const { services } = await createRunningDownload();
 
   await services.downloads.cancelDownload("le-rocher");
 
   expect(services.store.get(downloadsAtom)).toEqual([]);
+});
+
+it("removes the partial files of a cancelled download", async () => {
+  const { adapters, services } = await createRunningDownload();
+
+  await services.downloads.cancelDownload("le-rocher");
+
   expect(adapters.fileStorage.contentsByPath.size).toBe(0);
 });
 
-it("removes the record and the files of a deleted download", async () => {
-  const { adapters, area, services, restartApp } = await createDownloadFixture();
+it("removes the files of a deleted download", async () => {
+  const { adapters, area, services } = await createDownloadFixture();
   await downloadArea(services, area);
 
   await services.downloads.deleteDownload("le-rocher");
 
   expect(adapters.fileStorage.contentsByPath.size).toBe(0);
+});
+
+it("removes the stored record of a deleted download", async () => {
+  const { area, services, restartApp } = await createDownloadFixture();
+  await downloadArea(services, area);
+
+  await services.downloads.deleteDownload("le-rocher");
+
   expect((await restartApp()).store.get(downloadsAtom)).toEqual([]);
 });
 

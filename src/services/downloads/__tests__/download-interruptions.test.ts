@@ -58,13 +58,13 @@ it("continues with a new request when a response stalls", async () => {
 
 it("does not time out a slow response that keeps delivering bytes", async () => {
   const { adapters, area, server, services } = await createDownloadFixture();
-  async function* deliverSlowly(bytes: Buffer) {
+  async function* generateDelayedChunks(bytes: Buffer) {
     for (let offset = 0; offset < bytes.length; offset += 1000) {
       await new Promise((resolve) => setTimeout(resolve, 8000));
       yield bytes.subarray(offset, offset + 1000);
     }
   }
-  server.setBodyFactory((bytes) => ReadableStream.from(deliverSlowly(bytes)));
+  server.setBodyFactory((bytes) => ReadableStream.from(generateDelayedChunks(bytes)));
   await services.downloads.startDownload(area);
 
   await jest.advanceTimersByTimeAsync(300_000);

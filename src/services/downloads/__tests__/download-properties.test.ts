@@ -6,7 +6,7 @@ import { buildBytes, createDownloadFixture } from "@/test/download-fixture";
 import { flushPromises } from "@/test/flush-promises";
 
 const MAX_REFETCHED_BYTES = 2 * 1024 * 1024;
-const RUN_OPTIONS = { seed: 20270410, numRuns: 15 };
+const PROPERTY_OPTIONS = { seed: 20270410, numRuns: 15 };
 const RANDOM_BYTES = buildBytes(4_000_000);
 
 const fileSizesArbitrary = fc.array(fc.noBias(fc.integer({ min: 1, max: 3_000_000 })), { minLength: 3, maxLength: 3 });
@@ -65,7 +65,7 @@ it("ends with exactly the files of one manifest after any interruptions", async 
       expect(checksums.sort()).toEqual(download.installed.manifest.entries.map(({ sha256 }) => sha256).sort());
       expect(adapters.crashReporter.capturedErrors).toEqual([]);
     }),
-    RUN_OPTIONS,
+    PROPERTY_OPTIONS,
   );
 });
 
@@ -79,6 +79,6 @@ it("requests at most 2 MiB twice for each interruption", async () => {
       const refetchedBytes = server.takeRequestedBytes() - download.bytesTotal;
       expect(refetchedBytes).toBeLessThanOrEqual(interruptions.length * MAX_REFETCHED_BYTES);
     }),
-    RUN_OPTIONS,
+    PROPERTY_OPTIONS,
   );
 });

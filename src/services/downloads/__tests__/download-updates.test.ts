@@ -166,13 +166,21 @@ describe("a language change", () => {
     expect(services.downloads.findDownload("le-rocher")).toMatchObject({ status: "stale", staleReason: "language" });
   });
 
-  it("replaces the narration and keeps the images", async () => {
-    const { server, services, readTrackAudio } = await createInstalledDownload();
+  it("replaces the narration", async () => {
+    const { services, readTrackAudio } = await createInstalledDownload();
     await services.settings.updateSettings({ language: "zh" });
 
     await downloadArea(services, AREA);
 
     expect(await readTrackAudio("track-1", "zh")).toBe("Content of /media/track-1-zh.m4a");
+  });
+
+  it("does not fetch the images again", async () => {
+    const { server, services } = await createInstalledDownload();
+    await services.settings.updateSettings({ language: "zh" });
+
+    await downloadArea(services, AREA);
+
     expect(server.takeRequestedBytes()).toBeLessThan(20_000);
   });
 

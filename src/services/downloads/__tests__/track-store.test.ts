@@ -72,13 +72,21 @@ it("deletes on release only the files that no other owner needs", async () => {
   expect(await adapters.fileStorage.listFiles("tracks")).toEqual(["tracks/story-1-en.m4a", "tracks/road.jpg"]);
 });
 
-it("leaves no file when an owner is released during its download", async () => {
+it("sends no request for an owner that is released before its download starts", async () => {
   const { adapters, downloads } = await createStoryFixture();
 
-  await Promise.all([
-    downloads.storeTracks("drive", [FIRST_STORY, SECOND_STORY], "en"),
-    downloads.releaseTracks("drive"),
-  ]);
+  await Promise.all([downloads.storeTracks("drive", [FIRST_STORY], "en"), downloads.releaseTracks("drive")]);
+
+  expect(adapters.network.requestLog).toEqual([]);
+});
+
+it("leaves no file when an owner is released during its download", async () => {
+  const { adapters, downloads } = await createStoryFixture();
+  adapters.network.addRoute("GET", "/media/road.jpg", () => new Promise(() => undefined));
+  const storePromise = downloads.storeTracks("drive", [FIRST_STORY, SECOND_STORY], "en");
+  await flushPromises();
+
+  await Promise.all([storePromise, downloads.releaseTracks("drive")]);
 
   expect(await adapters.fileStorage.listFiles("tracks")).toEqual([]);
 });

@@ -35,7 +35,7 @@ describe("after the process restarts", () => {
 });
 
 describe("stopDrive", () => {
-  it("ends the story and location updates", async () => {
+  it("ends the story", async () => {
     const harness = await startDriveHarness(STORIES);
     await harness.driveFor(5);
 
@@ -43,6 +43,15 @@ describe("stopDrive", () => {
     await flushPromises();
 
     expect(harness.adapters.audio.getState().uri).toBeNull();
+  });
+
+  it("stops location updates", async () => {
+    const harness = await startDriveHarness(STORIES);
+    await harness.driveFor(5);
+
+    harness.drive.stopDrive();
+    await flushPromises();
+
     expect(harness.adapters.location.getBackgroundMode()).toBeNull();
     expect(harness.adapters.location.getWatchCount()).toBe(0);
   });
@@ -123,7 +132,7 @@ it("is not silenced by a track that was paused before the drive", async () => {
   expect(harness.getPlayedTitles()).toEqual(["A"]);
 });
 
-it("plays in the foreground when background location is refused", async () => {
+it("reports the foreground-only mode when background location is refused", async () => {
   const adapters = createFakeAdapters();
   adapters.location.setPermissions({ background: "denied" });
   const harness = await startDriveHarness(STORIES, adapters);
@@ -131,5 +140,14 @@ it("plays in the foreground when background location is refused", async () => {
   await harness.driveFor(5);
 
   expect(harness.store.get(isForegroundOnlyAtom)).toBe(true);
+});
+
+it("plays in the foreground when background location is refused", async () => {
+  const adapters = createFakeAdapters();
+  adapters.location.setPermissions({ background: "denied" });
+  const harness = await startDriveHarness(STORIES, adapters);
+
+  await harness.driveFor(5);
+
   expect(harness.getPlayedTitles()).toEqual(["A"]);
 });

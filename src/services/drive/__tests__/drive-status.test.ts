@@ -59,12 +59,19 @@ describe("the status", () => {
   });
 });
 
-it("names the next story ahead, on screen and in the notification", async () => {
+it("gives the next story ahead with its distance", async () => {
   const harness = await startDriveHarness([buildRoadStory("behind", -3000), buildRoadStory("ahead", 8000)]);
 
   await harness.driveFor(5, 20);
 
   expect(harness.store.get(nextStoryAtom)).toMatchObject({ story: { id: "ahead" }, distanceM: expect.closeTo(7900) });
+});
+
+it("names the next story in the notification", async () => {
+  const harness = await startDriveHarness([buildRoadStory("behind", -3000), buildRoadStory("ahead", 8000)]);
+
+  await harness.driveFor(5, 20);
+
   expect(harness.adapters.notification.getNotification()?.body).toBe("Next: ahead");
 });
 

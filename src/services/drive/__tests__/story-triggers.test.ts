@@ -135,16 +135,23 @@ describe("when the car stops at a light", () => {
   });
 });
 
-it("skips a locked story in silence, and counts it", async () => {
+it("lists a skipped story as locked", async () => {
   const harness = await startDriveHarness([buildRoadStory("A", 500, { isFree: false }), buildRoadStory("B", 1000)]);
 
   await harness.driveFor(5);
 
   expect(harness.getSummaryIds()).toEqual({ played: ["B"], missed: [], locked: ["A"] });
+});
+
+it("plays no cue for a locked story", async () => {
+  const harness = await startDriveHarness([buildRoadStory("A", 500, { isFree: false }), buildRoadStory("B", 1000)]);
+
+  await harness.driveFor(5);
+
   expect(harness.adapters.audio.playedCues).toEqual([]);
 });
 
-it("lists a story whose audio fails as missed, without a retry", async () => {
+it("does not retry a story whose audio fails", async () => {
   const harness = await startDriveHarness([buildRoadStory("A", 1000)]);
   await harness.driveFor(2);
 
@@ -152,6 +159,15 @@ it("lists a story whose audio fails as missed, without a retry", async () => {
   await harness.driveFor(10);
 
   expect(harness.getPlayedTitles()).toEqual(["A"]);
+});
+
+it("lists a story whose audio fails as missed", async () => {
+  const harness = await startDriveHarness([buildRoadStory("A", 1000)]);
+  await harness.driveFor(2);
+
+  harness.adapters.audio.failSource();
+  await harness.driveFor(10);
+
   expect(harness.getSummaryIds().missed).toEqual(["A"]);
 });
 

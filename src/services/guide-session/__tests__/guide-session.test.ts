@@ -40,17 +40,28 @@ it("handles a batch of fixes in time order", async () => {
   expect(walk.getQueuedTitles()).toEqual(["Spot 2"]);
 });
 
-it("starts updates on the next foreground, once, when the phone locked first", async () => {
-  const guide = await createGuideHarness();
-  void guide.drive.startDrive(null);
-  await guide.setAppActive(false);
-  const modeWhileLocked = guide.adapters.location.getBackgroundMode();
+describe("when the phone locks before updates have started", () => {
+  async function startDriveAndLockPhone() {
+    const guide = await createGuideHarness();
+    void guide.drive.startDrive(null);
+    await guide.setAppActive(false);
+    return guide;
+  }
 
-  for (const isActive of [true, false, true]) await guide.setAppActive(isActive);
+  it("does not start them in the background", async () => {
+    const guide = await startDriveAndLockPhone();
 
-  expect(modeWhileLocked).toBeNull();
-  expect(guide.adapters.location.getBackgroundMode()).toBe("drive");
-  expect(guide.adapters.location.getWatchCount()).toBe(1);
+    expect(guide.adapters.location.getBackgroundMode()).toBeNull();
+  });
+
+  it("starts them on the next foreground, with one subscription", async () => {
+    const guide = await startDriveAndLockPhone();
+
+    for (const isActive of [true, false, true]) await guide.setAppActive(isActive);
+
+    expect(guide.adapters.location.getBackgroundMode()).toBe("drive");
+    expect(guide.adapters.location.getWatchCount()).toBe(1);
+  });
 });
 
 it("stops a location task that runs with no visit or drive", async () => {
@@ -77,13 +88,21 @@ it.each([
   expect(walk.adapters.location.getBackgroundMode()).toBe(expectedMode);
 });
 
-it("stops when auto-play is turned off", async () => {
+it("plays nothing when auto-play is turned off", async () => {
   const walk = await startWalk();
 
   await walk.autoPlay.setAutoPlay(false);
   await walk.walkToSpots(1);
 
   expect(walk.getPlayedTitles()).toEqual([]);
+});
+
+it("stops location updates when auto-play is turned off", async () => {
+  const walk = await startWalk();
+
+  await walk.autoPlay.setAutoPlay(false);
+  await walk.walkToSpots(1);
+
   expect(walk.adapters.location.getBackgroundMode()).toBeNull();
 });
 
@@ -151,7 +170,7 @@ describe("the notification", () => {
     expect(walk.adapters.notification.getNotification()).toMatchObject({ body: "接下来：亲王宫", stopLabel: "停止" });
   });
 
-  it("ends narration and location updates on Stop, even with the map open", async () => {
+  it("ends the narration on Stop, even with the map open", async () => {
     const walk = await startWalk();
     await walk.walkToSpots(1);
 
@@ -159,6 +178,15 @@ describe("the notification", () => {
     await walk.walkToSpots(2);
 
     expect(walk.adapters.audio.getState()).toMatchObject({ uri: null, lockScreen: null });
+  });
+
+  it("ends the location service on Stop, even with the map open", async () => {
+    const walk = await startWalk();
+    await walk.walkToSpots(1);
+
+    walk.adapters.notification.pressStop();
+    await walk.walkToSpots(2);
+
     expect(walk.adapters.location.getBackgroundMode()).toBeNull();
     expect(walk.adapters.notification.getNotification()).toBeNull();
   });

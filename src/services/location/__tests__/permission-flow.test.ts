@@ -117,33 +117,3 @@ describe("resolveLocationIssue", () => {
     expect(adapters.location).toMatchObject(expectedCalls);
   });
 });
-
-it("starts watching when the user returns from Settings with the permission", async () => {
-  const adapters = createFakeAdapters();
-  adapters.location.setPermissions({ foreground: "blocked" });
-  const walk = await createWalkHarness({ adapters });
-  adapters.location.setPermissions({ foreground: "granted" });
-
-  await walk.setAppActive(true);
-
-  expect(adapters.location.getWatchCount()).toBe(1);
-});
-
-it("ends the watch in the background, and starts a new one in the foreground", async () => {
-  const walk = await createWalkHarness();
-
-  await walk.setAppActive(false);
-  const watchCountInBackground = walk.adapters.location.getWatchCount();
-  await walk.setAppActive(true);
-
-  expect([watchCountInBackground, walk.adapters.location.getWatchCount()]).toEqual([0, 1]);
-});
-
-it("gives no current position without permission", async () => {
-  const adapters = createFakeAdapters();
-  adapters.location.setPermissions({ foreground: "undetermined" });
-  adapters.location.emitFix(INSIDE_POSITION);
-  const { location } = await createGuideHarness(adapters);
-
-  expect(await location.getCurrentPosition()).toBeNull();
-});

@@ -27,13 +27,21 @@ it("keeps the lock screen's media session between the tracks of a guide", async 
   expect(walk.adapters.audio.getState().lockScreen).toEqual({ title: "Le Rocher" });
 });
 
-it("refuses a locked track and leaves the current one playing", async () => {
+it("refuses a locked track", async () => {
   const walk = await createWalkHarness({ area: buildArea() });
   await walk.playSpot(1);
 
   const access = walk.playback.playTrack(walk.getSpotTrack(4));
 
   expect(access).toBe("locked");
+});
+
+it("continues the current track when a locked one is refused", async () => {
+  const walk = await createWalkHarness({ area: buildArea() });
+  await walk.playSpot(1);
+
+  walk.playback.playTrack(walk.getSpotTrack(4));
+
   expect(walk.adapters.audio.getState().isPlaying).toBe(true);
 });
 
@@ -139,7 +147,7 @@ describe("playInOrder", () => {
     expect(walk.getQueuedTitles()).toEqual(["Spot 2", "Spot 3", "Spot 4", "Spot 5", "Spot 6"]);
   });
 
-  it("leaves out locked tracks", async () => {
+  it("omits locked tracks", async () => {
     const walk = await createWalkHarness({ area: buildArea() });
 
     walk.playback.playInOrder([2, 3, 4].map(walk.getSpotTrack));

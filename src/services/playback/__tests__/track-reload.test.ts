@@ -116,7 +116,7 @@ describe("a change of narration language", () => {
     expect(walk.adapters.audio.getState().lockScreen?.title).toBe("亲王宫");
   });
 
-  it("translates the area's name and the queued titles", async () => {
+  it("translates the area's name", async () => {
     const walk = await createWalkHarness();
     await walk.walkToSpots(1, 2);
     const spots = [buildSpot(), buildSpot({ order: 2, name: "大教堂" })];
@@ -126,6 +126,17 @@ describe("a change of narration language", () => {
     await flushPromises();
 
     expect(walk.store.get(currentTrackAtom)?.subtitle).toBe("摩纳哥岩");
+  });
+
+  it("translates the queued titles", async () => {
+    const walk = await createWalkHarness();
+    await walk.walkToSpots(1, 2);
+    const spots = [buildSpot(), buildSpot({ order: 2, name: "大教堂" })];
+    walk.adapters.network.addRoute("GET", "/areas/le-rocher", () => buildArea({ name: "摩纳哥岩", spots }));
+
+    await walk.settings.updateSettings({ language: "zh" });
+    await flushPromises();
+
     expect(walk.getQueuedTitles()).toEqual(["大教堂"]);
   });
 
