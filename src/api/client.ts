@@ -57,7 +57,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
   const tokenRejections = createEmitter<TokenRejection>();
   let currentToken: string | null = null;
 
-  const sendOnce: ApiClient["sendRequest"] = async (request, readResponse, signal) => {
+  const sendSingleRequest: ApiClient["sendRequest"] = async (request, readResponse, signal) => {
     const abortController = new AbortController();
     const abortRequest = (): void => abortController.abort();
     const timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
@@ -83,11 +83,11 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     const token = currentToken;
     // Media URLs are public or signed, and shared caches skip a request that has a token.
     const acceptsToken = request.url.startsWith(`${apiUrl}/`) && !request.url.startsWith(`${apiUrl}/media/`);
-    if (token === null || !acceptsToken) return sendOnce(request, readResponse, signal);
+    if (token === null || !acceptsToken) return sendSingleRequest(request, readResponse, signal);
 
     request.headers.set("Authorization", `Bearer ${token}`);
     try {
-      return await sendOnce(request, readResponse, signal);
+      return await sendSingleRequest(request, readResponse, signal);
     } catch (error) {
       if (!(error instanceof ApiError) || error.status !== 401) throw error;
       tokenRejections.emit({ token, isAccountDeleted: error.code === "account_deleted" });
@@ -95,7 +95,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
 
       // The catalog and free tracks need no token.
       request.headers.delete("Authorization");
-      return sendOnce(request, readResponse, signal);
+      return sendSingleRequest(request, readResponse, signal);
     }
   };
 

@@ -19,7 +19,7 @@ import type { TripDownloadService } from "./trip/trip-download-service";
 import type { TripService } from "./trip/trip-service";
 import type { WalkingService } from "./walking/walking-service";
 
-/** The services between a location fix and sound. */
+/** The services that turn a location fix into audio playback. */
 export interface GuideServices {
   autoPlay: AutoPlayService;
   drive: DriveService;

@@ -36,28 +36,28 @@ export function createNativeAudio(
   onError: (error: unknown) => void,
   pitchCorrectionQuality: PitchCorrectionQuality = "medium",
 ): AudioAdapter {
-  let current: CurrentSource | null = null;
+  let currentSource: CurrentSource | null = null;
   let speed = 1;
   let isLockScreenActive = false;
 
   const player = createAudioPlayer(null);
   const session = createAudioSession(onError);
-  const cuePlayer = createCuePlayer(() => session.recordRelease(current === null));
+  const cuePlayer = createCuePlayer(() => session.recordRelease(currentSource === null));
   const interruptionWatch = createInterruptionWatch(player, resumeSource);
 
   function releaseFocus(): void {
     interruptionWatch.stopWatch();
     cuePlayer.stopCue();
     player.pause();
-    session.recordRelease(current === null);
+    session.recordRelease(currentSource === null);
   }
 
   function isPlayRequested(source: CurrentSource): boolean {
-    return source === current && source.shouldPlay;
+    return source === currentSource && source.shouldPlay;
   }
 
   function failSource(source: CurrentSource): void {
-    if (source === current) source.listener({ type: "failed" });
+    if (source === currentSource) source.listener({ type: "failed" });
   }
 
   async function startSource(source: CurrentSource): Promise<void> {
@@ -70,12 +70,12 @@ export function createNativeAudio(
       player.volume = 1;
       player.setPlaybackRate(speed, pitchCorrectionQuality);
       player.play();
-    } else if (!current?.shouldPlay) {
+    } else if (!currentSource?.shouldPlay) {
       releaseFocus();
     }
   }
 
-  /** Runs once the source has loaded, so that a slow network does not hold the user's music in silence. */
+  /** Runs once the source has loaded, so that a slow network does not keep the user's music paused. */
   async function prepareSource(source: CurrentSource): Promise<void> {
     source.phase = "seeking";
     if (source.startPositionSec > 0) await player.seekTo(source.startPositionSec, 0, 0);
@@ -84,7 +84,7 @@ export function createNativeAudio(
   }
 
   function handleStatus({ didJustFinish, duration, error }: AudioStatus): void {
-    const source = current;
+    const source = currentSource;
     if (!source) return;
 
     if (error) {
@@ -101,15 +101,15 @@ export function createNativeAudio(
   }
 
   function resumeSource(): void {
-    const source = current;
+    const source = currentSource;
     if (!source) return;
     source.shouldPlay = true;
     if (source.phase === "ready") startSource(source).catch(() => failSource(source));
   }
 
   function unloadSource(): void {
-    if (!current) return;
-    current = null;
+    if (!currentSource) return;
+    currentSource = null;
     releaseFocus();
     player.replace(null);
   }
@@ -124,7 +124,7 @@ export function createNativeAudio(
   function playCue(cue: AudioCue): void {
     session
       .activateSession()
-      .then(() => (current ? undefined : cuePlayer.playCue(cue)))
+      .then(() => (currentSource ? undefined : cuePlayer.playCue(cue)))
       .catch(onError);
   }
 
@@ -135,21 +135,21 @@ export function createNativeAudio(
       unloadSource();
       // After Play on an idle lock screen or headset, Android would start the source by itself, over the chime.
       if (Platform.OS === "android") player.pause();
-      current = { listener, phase: "loading", startPositionSec, isChimePending: hasChime, shouldPlay: true };
+      currentSource = { listener, phase: "loading", startPositionSec, isChimePending: hasChime, shouldPlay: true };
       player.replace({ uri });
       setLockScreen(metadata);
     },
     pauseSource() {
-      if (!current) return;
-      current.shouldPlay = false;
+      if (!currentSource) return;
+      currentSource.shouldPlay = false;
       releaseFocus();
     },
     resumeSource,
     unloadSource,
     seekTo(positionSec) {
-      if (current?.phase === "loading") current.startPositionSec = positionSec;
+      if (currentSource?.phase === "loading") currentSource.startPositionSec = positionSec;
       // iOS seeks with unlimited tolerance by default.
-      else if (current) player.seekTo(positionSec, 0, 0).catch(onError);
+      else if (currentSource) player.seekTo(positionSec, 0, 0).catch(onError);
     },
     setSpeed(value) {
       speed = value;
@@ -162,7 +162,7 @@ export function createNativeAudio(
       // Setting Android's mode switches the speakerphone on, so it must not wait for a spot reached during a call.
       if (Platform.OS === "android") session.activateSession().catch(onError);
       // iOS can refuse a background start to an app that has played nothing in the foreground.
-      if (Platform.OS === "ios" && !current) playCue("chime");
+      if (Platform.OS === "ios" && !currentSource) playCue("chime");
     },
     setLockScreen,
     restoreAudioMode: session.restoreMode,

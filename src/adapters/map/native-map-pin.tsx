@@ -10,7 +10,7 @@ interface Props extends MapPin {
   onPress?: (pinId: string) => void;
 }
 
-/** A bundled image, because Android clips a marker's child views. `memo` skips the pins that a change leaves alone. */
+/** A bundled image, because Android clips a marker's child views. `memo` skips unchanged pins. */
 export const NativeMapPin = memo(function NativeMapPin({
   id,
   lat,

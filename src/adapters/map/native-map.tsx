@@ -29,7 +29,7 @@ export function NativeMap({
   const mapRef = useRef<MapView>(null);
   const [isReady, setIsReady] = useState(false);
   const [width, setWidth] = useState(0);
-  // The native view drops a camera command until then. `onMapLoaded` would not do: it never fires offline.
+  // The native view drops a camera command until then. `onMapLoaded` is unsuitable: it is never emitted offline.
   const canMoveCamera = isReady && width > 0;
   const lat = camera?.center.lat;
   const lng = camera?.center.lng;

@@ -3,7 +3,7 @@ import { extractDigits } from "@/utils/digits";
 
 export const SIGN_IN_CODE_LENGTH = 6;
 
-/** Catches typing slips only: the server has the full rule. NFKC converts full-width characters to ASCII. */
+/** Checks only the basic format: the server has the full rule. NFKC converts full-width characters to ASCII. */
 export function createEmailSchema(errorMessage: string): z.ZodString {
   return z
     .string()

@@ -4,7 +4,7 @@ import { getCorners, MAX_ZOOM, measureExtent, type MapBounds, type MapFocus } fr
 
 /** At walking zoom the longer side of an area's map spans this many points, which is near its size in pixels. */
 const WALKING_MAP_SIZE = 1800;
-/** Keeps a large area close enough to tell its paths apart. */
+/** The lowest zoom at which a large area's paths are distinguishable. */
 const MIN_WALKING_ZOOM = 16;
 /** Keeps both ends of the directions clear of the map's buttons, in points. */
 const DIRECTIONS_MARGIN = 80;

@@ -12,7 +12,7 @@ export interface RouteDownload {
   removedAreaIds: string[];
 }
 
-/** An unfinished download. It queues each area once, so resuming it leaves alone one that the user has paused. */
+/** An unfinished download. It queues each area once, so a retry does not resume one that the user has paused. */
 export interface PendingRouteDownload extends Pick<RouteDownload, "tripId" | "removedAreaIds"> {
   unqueuedAreaIds: string[];
 }

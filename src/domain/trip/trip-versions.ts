@@ -50,8 +50,14 @@ function toSyncedRecord(version: TripVersion): TripRecord {
   return { ...version, syncState: "synced", exchangedVersionKey: getVersionKey(version) };
 }
 
-function createConflict(kind: TripConflict["kind"], tripName: string, loser: TripVersion): TripConflict {
-  return { id: `${loser.id}:${loser.updatedAt}`, tripId: loser.id, kind, tripName, losingTrip: loser.trip };
+function createConflict(kind: TripConflict["kind"], tripName: string, losingVersion: TripVersion): TripConflict {
+  return {
+    id: `${losingVersion.id}:${losingVersion.updatedAt}`,
+    tripId: losingVersion.id,
+    kind,
+    tripName,
+    losingTrip: losingVersion.trip,
+  };
 }
 
 function replaceUnsyncedRecord(local: TripRecord, server: TripVersion): RecordUpdate {

@@ -27,10 +27,10 @@ function findEdgeSnaps(edges: PathEdge[], { lat, lng }: Position): EdgeSnap[] {
   const position = { lat, lng };
   const candidates: { edge: PathEdge; point: PathPoint }[] = [];
   for (const edge of edges) {
-    // These two tests rule out nearly every edge at a fraction of the cost of a projection.
-    const reachM = edge.lengthM + MAX_SNAP_DISTANCE_M;
-    if (Math.abs(edge.start.lat - lat) * METERS_PER_DEGREE_LAT > reachM) continue;
-    if (getDistanceM(edge.start, position) > reachM) continue;
+    // These two checks exclude nearly every edge at a fraction of the cost of a projection.
+    const maxDistanceM = edge.lengthM + MAX_SNAP_DISTANCE_M;
+    if (Math.abs(edge.start.lat - lat) * METERS_PER_DEGREE_LAT > maxDistanceM) continue;
+    if (getDistanceM(edge.start, position) > maxDistanceM) continue;
 
     const point = projectOntoPath(position, edge.path);
     if (point.offsetM <= MAX_SNAP_DISTANCE_M) candidates.push({ edge, point });

@@ -27,7 +27,7 @@ export interface AreaTracker {
   routeId: string | null;
   /** In the area, or as close to it as Home's "You're here" allows. */
   isUserAtArea: () => boolean;
-  /** False for a fix that is too inaccurate to tell. */
+  /** False when the fix's accuracy radius overlaps the area. */
   isUserOutside: () => boolean;
   updatePresence: () => void;
   triggerSpots: () => void;

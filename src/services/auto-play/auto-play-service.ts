@@ -54,7 +54,7 @@ export async function createAutoPlayService(
     if (visibleTracker) store.set(autoPlayStatusAtom, visibleTracker.getStatus(getDisabledReason()));
   }
 
-  function startIfAtArea(tracker: AreaTracker): void {
+  function startGuideIfAtArea(tracker: AreaTracker): void {
     visits.removeEndedVisits();
     tracker.updatePresence();
     const canStart = getDisabledReason() === null && store.get(locationIssueAtom) === null;
@@ -64,7 +64,7 @@ export async function createAutoPlayService(
   }
 
   location.subscribeToFixes(() => {
-    if (visibleTracker && visibleTracker.area.id !== walkGuide.getRunningAreaId()) startIfAtArea(visibleTracker);
+    if (visibleTracker && visibleTracker.area.id !== walkGuide.getRunningAreaId()) startGuideIfAtArea(visibleTracker);
     updateStatus();
   });
   store.sub(settingsAtom, () => {

@@ -62,7 +62,7 @@ export async function createWalkGuide(
     suspendedTracker = null;
   }
 
-  function stopIfVisitEnded(): void {
+  function stopGuideIfVisitEnded(): void {
     if (runningTracker && !visits.hasVisit(runningTracker.area.id)) resumeSuspendedArea();
     const resumableVisit = store.get(resumableVisitAtom);
     if (resumableVisit && !visits.hasVisit(resumableVisit.areaId)) stopGuide();
@@ -101,8 +101,8 @@ export async function createWalkGuide(
   }
 
   store.set(resumableVisitAtom, await repository.readDocument());
-  stopIfVisitEnded();
-  store.sub(visitsAtom, stopIfVisitEnded);
+  stopGuideIfVisitEnded();
+  store.sub(visitsAtom, stopGuideIfVisitEnded);
   store.sub(languageAtom, () => void applyLanguage().catch(reportError));
 
   return {

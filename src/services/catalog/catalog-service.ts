@@ -89,13 +89,13 @@ export function createCatalogService(
       return translation?.language === language ? translation.area : record.area;
     },
     async getTrackPlayback(trackId, language) {
-      const local =
+      const localPlayback =
         (await findInstalledPlayback(fileStorage, packages.listRecords(), { trackId, language })) ??
         (await tracks.findPlayback(trackId, language));
-      if (!local) return fetchTrackPlayback(api, trackId, language);
+      if (!localPlayback) return fetchTrackPlayback(api, trackId, language);
 
-      const playback = { ...local.playback, mediaUrl: api.resolveMediaUrl(local.playback.mediaUrl) };
-      if (local.isBestLanguage) return playback;
+      const playback = { ...localPlayback.playback, mediaUrl: api.resolveMediaUrl(localPlayback.playback.mediaUrl) };
+      if (localPlayback.isBestLanguage) return playback;
       return raceWithLocalResult(fetchTrackPlayback(api, trackId, language), playback);
     },
     searchCatalog(query, language) {

@@ -4,7 +4,7 @@ import { createEmitter, type Unsubscribe } from "@/utils/subscription";
 import type { ServiceContext } from "../service-context";
 
 export interface ConnectivityService {
-  /** Calls `listener` when failed requests are worth retrying: on reconnect, and on return to the foreground. */
+  /** Calls `listener` when failed requests should be retried: on reconnect, and on return to the foreground. */
   subscribeToRetry: (listener: () => void) => Unsubscribe;
 }
 

@@ -39,7 +39,7 @@ export function createDownloadQueue(
     stateChanges.emit();
   }
 
-  /** A failed update gives its space back. A failed first download keeps its files for a retry. */
+  /** A failed update's files are deleted. A failed first download keeps its files for a retry. */
   async function failTransfer(areaId: string, failure: DownloadFailure): Promise<void> {
     const state = { kind: "failed", failure } as const;
     const isUpdate = Boolean(packages.findRecord(areaId)?.installed);

@@ -28,7 +28,7 @@ export interface TrackStore {
   findPlayback: (trackId: string, language: Language) => Promise<LocalPlayback | null>;
 }
 
-/** Such an error concerns one track, so the others are still worth a request. */
+/** Such an error concerns one track, so the others are still requested. */
 function isTrackError(error: unknown): error is Error {
   return error instanceof ChecksumError || (error instanceof ApiError && !isTransientError(error));
 }

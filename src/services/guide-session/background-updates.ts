@@ -24,7 +24,7 @@ function isSameRequest(first: BackgroundRequest | null, second: BackgroundReques
   return first?.mode === second?.mode && first?.title === second?.title && first?.body === second?.body;
 }
 
-/** Keeps the location task, its notification and the media service in step with the running guide. */
+/** Synchronizes the location task, its notification and the media service with the running guide. */
 export function createBackgroundUpdates(
   { adapters, store, reportError }: ServiceContext,
   { playback }: { playback: PlaybackService },

@@ -49,12 +49,12 @@ export function createGuideSession(
     guide?.handleStop();
   }
 
-  function stopIfStationary(): void {
+  function stopSessionIfStationary(): void {
     if (session && clock.getNowMs() - session.movement.movedAtMs >= STATIONARY_TIMEOUT_MS) interruptSession();
   }
 
   function handleTick(): void {
-    stopIfStationary();
+    stopSessionIfStationary();
     session?.guide.handleTick();
   }
 
@@ -63,7 +63,7 @@ export function createGuideSession(
     session.movement = updateMovement(session.movement, fix, clock.getNowMs());
     playback.checkStall();
     session.guide.handleFix(fix);
-    stopIfStationary();
+    stopSessionIfStationary();
   }
 
   location.subscribeToFixes(handleFix);

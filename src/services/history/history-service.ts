@@ -90,7 +90,7 @@ export function createHistoryService(
   historyRecorder.subscribe(invalidateHistoryQuery);
   historyRecorder.subscribe(startSync);
   session.subscribeToSync(startSync);
-  // Sign-in moves the guest's rows, so no owner's cached list is still right.
+  // Sign-in moves the guest's rows, so every owner's cached list is stale.
   store.sub(ownerIdAtom, () => queryClient.removeQueries({ queryKey: QUERY_KEYS.allHistories }));
   startSync();
 

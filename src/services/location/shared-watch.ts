@@ -4,8 +4,8 @@ import type { Unsubscribe } from "@/utils/subscription";
 import type { ServiceContext } from "../service-context";
 
 /**
- * Shares one native subscription. The returned function adds a user of it, and the subscription runs
- * while it has a user, location is available and the app is in the foreground.
+ * Shares one native subscription. The returned function adds a subscriber, and the subscription runs
+ * while it has one, location is available and the app is in the foreground.
  * Each foreground gets a new subscription, because iOS silently ends one after a location error.
  */
 export function createSharedWatch(
@@ -13,12 +13,12 @@ export function createSharedWatch(
   startWatch: () => Promise<Unsubscribe>,
 ): () => Unsubscribe {
   const enqueueTask = createSerialQueue();
-  const users = new Set<symbol>();
+  const subscriberIds = new Set<symbol>();
   let stopWatch: Unsubscribe | null = null;
 
   function syncWatch(): void {
     enqueueTask(async () => {
-      if (users.size > 0 && store.get(isLocationAvailableAtom) && adapters.appState.isActive()) {
+      if (subscriberIds.size > 0 && store.get(isLocationAvailableAtom) && adapters.appState.isActive()) {
         stopWatch ??= await startWatch();
       } else {
         stopWatch?.();
@@ -31,11 +31,11 @@ export function createSharedWatch(
   adapters.appState.subscribe(syncWatch);
 
   return () => {
-    const user = Symbol();
-    users.add(user);
+    const subscriberId = Symbol();
+    subscriberIds.add(subscriberId);
     syncWatch();
     return () => {
-      users.delete(user);
+      subscriberIds.delete(subscriberId);
       syncWatch();
     };
   };

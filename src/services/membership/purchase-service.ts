@@ -57,7 +57,7 @@ export function createPurchaseService(
     });
   }
 
-  /** The receipt is deleted only once the cached entitlement includes it, or the server has refused it for good. */
+  /** The receipt is deleted only once the cached entitlement includes it, or after one of `FINAL_REFUSAL_CODES`. */
   async function sendReceipt(ownerId: string, purchase: Purchase): Promise<PurchaseOutcome> {
     if (store.get(ownerIdAtom) === GUEST_OWNER_ID && ownerId === GUEST_OWNER_ID) await session.registerGuest();
     const client = session.getUserClient();

@@ -1,6 +1,6 @@
 import type { QueueItem } from "@/domain/playback/playable-track";
 
-/** `skipped` is the user's choice. `dropped` means that another track took its turn. */
+/** `skipped` is the user's choice. `dropped` means that another track replaced it. */
 export type TrackOutcome = "finished" | "skipped" | "dropped" | "failed";
 
 export type PlaybackEvent =

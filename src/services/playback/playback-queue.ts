@@ -32,7 +32,7 @@ export function createPlaybackQueue(context: ServiceContext, loader: TrackLoader
   const { adapters, store, reportError } = context;
   const events = createEmitter<PlaybackEvent>();
   const player = createTrackPlayer(context, loader, {
-    onAdvance: markStarted,
+    onAdvance: markTrackStarted,
     onFinish: handleFinish,
     onFailure: handleFailure,
   });
@@ -43,7 +43,7 @@ export function createPlaybackQueue(context: ServiceContext, loader: TrackLoader
     return trackPhase !== "ended" || suspensionCount > 0;
   }
 
-  function markStarted(): void {
+  function markTrackStarted(): void {
     const item = store.get(currentTrackAtom);
     if (!item || trackPhase !== "starting") return;
     trackPhase = "started";
@@ -87,7 +87,7 @@ export function createPlaybackQueue(context: ServiceContext, loader: TrackLoader
 
   function handleFinish(): void {
     const item = store.get(currentTrackAtom);
-    markStarted();
+    markTrackStarted();
     advanceQueue("finished");
     if (item?.isPlaylistPartial && !isBusy()) adapters.audio.playCue("unavailable");
   }
@@ -104,7 +104,7 @@ export function createPlaybackQueue(context: ServiceContext, loader: TrackLoader
     }
     store.set(playbackFailureAtom, failure);
     store.set(playbackStatusAtom, "failed");
-    // These tracks start with the phone in a pocket, where the failure is not visible.
+    // These tracks usually start while the screen is locked, so the failure is not visible.
     if (!isPaused && (trigger === "proximity" || trigger === "playlist")) adapters.audio.playCue("unavailable");
   }
 

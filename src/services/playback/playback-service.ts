@@ -69,7 +69,7 @@ export async function createPlaybackService(
       audio.setLockScreen(guideTitle === null ? null : { title: guideTitle });
   }
 
-  function playManually(item: QueueItem, startPositionSec: number): void {
+  function startManualPlay(item: QueueItem, startPositionSec: number): void {
     store.set(lastManualPlayAtMsAtom, clock.getNowMs());
     queue.playItem(item, startPositionSec);
   }
@@ -91,7 +91,7 @@ export async function createPlaybackService(
       const access = loader.getTrackAccess(playable);
       if (access !== "granted") return access;
       queue.removeItems(({ trigger, areaId }) => trigger === "playlist" && areaId !== playable.areaId, "dropped");
-      playManually({ ...playable, trigger: "manual" }, startPositionSec);
+      startManualPlay({ ...playable, trigger: "manual" }, startPositionSec);
       return access;
     },
     playInOrder(playables) {
@@ -104,7 +104,7 @@ export async function createPlaybackService(
       }));
       if (!firstItem) return playables[0] ? loader.getTrackAccess(playables[0]) : "granted";
       queue.removeItems(() => true, "dropped");
-      playManually(firstItem, 0);
+      startManualPlay(firstItem, 0);
       for (const item of laterItems) queue.enqueueItem(item);
       return "granted";
     },

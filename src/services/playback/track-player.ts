@@ -39,7 +39,7 @@ export interface TrackPlayer {
   checkStall: () => void;
 }
 
-/** Plays one track at a time, and knows nothing of the queue. */
+/** Plays one track at a time, independently of the queue. */
 export function createTrackPlayer(
   { adapters: { audio, clock }, store, reportError }: ServiceContext,
   loader: TrackLoader,
@@ -175,7 +175,7 @@ export function createTrackPlayer(
       const previousTitle = attempt.item.title;
       const result = await loader.loadMedia(attempt.item);
       if (language !== store.get(languageAtom)) return;
-      // The current narration continues when the other language is missing or out of reach.
+      // The current narration continues when the other language is missing or cannot be fetched.
       if (attempt !== currentAttempt || result.status === "failed") return;
       if (result.media.track.language === attempt.item.track.language) {
         // A stored track echoes its previous title, which must not replace one that `updateItem` has translated since.

@@ -57,7 +57,7 @@ export function createLegService({
     });
   }
 
-  // Deleting an account changes the owner, so its legs go with its trips.
+  // Deleting an account changes the owner, so its legs are deleted with its trips.
   store.sub(ownerIdAtom, () => void deleteUnusedLegs().catch(reportError));
   deleteUnusedLegs().catch(reportError);
 

@@ -22,7 +22,11 @@ type ProgressListener = (fraction: number) => void;
 
 interface RouteDownloader {
   /** One attempt: queues the areas, then stores the legs, stories and scenery introductions that are missing. */
-  storeRoute: (trip: Trip, pending: PendingRouteDownload, onProgress: ProgressListener) => Promise<RouteDownload>;
+  storeRoute: (
+    trip: Trip,
+    pendingDownload: PendingRouteDownload,
+    onProgress: ProgressListener,
+  ) => Promise<RouteDownload>;
   releaseRoute: (tripId: string) => Promise<void>;
 }
 
@@ -49,17 +53,17 @@ export function createRouteDownloader(
   const repository = createRouteDownloadRepository(database);
 
   /** Returns the ids of the areas that have left the catalog, which must not block the rest of the trip. */
-  async function queueAreas(pending: PendingRouteDownload, language: Language): Promise<string[]> {
-    const removedAreaIds = [...pending.removedAreaIds];
-    for (const [index, areaId] of pending.unqueuedAreaIds.entries()) {
+  async function queueAreas(pendingDownload: PendingRouteDownload, language: Language): Promise<string[]> {
+    const removedAreaIds = [...pendingDownload.removedAreaIds];
+    for (const [index, areaId] of pendingDownload.unqueuedAreaIds.entries()) {
       try {
         await downloads.startDownload(await catalog.getArea(areaId, language));
       } catch (error) {
         if (!hasErrorCode(error, "not_found")) throw error;
         removedAreaIds.push(areaId);
       }
-      const unqueuedAreaIds = pending.unqueuedAreaIds.slice(index + 1);
-      await repository.writePendingDownload({ ...pending, unqueuedAreaIds, removedAreaIds });
+      const unqueuedAreaIds = pendingDownload.unqueuedAreaIds.slice(index + 1);
+      await repository.writePendingDownload({ ...pendingDownload, unqueuedAreaIds, removedAreaIds });
     }
     return removedAreaIds;
   }
@@ -83,10 +87,10 @@ export function createRouteDownloader(
   }
 
   return {
-    async storeRoute(trip, pending, onProgress) {
+    async storeRoute(trip, pendingDownload, onProgress) {
       const language = store.get(languageAtom);
       const ownerKey = getOwnerKey(trip.id);
-      const removedAreaIds = await queueAreas(pending, language);
+      const removedAreaIds = await queueAreas(pendingDownload, language);
 
       const { dayPaths, scenery } = await storeLegs(trip, language, onProgress);
       const stories = await driveStories.storeStoriesAlongPaths(ownerKey, dayPaths);

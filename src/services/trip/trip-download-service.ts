@@ -41,10 +41,10 @@ export async function createTripDownloadService(
   }
 
   /** Rejects with a transient error. Any other error ends the download, and is published. */
-  async function runDownload(trip: Trip, pending: PendingRouteDownload): Promise<void> {
+  async function runDownload(trip: Trip, pendingDownload: PendingRouteDownload): Promise<void> {
     const publishProgress = (fraction: number): void => setTransfer(trip.id, { status: "downloading", fraction });
     try {
-      await repository.writeDownload(await downloader.storeRoute(trip, pending, publishProgress));
+      await repository.writeDownload(await downloader.storeRoute(trip, pendingDownload, publishProgress));
       await publishDownloads();
       setTransfer(trip.id, undefined);
     } catch (error) {
@@ -58,9 +58,9 @@ export async function createTripDownloadService(
   /** Skips the downloads of a signed-out account, which continue at its next sign-in. */
   async function runPendingDownloads(): Promise<void> {
     try {
-      for (const pending of await repository.listPendingDownloads()) {
-        const trip = store.get(tripsAtom)?.find(({ id }) => id === pending.tripId);
-        if (trip) await runDownload(trip, pending);
+      for (const pendingDownload of await repository.listPendingDownloads()) {
+        const trip = store.get(tripsAtom)?.find(({ id }) => id === pendingDownload.tripId);
+        if (trip) await runDownload(trip, pendingDownload);
       }
     } catch (error) {
       for (const { tripId } of await repository.listPendingDownloads()) setTransfer(tripId, { status: "waiting" });

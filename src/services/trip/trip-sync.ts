@@ -48,13 +48,13 @@ export function startTripSync(
       );
     }
 
-    // Recorded before the request, so that this version is recognized as our own even if the response is lost.
-    const sent = await updateRecord((record) => ({
+    // Recorded before the request, so that this version is recognized as local even if the response is lost.
+    const sentVersion = await updateRecord((record) => ({
       record: { ...record, exchangedVersionKey: getVersionKey(record) },
     }));
     try {
-      const result = await uploadTripVersion(api, sent, cursor);
-      await updateRecord((record) => mergeUploadResult(record, sent, result));
+      const result = await uploadTripVersion(api, sentVersion, cursor);
+      await updateRecord((record) => mergeUploadResult(record, sentVersion, result));
     } catch (error) {
       if (hasErrorCode(error, "trip_changed")) {
         // Another phone wrote after the pull. The trip stays pending, and the next run pulls that version first.
