@@ -82,7 +82,7 @@ it("keeps returning the downloaded version until it is updated", async () => {
 
 describe("in a language other than the download's", () => {
   it("returns the download at once", async () => {
-    const { catalog, services } = await createInstalledDownload();
+    const { catalog } = await createInstalledDownload();
 
     const area = await catalog.getArea("le-rocher", "zh");
 

@@ -104,7 +104,7 @@ it("stays paused after a restart", async () => {
   const { services, restartApp } = await createRunningDownload();
   await services.downloads.pauseDownload("le-rocher");
 
-  const { downloads, store } = await restartApp();
+  const { downloads } = await restartApp();
 
   expect(downloads.findDownload("le-rocher")).toMatchObject({ status: "queued", waitReason: "paused" });
 });
@@ -113,7 +113,7 @@ it("keeps the progress of a paused download after a restart", async () => {
   const { services, restartApp } = await createRunningDownload();
   await services.downloads.pauseDownload("le-rocher");
 
-  const { downloads, store } = await restartApp();
+  const { store } = await restartApp();
 
   expect(store.get(bytesDoneByAreaIdAtom)["le-rocher"]).toBeCloseTo(2_000_000, -5);
 });
