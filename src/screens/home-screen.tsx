@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { RefreshControl } from "react-native";
+import { ActiveDriveCard } from "@/components/home/active-drive-card";
 import { CityCarousel } from "@/components/home/city-carousel";
 import { CurrentCityButton } from "@/components/home/current-city-button";
 import { DownloadedAreaSection } from "@/components/home/downloaded-area-section";
@@ -13,6 +14,7 @@ import { Logo } from "@/components/layout/logo";
 import { Screen } from "@/components/layout/screen";
 import { ScrollContent } from "@/components/layout/scroll-content";
 import { TabHeader } from "@/components/layout/tab-header";
+import { OngoingTrips } from "@/components/trip/ongoing-trips";
 import { useColors } from "@/hooks/app/useColors";
 import { useHasTimedOut } from "@/hooks/app/useHasTimedOut";
 import { useIsOnline } from "@/hooks/app/useIsOnline";
@@ -51,7 +53,9 @@ export function HomeScreen(): ReactNode {
     <Screen header={header}>
       <ScrollContent refreshControl={refreshControl}>
         <SearchButton />
+        <ActiveDriveCard />
         <ResumeVisitCard />
+        <OngoingTrips />
         {!isOnline && <OfflineNotice onRetry={refreshQueries} />}
         {isConnectionSlow && <DownloadedAreaSection shouldFeatureCurrentArea />}
         {isOnline && (

@@ -93,6 +93,7 @@ export function createJourneyRunner(
       stopJourney();
       playback.stopPlayback();
       drive.stopDrive();
+      drive.dismissSummary();
       applyProgress(createProgress(journey));
       openLink(journey.linkPath);
       if (journey.mode === "drive") drive.startDrive(journey.destination).catch(reportError);

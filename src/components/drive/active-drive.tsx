@@ -11,6 +11,7 @@ import { Screen } from "../layout/screen";
 import { ScrollContent } from "../layout/scroll-content";
 import { LocationBanner } from "../location/location-banner";
 import { Banner } from "../status/banner";
+import { ArrivalCard } from "./arrival-card";
 import { CategoryTiles } from "./category-tiles";
 import { CurrentTrackCover } from "./current-track-cover";
 import { DriveControls } from "./drive-controls";
@@ -33,6 +34,9 @@ export function ActiveDrive({ destination }: Props): ReactNode {
   return (
     <Screen header={<DriveHeader destination={destination} />} hasMiniPlayer={false}>
       <ScrollContent alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        {destination?.areaIds?.map((areaId) => (
+          <ArrivalCard key={areaId} areaId={areaId} />
+        ))}
         {currentTrack ? (
           <>
             <CurrentTrackCover playable={currentTrack} />

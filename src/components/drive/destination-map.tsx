@@ -9,11 +9,12 @@ import { ButtonRow } from "../form/button-row";
 import { PositionPicker } from "../map/position-picker";
 
 interface Props {
+  name: string;
   onSelect: (destination: DriveDestination) => void;
   onCancel: () => void;
 }
 
-export function DestinationMap({ onSelect, onCancel }: Props): ReactNode {
+export function DestinationMap({ name, onSelect, onCancel }: Props): ReactNode {
   const { t } = useTranslation();
   const { data: userPosition } = useCurrentPosition();
   const [position, setPosition] = useState<Position | null>(null);
@@ -22,7 +23,7 @@ export function DestinationMap({ onSelect, onCancel }: Props): ReactNode {
     : [];
 
   function confirmPosition(): void {
-    if (position) onSelect({ ...position, name: t("map.pinName") });
+    if (position) onSelect({ ...position, name });
   }
 
   return (

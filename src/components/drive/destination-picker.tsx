@@ -16,17 +16,18 @@ interface Props {
 
 export function DestinationPicker({ hasDestination, onChange }: Props): ReactNode {
   const { t } = useTranslation();
-  const [isMapVisible, setIsMapVisible] = useState(false);
+  const [pinName, setPinName] = useState<string | null>(null);
 
   function selectResult(result: SearchResult): void {
     const { name, center } = result.kind === "area" ? result.area : result.city;
-    onChange({ ...center, name });
+    onChange({ ...center, name, areaIds: result.kind === "area" ? [result.area.id] : [] });
   }
 
-  if (isMapVisible) return <DestinationMap onSelect={onChange} onCancel={() => setIsMapVisible(false)} />;
+  if (pinName !== null) return <DestinationMap name={pinName} onSelect={onChange} onCancel={() => setPinName(null)} />;
   return (
     <CatalogSearch
       onSelect={selectResult}
+      onPinRequest={setPinName}
       idleContent={
         <>
           <RowGroup>
@@ -34,7 +35,7 @@ export function DestinationPicker({ hasDestination, onChange }: Props): ReactNod
               title={t("map.chooseOnMap")}
               leading={<IconCircle icon="map-marker-outline" />}
               hasChevron
-              onPress={() => setIsMapVisible(true)}
+              onPress={() => setPinName(t("map.pinName"))}
             />
             {hasDestination && (
               <ListRow

@@ -9,6 +9,7 @@ import { Screen } from "../layout/screen";
 import { TabHeader } from "../layout/tab-header";
 import { LocationBanner } from "../location/location-banner";
 import { OfflineBanner } from "../status/offline-banner";
+import { OngoingTrips } from "../trip/ongoing-trips";
 import { DriveCover } from "./drive-cover";
 import { DriveStartForm } from "./drive-start-form";
 import { StoryLibrary } from "./story-library";
@@ -33,6 +34,7 @@ export function DriveSetup(): ReactNode {
               </AppText>
             </DriveCover>
             <DriveStartForm />
+            <OngoingTrips />
             {locationIssue && <LocationBanner />}
           </View>
         }

@@ -6,6 +6,7 @@ import { useServices } from "@/hooks/app/useServices";
 import { useDriveOutcomes } from "@/hooks/drive/useDriveOutcomes";
 import { useOpenMembership } from "@/hooks/membership/useOpenMembership";
 import { Button } from "../form/button";
+import { ButtonRow } from "../form/button-row";
 import { Screen } from "../layout/screen";
 import { SectionHeader } from "../layout/section-header";
 import { TabHeader } from "../layout/tab-header";
@@ -28,10 +29,15 @@ export function DriveSummary({ destinationName, durationSec }: Props): ReactNode
   const outcomes = useDriveOutcomes();
   const sections = SECTION_ORDER.map((key) => ({ key, data: outcomes[key] })).filter(({ data }) => data.length > 0);
   const unlockAction = { label: t("common.unlock"), onPress: () => openMembership(null) };
-  const doneButton = <Button label={t("common.done")} onPress={() => drive.dismissSummary()} />;
+  const footer = (
+    <ButtonRow>
+      <Button variant="tonal" icon="steering" label={t("drive.summary.resume")} onPress={() => drive.resumeDrive()} />
+      <Button label={t("common.done")} onPress={() => drive.dismissSummary()} />
+    </ButtonRow>
+  );
 
   return (
-    <Screen header={<TabHeader title={t("drive.summary.title")} />} footer={doneButton}>
+    <Screen header={<TabHeader title={t("drive.summary.title")} />} footer={footer}>
       <SectionList
         sections={sections}
         keyExtractor={(story) => story.id}

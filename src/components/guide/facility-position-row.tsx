@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { Facility, Spot } from "@/api/types";
 import { getRelativePosition } from "@/domain/map/relative-position";
+import { getCompassPoint } from "@/domain/walking/guidance";
 import { useFormatters } from "@/hooks/app/useFormatters";
 import { joinCaption } from "@/utils/format";
 import { ListRow } from "../layout/list-row";
@@ -22,7 +23,7 @@ export function FacilityPositionRow({ facility, spots }: Props): ReactNode {
     position &&
     t("guide.relativePosition", {
       distance: formatDistance(position.distanceM),
-      direction: t(`guide.directions.${position.direction}`),
+      direction: t(`walking.compass.${getCompassPoint(position.bearingDeg)}`),
       name: position.spot.name,
     });
 

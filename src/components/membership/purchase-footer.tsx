@@ -11,6 +11,7 @@ import type { PurchaseMutation } from "@/hooks/membership/usePurchase";
 import { useRestore } from "@/hooks/membership/useRestore";
 import { Button } from "../form/button";
 import { Banner } from "../status/banner";
+import { PlanPeriod } from "./plan-period";
 
 interface Props {
   plan: Plan;
@@ -67,6 +68,7 @@ export function PurchaseFooter({ plan, areaName, purchase }: Props): ReactNode {
   return (
     <>
       {errorMessage !== null && <Banner tone="warning" icon="alert-circle-outline" message={errorMessage} />}
+      {!isMember && plan.durationDays !== null && <PlanPeriod durationDays={plan.durationDays} />}
       <Button label={getPurchaseLabel()} isLoading={isPurchasing} onPress={() => purchase.mutate(plan)} />
     </>
   );

@@ -6,18 +6,20 @@ import { snackbarAtom } from "@/atoms/snackbar-atom";
 import { BORDER_RADIUS, FLOATING_SHADOW, SPACING } from "@/constants/layout";
 import { useAnnouncement } from "@/hooks/app/useAnnouncement";
 import { useServices } from "@/hooks/app/useServices";
+import { useHasOpenSheet } from "@/hooks/app/useSheetStack";
 import { Banner } from "./banner";
 
 const DURATION_MS = 7000;
 /** Leaves time to move a screen reader's focus to the action. */
 const SCREEN_READER_DURATION_MS = 30_000;
 
-/** Shows the current snackbar at the bottom of its parent, on the focused screen only. */
+/** Shows the current snackbar at the bottom of its parent, on the focused screen only. It outlasts an open sheet. */
 export function SnackbarHost(): ReactNode {
   const { screenReader } = useServices().adapters;
   const [isScreenReaderRunning, setIsScreenReaderRunning] = useState(false);
   const [message, setMessage] = useAtom(snackbarAtom);
   const isFocused = useIsFocused();
+  const isCovered = useHasOpenSheet();
   const durationMs = message?.action && isScreenReaderRunning ? SCREEN_READER_DURATION_MS : DURATION_MS;
   useAnnouncement(message && isFocused ? message.text : null);
 
@@ -26,10 +28,10 @@ export function SnackbarHost(): ReactNode {
   }, [message, screenReader]);
 
   useEffect(() => {
-    if (!message || !isFocused) return;
+    if (!message || !isFocused || isCovered) return;
     const timer = setTimeout(() => setMessage(null), durationMs);
     return () => clearTimeout(timer);
-  }, [message, isFocused, durationMs, setMessage]);
+  }, [message, isFocused, isCovered, durationMs, setMessage]);
 
   if (!message || !isFocused) return null;
   const { text, action } = message;

@@ -9,13 +9,14 @@ import { PositionPicker } from "../map/position-picker";
 import { createStopPins } from "../trip/stop-pins";
 
 interface Props {
+  name: string;
   trip: Trip;
   dayIndex: number;
   onSelect: (place: StopPlace) => void;
   onCancel: () => void;
 }
 
-export function CustomPlacePicker({ trip, dayIndex, onSelect, onCancel }: Props): ReactNode {
+export function CustomPlacePicker({ name, trip, dayIndex, onSelect, onCancel }: Props): ReactNode {
   const { t } = useTranslation();
   const { data: userPosition } = useCurrentPosition();
   const [position, setPosition] = useState<Position | null>(null);
@@ -29,7 +30,6 @@ export function CustomPlacePicker({ trip, dayIndex, onSelect, onCancel }: Props)
 
   function confirmPosition(): void {
     if (!position) return;
-    const name = t("map.pinName");
     onSelect({ ...position, kind: "custom", refId: null, name, imageUrl: null, thumbnailUrl: null });
   }
 

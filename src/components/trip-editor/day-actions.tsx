@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { SPACING } from "@/constants/layout";
 import { getDayDestination } from "@/domain/trip/day-destination";
+import { listAreaIds } from "@/domain/trip/trip";
 import { MAX_STOPS_PER_DAY } from "@/domain/trip/trip-limits";
 import { useSnackbar } from "@/hooks/app/useSnackbar";
 import { useStartDrive } from "@/hooks/drive/useStartDrive";
@@ -26,6 +27,11 @@ export function DayActions({ plan: { stops, route }, onAddStop }: Props): ReactN
     else showSnackbar({ text: t("trips.errors.stops", { maxCount: MAX_STOPS_PER_DAY }) });
   }
 
+  function handleDrivePress(): void {
+    const destination = getDayDestination(route);
+    startDrive(destination && { ...destination, areaIds: listAreaIds(stops) });
+  }
+
   return (
     <ButtonRow>
       <Button
@@ -36,12 +42,7 @@ export function DayActions({ plan: { stops, route }, onAddStop }: Props): ReactN
         style={styles.button}
       />
       {hasStops && (
-        <Button
-          icon="steering"
-          label={t("tripEditor.driveDay")}
-          onPress={() => startDrive(getDayDestination(route))}
-          style={styles.button}
-        />
+        <Button icon="steering" label={t("tripEditor.driveDay")} onPress={handleDrivePress} style={styles.button} />
       )}
     </ButtonRow>
   );

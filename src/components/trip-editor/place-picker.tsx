@@ -19,21 +19,28 @@ interface Props {
 
 export function PlacePicker({ trip, dayIndex, onSelect }: Props): ReactNode {
   const { t } = useTranslation();
-  const [isMapVisible, setIsMapVisible] = useState(false);
+  const [pinName, setPinName] = useState<string | null>(null);
   const previousStop = trip.stops.filter((stop) => stop.dayIndex <= dayIndex).at(-1);
 
   function selectResult(result: SearchResult): void {
     onSelect(result.kind === "area" ? toAreaPlace(result.area) : toCityPlace(result.city));
   }
 
-  if (isMapVisible) {
+  if (pinName !== null) {
     return (
-      <CustomPlacePicker trip={trip} dayIndex={dayIndex} onSelect={onSelect} onCancel={() => setIsMapVisible(false)} />
+      <CustomPlacePicker
+        name={pinName}
+        trip={trip}
+        dayIndex={dayIndex}
+        onSelect={onSelect}
+        onCancel={() => setPinName(null)}
+      />
     );
   }
   return (
     <CatalogSearch
       onSelect={selectResult}
+      onPinRequest={setPinName}
       idleContent={
         <>
           <Card>
@@ -42,7 +49,7 @@ export function PlacePicker({ trip, dayIndex, onSelect }: Props): ReactNode {
               caption={t("tripEditor.chooseOnMapCaption")}
               leading={<IconCircle icon="map-marker-plus-outline" size={52} />}
               hasChevron
-              onPress={() => setIsMapVisible(true)}
+              onPress={() => setPinName(t("map.pinName"))}
             />
           </Card>
           {previousStop ? (

@@ -60,7 +60,7 @@ export function TripEditor({ trip, dayIndex, onDayChange, visibleSheet, onSheetC
   async function addStop(place: StopPlace): Promise<void> {
     closeSheet();
     const stopId = await trips.addStop(trip.id, place, { dayIndex });
-    if (place.kind === "custom") editStop(stopId);
+    if (place.name === t("map.pinName")) editStop(stopId);
     else showSnackbar({ text: t("tripEditor.stop.added", { name: place.name, number: dayIndex + 1 }) });
   }
 

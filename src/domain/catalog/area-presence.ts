@@ -7,6 +7,8 @@ import type { MapBounds } from "../map/camera";
 
 /** A visitor who queues at a gate is just outside the boundary. */
 const BOUNDARY_MARGIN_M = 50;
+/** The distance from the boundary within which a driver is expected to park. */
+const PARKING_MARGIN_M = 400;
 
 /** Selects the candidates for `findCurrentArea` from summaries, which have no boundary. */
 export function isNearBounds(position: Position, { swLat, swLng, neLat, neLng }: MapBounds): boolean {
@@ -26,6 +28,10 @@ function getDistanceOutsideM(position: Position, boundary: Position[]): number {
 
 export function isWithinBoundaryMargin(position: Position, boundary: Position[]): boolean {
   return getDistanceOutsideM(position, boundary) <= BOUNDARY_MARGIN_M;
+}
+
+export function isWithinParkingMargin(position: Position, boundary: Position[]): boolean {
+  return getDistanceOutsideM(position, boundary) <= PARKING_MARGIN_M;
 }
 
 /** A fix whose error reaches into the area is no evidence of leaving: indoors, most fixes are like that. */

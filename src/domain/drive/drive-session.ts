@@ -7,6 +7,8 @@ export interface DriveDestination extends Position {
   name: string;
   /** The planned end of the route. The route from the car to its first position is requested. */
   path?: Position[];
+  /** The catalog areas at which the user plans to stop. */
+  areaIds?: string[];
 }
 
 export interface DriveSession {
@@ -44,4 +46,9 @@ export function listStoriesInStates(records: StoryRecords, states: StoryState[])
 export function canStoryTrigger(records: StoryRecords, storyId: string): boolean {
   const state = records.get(storyId)?.state;
   return state !== "starting" && state !== "played" && state !== "aborted";
+}
+
+/** False when either has no destination. */
+export function hasDestination({ destination }: DriveSession, position: Position | null): boolean {
+  return position !== null && destination?.lat === position.lat && destination.lng === position.lng;
 }

@@ -33,3 +33,11 @@ export function groupTripsByPhase(trips: Trip[], today: string): Record<"upcomin
   const isPast = (trip: Trip): boolean => getTripPhase(trip, today).kind === "past";
   return { upcoming: sortedTrips.filter((trip) => !isPast(trip)), past: sortedTrips.filter(isPast).reverse() };
 }
+
+/** The trips that include `today`, each with the index of that day. */
+export function listOngoingTrips(trips: Trip[], today: string): { trip: Trip; dayIndex: number }[] {
+  return trips.flatMap((trip) => {
+    const phase = getTripPhase(trip, today);
+    return phase.kind === "ongoing" ? [{ trip, dayIndex: phase.dayIndex }] : [];
+  });
+}

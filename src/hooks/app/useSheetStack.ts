@@ -1,4 +1,4 @@
-import { atom, useAtom } from "jotai";
+import { atom, useAtom, useAtomValue } from "jotai";
 import { createContext, use, useEffect, useId } from "react";
 
 /** Holds the ids of the open sheets of the nearest `SheetHost`, from bottom to top. */
@@ -15,4 +15,8 @@ export function useSheetStack(): { isCovered: boolean } {
   }, [sheetId, setSheetIds]);
 
   return { isCovered: sheetIds.slice(0, -1).includes(sheetId) };
+}
+
+export function useHasOpenSheet(): boolean {
+  return useAtomValue(use(SheetStackContext)).length > 0;
 }

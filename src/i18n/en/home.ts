@@ -12,6 +12,8 @@ export const home = {
   continueVisit: "Continue",
   endVisit: "End",
   endVisitOf: "End the visit to {{areaName}}",
+  driveInProgress: "Drive in progress",
+  openDrive: "Open",
   locationTitle: "Find the stories around you",
   offline: "You’re offline. Your downloads still work.",
   offlineTitle: "You’re offline",

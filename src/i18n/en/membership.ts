@@ -14,6 +14,7 @@ export const membership = {
   unlockArea: "Unlock {{areaName}} · {{price, currency}}",
   buyPlan: "Get the {{planName}} · {{price, currency}}",
   extendPlan: "Add the {{planName}} · {{price, currency}}",
+  period: "Starts now and runs until {{date, datetime(year: numeric; month: short; day: numeric)}}",
   purchasing: "Completing your purchase…",
   restore: "Restore purchases",
   restoring: "Restoring…",

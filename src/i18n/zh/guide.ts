@@ -9,7 +9,6 @@ export const guide: Translation<"guide"> = {
   spotOfCount: "第 {{number}} 站，共 {{spotCount}} 站",
   distanceAway: "距你 {{distance}}",
   relativePosition: "“{{name}}”{{direction}}方向 {{distance}}",
-  directions: { n: "正北", ne: "东北", e: "正东", se: "东南", s: "正南", sw: "西南", w: "正西", nw: "西北" },
   rightHere: "就在这里",
   audioLength: "讲解 {{length}}",
   recenter: "跟随我的位置",

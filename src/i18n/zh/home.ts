@@ -14,6 +14,8 @@ export const home: Translation<"home"> = {
   continueVisit: "继续",
   endVisit: "结束",
   endVisitOf: "结束游览{{areaName}}",
+  driveInProgress: "正在自驾",
+  openDrive: "查看",
   locationTitle: "发现身边的故事",
   offline: "当前没有网络，已下载的内容照常可用。",
   offlineTitle: "当前没有网络",

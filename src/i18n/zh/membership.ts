@@ -16,6 +16,7 @@ export const membership: Translation<"membership"> = {
   unlockArea: "解锁{{areaName}} · {{price, currency}}",
   buyPlan: "购买 {{planName}} · {{price, currency}}",
   extendPlan: "续购 {{planName}} · {{price, currency}}",
+  period: "立即生效，有效期至 {{date, datetime(year: numeric; month: short; day: numeric)}}",
   purchasing: "正在完成购买…",
   restore: "恢复购买",
   restoring: "正在恢复…",

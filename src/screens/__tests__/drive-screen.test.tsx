@@ -6,7 +6,7 @@ import { createFakeAdapters } from "@/test/create-fake-adapters";
 import { createDriveHarness, startDriveHarness } from "@/test/guide/drive-harness";
 import { renderApp } from "@/test/render-app";
 
-jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });
+jest.useFakeTimers();
 
 const CASTLE = buildRoadStory("Castle", 1000);
 const LEMONS = buildRoadStory("Lemons", 8000);
@@ -53,7 +53,12 @@ describe("before a drive", () => {
 
     await user.press(await screen.findByRole("button", { name: "Start drive" }));
 
-    expect(harness.store.get(driveSessionAtom)?.destination).toEqual({ name: "Le Rocher", lat: 43.731, lng: 7.423 });
+    expect(harness.store.get(driveSessionAtom)?.destination).toEqual({
+      name: "Le Rocher",
+      lat: 43.731,
+      lng: 7.423,
+      areaIds: ["le-rocher"],
+    });
   });
 
   it("starts with a destination from the map", async () => {

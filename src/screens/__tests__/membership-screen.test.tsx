@@ -1,11 +1,12 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
+import { DAY_MS } from "@/constants/units";
+import { createAccountFixture, overrideBilling } from "@/test/account-fixture";
 import { buildArea } from "@/test/builders/catalog";
-import { buildPlans, DAY_MS } from "@/test/builders/membership";
-import { createAccountFixture, overrideBilling } from "@/test/create-account-fixture";
+import { buildPlans } from "@/test/builders/membership";
+import { serveArea } from "@/test/fake-api/serve-area";
 import { renderApp } from "@/test/render-app";
-import { serveArea } from "@/test/serve-area";
 
-jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask"] });
+jest.useFakeTimers();
 
 const UNLOCK_BUTTON = { name: "Unlock Le Rocher · $3.99" };
 
@@ -156,4 +157,12 @@ it("links only to the legal pages that are configured", async () => {
   await renderApp(services, "/membership");
 
   expect(await screen.findByRole("button", { name: /Terms|Privacy/ })).toHaveTextContent("Privacy");
+});
+
+it("states when the selected membership plan would expire", async () => {
+  const { services } = await createAccountFixture();
+
+  await renderApp(services, "/membership");
+
+  expect(await screen.findByText("Starts now and runs until Apr 17, 2027")).toBeOnTheScreen();
 });

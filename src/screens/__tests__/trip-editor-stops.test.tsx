@@ -2,12 +2,12 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { updateStop } from "@/domain/trip/trip-edits";
 import { buildArea } from "@/test/builders/catalog";
 import { buildFullDays } from "@/test/builders/trip";
+import { serveRoutes } from "@/test/fake-api/serve-routes";
 import { buildErrorResponse } from "@/test/fakes/fake-network";
 import { renderApp } from "@/test/render-app";
-import { serveRoutes } from "@/test/trip/serve-routes";
 import { createTripScreenFixture, getShownStopNames, renderTripEditor } from "@/test/trip/trip-screen-fixture";
 
-jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask"] });
+jest.useFakeTimers();
 
 async function waitForLegs(legCount: number) {
   await waitFor(() => expect(screen.getAllByText("11 km · 24 min")).toHaveLength(legCount));
@@ -121,6 +121,18 @@ describe("adding a stop", () => {
     await waitFor(() =>
       expect(getSavedTrip().stops).toMatchObject([{ kind: "custom", name: "Grandma’s", lat: 43.7, lng: 7.3 }]),
     );
+  });
+
+  it("names a place picked on the map after the search query", async () => {
+    const { user, getSavedStopNames } = await renderTripEditor([[]]);
+    await user.press(screen.getByText("Add stop"));
+    await user.paste(await screen.findByRole("searchbox"), "Menton ");
+    await user.press(screen.getByText("Mark “Menton” on the map"));
+
+    await fireEvent(screen.getByTestId("map"), "mapPress", { lat: 43.7, lng: 7.3 });
+    await user.press(screen.getByText("Add this place"));
+
+    await waitFor(() => expect(getSavedStopNames()).toEqual([["Menton"]]));
   });
 
   it("explains the limit when the day has 20 stops", async () => {

@@ -1,8 +1,20 @@
 import uuid from "react-native-uuid";
-import { currentStoryAtom, driveSummaryAtom, nextStoryAtom, storyRecordsAtom } from "@/atoms/drive-atoms";
+import {
+  currentStoryAtom,
+  driveSessionAtom,
+  driveSummaryAtom,
+  nextStoryAtom,
+  storyRecordsAtom,
+} from "@/atoms/drive-atoms";
 import { locationIssueAtom } from "@/atoms/location-atoms";
 import { playbackStatusAtom } from "@/atoms/playback-atoms";
-import { ACTIVITY_SAVE_INTERVAL_MS, listStoriesInStates, type DriveDestination } from "@/domain/drive/drive-session";
+import {
+  ACTIVITY_SAVE_INTERVAL_MS,
+  hasDestination,
+  listStoriesInStates,
+  type DriveDestination,
+  type DriveSession,
+} from "@/domain/drive/drive-session";
 import { STATIONARY_TIMEOUT_MS } from "@/domain/location/movement";
 import type { LocationService } from "../location/location-service";
 import { toStoryTrack } from "../playback/playable-tracks";
@@ -14,10 +26,15 @@ import { startRecordTranslation } from "./record-translation";
 import { DRIVE_OWNER_KEY } from "./story-feed";
 
 export interface DriveService {
-  /** During a drive, only changes the destination. It starts even without location, and the status says why. */
+  /**
+   * During a drive, only changes the destination. Resumes an ended drive to the same destination whose summary has not
+   * been dismissed. It starts even without location, and the status says why.
+   */
   startDrive: (destination: DriveDestination | null) => Promise<void>;
   setDestination: (destination: DriveDestination | null) => void;
   stopDrive: () => void;
+  /** Reopens the ended drive with its story records, so that no story repeats. */
+  resumeDrive: () => void;
   replayLastStory: () => void;
   dismissSummary: () => void;
 }
@@ -59,14 +76,17 @@ export async function createDriveService(
     guide.updateStatus();
   }
 
-  function startSession(destination: DriveDestination | null): void {
+  function startSession(destination: DriveDestination | null, resumedSession: DriveSession | null): void {
     // A paused track would keep every story from starting, and a failed one would hide the status.
     const playbackStatus = store.get(playbackStatusAtom);
     if (playbackStatus === "paused" || playbackStatus === "failed") playback.stopPlayback();
 
     const nowMs = clock.getNowMs();
-    const times = { startedAtMs: nowMs, lastActiveAtMs: nowMs, endedAtMs: null, lastStoryEndedAtMs: null };
-    sessionStore.replaceSession({ id: uuid.v4(), destination, ...times });
+    const elapsedMs = resumedSession ? (resumedSession.endedAtMs ?? nowMs) - resumedSession.startedAtMs : 0;
+    const storyRecords = resumedSession ? [...store.get(storyRecordsAtom).values()] : [];
+    const times = { startedAtMs: nowMs - elapsedMs, lastActiveAtMs: nowMs, endedAtMs: null, lastStoryEndedAtMs: null };
+    sessionStore.replaceSession({ id: resumedSession?.id ?? uuid.v4(), destination, ...times });
+    sessionStore.saveStoryRecords(storyRecords);
     const currentStory = store.get(currentStoryAtom);
     if (currentStory) sessionStore.saveStoryRecords([{ story: currentStory, state: "starting" }]);
     startGuide();
@@ -101,8 +121,9 @@ export async function createDriveService(
 
   return {
     async startDrive(destination) {
+      const lastSession = store.get(driveSessionAtom);
       if (guide) sessionStore.updateSession({ destination });
-      else startSession(destination);
+      else startSession(destination, lastSession && hasDestination(lastSession, destination) ? lastSession : null);
       if (store.get(locationIssueAtom) === "permission-needed") await location.resolveLocationIssue();
     },
     setDestination: (destination) => sessionStore.updateSession({ destination }),
@@ -111,6 +132,10 @@ export async function createDriveService(
       if (store.get(currentStoryAtom)) playback.stopPlayback();
       guideSession.stopSession();
       endSession();
+    },
+    resumeDrive() {
+      const lastSession = store.get(driveSessionAtom);
+      if (lastSession && !guide) startSession(lastSession.destination, lastSession);
     },
     replayLastStory() {
       const story = store.get(driveSummaryAtom).playedStories.at(-1);

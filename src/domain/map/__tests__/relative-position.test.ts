@@ -7,17 +7,10 @@ it("measures from the nearest spot", () => {
   expect(position).toMatchObject({ spot: { id: "spot-2" }, distanceM: expect.closeTo(30) });
 });
 
-it.each([
-  [10, "n"],
-  [30, "ne"],
-  [180, "s"],
-  [270, "w"],
-  [330, "nw"],
-  [350, "n"],
-])("maps a bearing of %i° to %s", (bearingDeg, expectedDirection) => {
-  const position = getRelativePosition(offsetPosition(AREA_CENTER, 40, bearingDeg), buildSpots(1));
+it("measures the bearing from the spot", () => {
+  const position = getRelativePosition(offsetPosition(AREA_CENTER, 40, 30), buildSpots(1));
 
-  expect(position.direction).toBe(expectedDirection);
+  expect(position.bearingDeg).toBeCloseTo(30);
 });
 
 it("returns null without spots", () => {
