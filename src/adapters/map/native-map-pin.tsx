@@ -1,16 +1,23 @@
-import { memo, type ReactNode } from "react";
-import { Marker } from "react-native-maps";
+import { memo, useRef, type ReactNode } from "react";
+import { Image, Platform } from "react-native";
+import { Marker, type MapMarker } from "react-native-maps";
 import { PIN_IMAGES } from "@/assets/pins";
 import type { MapPin } from "./map-adapter";
 import { convertToLatLng } from "./map-coordinates";
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
+/**
+ * On iOS the `image` prop draws nothing: react-native-maps loads it through `RCTBridge.currentBridge`, which is nil.
+ * Android needs that prop, because it clips a marker's child views.
+ */
+const USES_CHILD_IMAGE = Platform.OS === "ios";
+
 interface Props extends MapPin {
   onPress?: (pinId: string) => void;
 }
 
-/** A bundled image, because Android clips a marker's child views. `memo` skips unchanged pins. */
+/** `memo` skips unchanged pins. */
 export const NativeMapPin = memo(function NativeMapPin({
   id,
   lat,
@@ -20,13 +27,16 @@ export const NativeMapPin = memo(function NativeMapPin({
   zIndex,
   onPress,
 }: Props): ReactNode {
+  const markerRef = useRef<MapMarker>(null);
+
   return (
     <Marker
       // Android applies `zIndex` only when it creates a marker.
       key={zIndex}
+      ref={markerRef}
       identifier={id}
       coordinate={convertToLatLng({ lat, lng })}
-      image={PIN_IMAGES[image]}
+      image={USES_CHILD_IMAGE ? undefined : PIN_IMAGES[image]}
       anchor={CENTER_ANCHOR}
       zIndex={zIndex}
       accessibilityLabel={label}
@@ -34,6 +44,8 @@ export const NativeMapPin = memo(function NativeMapPin({
       tappable={onPress !== undefined}
       stopPropagation
       onPress={() => onPress?.(id)}
-    />
+    >
+      {USES_CHILD_IMAGE && <Image source={PIN_IMAGES[image]} onLoad={() => markerRef.current?.redraw()} />}
+    </Marker>
   );
 });

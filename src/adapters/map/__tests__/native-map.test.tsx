@@ -1,6 +1,7 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
 import { PIN_IMAGES } from "@/assets/pins";
-import { mapCommands, Marker } from "@/test/native-modules/react-native-maps";
+import { mapCommands, Marker, markerCommands } from "@/test/native-modules/react-native-maps";
 import type { MapAdapterProps, MapPin } from "../map-adapter";
 import { NativeMap } from "../native-map";
 
@@ -63,15 +64,35 @@ describe("drawing", () => {
     ]);
   });
 
-  it("draws a pin from a bundled image without tracking view changes", async () => {
+  it("positions a pin without tracking view changes", async () => {
     await renderLoadedMap({ pins: [PIN] });
 
     expect(screen.getByLabelText("The Palace").props).toMatchObject({
       coordinate: { latitude: 43.731, longitude: 7.42 },
-      image: PIN_IMAGES["spot-2"],
       tracksViewChanges: false,
     });
   });
+
+  it("draws a pin's image as a child on iOS, and with the image prop on Android", async () => {
+    await renderLoadedMap({ pins: [PIN] });
+
+    const { image, children } = screen.getByLabelText("The Palace").props;
+
+    expect({ image, childImage: children.props?.source }).toEqual(
+      Platform.select({ ios: { childImage: PIN_IMAGES["spot-2"] }, android: { image: PIN_IMAGES["spot-2"] } }),
+    );
+  });
+
+  if (Platform.OS === "ios") {
+    it("redraws a pin once its image has loaded", async () => {
+      await renderLoadedMap({ pins: [PIN] });
+      const { children } = screen.getByLabelText("The Palace");
+
+      await fireEvent(children[0], "load");
+
+      expect(markerCommands.redraw).toHaveBeenCalledTimes(1);
+    });
+  }
 
   it("replaces a pin's marker when its zIndex changes", async () => {
     await renderLoadedMap({ pins: [{ ...PIN, zIndex: 1 }] });
