@@ -6,6 +6,7 @@ import { buildTrack, buildTrackPlayback } from "@/test/builders/catalog";
 import { createDownloadFixture, createInterruptedBody } from "@/test/download-fixture";
 import { serveMediaFiles } from "@/test/fake-api/serve-packages";
 import { buildCaptivePortalResponse, buildErrorResponse } from "@/test/fakes/fake-network";
+import { flushPromises } from "@/test/flush-promises";
 
 const FIRST_STORY = { trackId: "story-1", imageUrls: ["/media/road.jpg"] };
 const SECOND_STORY = { trackId: "story-2", imageUrls: ["/media/road.jpg"] };

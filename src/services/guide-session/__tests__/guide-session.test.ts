@@ -167,7 +167,7 @@ describe("the notification", () => {
     await walk.settings.updateSettings({ language: "zh" });
     await walk.sendFix(INSIDE_POSITION);
 
-    expect(walk.adapters.notification.getNotification()).toMatchObject({ body: "接下来：亲王宫", stopLabel: "停止" });
+    expect(walk.adapters.notification.getNotification()).toMatchObject({ body: "下一站：亲王宫", stopLabel: "停止" });
   });
 
   it("ends the narration on Stop, even with the map open", async () => {
