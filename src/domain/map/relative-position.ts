@@ -1,5 +1,5 @@
 import { getGreatCircleBearing } from "geolib";
-import { getDistanceM } from "../geo/distance";
+import { getDistanceM, sortByDistance } from "../geo/distance";
 import type { Position } from "../geo/position";
 
 interface RelativePosition<Spot> {
@@ -14,7 +14,7 @@ export function getRelativePosition<Spot extends Position>(
   position: Position,
   spots: Spot[],
 ): RelativePosition<Spot> | null {
-  const [spot] = [...spots].sort((first, second) => getDistanceM(position, first) - getDistanceM(position, second));
+  const [spot] = sortByDistance(spots, position);
   return spot
     ? { spot, distanceM: getDistanceM(spot, position), bearingDeg: getGreatCircleBearing(spot, position) }
     : null;

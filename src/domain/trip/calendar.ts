@@ -1,7 +1,6 @@
 import dayjs from "dayjs";
+import { DAY_MS } from "@/constants/units";
 import type { Trip, TripDetails } from "./trip";
-
-const DAY_MS = 86_400_000;
 
 type TripPhase =
   { kind: "upcoming"; daysUntilStart: number } | { kind: "ongoing"; dayIndex: number } | { kind: "past" };
