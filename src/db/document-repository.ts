@@ -2,7 +2,7 @@ import type { SqlConnection } from "@/adapters/database/sql-connection";
 import { selectJsonValue } from "./json-rows";
 
 /** Stores one JSON value under a key, for state that is always read and written whole. */
-export interface DocumentRepository<Document> {
+interface DocumentRepository<Document> {
   /** Null means that nothing is stored. A failed read rejects, since a default could overwrite real data. */
   readDocument: () => Promise<Document | null>;
   writeDocument: (document: Document) => Promise<void>;
