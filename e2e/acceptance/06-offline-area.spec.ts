@@ -29,7 +29,7 @@ test("a downloaded area works after a cold start in airplane mode", async ({ pag
 
   await test.step("Home lists the download", async () => {
     await expect(page.getByRole("heading", { name: "Your downloads" })).toBeVisible();
-    await page.getByRole("button", { name: "Le Rocher" }).click();
+    await page.getByRole("button", { name: /^Le Rocher/ }).click();
   });
 
   await test.step("the map shows its overlay and pins", async () => {

@@ -33,7 +33,7 @@ export function CatalogSearch({ onSelect, onPinRequest, idleContent }: Props): R
       {name !== "" && (
         <Card>
           <ListRow
-            title={t("map.pinByName", { name })}
+            title={t("map.pinUnlisted")}
             leading={<IconCircle icon="map-marker-plus-outline" />}
             hasChevron
             onPress={() => onPinRequest(name)}

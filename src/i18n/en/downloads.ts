@@ -8,7 +8,7 @@ export const downloads = {
   progress: "{{done}} of {{total}}",
   percent: "{{percent}}%",
   startedFreePart: "Downloading the map and the free stories.",
-  partial: { message: "The stories you unlocked aren’t on your phone yet ({{size}}).", action: "Download" },
+  partial: { message: "Keep your new stories offline ({{size}}).", action: "Download" },
   button: {
     waiting: "Waiting",
     paused: "Paused",

@@ -5,7 +5,7 @@ export const map: Translation<"map"> = {
   chosenPlace: "已选地点",
   pinName: "地图上的地点",
   chooseOnMap: "在地图上选点",
-  pinByName: "在地图上标出“{{name}}”",
+  pinUnlisted: "没找到？在地图上标出来",
   backToSearch: "返回搜索",
   tapToChoose: "点按地图选择地点",
   tapToMove: "再次点按可移动标记",

@@ -127,7 +127,7 @@ describe("adding a stop", () => {
     const { user, getSavedStopNames } = await renderTripEditor([[]]);
     await user.press(screen.getByText("Add stop"));
     await user.paste(await screen.findByRole("searchbox"), "Menton ");
-    await user.press(screen.getByText("Mark “Menton” on the map"));
+    await user.press(screen.getByText("Not listed? Mark it on the map"));
 
     await fireEvent(screen.getByTestId("map"), "mapPress", { lat: 43.7, lng: 7.3 });
     await user.press(screen.getByText("Add this place"));
