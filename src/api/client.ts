@@ -61,6 +61,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     const abortController = new AbortController();
     const abortRequest = (): void => abortController.abort();
     const timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
+    // The listener outlives this call, since `readResponse` can return a body that is still streaming.
     signal?.addEventListener("abort", abortRequest);
     try {
       if (signal?.aborted) throw new Error("signal was aborted before the request started");
@@ -75,7 +76,6 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
       throw error instanceof ApiError ? error : new NetworkError("The API did not answer", { cause: error });
     } finally {
       clearTimeout(timer);
-      signal?.removeEventListener("abort", abortRequest);
     }
   };
 

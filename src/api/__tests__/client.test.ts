@@ -64,3 +64,17 @@ it.each([
 ])("resolves the media URL %s to %s", (url, expectedUrl) => {
   expect(createTestClient().api.resolveMediaUrl(url)).toBe(expectedUrl);
 });
+
+it("aborts a body that is still streaming after the request resolved", async () => {
+  const { api, network } = createTestClient();
+  network.addRoute("GET", "/package", () => ({}));
+  const fetchSpy = jest.spyOn(network, "fetch");
+  const abortController = new AbortController();
+  const request = new Request(`${api.baseUrl}/package`);
+  await api.sendRequest(request, (response) => Promise.resolve(response.body), abortController.signal);
+
+  abortController.abort();
+
+  const [, fetchOptions] = fetchSpy.mock.calls[0];
+  expect(fetchOptions.signal.aborted).toBe(true);
+});
