@@ -69,6 +69,7 @@ function listPinDesigns(): PinDesign[] {
   const lockedSpot = createShape(28, MAP_COLORS.outline, { glyphColor: MAP_COLORS.spot });
   const cluster = createShape(32, MAP_COLORS.spot, { hasHalo: true });
   const facility = createShape(22, MAP_COLORS.facility, { cornerRadius: 6, margin: 11 });
+  const largeFacility = createShape(32, MAP_COLORS.facility, { cornerRadius: 9 });
   const selectedFacility = createShape(38, MAP_COLORS.selection, { cornerRadius: 10 });
 
   const designs: PinDesign[] = [
@@ -91,6 +92,7 @@ function listPinDesigns(): PinDesign[] {
   for (const kind of FACILITY_KINDS) {
     const glyph = createIconGlyph(FACILITY_ICONS[kind], 0.68);
     designs.push({ name: kind, shape: facility, glyph });
+    designs.push({ name: `${kind}-large`, shape: largeFacility, glyph });
     designs.push({ name: `${kind}-selected`, shape: selectedFacility, glyph });
   }
   return designs;

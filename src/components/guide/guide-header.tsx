@@ -11,7 +11,6 @@ import { BORDER_RADIUS, FLOATING_SHADOW, SCREEN_PADDING, SPACING } from "@/const
 import { useAppNavigation } from "@/hooks/app/useAppNavigation";
 import { useColors } from "@/hooks/app/useColors";
 import { useIsNarrowLayout } from "@/hooks/app/useIsNarrowLayout";
-import { AreaOfflineBanner } from "../area/area-offline-banner";
 import { IconButton } from "../form/icon-button";
 import { AppText } from "../layout/app-text";
 import { AutoPlaySwitch } from "./auto-play-switch";
@@ -25,10 +24,12 @@ interface Props {
   filter: FacilityKind | null;
   onFilterChange: (filter: FacilityKind | null) => void;
   onHeightChange: (height: number) => void;
+  /** Under the title. */
+  banner: ReactNode;
 }
 
 /** The controls that float over the top of the map. */
-export function GuideHeader({ area, filter, onFilterChange, onHeightChange }: Props): ReactNode {
+export function GuideHeader({ area, filter, onFilterChange, onHeightChange, banner }: Props): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -67,7 +68,7 @@ export function GuideHeader({ area, filter, onFilterChange, onHeightChange }: Pr
             <AutoPlaySwitch />
           </View>
         </View>
-        <AreaOfflineBanner areaId={area.id} />
+        {banner}
       </View>
       {(!isNavigating || filter !== null) && (
         <FacilityFilter facilities={area.facilities} filter={filter} onFilterChange={onFilterChange} />

@@ -52,7 +52,7 @@ export function GuideMapView({ area, route, spots, state, padding }: Props): Rea
     <TrackingMap
       area={area}
       route={route}
-      pins={createGuidePins(t, layout, { highlightedIds, spotStates, isAreaLocked })}
+      pins={createGuidePins(t, layout, { highlightedIds, spotStates, isAreaLocked, isFiltered: filter !== null })}
       padding={padding}
       cameraMode={cameraMode}
       onCameraModeChange={setCameraMode}

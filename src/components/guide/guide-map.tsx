@@ -3,9 +3,11 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { Area, Route } from "@/api/types";
 import { useColors } from "@/hooks/app/useColors";
+import { useIsNarrowLayout } from "@/hooks/app/useIsNarrowLayout";
 import { useGuideMap } from "@/hooks/guide/useGuideMap";
 import { useGuideSpots } from "@/hooks/guide/useGuideSpots";
 import { useAutoPlay } from "@/hooks/visit/useAutoPlay";
+import { AreaOfflineBanner } from "../area/area-offline-banner";
 import { MiniPlayer } from "../player/mini-player";
 import { SnackbarHost } from "../status/snackbar-host";
 import { GuideHeader } from "./guide-header";
@@ -32,6 +34,9 @@ export function GuideMap({ area, route, linkedSpotId, onRouteChange }: Props): R
   const state = useGuideMap(area, linkedSpotId);
   const [headerHeight, setHeaderHeight] = useState(insets.top + ESTIMATED_HEADER_HEIGHT);
   const [sheetHeight, setSheetHeight] = useState(ESTIMATED_SHEET_HEIGHT);
+  // With large text the banner would cover the map, so it moves into the sheet, which scrolls.
+  const isNarrow = useIsNarrowLayout();
+  const offlineBanner = <AreaOfflineBanner areaId={area.id} />;
   const guideProps = { area, route, spots, state };
   useAutoPlay(area, route?.id ?? null);
 
@@ -44,6 +49,7 @@ export function GuideMap({ area, route, linkedSpotId, onRouteChange }: Props): R
           filter={state.filter}
           onFilterChange={state.applyFilter}
           onHeightChange={setHeaderHeight}
+          banner={!isNarrow && offlineBanner}
         />
         <View style={styles.sheets}>
           <PanelSheet
@@ -52,6 +58,7 @@ export function GuideMap({ area, route, linkedSpotId, onRouteChange }: Props): R
             onHeightChange={setSheetHeight}
           >
             <GuidePanel {...guideProps} />
+            {isNarrow && offlineBanner}
           </PanelSheet>
           {state.isListOpen && <GuideListSheet {...guideProps} onRouteChange={onRouteChange} />}
         </View>

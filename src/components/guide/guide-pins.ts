@@ -14,6 +14,8 @@ interface PinConditions {
   highlightedIds: (string | null)[];
   spotStates: SpotStates;
   isAreaLocked: boolean;
+  /** Facilities are small beside spots, and large when a filter shows them alone. */
+  isFiltered: boolean;
 }
 
 function createSpotPin(t: TFunction, spot: GuideSpot, conditions: PinConditions): MapPin {
@@ -37,12 +39,14 @@ function createSpotPin(t: TFunction, spot: GuideSpot, conditions: PinConditions)
   };
 }
 
-function createFacilityPin(t: TFunction, facility: Facility, isHighlighted: boolean): MapPin {
+function createFacilityPin(t: TFunction, facility: Facility, conditions: PinConditions): MapPin {
+  const isHighlighted = conditions.highlightedIds.includes(facility.id);
+  const plainImage: PinImageName = conditions.isFiltered ? `${facility.kind}-large` : facility.kind;
   return {
     id: facility.id,
     lat: facility.lat,
     lng: facility.lng,
-    image: isHighlighted ? `${facility.kind}-selected` : facility.kind,
+    image: isHighlighted ? `${facility.kind}-selected` : plainImage,
     label: getFacilityName(t, facility),
     zIndex: isHighlighted ? Z_INDEXES.highlighted : Z_INDEXES.facility,
   };
@@ -61,6 +65,6 @@ export function createGuidePins(
       label: t("guide.cluster", { count: members.length }),
       zIndex: Z_INDEXES.spot,
     })),
-    ...facilities.map((facility) => createFacilityPin(t, facility, conditions.highlightedIds.includes(facility.id))),
+    ...facilities.map((facility) => createFacilityPin(t, facility, conditions)),
   ];
 }

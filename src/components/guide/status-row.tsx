@@ -11,6 +11,7 @@ import { IconCircle } from "../layout/icon-circle";
 
 /** At the default text size. With less room, `action` moves under the text. */
 const MIN_TEXT_WIDTH = 120;
+const MIN_WIDTH_WITH_ICON = 340;
 const WARNING_COLORS = { color: "onTertiaryContainer", backgroundColor: "tertiaryContainer" } as const;
 
 interface Props {
@@ -25,7 +26,7 @@ interface Props {
 
 export function StatusRow({ icon, title, message, announcement, isWarning = false, action }: Props): ReactNode {
   const fontScale = useFontScale();
-  const isNarrow = useIsNarrowLayout();
+  const isNarrow = useIsNarrowLayout(MIN_WIDTH_WITH_ICON);
   useAnnouncement(announcement ?? joinCaption(title, message));
   return (
     <View style={styles.row}>

@@ -19,7 +19,9 @@ export function GuidanceText({ guidance, destinationName }: Props): ReactNode {
   if (!("distanceM" in guidance)) {
     return (
       <View accessible style={styles.text}>
-        <AppText variant="section">{t(`walking.${guidance.kind}`)}</AppText>
+        <AppText variant="section" maxFontSizeMultiplier={1.7}>
+          {t(`walking.${guidance.kind}`)}
+        </AppText>
         {destinationName ? <AppText variant="caption">{destinationName}</AppText> : null}
       </View>
     );
@@ -37,7 +39,7 @@ export function GuidanceText({ guidance, destinationName }: Props): ReactNode {
           {isRoute ? distanceText : t(`walking.compass.${getCompassPoint(guidance.bearingDeg)}`)}
         </AppText>
       </View>
-      <AppText variant="caption" numberOfLines={3}>
+      <AppText variant="caption" numberOfLines={3} maxFontSizeMultiplier={1.7}>
         {destinationName && t("walking.destination", { name: destinationName })}
       </AppText>
     </View>

@@ -6,6 +6,7 @@ import type { Area } from "@/api/types";
 import { guidanceAtom, walkingDestinationIdAtom } from "@/atoms/walking-atoms";
 import { SPACING } from "@/constants/layout";
 import { useAnnouncement } from "@/hooks/app/useAnnouncement";
+import { useIsNarrowLayout } from "@/hooks/app/useIsNarrowLayout";
 import { toSpotTrack } from "@/services/playback/playable-tracks";
 import { Button } from "../form/button";
 import { getFacilityName } from "../guide/facility-name";
@@ -28,6 +29,7 @@ export function NavigationPanel({ area, onEnd }: Props): ReactNode {
   const { t } = useTranslation();
   const guidance = useAtomValue(guidanceAtom);
   const destinationId = useAtomValue(walkingDestinationIdAtom);
+  const isNarrow = useIsNarrowLayout();
   const spot = area.spots.find(({ id }) => id === destinationId);
   const facility = area.facilities.find(({ id }) => id === destinationId);
   const hasArrived = guidance?.kind === "arrived";
@@ -44,7 +46,7 @@ export function NavigationPanel({ area, onEnd }: Props): ReactNode {
             <IconCircle icon="arrow-up-thick" {...ICON_STYLE} />
           </BearingPointer>
         ) : (
-          <IconCircle icon={hasArrived ? "flag-checkered" : "navigation-variant"} {...ICON_STYLE} />
+          !isNarrow && <IconCircle icon={hasArrived ? "flag-checkered" : "navigation-variant"} {...ICON_STYLE} />
         )}
         <GuidanceText guidance={guidance} destinationName={destinationName} />
         <Button variant="tonal" label={t(hasArrived ? "common.done" : "walking.end")} onPress={onEnd} />

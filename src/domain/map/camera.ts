@@ -9,6 +9,8 @@ export const MAX_ZOOM = 21;
 const DEFAULT_MAX_FIT_ZOOM = 16;
 /** Room for a pin at the edge of a fitted view, in points. */
 const DEFAULT_FIT_MARGIN = 40;
+/** Limits the top and the bottom margin of a short map, as a fraction of its height. */
+const MAX_VERTICAL_MARGIN_RATIO = 0.2;
 
 export interface MapBounds {
   swLat: number;
@@ -91,7 +93,8 @@ export function fitPositions(focus: FitFocus, viewport: ViewportSize): MapCamera
   if (positions.length === 0) return { center: { lat: 0, lng: 0 }, zoom: 1 };
   const { center, width, height } = measureExtent(positions);
   const innerWidth = Math.max(viewport.width - 2 * margin, margin);
-  const innerHeight = Math.max(viewport.height - 2 * margin, margin);
+  const verticalMargin = Math.min(margin, viewport.height * MAX_VERTICAL_MARGIN_RATIO);
+  const innerHeight = Math.max(viewport.height - 2 * verticalMargin, margin);
   return { center, zoom: Math.min(maxZoom, Math.log2(Math.min(innerWidth / width, innerHeight / height))) };
 }
 

@@ -28,6 +28,12 @@ it("fits positions into the part of the map that padding leaves visible", () => 
   expect(camera.zoom).toBeCloseTo(9);
 });
 
+it("reduces the margin to a fifth of a short map's height", () => {
+  const focus = { type: "fit" as const, positions: TILE_CORNERS, margin: 80 };
+
+  expect(getFocusCamera(focus, { width: 390, height: 213 }, NO_PADDING).zoom).toBeCloseTo(9);
+});
+
 it("limits the zoom for a single position", () => {
   const focus = { type: "fit" as const, positions: [{ lat: 43.7, lng: 7.4 }], maxZoom: 17 };
 
