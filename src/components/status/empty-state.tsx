@@ -5,7 +5,7 @@ import { Button } from "../form/button";
 import type { Action } from "../form/text-button";
 import { AppText } from "../layout/app-text";
 import type { IconName } from "../layout/icon";
-import { IconCircle } from "../layout/icon-circle";
+import { StateIllustration } from "./state-illustration";
 
 interface Props {
   title: string;
@@ -18,7 +18,7 @@ interface Props {
 export function EmptyState({ title, message, icon, illustration, action }: Props): ReactNode {
   return (
     <View style={styles.container}>
-      {icon && <IconCircle icon={icon} size={72} />}
+      {icon && <StateIllustration icon={icon} />}
       {illustration}
       <View style={styles.text}>
         <AppText variant="section" role="heading" style={styles.centered}>
@@ -34,7 +34,14 @@ export function EmptyState({ title, message, icon, illustration, action }: Props
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: SPACING.lg, padding: SPACING.xl },
+  container: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xl,
+  },
   text: { alignSelf: "stretch", gap: SPACING.sm },
   centered: { textAlign: "center" },
   action: { paddingHorizontal: SPACING.xl },

@@ -8,7 +8,7 @@ export function NotFoundState(): ReactNode {
   const navigation = useAppNavigation();
   return (
     <EmptyState
-      icon="map-marker-question-outline"
+      icon="compass-outline"
       title={t("common.notFoundTitle")}
       message={t("common.notFoundMessage")}
       action={{ label: t("common.goHome"), onPress: () => navigation.popTo("Tabs", { screen: "Home" }) }}
