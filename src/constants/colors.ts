@@ -43,7 +43,7 @@ export const DARK_COLORS: ThemeColors = {
   onPrimary: "#1c1007",
   primaryContainer: "#4a2a14",
   onPrimaryContainer: "#f7924a",
-  secondaryContainer: "#26221d",
+  secondaryContainer: "#322b22",
   onSecondaryContainer: "#f2f4f4",
   tertiary: "#f7b482",
   onTertiary: "#1c1007",

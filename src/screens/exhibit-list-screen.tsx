@@ -16,7 +16,7 @@ export function ExhibitListScreen({ navigation, route: { params } }: ScreenProps
   const { t } = useTranslation();
   const areaQuery = useArea(params.areaId);
   const area = areaQuery.data;
-  if (!area) return <ScreenFallback query={areaQuery} skeleton={<RowListSkeleton headerHeight={90} />} />;
+  if (!area) return <ScreenFallback query={areaQuery} skeleton={<RowListSkeleton headerHeight={90} hasTitle />} />;
 
   const activeRoute = area.routes.find(({ id }) => id === params.routeId);
   const actions = (

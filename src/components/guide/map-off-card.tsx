@@ -10,7 +10,7 @@ import { useServices } from "@/hooks/app/useServices";
 import { Button } from "../form/button";
 import { AppText } from "../layout/app-text";
 import { Card } from "../layout/card";
-import { CoverImage } from "../layout/cover-image";
+import { MediaImage } from "../layout/media-image";
 
 interface Props {
   area: Area;
@@ -25,12 +25,12 @@ export function MapOffCard({ area }: Props): ReactNode {
 
   return (
     <Card>
-      <CoverImage url={area.coverUrl} textPadding={SPACING.lg} style={styles.cover}>
-        <AppText variant="section" role="heading" color="onImage">
+      <MediaImage url={area.coverUrl} style={styles.cover} />
+      <View style={styles.content}>
+        <AppText variant="section" role="heading">
           {t(`location.issues.${issue}.title`)}
         </AppText>
-      </CoverImage>
-      <View style={styles.content}>
+
         <AppText color="onSurfaceVariant">{t("guide.mapOff")}</AppText>
         <Button
           icon="crosshairs-gps"
@@ -43,6 +43,6 @@ export function MapOffCard({ area }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  cover: { paddingTop: 56 },
-  content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.md },
+  cover: { height: 132 },
+  content: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.md },
 });

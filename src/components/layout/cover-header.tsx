@@ -43,7 +43,7 @@ export function CoverHeader({ title, isOpaque, hasBackButton = true, actions }: 
         colors={SCRIM_FADE_COLORS}
         start={{ x: 0.5, y: 1 }}
         end={{ x: 0.5, y: 0 }}
-        style={[styles.layer, { height: insets.top + SCRIM_OVERHANG }]}
+        style={[styles.layer, styles.scrim, { height: insets.top + SCRIM_OVERHANG }]}
       />
       <Animated.View style={[styles.layer, styles.background, colorStyle, fadeStyle]} />
       {hasBackButton && (
@@ -73,6 +73,7 @@ const styles = StyleSheet.create({
   },
   transparent: { pointerEvents: "box-none" },
   layer: { position: "absolute", top: 0, left: 0, right: 0, pointerEvents: "none" },
+  scrim: { opacity: 0.8 },
   background: { bottom: 0, borderBottomWidth: 1 },
   title: { flex: 1, height: MIN_TOUCH_SIZE, justifyContent: "center", pointerEvents: "none" },
 });

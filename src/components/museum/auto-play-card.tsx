@@ -30,7 +30,7 @@ export function AutoPlayCard({ area }: Props): ReactNode {
   return (
     <Card style={styles.card}>
       <View style={styles.switchRow}>
-        <AppText variant="label" style={styles.label}>
+        <AppText variant="label" maxFontSizeMultiplier={1.3} style={styles.label}>
           {t("museum.autoPlayTitle")}
         </AppText>
         <AutoPlaySwitch />

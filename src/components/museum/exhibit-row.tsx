@@ -30,10 +30,7 @@ export function ExhibitRow({ area, exhibit }: Props): ReactNode {
       onPress={() => visits.setSpotPlayed(area.id, exhibit.id, !isPlayed)}
       style={styles.checkbox}
     >
-      <Icon
-        name={isPlayed ? "check-circle" : "check-circle-outline"}
-        color={isPlayed ? "primary" : "onSurfaceVariant"}
-      />
+      <Icon name={isPlayed ? "check-circle" : "check-circle-outline"} color={isPlayed ? "primary" : "outline"} />
     </Touchable>
   );
 

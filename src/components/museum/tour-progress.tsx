@@ -56,7 +56,7 @@ export function TourProgress({ area, exhibits, routeName }: Props): ReactNode {
           <RestartVisitButton areaId={area.id} />
         )}
       </View>
-      <ProgressBar fraction={playedCount / exhibits.length} label={progressText} height={6} />
+      <ProgressBar fraction={playedCount / exhibits.length} label={progressText} height={6} trackColor="surface" />
     </Callout>
   );
 }

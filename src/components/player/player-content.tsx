@@ -24,7 +24,7 @@ export function PlayerContent({ item }: Props): ReactNode {
       </View>
       <PlayerPanel isExpanded={isPanelExpanded} onExpandedChange={setIsPanelExpanded} />
       {item.track.credit !== null && (
-        <AppText variant="caption" style={styles.credit}>
+        <AppText variant="caption" maxFontSizeMultiplier={1.4} style={styles.credit}>
           {item.track.credit}
         </AppText>
       )}
@@ -34,6 +34,6 @@ export function PlayerContent({ item }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   content: { paddingBottom: SPACING.sm },
-  image: { flexGrow: 3, minHeight: 130, borderRadius: BORDER_RADIUS },
+  image: { flexGrow: 9, minHeight: 130, borderRadius: BORDER_RADIUS },
   credit: { marginTop: -SPACING.xs, fontSize: 12, textAlign: "center" },
 });

@@ -1,9 +1,10 @@
 import { useAtomValue } from "jotai";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Divider } from "react-native-paper";
 import { queueAtom } from "@/atoms/playback-atoms";
+import { useFontScale } from "@/hooks/app/useFontScale";
 import { joinCaption } from "@/utils/format";
 import { IconButton } from "../form/icon-button";
 import { Card } from "../layout/card";
@@ -22,7 +23,7 @@ interface Props {
 /** The transcript and the queue. They scroll inside the panel, so following the audio never moves the controls. */
 export function PlayerPanel({ isExpanded, onExpandedChange }: Props): ReactNode {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const queueLength = useAtomValue(queueAtom).length;
   const [tab, setTab] = useState<"transcript" | "queue">("transcript");
 

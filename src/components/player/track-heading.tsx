@@ -1,6 +1,8 @@
+import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { playbackFailureAtom } from "@/atoms/playback-atoms";
 import { LANGUAGES } from "@/constants/languages";
 import { SPACING } from "@/constants/layout";
 import type { QueueItem } from "@/domain/playback/playable-track";
@@ -17,6 +19,7 @@ interface Props {
 export function TrackHeading({ item: { title, track, trigger } }: Props): ReactNode {
   const { t } = useTranslation();
   const settings = useSettings();
+  const hasFailed = useAtomValue(playbackFailureAtom) !== null;
   const trackLanguage = LANGUAGES.find((language) => language === track.language) ?? "other";
 
   return (
@@ -25,7 +28,7 @@ export function TrackHeading({ item: { title, track, trigger } }: Props): ReactN
         {title}
       </AppText>
       <View style={styles.badges}>
-        {trigger !== "manual" && (
+        {trigger !== "manual" && !hasFailed && (
           <Badge tone="accent" icon={TRIGGER_ICONS[trigger]} label={t(`player.triggers.${trigger}`)} />
         )}
         {trackLanguage !== settings.language && (

@@ -26,7 +26,7 @@ export function SearchResults({ query, onSelect, idleContent }: Props): ReactNod
   if (error) return <ErrorState error={error} onRetry={() => void refetch()} />;
 
   const isEmpty = data?.areas.length === 0 && data.cities.length === 0;
-  if (!data || (isEmpty && isPlaceholderData)) return <RowListSkeleton rowCount={3} />;
+  if (!data || (isEmpty && isPlaceholderData)) return <RowListSkeleton rowCount={3} hasTitle />;
   if (isEmpty) {
     return (
       <EmptyState

@@ -1,5 +1,5 @@
 export const search = {
-  placeholder: "Search places, cities, museums",
+  placeholder: "Search places and cities",
   cities: "Cities",
   areas: "Places and museums",
   resultCount_one: "{{count}} result",
