@@ -36,6 +36,7 @@ export function createSentryCrashReporter(dsn: string | undefined): CrashReporte
     enableNetworkBreadcrumbs: false,
     // Only crashes and caught errors are sent. TurboModuleContext would send call statistics every 30 s.
     integrations: (defaults) => defaults.filter(({ name }) => name !== "TurboModuleContext"),
+    enableAppHangTracking: false,
     enableAutoSessionTracking: false,
     enableAutoPerformanceTracing: false,
     sendClientReports: false,

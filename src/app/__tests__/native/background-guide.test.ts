@@ -1,4 +1,4 @@
-import { Platform } from "react-native";
+import { Platform, Vibration } from "react-native";
 import { buildArea } from "@/test/builders/catalog";
 import { serveArea } from "@/test/fake-api/serve-area";
 import { flushPromises } from "@/test/flush-promises";
@@ -6,7 +6,6 @@ import { INSIDE_POSITION, OUTSIDE_POSITION } from "@/test/guide/walk-harness";
 import { startNativeApp } from "@/test/native-app";
 import { mockAppState } from "@/test/native-modules/app-state";
 import { mockAudioSystem } from "@/test/native-modules/expo-audio";
-import { impactAsync } from "@/test/native-modules/expo-haptics";
 import { emitMockLocation, mockLocationSystem } from "@/test/native-modules/expo-location";
 import { getMockNetwork } from "@/test/native-modules/expo-network";
 import { mockNotificationSystem, pressMockAction } from "@/test/native-modules/notifee";
@@ -39,7 +38,7 @@ it("vibrates on arrival", async () => {
 
   await app.sendFix(firstSpot);
 
-  expect(impactAsync).toHaveBeenCalledTimes(1);
+  expect(Vibration.vibrate).toHaveBeenCalledTimes(1);
 });
 
 it("plays a queued spot when the first one finishes", async () => {
