@@ -6,7 +6,7 @@ import { getDistanceM } from "@/domain/geo/distance";
 import { latestFixAtom } from "./location-atoms";
 import { currentTrackAtom } from "./playback-atoms";
 
-/** An ended session stays until its summary is dismissed. */
+/** An ended session stays until its summary is dismissed or expires. */
 export const driveSessionAtom = atom<DriveSession | null>(null);
 
 export const storyRecordsAtom = atom<StoryRecords>(new Map());

@@ -1,7 +1,10 @@
+import { HOUR_MS } from "@/constants/units";
 import type { Position } from "../geo/position";
 import type { DriveStory } from "./drive-story";
 
 export const ACTIVITY_SAVE_INTERVAL_MS = 60_000;
+/** Longer than a stop for a visit, and shorter than a night. */
+const SUMMARY_LIFETIME_MS = 6 * HOUR_MS;
 
 export interface DriveDestination extends Position {
   name: string;
@@ -51,4 +54,8 @@ export function canStoryTrigger(records: StoryRecords, storyId: string): boolean
 /** False when either has no destination. */
 export function hasDestination({ destination }: DriveSession, position: Position | null): boolean {
   return position !== null && destination?.lat === position.lat && destination.lng === position.lng;
+}
+
+export function isSummaryExpired({ endedAtMs }: DriveSession, nowMs: number): boolean {
+  return endedAtMs !== null && nowMs - endedAtMs >= SUMMARY_LIFETIME_MS;
 }

@@ -11,6 +11,7 @@ import { playbackStatusAtom } from "@/atoms/playback-atoms";
 import {
   ACTIVITY_SAVE_INTERVAL_MS,
   hasDestination,
+  isSummaryExpired,
   listStoriesInStates,
   type DriveDestination,
   type DriveSession,
@@ -55,6 +56,11 @@ export async function createDriveService(
     return Math.min(clock.getNowMs(), lastActiveAtMs + ACTIVITY_SAVE_INTERVAL_MS);
   }
 
+  function discardExpiredSummary(): void {
+    const session = store.get(driveSessionAtom);
+    if (session && isSummaryExpired(session, clock.getNowMs())) sessionStore.replaceSession(null);
+  }
+
   function endSession(): void {
     guide?.closeGuide();
     guide = null;
@@ -63,6 +69,7 @@ export async function createDriveService(
     sessionStore.updateSession({ endedAtMs: getEndTimeMs() });
     store.set(nextStoryAtom, null);
     driveStories.releaseStories(DRIVE_OWNER_KEY).catch(reportError);
+    discardExpiredSummary();
   }
 
   function startGuide(): void {
@@ -113,9 +120,11 @@ export async function createDriveService(
     }
   }
 
+  discardExpiredSummary();
   restoreSession();
   startRecordTranslation(context, driveStories, sessionStore);
   playback.subscribe(handlePlaybackEvent);
+  adapters.appState.subscribe(discardExpiredSummary);
   store.sub(playbackStatusAtom, () => guide?.updateStatus());
   store.sub(locationIssueAtom, () => guide?.updateStatus());
 

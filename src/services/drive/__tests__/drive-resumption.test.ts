@@ -1,7 +1,9 @@
 import { driveSessionAtom } from "@/atoms/drive-atoms";
+import { HOUR_MS } from "@/constants/units";
+import { createRestartedAdapters, enterForeground } from "@/test/app-lifecycle";
 import { buildRoadStory, getRoadPosition } from "@/test/builders/drive-story";
 import { serveRoutes } from "@/test/fake-api/serve-routes";
-import { createDriveHarness } from "@/test/guide/drive-harness";
+import { createDriveHarness, startDriveHarness } from "@/test/guide/drive-harness";
 
 const DESTINATION = { name: "Cap Martin", ...getRoadPosition(20_000) };
 
@@ -59,5 +61,39 @@ describe("startDrive", () => {
     await harness.drive.startDrive(DESTINATION);
 
     expect(harness.getSummaryIds().played).toEqual([]);
+  });
+});
+
+describe("an undismissed summary", () => {
+  async function resumeAppAfter(durationMs: number) {
+    const { adapters, store } = await createEndedDrive();
+    adapters.appState.setActive(false);
+    adapters.clock.advanceTime(durationMs);
+    await enterForeground(adapters);
+    return store;
+  }
+
+  it("remains 5 hours after the drive", async () => {
+    const store = await resumeAppAfter(4 * HOUR_MS);
+
+    expect(store.get(driveSessionAtom)).toMatchObject({ destination: { name: "Cap Martin" } });
+  });
+
+  it("is discarded 6 hours after the drive", async () => {
+    const store = await resumeAppAfter(5 * HOUR_MS);
+
+    expect(store.get(driveSessionAtom)).toBeNull();
+  });
+
+  it.each([
+    ["was stopped", createEndedDrive],
+    ["was running when the process died", () => startDriveHarness([])],
+  ])("is discarded by a cold start the next morning, for a drive that %s", async (_, createDrive) => {
+    const adapters = await createRestartedAdapters((await createDrive()).adapters);
+    adapters.clock.advanceTime(10 * HOUR_MS);
+
+    const { store } = await createDriveHarness([], adapters);
+
+    expect(store.get(driveSessionAtom)).toBeNull();
   });
 });
