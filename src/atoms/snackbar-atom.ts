@@ -6,3 +6,6 @@ export interface SnackbarMessage {
 }
 
 export const snackbarAtom = atom<SnackbarMessage | null>(null);
+
+/** True while the focused screen has an open sheet. */
+export const isSnackbarCoveredAtom = atom(false);

@@ -5,6 +5,7 @@ import { useTheme } from "react-native-paper";
 import { SheetHost } from "@/components/layout/sheet-host";
 import { LocationDisclosureDialog } from "@/components/location/location-disclosure-dialog";
 import { createNavigationTheme, type AppTheme } from "@/constants/theme";
+import { useSnackbarTimeout } from "@/hooks/app/useSnackbarTimeout";
 import { normalizeLinkPath } from "./link-path";
 import { LINKING } from "./linking";
 import { RootStack } from "./root-stack";
@@ -22,6 +23,8 @@ interface Props {
 
 export function AppNavigation({ initialState }: Props): ReactNode {
   const theme = useTheme<AppTheme>();
+  useSnackbarTimeout();
+
   return (
     <NavigationContainer theme={createNavigationTheme(theme)} linking={LINKING_OPTIONS} initialState={initialState}>
       <SheetHost>
