@@ -1,10 +1,8 @@
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { Position } from "@/domain/geo/position";
 import { getDayStops, type StopPlace, type Trip } from "@/domain/trip/trip";
 import { useCurrentPosition } from "@/hooks/location/useCurrentPosition";
-import { Button } from "../form/button";
-import { ButtonRow } from "../form/button-row";
 import { PositionPicker } from "../map/position-picker";
 import { createStopPins } from "../trip/stop-pins";
 
@@ -19,7 +17,6 @@ interface Props {
 export function CustomPlacePicker({ name, trip, dayIndex, onSelect, onCancel }: Props): ReactNode {
   const { t } = useTranslation();
   const { data: userPosition } = useCurrentPosition();
-  const [position, setPosition] = useState<Position | null>(null);
   const dayStops = getDayStops(trip, dayIndex);
 
   function getInitialPositions(): Position[] {
@@ -28,23 +25,17 @@ export function CustomPlacePicker({ name, trip, dayIndex, onSelect, onCancel }: 
     return userPosition ? [userPosition] : [];
   }
 
-  function confirmPosition(): void {
-    if (!position) return;
+  function selectPosition(position: Position): void {
     onSelect({ ...position, kind: "custom", refId: null, name, imageUrl: null, thumbnailUrl: null });
   }
 
   return (
-    <>
-      <PositionPicker
-        position={position}
-        onPositionChange={setPosition}
-        initialPositions={getInitialPositions()}
-        referencePins={createStopPins(dayStops)}
-      />
-      <ButtonRow>
-        <Button variant="outlined" label={t("map.backToSearch")} onPress={onCancel} />
-        <Button label={t("tripEditor.confirmPin")} isDisabled={position === null} onPress={confirmPosition} />
-      </ButtonRow>
-    </>
+    <PositionPicker
+      initialPositions={getInitialPositions()}
+      referencePins={createStopPins(dayStops)}
+      confirmLabel={t("tripEditor.confirmPin")}
+      onConfirm={selectPosition}
+      onCancel={onCancel}
+    />
   );
 }
