@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
-import { IconButton } from "@/components/form/icon-button";
 import { SearchField } from "@/components/form/search-field";
+import { BackButton } from "@/components/layout/back-button";
 import { Screen } from "@/components/layout/screen";
 import { ScrollContent } from "@/components/layout/scroll-content";
 import type { SearchResult } from "@/components/search/search-result";
@@ -24,7 +24,7 @@ export function SearchScreen({ navigation }: ScreenProps<"Search">): ReactNode {
 
   const header = (
     <View style={styles.header}>
-      <IconButton icon="arrow-left" label={t("common.back")} onPress={() => navigation.goBack()} />
+      <BackButton />
       <View style={styles.field}>
         <SearchField query={query} onQueryChange={setQuery} placeholder={t("search.placeholder")} />
       </View>

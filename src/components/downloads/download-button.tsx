@@ -27,11 +27,11 @@ export function DownloadButton({ area }: Props): ReactNode {
   const showSnackbar = useSnackbar();
   const download = useDownload(area.id);
   const packageBytes = getPackageBytes(area, useGetAccess());
-  const [isSheetVisible, setSheetVisible] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   async function startDownload(): Promise<void> {
     await downloads.startDownload(area);
-    if (downloads.findDownload(area.id)?.status === "failed") setSheetVisible(true);
+    if (downloads.findDownload(area.id)?.status === "failed") setIsSheetVisible(true);
     else if (packageBytes < area.packageBytes) showSnackbar({ text: t("downloads.startedFreePart") });
   }
 
@@ -39,8 +39,8 @@ export function DownloadButton({ area }: Props): ReactNode {
     <View style={styles.container}>
       {download ? (
         <>
-          <DownloadStatusButton download={download} onPress={() => setSheetVisible(true)} />
-          <DownloadSheet download={download} isVisible={isSheetVisible} onDismiss={() => setSheetVisible(false)} />
+          <DownloadStatusButton download={download} onPress={() => setIsSheetVisible(true)} />
+          <DownloadSheet download={download} isVisible={isSheetVisible} onDismiss={() => setIsSheetVisible(false)} />
         </>
       ) : (
         <Button

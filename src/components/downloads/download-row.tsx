@@ -1,10 +1,11 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import type { Download } from "@/atoms/download-atoms";
 import { MIN_TOUCH_SIZE, SPACING } from "@/constants/layout";
 import { getRemoval } from "@/domain/download/download-state";
 import { useAppNavigation } from "@/hooks/app/useAppNavigation";
+import { useFontScale } from "@/hooks/app/useFontScale";
 import { useDownloadAction } from "@/hooks/downloads/useDownloadAction";
 import { IconButton } from "../form/icon-button";
 import { Touchable } from "../form/touchable";
@@ -22,9 +23,9 @@ interface Props {
 export function DownloadRow({ download }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const action = useDownloadAction(download);
-  const [isDialogVisible, setDialogVisible] = useState(false);
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
   const { areaId, area, status } = download;
   const removal = getRemoval(download);
   const actionLabel = action ? t(`downloads.labels.${action.name}`, { name: area.name }) : "";
@@ -51,10 +52,10 @@ export function DownloadRow({ download }: Props): ReactNode {
           icon={removal === "delete" ? "trash-can-outline" : "close"}
           color="onSurfaceVariant"
           label={t(`downloads.labels.${removal}`, { name: area.name })}
-          onPress={() => setDialogVisible(true)}
+          onPress={() => setIsDialogVisible(true)}
         />
       </View>
-      <RemoveDownloadDialog download={download} isVisible={isDialogVisible} onClose={() => setDialogVisible(false)} />
+      <RemoveDownloadDialog download={download} isVisible={isDialogVisible} onClose={() => setIsDialogVisible(false)} />
     </View>
   );
 }

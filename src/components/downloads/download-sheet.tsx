@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import type { Download } from "@/atoms/download-atoms";
 import { SPACING } from "@/constants/layout";
 import { getRemoval } from "@/domain/download/download-state";
+import { getPaidPartBytes } from "@/domain/download/package-access";
 import { useFormatters } from "@/hooks/app/useFormatters";
 import { useDownloadAction } from "@/hooks/downloads/useDownloadAction";
 import { useDownloadText } from "@/hooks/downloads/useDownloadText";
@@ -29,13 +30,13 @@ export function DownloadSheet({ download, isVisible, onDismiss }: Props): ReactN
   const { message } = useDownloadText(download);
   const action = useDownloadAction(download);
   const openMembership = useOpenMembership();
-  const [isDialogVisible, setDialogVisible] = useState(false);
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
   const removal = getRemoval(download);
-  const paidPartSize = formatBytes(download.area.packageBytes - download.area.freePackageBytes);
+  const paidPartSize = formatBytes(getPaidPartBytes(download.area));
 
   function handleRemovePress(): void {
     onDismiss();
-    setDialogVisible(true);
+    setIsDialogVisible(true);
   }
 
   function handleUnlockPress(): void {
@@ -67,7 +68,7 @@ export function DownloadSheet({ download, isVisible, onDismiss }: Props): ReactN
           )}
         </ButtonRow>
       </ModalSheet>
-      <RemoveDownloadDialog download={download} isVisible={isDialogVisible} onClose={() => setDialogVisible(false)} />
+      <RemoveDownloadDialog download={download} isVisible={isDialogVisible} onClose={() => setIsDialogVisible(false)} />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { Area } from "@/api/types";
+import { getPaidPartBytes } from "@/domain/download/package-access";
 import { useFormatters } from "@/hooks/app/useFormatters";
 import { useRunAction } from "@/hooks/app/useRunAction";
 import { useServices } from "@/hooks/app/useServices";
@@ -20,7 +21,7 @@ export function PartialDownloadBanner({ area }: Props): ReactNode {
     <Banner
       tone="warning"
       icon="tray-arrow-down"
-      message={t("downloads.partial.message", { size: formatBytes(area.packageBytes - area.freePackageBytes) })}
+      message={t("downloads.partial.message", { size: formatBytes(getPaidPartBytes(area)) })}
       action={{ label: t("downloads.partial.action"), onPress: () => runAction(downloads.resumeDownload(area.id)) }}
     />
   );

@@ -1,18 +1,16 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { Area } from "@/api/types";
 import { isNavigatingAtom } from "@/atoms/walking-atoms";
 import type { FacilityKind } from "@/constants/facilities";
 import { BORDER_RADIUS, FLOATING_SHADOW, SCREEN_PADDING, SPACING } from "@/constants/layout";
-import { useAppNavigation } from "@/hooks/app/useAppNavigation";
 import { useColors } from "@/hooks/app/useColors";
 import { useIsNarrowLayout } from "@/hooks/app/useIsNarrowLayout";
-import { IconButton } from "../form/icon-button";
 import { AppText } from "../layout/app-text";
+import { BackButton } from "../layout/back-button";
 import { AutoPlaySwitch } from "./auto-play-switch";
 import { FacilityFilter } from "./facility-filter";
 
@@ -30,10 +28,8 @@ interface Props {
 
 /** The controls that float over the top of the map. */
 export function GuideHeader({ area, filter, onFilterChange, onHeightChange, banner }: Props): ReactNode {
-  const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const navigation = useAppNavigation();
   const titleLineCount = useIsNarrowLayout(MIN_WIDTH_FOR_TWO_LINES) ? 1 : 2;
   const isNavigating = useAtomValue(isNavigatingAtom);
 
@@ -49,12 +45,7 @@ export function GuideHeader({ area, filter, onFilterChange, onHeightChange, bann
       />
       <View style={styles.rows}>
         <View style={styles.titleRow}>
-          <IconButton
-            variant="floating"
-            icon="arrow-left"
-            label={t("common.back")}
-            onPress={() => navigation.goBack()}
-          />
+          <BackButton variant="floating" />
           <View style={[styles.titleCard, { backgroundColor: colors.surface }]}>
             <AppText
               variant="row"

@@ -9,7 +9,7 @@ import { getWalkingZoom } from "@/domain/map/guide-focus";
 import { layoutPins } from "@/domain/map/pin-layout";
 import type { GuideMapState } from "@/hooks/guide/useGuideMap";
 import type { GuideSpot } from "@/hooks/guide/useGuideSpots";
-import { useAccess } from "@/hooks/membership/useAccess";
+import { usePaidAccess } from "@/hooks/membership/useAccess";
 import { useSpotStates } from "@/hooks/visit/useSpotStates";
 import { createGuidePins } from "./guide-pins";
 import { TrackingMap } from "./tracking-map";
@@ -34,7 +34,7 @@ export function GuideMapView({ area, route, spots, state, padding }: Props): Rea
   const destinationId = useAtomValue(walkingDestinationIdAtom);
   const playingSubject = useAtomValue(currentTrackAtom)?.subject;
   const spotStates = useSpotStates(area.id);
-  const isAreaLocked = useAccess({ isFree: false, areaId: area.id }) === "locked";
+  const isAreaLocked = usePaidAccess(area.id) === "locked";
   const highlightedIds = [selectedId, destinationId, playingSubject?.kind === "spot" ? playingSubject.spotId : null];
   const layout = layoutPins(spots, area.facilities, { zoom, filter, highlightedIds });
 

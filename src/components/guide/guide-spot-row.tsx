@@ -6,7 +6,7 @@ import type { GuideSpot } from "@/hooks/guide/useGuideSpots";
 import { useIsSpotPlayed } from "@/hooks/visit/useIsSpotPlayed";
 import { joinCaption } from "@/utils/format";
 import { TrackRow } from "../player/track-row";
-import { SpotVideoButton } from "./spot-video-button";
+import { SpotVideoButton } from "../video/spot-video-button";
 
 interface Props {
   area: Area;

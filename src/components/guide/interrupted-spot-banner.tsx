@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { Area, Spot } from "@/api/types";
-import { usePlayTrack } from "@/hooks/player/usePlayTrack";
+import { usePlayTrack } from "@/hooks/playback/usePlayTrack";
 import { toSpotTrack } from "@/services/playback/playable-tracks";
 import { Banner } from "../status/banner";
 

@@ -9,8 +9,8 @@ import { Button } from "../form/button";
 import { ButtonRow } from "../form/button-row";
 import { Thumbnail } from "../layout/thumbnail";
 import { LabelledPlayButton } from "../player/labelled-play-button";
+import { SpotVideoButton } from "../video/spot-video-button";
 import { PlaceSummary } from "./place-summary";
-import { SpotVideoButton } from "./spot-video-button";
 
 interface Props {
   area: Area;

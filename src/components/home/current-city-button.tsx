@@ -1,10 +1,11 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { BORDER_RADIUS, MIN_TOUCH_SIZE, SPACING } from "@/constants/layout";
 import { getDistanceM } from "@/domain/geo/distance";
 import { useAppNavigation } from "@/hooks/app/useAppNavigation";
 import { useColors } from "@/hooks/app/useColors";
+import { useFontScale } from "@/hooks/app/useFontScale";
 import type { HomeAreas } from "@/services/home/home-areas";
 import { Touchable } from "../form/touchable";
 import { AppText } from "../layout/app-text";
@@ -23,7 +24,7 @@ export function CurrentCityButton({ homeAreas: { position, areas } }: Props): Re
   const { t } = useTranslation();
   const colors = useColors();
   const navigation = useAppNavigation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [nearestArea] = areas;
   if (!position || !nearestArea || getDistanceM(position, nearestArea.center) > MAX_AREA_DISTANCE_M) return null;
 

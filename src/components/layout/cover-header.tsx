@@ -2,16 +2,14 @@ import { useIsFocused } from "@react-navigation/native";
 import { LinearGradient } from "expo-linear-gradient";
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SCRIM_FADE_COLORS } from "@/constants/colors";
 import { MIN_TOUCH_SIZE, SCREEN_PADDING, SPACING } from "@/constants/layout";
-import { useAppNavigation } from "@/hooks/app/useAppNavigation";
 import { useColors } from "@/hooks/app/useColors";
-import { IconButton } from "../form/icon-button";
 import { AppText } from "./app-text";
+import { BackButton } from "./back-button";
 
 const FADE_DURATION_MS = 160;
 /** How far the status bar's scrim extends below it. */
@@ -28,10 +26,8 @@ interface Props {
 
 /** Floats over a cover image, and keeps Back in reach while the screen scrolls. */
 export function CoverHeader({ title, isOpaque, hasBackButton = true, actions }: Props): ReactNode {
-  const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const navigation = useAppNavigation();
   const isFocused = useIsFocused();
   const fadeStyle = useAnimatedStyle(() => ({ opacity: withTiming(isOpaque ? 1 : 0, { duration: FADE_DURATION_MS }) }));
   const colorStyle = { backgroundColor: colors.background, borderColor: colors.outlineVariant };
@@ -46,9 +42,7 @@ export function CoverHeader({ title, isOpaque, hasBackButton = true, actions }: 
         style={[styles.layer, styles.scrim, { height: insets.top + SCRIM_OVERHANG }]}
       />
       <Animated.View style={[styles.layer, styles.background, colorStyle, fadeStyle]} />
-      {hasBackButton && (
-        <IconButton variant="floating" icon="arrow-left" label={t("common.back")} onPress={() => navigation.goBack()} />
-      )}
+      {hasBackButton && <BackButton variant="floating" />}
       <Animated.View aria-hidden style={[styles.title, fadeStyle]}>
         <AppText variant="section" numberOfLines={1} maxFontSizeMultiplier={1.4}>
           {title}

@@ -1,10 +1,8 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "@/constants/layout";
-import { useAppNavigation } from "@/hooks/app/useAppNavigation";
-import { IconButton } from "../form/icon-button";
 import { AppText } from "./app-text";
+import { BackButton } from "./back-button";
 
 interface Props {
   title?: string;
@@ -12,11 +10,9 @@ interface Props {
 }
 
 export function ScreenHeader({ title, actions }: Props): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
   return (
     <View style={styles.header}>
-      <IconButton icon="arrow-left" label={t("common.back")} onPress={() => navigation.goBack()} />
+      <BackButton />
       <View style={styles.title}>
         {title !== undefined && (
           <AppText variant="section" role="heading" numberOfLines={2} maxFontSizeMultiplier={actions ? 1.1 : 1.4}>

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { TRACK_ACTION_ICONS } from "@/constants/player";
 import type { PlayableTrack } from "@/domain/playback/playable-track";
-import { usePlayTrack } from "@/hooks/player/usePlayTrack";
+import { usePlayTrack } from "@/hooks/playback/usePlayTrack";
 import { Button } from "../form/button";
 
 interface Props {

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { playbackStatusAtom, positionSecAtom } from "@/atoms/playback-atoms";
 import type { PlayableTrack } from "@/domain/playback/playable-track";
-import { useStatusText } from "@/hooks/player/useStatusText";
+import { useStatusText } from "@/hooks/playback/useStatusText";
 import { formatPlaybackTime, joinCaption } from "@/utils/format";
 import { AppText } from "../layout/app-text";
 

@@ -6,7 +6,7 @@ import { MIN_TOUCH_SIZE } from "@/constants/layout";
 import { TRACK_ACTION_ICONS } from "@/constants/player";
 import type { PlayableTrack } from "@/domain/playback/playable-track";
 import { useColors } from "@/hooks/app/useColors";
-import { usePlayTrack } from "@/hooks/player/usePlayTrack";
+import { usePlayTrack } from "@/hooks/playback/usePlayTrack";
 import { Touchable } from "../form/touchable";
 import { IconCircle } from "../layout/icon-circle";
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { SPACING } from "@/constants/layout";
 import type { PlayableTrack, PlaybackFailure } from "@/domain/playback/playable-track";
 import { useAnnouncement } from "@/hooks/app/useAnnouncement";
-import { usePlayTrack } from "@/hooks/player/usePlayTrack";
+import { usePlayTrack } from "@/hooks/playback/usePlayTrack";
 import { Banner } from "../status/banner";
 
 const FAILURE_ICONS = { offline: "cloud-off-outline", locked: "lock-outline", audio: "alert-circle-outline" } as const;

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { Area, Route } from "@/api/types";
+import { splitSpotsByRoute } from "@/domain/map/spot-numbers";
 import { AreaOfflineBanner } from "../area/area-offline-banner";
 import { SpotRow } from "../area/spot-row";
 import { GroupedSectionList } from "../layout/grouped-section-list";
@@ -14,11 +15,10 @@ interface Props {
 
 export function RouteStops({ area, route }: Props): ReactNode {
   const { t } = useTranslation();
-  const stops = route.spotIds.flatMap((spotId) => area.spots.find((spot) => spot.id === spotId) ?? []);
-  const omittedSpots = area.spots.filter((spot) => !route.spotIds.includes(spot.id));
+  const { routeSpots: stops, otherSpots } = splitSpotsByRoute(area.spots, route);
   const sections = [
     { title: t("route.stopsTitle"), data: stops },
-    { title: t("route.offRoute"), data: omittedSpots },
+    { title: t("route.offRoute"), data: otherSpots },
   ];
 
   return (

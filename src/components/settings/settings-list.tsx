@@ -8,9 +8,9 @@ import { useFormatters } from "@/hooks/app/useFormatters";
 import { useRunAction } from "@/hooks/app/useRunAction";
 import { useServices } from "@/hooks/app/useServices";
 import { useSettings } from "@/hooks/settings/useSettings";
+import { SwitchRow } from "../form/switch-row";
 import { RowGroup } from "../layout/row-group";
 import { ChoiceRow } from "./choice-row";
-import { SwitchRow } from "./switch-row";
 
 const TYPICAL_TRIGGER_RADIUS_M = 30;
 const RADIUS_SCALES = [

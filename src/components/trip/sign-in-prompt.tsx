@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useSession } from "@/hooks/account/useSession";
-import { useAppNavigation } from "@/hooks/app/useAppNavigation";
+import { useSignInAction } from "@/hooks/account/useSignInAction";
 import { useIsOnline } from "@/hooks/app/useIsOnline";
 import { Banner } from "../status/banner";
 
 export function SignInPrompt(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const signInAction = useSignInAction();
   const { status } = useSession();
   const isOnline = useIsOnline();
   if (status === "signed-in" || !isOnline) return null;
@@ -17,7 +17,7 @@ export function SignInPrompt(): ReactNode {
       tone={status === "expired" ? "warning" : "info"}
       icon="cloud-upload-outline"
       message={t(`trips.signInPrompts.${status}`)}
-      action={{ label: t("account.signIn"), onPress: () => navigation.navigate("SignIn") }}
+      action={signInAction}
     />
   );
 }

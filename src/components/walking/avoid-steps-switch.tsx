@@ -3,10 +3,8 @@ import { useTranslation } from "react-i18next";
 import { useRunAction } from "@/hooks/app/useRunAction";
 import { useServices } from "@/hooks/app/useServices";
 import { useSettings } from "@/hooks/settings/useSettings";
-import { SwitchIndicator } from "../form/switch-indicator";
+import { SwitchRow } from "../form/switch-row";
 import { Card } from "../layout/card";
-import { Icon } from "../layout/icon";
-import { ListRow } from "../layout/list-row";
 
 interface Props {
   /** Whether the current route has steps, or null when that is unknown. */
@@ -27,14 +25,13 @@ export function AvoidStepsSwitch({ hasSteps }: Props): ReactNode {
 
   return (
     <Card>
-      <ListRow
-        role="switch"
-        aria-checked={avoidSteps}
+      <SwitchRow
+        icon="stairs"
+        iconColor={hasSteps ? "tertiary" : "onSurfaceVariant"}
         title={t("walking.avoidSteps")}
         caption={getCaption()}
-        leading={<Icon name="stairs" color={hasSteps ? "tertiary" : "onSurfaceVariant"} />}
-        trailing={<SwitchIndicator isOn={avoidSteps} />}
-        onPress={() => runAction(walking.setAvoidSteps(!avoidSteps))}
+        isOn={avoidSteps}
+        onChange={(isOn) => runAction(walking.setAvoidSteps(isOn))}
       />
     </Card>
   );

@@ -101,3 +101,21 @@ export function getStateDetail(
 export function getRemoval({ status }: DownloadState): "cancel" | "delete" {
   return status === "done" || status === "stale" ? "delete" : "cancel";
 }
+
+export type DownloadActionName = "pause" | "resume" | "retry" | "update" | "getRest";
+
+/** Null when the download can only be removed. */
+export function getDownloadActionName(state: DownloadState): DownloadActionName | null {
+  switch (state.status) {
+    case "queued":
+      return state.waitReason === "paused" ? "resume" : "pause";
+    case "downloading":
+      return "pause";
+    case "failed":
+      return state.failure.reason === "removed" ? null : "retry";
+    case "stale":
+      return state.staleReason === "access" ? "getRest" : "update";
+    case "done":
+      return null;
+  }
+}

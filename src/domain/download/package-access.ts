@@ -17,3 +17,7 @@ export function getPackageAccess(areaId: string, getAccess: GetAccess): PackageM
 export function getPackageBytes(area: PackageSizes, getAccess: GetAccess): number {
   return getPackageAccess(area.id, getAccess) === "full" ? area.packageBytes : area.freePackageBytes;
 }
+
+export function getPaidPartBytes(area: PackageSizes): number {
+  return area.packageBytes - area.freePackageBytes;
+}

@@ -13,3 +13,8 @@ export function useGetAccess(): (content: Content) => Access {
 export function useAccess(content: Content): Access {
   return useGetAccess()(content);
 }
+
+/** The access to an area's paid content or, for null, to paid content that belongs to no area. */
+export function usePaidAccess(areaId: string | null): Access {
+  return useAccess({ isFree: false, areaId });
+}

@@ -3,13 +3,13 @@ import { useAtom } from "jotai";
 import { useEffect } from "react";
 import { unlockRequestAtom } from "@/atoms/purchase-atoms";
 import { useAppNavigation } from "../app/useAppNavigation";
-import { useAccess } from "./useAccess";
+import { usePaidAccess } from "./useAccess";
 
 /** Closes Membership and resumes what opened it, once a purchase, a restore or a sign-in has unlocked that content. */
 export function useUnlockRequest(areaId: string | null): void {
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();
-  const access = useAccess({ isFree: false, areaId });
+  const access = usePaidAccess(areaId);
   const [unlockRequest, setUnlockRequest] = useAtom(unlockRequestAtom);
 
   useEffect(() => {

@@ -3,8 +3,8 @@ import { getTrackAction, type TrackAction } from "@/domain/playback/track-action
 import { useServices } from "../app/useServices";
 import { useAccess } from "../membership/useAccess";
 import { useRunWithAccess } from "../membership/useRunWithAccess";
-import { useResumePosition } from "../playback/useResumePosition";
-import { useTrackStatus } from "../playback/useTrackStatus";
+import { useResumePosition } from "./useResumePosition";
+import { useTrackStatus } from "./useTrackStatus";
 
 interface TrackControl {
   status: PlaybackStatus;
