@@ -1,18 +1,11 @@
 import { expect, test } from "@playwright/test";
-import {
-  finishStory,
-  getGuidePanel,
-  getPositionSouthOf,
-  getMiniPlayer,
-  LE_ROCHER,
-  openGuideMap,
-  recordNarrationStarts,
-  waitForStory,
-  walkTo,
-} from "../support/guide-map";
+import { offsetPosition } from "../../src/test/builders/catalog";
+import { getGuidePanel, getMiniPlayer, LE_ROCHER, openGuideMap, waitForStory, walkTo } from "../support/guide-map";
+import { recordNarrationStarts, seekToLastSecond } from "../support/playback";
 
-const OUT_OF_RANGE = getPositionSouthOf(LE_ROCHER.gates, 40);
-const IN_RANGE = getPositionSouthOf(LE_ROCHER.gates, 20);
+const SOUTH_DEG = 180;
+const OUT_OF_RANGE = offsetPosition(LE_ROCHER.gates, 40, SOUTH_DEG);
+const IN_RANGE = offsetPosition(LE_ROCHER.gates, 20, SOUTH_DEG);
 
 test("a spot plays when a guest comes into range, and not again in the same visit", async ({ page }) => {
   const getNarrationStartCount = await recordNarrationStarts(page);
@@ -30,7 +23,7 @@ test("a spot plays when a guest comes into range, and not again in the same visi
   });
 
   await test.step("re-entering does not replay it", async () => {
-    await finishStory(page, "area.le-rocher.rampe-majeure");
+    await seekToLastSecond(page);
     await expect(getMiniPlayer(page)).toBeHidden();
     await walkTo(page, OUT_OF_RANGE);
     await walkTo(page, IN_RANGE);

@@ -1,13 +1,6 @@
 import { expect, test } from "@playwright/test";
-import {
-  finishStory,
-  getMiniPlayer,
-  LE_ROCHER,
-  openGuideMap,
-  recordNarrationStarts,
-  waitForStory,
-  walkTo,
-} from "../support/guide-map";
+import { getMiniPlayer, LE_ROCHER, openGuideMap, waitForStory, walkTo } from "../support/guide-map";
+import { recordNarrationStarts, seekToLastSecond } from "../support/playback";
 
 test("a spot reached during another story is queued and plays after it", async ({ page }) => {
   const getNarrationStartCount = await recordNarrationStarts(page);
@@ -23,7 +16,7 @@ test("a spot reached during another story is queued and plays after it", async (
   });
 
   await test.step("the second story plays when the first ends", async () => {
-    await finishStory(page, "area.le-rocher.rampe-majeure");
+    await seekToLastSecond(page);
     await waitForStory(page, "The Prince’s Palace");
     expect(await getNarrationStartCount()).toBe(2);
   });

@@ -1,6 +1,6 @@
 import { expect, test } from "@playwright/test";
 import { openApp } from "../support/app";
-import { recordNarrationStarts } from "../support/guide-map";
+import { recordNarrationStarts } from "../support/playback";
 
 test("Play on a locked spot opens Membership and plays no audio", async ({ page }) => {
   const getNarrationStartCount = await recordNarrationStarts(page);

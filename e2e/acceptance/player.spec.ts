@@ -10,6 +10,7 @@ test.beforeEach(async ({ page }) => {
 
 test("dragging the seek bar moves the audio, and the transcript follows", async ({ page }) => {
   const seekBar = page.getByRole("slider", { name: "Position" });
+  await page.getByRole("button", { name: /^Pause/ }).click();
 
   await seekBar.dragTo(seekBar, { sourcePosition: { x: 10, y: 24 }, targetPosition: { x: 250, y: 24 } });
 

@@ -1,4 +1,5 @@
 import { expect, type Page } from "@playwright/test";
+import { seekToLastSecond } from "./playback";
 
 export const SPEED_60_KMH_MPS = 60 / 3.6;
 export const EZE_ANCHOR = { lat: 43.7283, lng: 7.3617 };
@@ -17,11 +18,7 @@ export async function expectStoryPlaying(page: Page, title: string) {
 /** Seeks to the last second of the current story, and lets its audio end. */
 export async function finishStory(page: Page, title: string) {
   await expectStoryPlaying(page, title);
-  await page.evaluate(async () => {
-    const { playback } = await window.waytale.servicesPromise;
-    playback.seekTo(Infinity);
-    playback.seekBy(-1);
-  });
+  await seekToLastSecond(page);
   await expect(page.getByRole("button", { name: `Replay ${title}` })).toBeVisible();
 }
 

@@ -2,8 +2,6 @@ import { expect, type Page } from "@playwright/test";
 import type { SimulationState } from "../../dev/simulation/simulation";
 import { LOCATION_GRANTED, openApp, updateSimulation } from "./app";
 
-const METERS_PER_DEGREE_LAT = 111_195;
-
 /** Positions in the sample area le-rocher. Its first three spots are free, and have a trigger radius of 30 m. */
 export const LE_ROCHER = {
   gates: { lat: 43.731718, lng: 7.421256 },
@@ -13,10 +11,6 @@ export const LE_ROCHER = {
   /** In range of no spot. */
   palaceSquare: { lat: 43.7312, lng: 7.42125 },
 };
-
-export function getPositionSouthOf({ lat, lng }: { lat: number; lng: number }, distanceM: number) {
-  return { lat: lat - distanceM / METERS_PER_DEGREE_LAT, lng };
-}
 
 export const getGuidePanel = (page: Page) => page.getByTestId("guide-panel");
 export const getMiniPlayer = (page: Page) => page.getByTestId("mini-player").filter({ visible: true });
@@ -39,26 +33,4 @@ export async function walkTo(page: Page, position: { lat: number; lng: number })
 export async function waitForStory(page: Page, title: string) {
   await expect(getMiniPlayer(page)).toContainText(title);
   await expect(getMapPins(page, `${title} · Heard`)).toBeAttached();
-}
-
-/** Seeks to just before the end, so that the story ends by itself. */
-export async function finishStory(page: Page, trackId: string) {
-  await page.evaluate(async (id) => {
-    const { catalog, playback } = await window.waytale.servicesPromise;
-    const { track } = await catalog.getTrackPlayback(id, "en");
-    playback.seekTo(track.durationSec - 1);
-  }, trackId);
-}
-
-/** Call before opening the app. The result counts the narration files that the browser has started to play. */
-export async function recordNarrationStarts(page: Page) {
-  await page.addInitScript(() => {
-    window.narrationStartCount = 0;
-    const { play } = HTMLMediaElement.prototype;
-    HTMLMediaElement.prototype.play = function () {
-      if (this.src.includes("/media/") && this.currentTime === 0) window.narrationStartCount += 1;
-      return play.call(this);
-    };
-  });
-  return () => page.evaluate(() => window.narrationStartCount);
 }

@@ -1,5 +1,6 @@
 import { expect, type Page } from "@playwright/test";
 import { API_URL } from "./environment";
+import { seekToLastSecond } from "./playback";
 
 /** Opens a fresh install in a window that is wide enough for the phone frame and the simulation panel. */
 export async function openPreview(page: Page) {
@@ -16,9 +17,5 @@ export function getPlayedTitles(page: Page) {
 /** Waits until `title` plays, then seeks to its last second so that it ends by itself. */
 export async function finishNarration(page: Page, title: string) {
   await expect(getPlayedTitles(page).last()).toHaveText(title);
-  await page.frame("app").evaluate(async () => {
-    const { playback } = await window.waytale.servicesPromise;
-    playback.seekTo(Infinity);
-    playback.seekBy(-1);
-  });
+  await seekToLastSecond(page.frame("app"));
 }

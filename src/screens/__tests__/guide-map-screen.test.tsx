@@ -14,7 +14,7 @@ import {
 jest.useFakeTimers();
 
 describe("pins", () => {
-  it("marks heard and locked spots", async () => {
+  it("marks played and locked spots", async () => {
     const guide = await renderGuideMap();
 
     await guide.sendFix(GUIDE_AREA.spots[0]);
@@ -23,7 +23,7 @@ describe("pins", () => {
     expect(getPinLabels().slice(0, 4)).toEqual(["Spot 1 · Heard", "Spot 2", "Spot 3", "Spot 4 · Locked"]);
   });
 
-  it("marks a heard spot in its sheet", async () => {
+  it("marks a played spot in its sheet", async () => {
     const guide = await renderGuideMap({ query: "?spotId=spot-1" });
 
     await guide.sendFix(GUIDE_AREA.spots[0]);

@@ -61,7 +61,7 @@ describe("status line", () => {
     expect(screen.getByTestId("guide-list")).toHaveTextContent(/^Missed on the way\s*Spot 1/);
   });
 
-  it("clears heard spots after Start again is confirmed", async () => {
+  it("clears played spots after Start again is confirmed", async () => {
     const guide = await renderGuideMap();
     await guide.sendFix(GUIDE_AREA.spots[0]);
     await guide.advanceSeconds(2);

@@ -8,6 +8,8 @@ import { startPlayerHarness } from "@/test/guide/player-harness";
 import { createWalkHarness, INSIDE_POSITION } from "@/test/guide/walk-harness";
 import { renderApp } from "@/test/render-app";
 
+jest.useFakeTimers();
+
 const CUES = [
   { startSec: 0, endSec: 20, text: "Look up at the towers." },
   { startSec: 20, endSec: 60, text: "The guard changes at noon." },

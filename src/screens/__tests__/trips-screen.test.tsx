@@ -87,7 +87,7 @@ describe("a new trip", () => {
 });
 
 describe("a whole trip", () => {
-  async function renderShorteningQuestion() {
+  async function renderShortenConfirmation() {
     const fixture = await renderTripEditor([["A"], [], [], ["B"], ["C"]]);
     await fixture.user.press(screen.getByLabelText("Edit name and dates"));
     await fixture.user.press(await screen.findByLabelText("One day fewer"));
@@ -98,13 +98,13 @@ describe("a whole trip", () => {
   }
 
   it("asks before removing days that have stops", async () => {
-    const { getSavedStopNames } = await renderShorteningQuestion();
+    const { getSavedStopNames } = await renderShortenConfirmation();
 
     expect(getSavedStopNames()).toEqual([["A"], [], [], ["B"], ["C"]]);
   });
 
   it("removes those days after confirmation", async () => {
-    const { user, getSavedStopNames } = await renderShorteningQuestion();
+    const { user, getSavedStopNames } = await renderShortenConfirmation();
 
     await user.press(screen.getByText("Shorten trip"));
 

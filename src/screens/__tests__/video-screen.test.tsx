@@ -113,7 +113,7 @@ it("continues from the position of a stream error on Try again", async () => {
   expect(await screen.findByTestId("video")).toHaveProp("startPositionSec", 12);
 });
 
-it("plays a locked video once a pass is bought", async () => {
+it("plays a locked video once a membership plan is bought", async () => {
   const { adapters, services } = await createFixture();
   adapters.network.addRoute("GET", PLAYBACK_PATH, () => buildErrorResponse(403, "content_locked"));
   const user = await renderApp(services, VIDEO_PATH);
