@@ -55,7 +55,7 @@ test("a trip keeps its stops and their order after a reinstall", async ({ page, 
   await waitUntilSaved(page);
 
   await using reinstalledPage = await openFreshInstall(browser, email);
-  await reinstalledPage.getByRole("button", { name: /Spring drive.*2 days/ }).click();
+  await reinstalledPage.getByRole("button", { name: /Spring drive.*2\sdays/ }).click();
 
   await expect(getStopNames(reinstalledPage)).toHaveText(["Monte Carlo", "Oceanographic Museum"]);
 });

@@ -8,7 +8,7 @@ import type { ScreenProps } from "@/constants/routes";
 export function StoryLibraryScreen({ route }: ScreenProps<"StoryLibrary">): ReactNode {
   const { t } = useTranslation();
   return (
-    <Screen header={<ScreenHeader title={t("drive.title")} />}>
+    <Screen header={<ScreenHeader title={t("drive.library")} />}>
       <StoryLibrary key={route.params.category} initialCategory={route.params.category} />
     </Screen>
   );

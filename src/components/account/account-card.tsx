@@ -7,9 +7,7 @@ import { useSignInAction } from "@/hooks/account/useSignInAction";
 import { useColors } from "@/hooks/app/useColors";
 import { Button } from "../form/button";
 import { AppText } from "../layout/app-text";
-import { Card } from "../layout/card";
-import { IconCircle } from "../layout/icon-circle";
-import { ListRow } from "../layout/list-row";
+import { SignedInCard } from "./signed-in-card";
 
 export function AccountCard(): ReactNode {
   const { t } = useTranslation();
@@ -18,16 +16,7 @@ export function AccountCard(): ReactNode {
   const signInAction = useSignInAction();
 
   if (session.status === "signed-in") {
-    const icon = session.isAppleAccount ? "apple" : "account";
-    return (
-      <Card>
-        <ListRow
-          title={session.email ?? t("account.appleAccount")}
-          caption={t("account.signedIn")}
-          leading={<IconCircle icon={icon} size={48} color="onPrimary" backgroundColor="primary" />}
-        />
-      </Card>
-    );
+    return <SignedInCard email={session.email} isAppleAccount={session.isAppleAccount} />;
   }
 
   return (

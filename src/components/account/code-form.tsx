@@ -27,17 +27,21 @@ export function CodeForm({ sentCode, onCodeSent, onChangeEmail, onSignedIn }: Pr
   const { auth } = useServices();
   const showSnackbar = useSnackbar();
   const [code, setCode] = useState("");
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const [failure, setFailure] = useState<Error | "incomplete-code">();
+  const errorMessage =
+    failure === "incomplete-code"
+      ? t("account.signInErrors.incompleteCode")
+      : failure && getSignInErrorMessage(t, failure);
 
   function showError(error: Error): void {
     // An empty field can take a pasted or autofilled code.
     if (hasErrorCode(error, "code_incorrect")) setCode("");
-    setErrorMessage(getSignInErrorMessage(t, error));
+    setFailure(error);
   }
 
   function handleCodeResent(newSentCode: SentCode): void {
     setCode("");
-    setErrorMessage(undefined);
+    setFailure(undefined);
     showSnackbar({ text: t("account.signInForm.resent") });
     onCodeSent(newSentCode);
   }
@@ -46,21 +50,20 @@ export function CodeForm({ sentCode, onCodeSent, onChangeEmail, onSignedIn }: Pr
   const signIn = useMutation({ mutationFn: (fullCode: string) => auth.signInWithCode(email, fullCode) });
 
   function submitCode(submittedCode: string): void {
-    if (submittedCode.length < SIGN_IN_CODE_LENGTH) setErrorMessage(t("account.signInErrors.incompleteCode"));
+    if (submittedCode.length < SIGN_IN_CODE_LENGTH) setFailure("incomplete-code");
     else signIn.mutate(submittedCode, { onSuccess: onSignedIn, onError: showError });
   }
 
   function handleCodeChange(newCode: string): void {
     if (newCode === code || signIn.isPending) return;
     setCode(newCode);
-    setErrorMessage(undefined);
+    setFailure(undefined);
     if (newCode.length === SIGN_IN_CODE_LENGTH) submitCode(newCode);
   }
 
   return (
     <>
       <SignInIntro
-        icon="email-open-outline"
         heading={t("account.signInForm.codeHeading")}
         message={t("account.signInForm.codeMessage", { email, minutes: Math.round(expiresInSec / 60) })}
       />

@@ -7,6 +7,7 @@ import { createEmailSchema } from "@/domain/account/sign-in-input";
 import { getSignInErrorMessage } from "@/hooks/account/sign-in-error";
 import { useCodeRequest, type SentCode } from "@/hooks/account/useCodeRequest";
 import { Button } from "../form/button";
+import { ErrorText } from "../form/error-text";
 import { TextField } from "../form/text-field";
 import { SignInIntro } from "./sign-in-intro";
 
@@ -19,26 +20,21 @@ interface Props {
 
 export function EmailForm({ defaultEmail, onCodeSent }: Props): ReactNode {
   const { t } = useTranslation();
-  const { control, handleSubmit, setError } = useForm({
+  const { control, handleSubmit } = useForm({
     defaultValues: { email: defaultEmail },
     resolver: zodResolver(z.object({ email: createEmailSchema(t("account.signInErrors.invalidEmail")) })),
   });
-  const codeRequest = useCodeRequest({
-    onSuccess: onCodeSent,
-    onError: (error) => setError("email", { message: getSignInErrorMessage(t, error) }),
-  });
+  const codeRequest = useCodeRequest({ onSuccess: onCodeSent });
 
   function submitForm(): void {
-    if (!codeRequest.isPending) void handleSubmit(({ email }) => codeRequest.mutate(email))();
+    if (codeRequest.isPending) return;
+    codeRequest.reset();
+    void handleSubmit(({ email }) => codeRequest.mutate(email))();
   }
 
   return (
     <>
-      <SignInIntro
-        icon="account-heart-outline"
-        heading={t("account.signInForm.heading")}
-        message={t("account.signInForm.message")}
-      />
+      <SignInIntro heading={t("account.signInForm.heading")} message={t("account.signInForm.message")} />
       <TextField
         control={control}
         name="email"
@@ -52,6 +48,7 @@ export function EmailForm({ defaultEmail, onCodeSent }: Props): ReactNode {
         enterKeyHint="send"
         onSubmitEditing={submitForm}
       />
+      {codeRequest.error && <ErrorText message={getSignInErrorMessage(t, codeRequest.error)} />}
       <Button label={t("account.signInForm.sendCode")} isLoading={codeRequest.isPending} onPress={submitForm} />
     </>
   );

@@ -1,33 +1,58 @@
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { SPACING } from "@/constants/layout";
+import signInImage from "@/assets/images/sign-in.jpg";
+import { BORDER_RADIUS, SPACING } from "@/constants/layout";
+import { useFontScale } from "@/hooks/app/useFontScale";
 import { AppText } from "../layout/app-text";
-import type { IconName } from "../layout/icon";
-import { IconCircle } from "../layout/icon-circle";
+import { CoverImage } from "../layout/cover-image";
+import { Logo } from "../layout/logo";
 
-/** In a shorter window the icon would push the field under the keyboard. */
-const MIN_WINDOW_HEIGHT_FOR_ICON = 700;
+/** At the default text size. In a shorter window the cover would push the field under the keyboard. */
+const MIN_WINDOW_HEIGHT_WITH_COVER = 760;
 
 interface Props {
-  icon: IconName;
   heading: string;
   message: string;
 }
 
-export function SignInIntro({ icon, heading, message }: Props): ReactNode {
+export function SignInIntro({ heading, message }: Props): ReactNode {
   const { height } = useWindowDimensions();
+  const fontScale = useFontScale();
+  const hasCover = height >= MIN_WINDOW_HEIGHT_WITH_COVER * fontScale;
+  const logo = (
+    <View style={styles.logo}>
+      <Logo size={40} />
+    </View>
+  );
+  const title = (
+    <AppText
+      variant="title"
+      role="heading"
+      color={hasCover ? "onImage" : "onSurface"}
+      maxFontSizeMultiplier={1.6}
+      style={styles.title}
+    >
+      {heading}
+    </AppText>
+  );
+
   return (
     <View style={styles.intro}>
-      {height >= MIN_WINDOW_HEIGHT_FOR_ICON && <IconCircle icon={icon} size={56} />}
-      <AppText variant="title" role="heading" style={styles.heading}>
-        {heading}
-      </AppText>
+      {hasCover ? (
+        <CoverImage url={signInImage} header={logo} textPadding={SPACING.lg} style={styles.cover}>
+          {title}
+        </CoverImage>
+      ) : (
+        title
+      )}
       <AppText color="onSurfaceVariant">{message}</AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  intro: { gap: SPACING.sm, paddingVertical: SPACING.sm },
-  heading: { marginTop: SPACING.sm },
+  intro: { gap: SPACING.md, paddingBottom: SPACING.xs },
+  cover: { minHeight: 196, borderRadius: BORDER_RADIUS },
+  logo: { marginBottom: "auto", padding: SPACING.lg },
+  title: { fontSize: 22, lineHeight: 28 },
 });

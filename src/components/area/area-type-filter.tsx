@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import type { AreaSummary } from "@/api/types";
-import { SCREEN_PADDING, SPACING } from "@/constants/layout";
+import { SPACING } from "@/constants/layout";
 import { Chip } from "../form/chip";
+import { ChipRow } from "../form/chip-row";
 
 const TYPE_OPTIONS = [
   { type: undefined, icon: undefined },
@@ -21,13 +22,7 @@ interface Props {
 export function AreaTypeFilter({ selectedType, onSelect }: Props): ReactNode {
   const { t } = useTranslation();
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroller}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipRow style={styles.chips}>
       {TYPE_OPTIONS.map(({ type, icon }) => (
         <Chip
           key={type ?? "all"}
@@ -37,11 +32,10 @@ export function AreaTypeFilter({ selectedType, onSelect }: Props): ReactNode {
           onPress={() => onSelect(type)}
         />
       ))}
-    </ScrollView>
+    </ChipRow>
   );
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: SPACING.sm, paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.sm },
+  chips: { marginBottom: SPACING.sm },
 });

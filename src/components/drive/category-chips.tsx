@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { SPACING } from "@/constants/layout";
+import { StyleSheet } from "react-native";
+import { SCREEN_PADDING, SPACING } from "@/constants/layout";
 import { STORY_CATEGORIES, type StoryCategory } from "@/constants/story-categories";
 import { Chip } from "../form/chip";
+import { ChipRow } from "../form/chip-row";
 
 interface Props {
   /** Undefined selects every category. */
@@ -14,7 +15,7 @@ interface Props {
 export function CategoryChips({ selectedCategory, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   return (
-    <View role="radiogroup" style={styles.chips}>
+    <ChipRow style={styles.chips}>
       <Chip label={t("drive.allCategories")} isSelected={!selectedCategory} onPress={() => onChange(undefined)} />
       {STORY_CATEGORIES.map((category) => (
         <Chip
@@ -24,10 +25,10 @@ export function CategoryChips({ selectedCategory, onChange }: Props): ReactNode 
           onPress={() => onChange(category)}
         />
       ))}
-    </View>
+    </ChipRow>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.sm, marginVertical: -SPACING.xs },
+  chips: { marginHorizontal: -SCREEN_PADDING, marginVertical: -SPACING.xs },
 });

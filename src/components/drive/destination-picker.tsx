@@ -1,12 +1,14 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { DriveDestination } from "@/domain/drive/drive-session";
-import { AppText } from "../layout/app-text";
+import { useCurrentPosition } from "@/hooks/location/useCurrentPosition";
 import { IconCircle } from "../layout/icon-circle";
 import { ListRow } from "../layout/list-row";
 import { RowGroup } from "../layout/row-group";
 import { CatalogSearch } from "../search/catalog-search";
+import { NearbySuggestions } from "../search/nearby-suggestions";
 import type { SearchResult } from "../search/search-result";
+import { SearchSuggestions } from "../search/search-suggestions";
 import { DestinationMap } from "./destination-map";
 
 interface Props {
@@ -16,6 +18,7 @@ interface Props {
 
 export function DestinationPicker({ hasDestination, onChange }: Props): ReactNode {
   const { t } = useTranslation();
+  const { data: position } = useCurrentPosition();
   const [pinName, setPinName] = useState<string | null>(null);
 
   function selectResult(result: SearchResult): void {
@@ -33,19 +36,23 @@ export function DestinationPicker({ hasDestination, onChange }: Props): ReactNod
           <RowGroup>
             <ListRow
               title={t("map.chooseOnMap")}
-              leading={<IconCircle icon="map-marker-outline" />}
+              leading={<IconCircle icon="map-marker-outline" size={52} />}
               hasChevron
               onPress={() => setPinName(t("map.pinName"))}
             />
             {hasDestination && (
               <ListRow
                 title={t("drive.destination.clear")}
-                leading={<IconCircle icon="close" />}
+                leading={<IconCircle icon="close" size={52} />}
                 onPress={() => onChange(null)}
               />
             )}
           </RowGroup>
-          <AppText variant="caption">{t("drive.destination.searchHint")}</AppText>
+          {position ? (
+            <NearbySuggestions title={t("home.nearMe")} position={position} onSelect={selectResult} />
+          ) : (
+            <SearchSuggestions onSelect={selectResult} />
+          )}
         </>
       }
     />

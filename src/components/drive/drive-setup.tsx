@@ -25,17 +25,18 @@ export function DriveSetup(): ReactNode {
   return (
     <Screen header={<TabHeader title={t("common.tabs.Drive")} />}>
       <StoryLibrary
+        title={t("drive.library")}
         header={
           <View style={styles.header}>
-            <OfflineBanner />
             <DriveCover title={t("drive.headline")} style={{ minHeight: windowHeight * COVER_TO_WINDOW_RATIO }}>
               <AppText variant="caption" color="onImage" maxFontSizeMultiplier={1.4}>
                 {t("drive.introduction")}
               </AppText>
             </DriveCover>
             <DriveStartForm />
-            <OngoingTrips />
             {locationIssue && <LocationBanner />}
+            <OfflineBanner />
+            <OngoingTrips />
           </View>
         }
       />

@@ -1,18 +1,15 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { SectionList, StyleSheet, View } from "react-native";
-import { SCREEN_PADDING, SPACING } from "@/constants/layout";
 import { useServices } from "@/hooks/app/useServices";
 import { useDriveOutcomes } from "@/hooks/drive/useDriveOutcomes";
 import { useOpenMembership } from "@/hooks/membership/useOpenMembership";
 import { Button } from "../form/button";
 import { ButtonRow } from "../form/button-row";
+import { GroupedSectionList } from "../layout/grouped-section-list";
 import { Screen } from "../layout/screen";
-import { SectionHeader } from "../layout/section-header";
 import { TabHeader } from "../layout/tab-header";
-import { Banner } from "../status/banner";
 import { DriveTotals } from "./drive-totals";
-import { StoryCard } from "./story-card";
+import { StoryRow } from "./story-row";
 
 /** The stories that the user has yet to hear come first. */
 const SECTION_ORDER = ["missed", "locked", "played"] as const;
@@ -27,8 +24,12 @@ export function DriveSummary({ destinationName, durationSec }: Props): ReactNode
   const { drive } = useServices();
   const openMembership = useOpenMembership();
   const outcomes = useDriveOutcomes();
-  const sections = SECTION_ORDER.map((key) => ({ key, data: outcomes[key] })).filter(({ data }) => data.length > 0);
   const unlockAction = { label: t("common.unlock"), onPress: () => openMembership(null) };
+  const sections = SECTION_ORDER.map((outcome) => ({
+    title: t(`drive.summary.${outcome}`),
+    action: outcome === "locked" ? unlockAction : undefined,
+    data: outcomes[outcome],
+  }));
   const footer = (
     <ButtonRow>
       <Button variant="tonal" icon="steering" label={t("drive.summary.resume")} onPress={() => drive.resumeDrive()} />
@@ -38,27 +39,11 @@ export function DriveSummary({ destinationName, durationSec }: Props): ReactNode
 
   return (
     <Screen header={<TabHeader title={t("drive.summary.title")} />} footer={footer}>
-      <SectionList
-        sections={sections}
-        keyExtractor={(story) => story.id}
-        stickySectionHeadersEnabled={false}
-        ListHeaderComponent={<DriveTotals destinationName={destinationName} durationSec={durationSec} />}
-        ListEmptyComponent={<Banner icon="road-variant" message={t("drive.summary.emptyMessage")} />}
-        renderSectionHeader={({ section: { key } }) => (
-          <SectionHeader title={t(`drive.summary.${key}`)} action={key === "locked" ? unlockAction : undefined} />
-        )}
-        renderItem={({ item }) => (
-          <View style={styles.item}>
-            <StoryCard story={item} />
-          </View>
-        )}
-        contentContainerStyle={styles.content}
+      <GroupedSectionList
+        header={<DriveTotals destinationName={destinationName} durationSec={durationSec} />}
+        sections={sections.filter(({ data }) => data.length > 0)}
+        renderRow={(story) => <StoryRow story={story} />}
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.lg },
-  item: { paddingBottom: SPACING.sm },
-});

@@ -1,13 +1,15 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { SPACING } from "@/constants/layout";
+import { useWindowDimensions } from "react-native";
 import { useAnnouncement } from "@/hooks/app/useAnnouncement";
 import { useFormatters } from "@/hooks/app/useFormatters";
 import { useDriveOutcomes } from "@/hooks/drive/useDriveOutcomes";
 import { Card } from "../layout/card";
 import { FactRow } from "../layout/fact-row";
+import { Banner } from "../status/banner";
 import { DriveCover } from "./drive-cover";
+
+const COVER_TO_WINDOW_RATIO = 0.26;
 
 interface Props {
   destinationName: string | undefined;
@@ -18,6 +20,8 @@ export function DriveTotals({ destinationName, durationSec }: Props): ReactNode 
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   const { played, missed, locked } = useDriveOutcomes();
+  const { height: windowHeight } = useWindowDimensions();
+  const hasStories = played.length + missed.length + locked.length > 0;
   const label =
     destinationName === undefined ? t("drive.summary.ended") : t("drive.summary.to", { name: destinationName });
   const headline =
@@ -31,16 +35,17 @@ export function DriveTotals({ destinationName, durationSec }: Props): ReactNode 
   useAnnouncement(headline);
 
   return (
-    <View style={styles.totals}>
-      <DriveCover label={label} title={headline} style={styles.cover} />
+    <>
+      <DriveCover
+        label={label}
+        title={headline}
+        imageUrl={played.at(-1)?.imageUrl}
+        style={{ minHeight: windowHeight * COVER_TO_WINDOW_RATIO }}
+      />
       <Card>
         <FactRow facts={facts} />
       </Card>
-    </View>
+      {!hasStories && <Banner icon="road-variant" message={t("drive.summary.emptyMessage")} />}
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  totals: { gap: SPACING.md, paddingBottom: SPACING.md },
-  cover: { minHeight: 200 },
-});

@@ -23,10 +23,10 @@ export function NextStoryCard(): ReactNode {
     <Card accessible style={styles.card}>
       <Thumbnail url={story.thumbnailUrl} size={60} />
       <View style={styles.text}>
-        <AppText variant="row" color="tertiary">
+        <AppText variant="row" color="tertiary" maxFontSizeMultiplier={1.4}>
           {distanceM < ARRIVAL_DISTANCE_M ? t("drive.nextHere") : distanceText}
         </AppText>
-        <AppText variant="section" numberOfLines={2}>
+        <AppText variant="section" numberOfLines={2} maxFontSizeMultiplier={1.4}>
           {story.title}
         </AppText>
       </View>

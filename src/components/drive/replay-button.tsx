@@ -26,10 +26,10 @@ export function ReplayButton({ storyTitle }: Props): ReactNode {
     >
       <IconCircle icon="replay" size={DRIVE_TOUCH_SIZE} color="onPrimary" backgroundColor="primary" />
       <View style={styles.text}>
-        <AppText variant="label" color="onPrimaryContainer">
+        <AppText variant="row" color="onPrimaryContainer" maxFontSizeMultiplier={1.4}>
           {t("drive.replay")}
         </AppText>
-        <AppText variant="section" numberOfLines={2}>
+        <AppText variant="section" numberOfLines={2} maxFontSizeMultiplier={1.4}>
           {storyTitle}
         </AppText>
       </View>
@@ -45,5 +45,5 @@ const styles = StyleSheet.create({
     padding: SPACING.lg,
     borderRadius: BORDER_RADIUS,
   },
-  text: { flex: 1 },
+  text: { flex: 1, gap: 2 },
 });

@@ -8,7 +8,21 @@ import type { DriveStatus } from "@/domain/drive/status";
 import { useAnnouncement } from "@/hooks/app/useAnnouncement";
 import { formatPlaybackTime } from "@/utils/format";
 import { AppText } from "../layout/app-text";
+import type { IconName } from "../layout/icon";
+import { IconCircle } from "../layout/icon-circle";
 import { DriveCover } from "./drive-cover";
+
+/** Marks the statuses that keep stories from playing, so that a driver sees them without reading. */
+const WARNING_ICONS: Partial<Record<DriveStatus["kind"], IconName>> = {
+  "permission-needed": "map-marker-off-outline",
+  "permission-blocked": "map-marker-off-outline",
+  "location-off": "map-marker-off-outline",
+  approximate: "map-marker-radius-outline",
+  "no-fix": "crosshairs-question",
+  "weak-gps": "crosshairs-question",
+  offline: "cloud-off-outline",
+  locked: "lock-outline",
+};
 
 interface SilenceText {
   title: string;
@@ -38,11 +52,14 @@ function getSilenceText(t: TFunction, status: DriveStatus): SilenceText {
 /** Says why no story is playing. */
 export function SilenceCover(): ReactNode {
   const { t } = useTranslation();
-  const { title, message } = getSilenceText(t, useAtomValue(driveStatusAtom));
+  const status = useAtomValue(driveStatusAtom);
+  const { title, message } = getSilenceText(t, status);
+  const icon = WARNING_ICONS[status.kind];
+  const badge = icon && <IconCircle icon={icon} size={56} color="onTertiary" backgroundColor="tertiary" />;
   useAnnouncement(title);
 
   return (
-    <DriveCover title={title} style={styles.cover}>
+    <DriveCover title={title} badge={badge} style={styles.cover}>
       <AppText color="onImage" maxFontSizeMultiplier={1.4} style={styles.message}>
         {message}
       </AppText>

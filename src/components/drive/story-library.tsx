@@ -3,26 +3,30 @@ import { useTranslation } from "react-i18next";
 import type { StoryCategory } from "@/constants/story-categories";
 import { useSortPosition } from "@/hooks/area/useSortPosition";
 import { useStoryLibrary } from "@/hooks/drive/useStoryLibrary";
+import { Card } from "../layout/card";
 import { PagedList } from "../layout/paged-list";
 import { SectionHeader } from "../layout/section-header";
 import { RowListSkeleton } from "../skeletons/row-list-skeleton";
 import { EmptyState } from "../status/empty-state";
 import { CategoryChips } from "./category-chips";
-import { StoryCard } from "./story-card";
+import { StoryRow } from "./story-row";
 
 interface Props {
   /** Scrolls with the list. */
   header?: ReactNode;
+  /** Defaults to the name of the listed region. */
+  title?: string;
   initialCategory?: StoryCategory;
 }
 
-export function StoryLibrary({ header, initialCategory }: Props): ReactNode {
+export function StoryLibrary({ header, title, initialCategory }: Props): ReactNode {
   const { t } = useTranslation();
   const { position: userPosition, isLocating } = useSortPosition();
   const [category, setCategory] = useState(initialCategory);
   const [hasAllRegions, setHasAllRegions] = useState(false);
   const position = hasAllRegions ? null : userPosition;
   const query = useStoryLibrary({ position, category }, !isLocating);
+  const regionTitle = t(position ? "drive.nearbyTitle" : "drive.allRegions");
   const regionAction = {
     label: t(hasAllRegions ? "drive.browseNearby" : "drive.allRegions"),
     onPress: () => setHasAllRegions(!hasAllRegions),
@@ -34,11 +38,15 @@ export function StoryLibrary({ header, initialCategory }: Props): ReactNode {
       header={
         <>
           {header}
-          <SectionHeader title={t("drive.library")} action={userPosition ? regionAction : undefined} />
+          <SectionHeader title={title ?? regionTitle} action={userPosition ? regionAction : undefined} />
           <CategoryChips selectedCategory={category} onChange={setCategory} />
         </>
       }
-      renderItem={(story) => <StoryCard story={story} userPosition={userPosition} />}
+      renderItem={(story) => (
+        <Card>
+          <StoryRow story={story} userPosition={userPosition} />
+        </Card>
+      )}
       skeleton={<RowListSkeleton />}
       emptyState={
         <EmptyState

@@ -34,7 +34,12 @@ export function Chip({ label, isSelected, onPress, icon }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  touchTarget: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: "center" },
+  touchTarget: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    justifyContent: "center",
+    paddingVertical: SPACING.xs,
+  },
   chip: {
     flexDirection: "row",
     alignItems: "center",
@@ -42,6 +47,7 @@ const styles = StyleSheet.create({
     gap: 6,
     minHeight: 36,
     paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
     borderRadius: BORDER_RADIUS,
     borderWidth: 1,
   },

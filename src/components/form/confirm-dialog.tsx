@@ -1,5 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { SPACING } from "@/constants/layout";
 import { AppText } from "../layout/app-text";
 import { ModalSheet } from "../layout/modal-sheet";
 import { Button } from "./button";
@@ -31,7 +33,9 @@ export function ConfirmDialog({
   const { t } = useTranslation();
   return (
     <ModalSheet isVisible={isVisible} title={title} onDismiss={onCancel}>
-      <AppText color="onSurfaceVariant">{message}</AppText>
+      <AppText color="onSurfaceVariant" style={styles.message}>
+        {message}
+      </AppText>
       <ButtonRow>
         <Button variant="outlined" label={cancelLabel ?? t("common.cancel")} onPress={onCancel} />
         <Button variant="destructive" label={confirmLabel} onPress={onConfirm} isLoading={isPending} />
@@ -39,3 +43,7 @@ export function ConfirmDialog({
     </ModalSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  message: { marginBottom: SPACING.sm },
+});

@@ -1,12 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { SectionList, StyleSheet } from "react-native";
-import { SCREEN_PADDING, SPACING } from "@/constants/layout";
 import { groupEntriesByDay } from "@/domain/history/history-days";
 import { useAppNavigation } from "@/hooks/app/useAppNavigation";
 import { useServices } from "@/hooks/app/useServices";
 import { useHistory } from "@/hooks/history/useHistory";
-import { AppText } from "../layout/app-text";
+import { GroupedSectionList } from "../layout/grouped-section-list";
 import { RowListSkeleton } from "../skeletons/row-list-skeleton";
 import { EmptyState } from "../status/empty-state";
 import { QueryContent } from "../status/query-content";
@@ -34,27 +32,14 @@ export function HistoryList(): ReactNode {
   );
 
   return (
-    <SectionList
+    <GroupedSectionList
       sections={days.map(({ daysAgo, date, entries }) => ({ title: getDayTitle(daysAgo, date), data: entries }))}
-      keyExtractor={(entry) => entry.trackId}
-      renderItem={({ item }) => <HistoryRow entry={item} />}
-      renderSectionHeader={({ section }) => (
-        <AppText variant="label" role="heading" style={styles.dayTitle}>
-          {section.title}
-        </AppText>
-      )}
-      stickySectionHeadersEnabled={false}
-      ListEmptyComponent={
-        <QueryContent query={historyQuery} skeleton={<RowListSkeleton />}>
+      renderRow={(entry) => <HistoryRow entry={entry} />}
+      emptyState={
+        <QueryContent query={historyQuery} skeleton={<RowListSkeleton hasTitle />}>
           {() => emptyState}
         </QueryContent>
       }
-      contentContainerStyle={styles.content}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.xl },
-  dayTitle: { paddingTop: SPACING.xs },
-});

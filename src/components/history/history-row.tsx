@@ -6,7 +6,6 @@ import { useRunWithAccess } from "@/hooks/membership/useRunWithAccess";
 import { useResumePosition } from "@/hooks/playback/useResumePosition";
 import { toHistoryTrack } from "@/services/playback/playable-tracks";
 import { IconButton } from "../form/icon-button";
-import { Card } from "../layout/card";
 import { TrackRow } from "../player/track-row";
 
 interface Props {
@@ -29,9 +28,5 @@ export function HistoryRow({ entry }: Props): ReactNode {
     />
   );
 
-  return (
-    <Card>
-      <TrackRow playable={playable} caption={entry.subtitle} actions={isUnfinished && replayButton} />
-    </Card>
-  );
+  return <TrackRow playable={playable} caption={entry.subtitle} actions={isUnfinished && replayButton} />;
 }

@@ -1,12 +1,14 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { SectionList, StyleSheet, View } from "react-native";
 import { SCREEN_PADDING, SPACING } from "@/constants/layout";
+import type { Action } from "../form/text-button";
 import { GroupedRow } from "./grouped-row";
 import { SectionHeader } from "./section-header";
 
 interface Props<Item> {
-  header: ReactNode;
-  sections: { title: string; data: Item[] }[];
+  header?: ReactNode;
+  sections: { title: string; action?: Action; data: Item[] }[];
+  emptyState?: ReactElement;
   /** `index` counts within the section. */
   renderRow: (item: Item, index: number) => ReactNode;
 }
@@ -15,6 +17,7 @@ interface Props<Item> {
 export function GroupedSectionList<Item extends { id: string }>({
   header,
   sections,
+  emptyState,
   renderRow,
 }: Props<Item>): ReactNode {
   return (
@@ -24,7 +27,7 @@ export function GroupedSectionList<Item extends { id: string }>({
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       renderSectionHeader={({ section }) => (
         <View style={styles.sectionHeader}>
-          <SectionHeader title={section.title} />
+          <SectionHeader title={section.title} action={section.action} />
         </View>
       )}
       renderItem={({ item, index, section }) => (
@@ -32,6 +35,7 @@ export function GroupedSectionList<Item extends { id: string }>({
           {renderRow(item, index)}
         </GroupedRow>
       )}
+      ListEmptyComponent={emptyState}
       stickySectionHeadersEnabled={false}
       contentContainerStyle={styles.content}
     />
@@ -39,7 +43,7 @@ export function GroupedSectionList<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.xl },
+  content: { flexGrow: 1, paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.xl },
   header: { gap: SPACING.md },
   sectionHeader: { paddingTop: SPACING.sm },
 });

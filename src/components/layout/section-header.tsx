@@ -37,5 +37,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.md,
     minHeight: MIN_TOUCH_SIZE,
   },
-  title: { flexGrow: 1, maxWidth: "100%" },
+  title: { flexGrow: 1, maxWidth: "100%", paddingVertical: SPACING.sm },
 });

@@ -49,7 +49,7 @@ export function SheetOverlay({ title, onDismiss, children }: SheetOverlayProps):
         // VoiceOver's escape gesture bubbles through native views, so this one must not be flattened.
         collapsable={false}
         onAccessibilityEscape={onDismiss}
-        style={[styles.sheet, { backgroundColor: colors.background }]}
+        style={[styles.sheet, { backgroundColor: colors.background, boxShadow: `0 -1px 0 ${colors.outlineVariant}` }]}
       >
         <View style={styles.header}>
           <View ref={titleRef} accessible role="heading" style={styles.title}>

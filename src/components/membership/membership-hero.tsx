@@ -24,7 +24,7 @@ export function MembershipHero({ area }: Props): ReactNode {
       textPadding={SCREEN_PADDING}
       style={[styles.hero, { paddingTop: height * TOP_PADDING_RATIO }]}
     >
-      <AppText variant="title" color="onImage" role="heading" numberOfLines={3} maxFontSizeMultiplier={1.4}>
+      <AppText variant="title" color="onImage" role="heading" numberOfLines={3} maxFontSizeMultiplier={1.3}>
         {area ? t("membership.areaHeading", { areaName: area.name }) : t("membership.heading")}
       </AppText>
     </CoverImage>

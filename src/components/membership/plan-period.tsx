@@ -15,7 +15,7 @@ export function PlanPeriod({ durationDays }: Props): ReactNode {
   const { clock } = useServices().adapters;
   const expiryDate = dayjs(clock.getNowMs()).add(durationDays, "day").toDate();
   return (
-    <AppText variant="caption" style={styles.text}>
+    <AppText variant="caption" maxFontSizeMultiplier={1.4} style={styles.text}>
       {t("membership.period", { date: expiryDate })}
     </AppText>
   );

@@ -3,8 +3,9 @@ import { useTranslation } from "react-i18next";
 import { useSession } from "@/hooks/account/useSession";
 import { useSignInAction } from "@/hooks/account/useSignInAction";
 import { TextButton } from "../form/text-button";
+import { IconCircle } from "../layout/icon-circle";
+import { ListRow } from "../layout/list-row";
 import { RowGroup } from "../layout/row-group";
-import { EmptyState } from "../status/empty-state";
 
 export function PlansUnavailable(): ReactNode {
   const { t } = useTranslation();
@@ -12,10 +13,10 @@ export function PlansUnavailable(): ReactNode {
   const signInAction = useSignInAction();
   return (
     <RowGroup>
-      <EmptyState
-        icon="store-clock-outline"
+      <ListRow
         title={t("membership.unavailableTitle")}
-        message={t("membership.unavailableMessage")}
+        caption={t("membership.unavailableMessage")}
+        leading={<IconCircle icon="store-clock-outline" size={48} />}
       />
       {session.status !== "signed-in" && <TextButton {...signInAction} label={t("membership.signInToRestore")} />}
     </RowGroup>

@@ -13,6 +13,9 @@ import { Button } from "../form/button";
 import { Banner } from "../status/banner";
 import { PlanPeriod } from "./plan-period";
 
+/** A longer name would grow the pinned button until it covers the plans. */
+const MAX_AREA_NAME_LENGTH = 20;
+
 interface Props {
   plan: Plan;
   areaName?: string;
@@ -38,8 +41,9 @@ export function PurchaseFooter({ plan, areaName, purchase }: Props): ReactNode {
   function getPurchaseLabel(): string {
     if (isPurchasing) return t("membership.purchasing");
     const values = { planName: plan.name, price: plan.price, currency: plan.currency };
-    if (plan.kind === "area" && areaName) return t("membership.unlockArea", { ...values, areaName });
-    return t(isMember ? "membership.extendPlan" : "membership.buyPlan", values);
+    if (plan.kind !== "area") return t(isMember ? "membership.extendPlan" : "membership.buyPlan", values);
+    const isNameShort = areaName !== undefined && areaName.length <= MAX_AREA_NAME_LENGTH;
+    return t("membership.unlockArea", { ...values, areaName: isNameShort ? areaName : t("membership.currentArea") });
   }
 
   if (session.status === "expired") {

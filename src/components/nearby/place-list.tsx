@@ -2,6 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
+import { Divider } from "react-native-paper";
 import type { NearbyPlace } from "@/api/nearby";
 import { SCREEN_PADDING, SPACING } from "@/constants/layout";
 import type { NearbyKind } from "@/constants/stop-kinds";
@@ -18,6 +19,7 @@ import { RowListSkeleton } from "../skeletons/row-list-skeleton";
 import { EmptyState } from "../status/empty-state";
 import { QueryContent } from "../status/query-content";
 import { PlaceRow } from "./place-row";
+import { deduplicateCredits } from "./place-text";
 
 interface Props {
   trip: Trip;
@@ -32,7 +34,7 @@ export function PlaceList({ trip, stop, kind }: Props): ReactNode {
   const showSnackbar = useSnackbar();
   const query = useNearbyPlaces(stop, kind);
   const places = query.data ?? [];
-  const credits = [...new Set(places.flatMap((place) => place.credit ?? []))];
+  const credits = deduplicateCredits(places.flatMap((place) => place.credit ?? []));
   const plannedIds = new Set(getDayStops(trip, stop.dayIndex).map(({ refId }) => refId));
   const openEditor = (): void => navigation.popTo("TripEditor", { tripId: trip.id, dayIndex: stop.dayIndex });
   const addMutation = useMutation({
@@ -72,15 +74,18 @@ export function PlaceList({ trip, stop, kind }: Props): ReactNode {
         contentContainerStyle={styles.content}
       />
       {credits.length > 0 && (
-        <AppText variant="caption" maxFontSizeMultiplier={1.2} style={styles.credits}>
-          {credits.join("\n")}
-        </AppText>
+        <>
+          <Divider bold />
+          <AppText variant="caption" maxFontSizeMultiplier={1.2} style={styles.credits}>
+            {credits.join("\n")}
+          </AppText>
+        </>
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: SPACING.md, padding: SCREEN_PADDING, paddingTop: SPACING.sm },
+  content: { flexGrow: 1, gap: SPACING.sm, padding: SCREEN_PADDING, paddingTop: SPACING.sm },
   credits: { padding: SPACING.xs, fontSize: 11, textAlign: "center" },
 });

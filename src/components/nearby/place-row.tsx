@@ -1,19 +1,21 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Divider } from "react-native-paper";
 import type { NearbyPlace } from "@/api/nearby";
 import { SPACING } from "@/constants/layout";
-import { STOP_KIND_ICONS } from "@/constants/stop-kinds";
 import { useFormatters } from "@/hooks/app/useFormatters";
 import { useIs24Hour } from "@/hooks/app/useIs24Hour";
-import { joinCaption } from "@/utils/format";
+import { useIsNarrowLayout } from "@/hooks/app/useIsNarrowLayout";
 import { InlineButton } from "../form/inline-button";
 import { AppText } from "../layout/app-text";
-import { Badge } from "../layout/badge";
 import { Card } from "../layout/card";
+import { Icon } from "../layout/icon";
 import { IconCircle } from "../layout/icon-circle";
+import { getPlaceIcon } from "./place-icon";
 import { formatCuisine, formatOpeningHours } from "./place-text";
+import { StarRating } from "./star-rating";
+
+const ICON_SIZE = 48;
 
 interface Props {
   place: NearbyPlace;
@@ -26,26 +28,22 @@ export function PlaceRow({ place, isPlanned, onAdd }: Props): ReactNode {
   const { t } = useTranslation();
   const is24Hour = useIs24Hour();
   const { formatDistance } = useFormatters();
-  const { kind, name, distanceM, cuisine, stars, openingHours, note, isRecommended } = place;
-  const caption = joinCaption(
-    cuisine !== null && formatCuisine(t, cuisine),
-    stars !== null && t("nearby.stars", { count: stars }),
-  );
+  const isNarrow = useIsNarrowLayout();
+  const { name, distanceM, cuisine, stars, openingHours, note, isRecommended } = place;
 
   return (
-    <Card>
-      <View accessible style={styles.summary}>
-        <IconCircle icon={STOP_KIND_ICONS[kind]} />
-        <View style={styles.text}>
-          <View style={styles.heading}>
-            <AppText variant="row" style={styles.name}>
-              {name}
+    <Card style={styles.card}>
+      {!isNarrow && <IconCircle icon={getPlaceIcon(place)} size={ICON_SIZE} />}
+      <View style={styles.content}>
+        <View accessible style={styles.summary}>
+          {isRecommended && (
+            <AppText variant="label" color="tertiary">
+              {t("nearby.recommended")}
             </AppText>
-            <AppText variant="captionStrong" color="onSurfaceVariant">
-              {formatDistance(distanceM)}
-            </AppText>
-          </View>
-          {caption !== "" && <AppText variant="caption">{caption}</AppText>}
+          )}
+          <AppText variant="row">{name}</AppText>
+          {stars !== null && <StarRating starCount={stars} />}
+          {cuisine !== null && <AppText variant="caption">{formatCuisine(t, cuisine)}</AppText>}
           {openingHours !== null && (
             <AppText variant="caption">{formatOpeningHours(t, openingHours, is24Hour)}</AppText>
           )}
@@ -55,15 +53,11 @@ export function PlaceRow({ place, isPlanned, onAdd }: Props): ReactNode {
             </AppText>
           )}
         </View>
-      </View>
-      <Divider bold />
-      <View style={styles.footer}>
-        {isRecommended && (
-          <View style={styles.badge}>
-            <Badge tone="accent" icon="star" label={t("nearby.recommended")} />
-          </View>
-        )}
-        <View style={styles.action}>
+        <View style={styles.footer}>
+          <Icon name="map-marker-outline" size={16} color="onSurfaceVariant" />
+          <AppText variant="captionStrong" color="onSurfaceVariant" style={styles.distance}>
+            {formatDistance(distanceM)}
+          </AppText>
           <InlineButton
             icon={isPlanned ? "check-circle" : "plus-circle"}
             label={t(isPlanned ? "nearby.addAgain" : "nearby.add")}
@@ -77,17 +71,9 @@ export function PlaceRow({ place, isPlanned, onAdd }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: "row", gap: SPACING.md, padding: SPACING.md },
-  text: { flex: 1, gap: 2, justifyContent: "center" },
-  heading: { flexDirection: "row", alignItems: "baseline", gap: SPACING.sm },
-  name: { flex: 1 },
-  footer: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    paddingLeft: SPACING.md,
-    paddingRight: SPACING.sm,
-  },
-  badge: { paddingVertical: SPACING.sm },
-  action: { marginLeft: "auto" },
+  card: { flexDirection: "row", gap: SPACING.md, padding: SPACING.md, paddingBottom: 0 },
+  content: { flex: 1 },
+  summary: { gap: 2 },
+  footer: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 2 },
+  distance: { marginRight: "auto" },
 });

@@ -25,3 +25,9 @@ export function formatOpeningHours(t: TFunction, openingHours: string, is24Hour:
     .replace(/,\s*/g, ", ")
     .replace(/;\s*/g, "\n");
 }
+
+/** Also omits a credit that is part of a longer one. */
+export function deduplicateCredits(credits: string[]): string[] {
+  const uniqueCredits = [...new Set(credits)];
+  return uniqueCredits.filter((credit) => !uniqueCredits.some((other) => other !== credit && other.includes(credit)));
+}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import type { ColorRole } from "@/constants/colors";
 import { BORDER_RADIUS, SPACING } from "@/constants/layout";
 import { useColors } from "@/hooks/app/useColors";
+import { useIsNarrowLayout } from "@/hooks/app/useIsNarrowLayout";
 import { TextButton, type Action } from "../form/text-button";
 import { AppText } from "../layout/app-text";
 import { Icon, type IconName } from "../layout/icon";
@@ -22,11 +23,12 @@ interface Props {
 
 export function Banner({ message, icon, tone = "info", action }: Props): ReactNode {
   const colors = useColors();
+  const isNarrow = useIsNarrowLayout();
   const { background, foreground, actionColor } = TONES[tone];
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
-      {icon && <Icon name={icon} size={20} color={foreground} />}
-      <AppText variant="caption" color={foreground} style={styles.message}>
+      {icon && !isNarrow && <Icon name={icon} size={20} color={foreground} />}
+      <AppText variant="caption" color={foreground} style={[styles.message, isNarrow && styles.fullWidth]}>
         {message}
       </AppText>
       {action && <TextButton {...action} color={actionColor} />}
@@ -44,5 +46,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     borderRadius: BORDER_RADIUS,
   },
-  message: { flex: 1, minWidth: "50%", paddingVertical: SPACING.md },
+  message: { flex: 1, minWidth: "54%", paddingVertical: SPACING.md },
+  fullWidth: { minWidth: "100%" },
 });

@@ -38,7 +38,13 @@ export function RouteDownloadRow({ trip }: Props): ReactNode {
         title={t("tripDownload.route")}
         caption={getCaption()}
         leading={<IconCircle icon="road-variant" size={48} />}
-        actions={canDelete && <DeleteRouteButton tripId={trip.id} />}
+        actions={
+          canDelete && (
+            <View style={styles.actions}>
+              <DeleteRouteButton tripId={trip.id} />
+            </View>
+          )
+        }
       />
       {isDownloading && (
         <View style={styles.progress}>
@@ -50,5 +56,7 @@ export function RouteDownloadRow({ trip }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  // Aligns the button with those of the DownloadRows below.
+  actions: { marginRight: -SPACING.sm },
   progress: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
 });

@@ -1,15 +1,15 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import type { StopPlace, Trip } from "@/domain/trip/trip";
+import { listAreaIds, type StopPlace, type Trip } from "@/domain/trip/trip";
 import { toAreaPlace, toCityPlace } from "@/services/trip/stop-places";
 import { Card } from "../layout/card";
 import { IconCircle } from "../layout/icon-circle";
 import { ListRow } from "../layout/list-row";
 import { CatalogSearch } from "../search/catalog-search";
+import { NearbySuggestions } from "../search/nearby-suggestions";
 import type { SearchResult } from "../search/search-result";
 import { SearchSuggestions } from "../search/search-suggestions";
 import { CustomPlacePicker } from "./custom-place-picker";
-import { NearbySuggestions } from "./nearby-suggestions";
 
 interface Props {
   trip: Trip;
@@ -53,7 +53,12 @@ export function PlacePicker({ trip, dayIndex, onSelect }: Props): ReactNode {
             />
           </Card>
           {previousStop ? (
-            <NearbySuggestions trip={trip} previousStop={previousStop} onSelect={selectResult} />
+            <NearbySuggestions
+              title={t("nearby.title", { name: previousStop.name })}
+              position={previousStop}
+              excludedAreaIds={listAreaIds(trip.stops)}
+              onSelect={selectResult}
+            />
           ) : (
             <SearchSuggestions onSelect={selectResult} />
           )}

@@ -1,16 +1,16 @@
 import type { ComponentProps, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { SPACING } from "@/constants/layout";
 import { NEARBY_KINDS, STOP_KIND_ICONS } from "@/constants/stop-kinds";
 import { getDayStops, type Trip, type TripStop } from "@/domain/trip/trip";
 import { useStopActions } from "@/hooks/trip/useStopActions";
-import { InlineButton } from "../form/inline-button";
 import { Card } from "../layout/card";
+import { StopActionButton } from "./stop-action-button";
 
 export type StopAction = (stop: TripStop) => void;
 
-interface GridItem extends Omit<ComponentProps<typeof InlineButton>, "onPress"> {
+interface GridItem extends Omit<ComponentProps<typeof StopActionButton>, "onPress"> {
   action: StopAction;
 }
 
@@ -50,20 +50,22 @@ export function StopActionGrid({ trip, stop: { dayIndex, order, kind }, onMoveTo
   if (kind === "area" || kind === "city") {
     items.push({ icon: "headphones", label: t("tripEditor.stop.openGuide"), action: openGuide });
   }
-  items.push({ icon: "trash-can-outline", label: t("tripEditor.stop.delete"), color: "error", action: deleteStop });
+  items.push({
+    icon: "trash-can-outline",
+    label: t("tripEditor.stop.delete"),
+    isDestructive: true,
+    action: deleteStop,
+  });
 
   return (
-    <View style={styles.grid}>
+    <Card style={styles.grid}>
       {items.map(({ action, ...buttonProps }) => (
-        <Card key={buttonProps.icon} style={styles.cell}>
-          <InlineButton {...buttonProps} onPress={() => onSelect(action)} />
-        </Card>
+        <StopActionButton key={buttonProps.icon} {...buttonProps} onPress={() => onSelect(action)} />
       ))}
-    </View>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
-  cell: { flexGrow: 1, flexBasis: "45%", justifyContent: "center" },
+  grid: { flexDirection: "row", flexWrap: "wrap", paddingVertical: SPACING.sm },
 });

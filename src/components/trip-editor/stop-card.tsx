@@ -6,6 +6,7 @@ import { MIN_TOUCH_SIZE } from "@/constants/layout";
 import { NEARBY_KINDS, STOP_KIND_ICONS } from "@/constants/stop-kinds";
 import { isPlannedTooEarly } from "@/domain/trip/schedule";
 import { useColors } from "@/hooks/app/useColors";
+import { useIsNarrowLayout } from "@/hooks/app/useIsNarrowLayout";
 import type { DayEntry } from "@/hooks/trip/useDayPlan";
 import { useStopActions } from "@/hooks/trip/useStopActions";
 import { InlineButton } from "../form/inline-button";
@@ -14,6 +15,8 @@ import { Card } from "../layout/card";
 import { Icon } from "../layout/icon";
 import { ScheduleWarning } from "./schedule-warning";
 import { StopSummary } from "./stop-summary";
+
+const MIN_WIDTH_WITH_FULL_LABELS = 350;
 
 interface Props {
   tripId: string;
@@ -25,6 +28,7 @@ export function StopCard({ tripId, entry: { stop, earliestArrival, legQuery }, o
   const { t } = useTranslation();
   const colors = useColors();
   const { openNearby, rescheduleStop } = useStopActions(tripId);
+  const hasShortLabels = useIsNarrowLayout(MIN_WIDTH_WITH_FULL_LABELS);
   const hasNearbyLinks = stop.kind !== "food" && stop.kind !== "hotel";
 
   return (
@@ -58,7 +62,8 @@ export function StopCard({ tripId, entry: { stop, earliestArrival, legQuery }, o
             <InlineButton
               key={kind}
               icon={STOP_KIND_ICONS[kind]}
-              label={t(`tripEditor.stop.nearby.${kind}`)}
+              label={t(hasShortLabels ? `nearby.kinds.${kind}` : `tripEditor.stop.nearby.${kind}`)}
+              aria-label={t(`tripEditor.stop.nearby.${kind}`)}
               onPress={() => openNearby(stop, kind)}
             />
           ))}

@@ -34,7 +34,7 @@ export function DayMap({ plan: { dayIndex, stops, route }, selectedStopId, onSel
     }));
 
   return (
-    <View style={styles.fill}>
+    <View style={styles.container}>
       <StreetMap
         focusPositions={stops}
         lines={lines}
@@ -50,6 +50,7 @@ export function DayMap({ plan: { dayIndex, stops, route }, selectedStopId, onSel
 }
 
 const styles = StyleSheet.create({
+  container: { flex: 1, marginTop: SPACING.sm },
   fill: { flex: 1 },
   credit: { position: "absolute", right: SPACING.xs, bottom: SPACING.xs },
 });

@@ -1,12 +1,12 @@
 import { useRef, type ComponentRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from "react-native";
-import { SCREEN_PADDING, SPACING } from "@/constants/layout";
+import { useWindowDimensions, View, type LayoutChangeEvent, type ScrollView } from "react-native";
 import { getUtcDate } from "@/domain/trip/calendar";
 import { listDayIndexes, type Trip } from "@/domain/trip/trip";
 import { formatDayName } from "@/services/trip/trip-text";
 import { joinCaption } from "@/utils/format";
 import { Chip } from "../form/chip";
+import { ChipRow } from "../form/chip-row";
 
 interface Props {
   trip: Trip;
@@ -26,14 +26,7 @@ export function DayChips({ trip, selectedDayIndex, onSelect, children }: Props):
   }
 
   return (
-    <ScrollView
-      ref={scrollRef}
-      horizontal
-      role="radiogroup"
-      showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipRow ref={scrollRef}>
       {listDayIndexes(trip).map((dayIndex) => {
         const isSelected = dayIndex === selectedDayIndex;
         const date = t("trips.dates.chip", { date: getUtcDate(trip.startDate, dayIndex) });
@@ -48,11 +41,6 @@ export function DayChips({ trip, selectedDayIndex, onSelect, children }: Props):
         );
       })}
       {children}
-    </ScrollView>
+    </ChipRow>
   );
 }
-
-const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, flexShrink: 0 },
-  chips: { alignItems: "center", gap: SPACING.sm, paddingHorizontal: SCREEN_PADDING },
-});

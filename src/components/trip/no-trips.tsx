@@ -3,14 +3,11 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { areTripsLoadingAtom } from "@/atoms/trip-atoms";
 import { ScrollContent } from "../layout/scroll-content";
-import { Skeleton } from "../skeletons/skeleton";
-import { SkeletonBlock } from "../skeletons/skeleton-block";
 import { EmptyState } from "../status/empty-state";
 import { ConflictNotices } from "./conflict-notices";
 import { PostcardStack } from "./postcard-stack";
 import { SyncFailureBanner } from "./sync-failure-banner";
-
-const TRIP_CARD_HEIGHT = 234;
+import { TripListSkeleton } from "./trip-list-skeleton";
 
 interface Props {
   onCreatePress: () => void;
@@ -24,11 +21,7 @@ export function NoTrips({ onCreatePress }: Props): ReactNode {
       <SyncFailureBanner />
       <ConflictNotices />
       {isLoading ? (
-        <Skeleton>
-          <SkeletonBlock height={24} width="35%" />
-          <SkeletonBlock height={TRIP_CARD_HEIGHT} />
-          <SkeletonBlock height={TRIP_CARD_HEIGHT} />
-        </Skeleton>
+        <TripListSkeleton />
       ) : (
         <EmptyState
           illustration={<PostcardStack />}

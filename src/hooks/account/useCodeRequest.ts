@@ -9,7 +9,7 @@ export interface SentCode {
 
 export function useCodeRequest(callbacks: {
   onSuccess: (sentCode: SentCode) => void;
-  onError: (error: Error) => void;
+  onError?: (error: Error) => void;
 }): UseMutationResult<SentCode, Error, string> {
   const { adapters, auth } = useServices();
 

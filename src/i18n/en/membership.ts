@@ -12,6 +12,7 @@ export const membership = {
   price: "{{price, currency}}",
   areaPlanName: "{{areaName}} only",
   unlockArea: "Unlock {{areaName}} · {{price, currency}}",
+  currentArea: "this place",
   buyPlan: "Get the {{planName}} · {{price, currency}}",
   extendPlan: "Add the {{planName}} · {{price, currency}}",
   period: "Starts now and runs until {{date, datetime(year: numeric; month: short; day: numeric)}}",

@@ -6,6 +6,6 @@ export const units = {
   minutes: "{{minutes}} min",
   hours: "{{hours}} h",
   hoursAndMinutes: "{{hours}} h {{minutes}} min",
-  megabytes: "{{value, number}} MB",
-  gigabytes: "{{value, number}} GB",
+  megabytes: "{{value, number}}\u00a0MB",
+  gigabytes: "{{value, number}}\u00a0GB",
 } as const;

@@ -12,7 +12,6 @@ export const drive: Translation<"drive"> = {
     optional: "可不填。填写后可查看沿途故事。",
     change: "更改目的地",
     clear: "移除目的地",
-    searchHint: "搜索城市或景点，也可以在地图上任选一点。",
     confirmPin: "就去这里",
   },
   preview: {
@@ -31,6 +30,7 @@ export const drive: Translation<"drive"> = {
   },
   library: "故事库",
   allRegions: "所有地区",
+  nearbyTitle: "附近的故事",
   browseNearby: "只看附近",
   allCategories: "全部",
   categories: { story: "人文故事", food: "地方美食", geography: "地理历史" },

@@ -14,6 +14,7 @@ export const membership: Translation<"membership"> = {
   price: "{{price, currency}}",
   areaPlanName: "仅{{areaName}}",
   unlockArea: "解锁{{areaName}} · {{price, currency}}",
+  currentArea: "这个景点",
   buyPlan: "购买 {{planName}} · {{price, currency}}",
   extendPlan: "续购 {{planName}} · {{price, currency}}",
   period: "立即生效，有效期至 {{date, datetime(year: numeric; month: short; day: numeric)}}",

@@ -8,6 +8,6 @@ export const units: Translation<"units"> = {
   minutes: "{{minutes}} 分钟",
   hours: "{{hours}} 小时",
   hoursAndMinutes: "{{hours}} 小时 {{minutes}} 分",
-  megabytes: "{{value, number}} MB",
-  gigabytes: "{{value, number}} GB",
+  megabytes: "{{value, number}}\u00a0MB",
+  gigabytes: "{{value, number}}\u00a0GB",
 };

@@ -33,10 +33,10 @@ it.each([
 });
 
 it.each([
-  [0, "0 MB"],
-  [20_000, "0.1 MB"],
-  [4_240_000, "4.2 MB"],
-  [1_500_000_000, "1.5 GB"],
+  [0, "0\u00a0MB"],
+  [20_000, "0.1\u00a0MB"],
+  [4_240_000, "4.2\u00a0MB"],
+  [1_500_000_000, "1.5\u00a0GB"],
 ])("formats %d bytes as %s", (byteCount, expectedText) => {
   expect(formatBytes(t, byteCount)).toBe(expectedText);
 });

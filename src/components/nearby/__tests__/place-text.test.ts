@@ -1,5 +1,5 @@
 import { i18n } from "@/i18n/i18n";
-import { formatCuisine, formatOpeningHours } from "../place-text";
+import { deduplicateCredits, formatCuisine, formatOpeningHours } from "../place-text";
 
 it.each([
   ["en", "steak_house; French", "Steak, French"],
@@ -22,4 +22,10 @@ it.each([
 
 it("formats opening hours for a 12-hour clock", () => {
   expect(formatOpeningHours(i18n.getFixedT("en"), "19:00-24:00", false)).toBe("7:00\u00a0PM–12:00\u00a0AM");
+});
+
+it("omits a credit that is repeated or part of a longer one", () => {
+  const credits = deduplicateCredits(["© OSM", "Positions © OSM", "Tourist office", "Tourist office"]);
+
+  expect(credits).toEqual(["Positions © OSM", "Tourist office"]);
 });

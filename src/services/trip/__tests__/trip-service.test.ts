@@ -75,7 +75,7 @@ it("shares a trip as text", async () => {
 
   expect(phone.adapters.share.sharedTexts[0].text.split("\n")).toEqual([
     "Spring drive",
-    "Apr 17 – Apr 19, 2027 · 3 days",
+    "Apr 17 – Apr 19, 2027 · 3\u00a0days",
     "",
     "Day 1 · Saturday, April 17",
     "1. 09:00 · Le Rocher",

@@ -6,7 +6,6 @@ import type { Position } from "@/domain/geo/position";
 import { useFormatters } from "@/hooks/app/useFormatters";
 import { toStoryTrack } from "@/services/playback/playable-tracks";
 import { joinCaption } from "@/utils/format";
-import { Card } from "../layout/card";
 import { TrackRow } from "../player/track-row";
 
 interface Props {
@@ -14,16 +13,14 @@ interface Props {
   userPosition?: Position | null;
 }
 
-export function StoryCard({ story, userPosition }: Props): ReactNode {
+export function StoryRow({ story, userPosition }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
   const distanceText = userPosition && formatDistance(getDistanceM(userPosition, story.anchor));
   return (
-    <Card>
-      <TrackRow
-        playable={toStoryTrack(story)}
-        caption={joinCaption(t(`drive.categories.${story.category}`), distanceText)}
-      />
-    </Card>
+    <TrackRow
+      playable={toStoryTrack(story)}
+      caption={joinCaption(t(`drive.categories.${story.category}`), distanceText)}
+    />
   );
 }
