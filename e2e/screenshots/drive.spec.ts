@@ -1,4 +1,5 @@
 import { expect, test, type Page } from "@playwright/test";
+import dayjs from "dayjs";
 import { failRequests, stallRequests } from "../support/api-overrides";
 import { LOCATION_GRANTED, openApp, updateSimulation } from "../support/app";
 import { captureScreen } from "../support/capture-screen";
@@ -11,13 +12,15 @@ import {
   setDestination,
   startDrive,
 } from "../support/drive";
+import { createTrip, fetchAreaStop } from "../support/trips";
 
 const PARKED_AT_EZE = { ...LOCATION_GRANTED, position: EZE_ANCHOR };
 const CORNICHES_ANCHOR = { lat: 43.7314, lng: 7.3785 };
 const LOCKED_STORY_ANCHOR = { lat: 43.7398, lng: 7.4253 };
+const DUBLIN = { lat: 53.35, lng: -6.26 };
 
 async function captureAtText(page: Page, text: string | RegExp, name: string) {
-  await expect(page.getByText(text).first()).toBeVisible();
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
   await captureScreen(page, name);
 }
 
@@ -28,6 +31,11 @@ test("drive setup", async ({ page }) => {
   await page.getByRole("button", { name: /^Add a destination/ }).click();
   await captureAtText(page, "Choose on the map", "drive-destination");
 
+  await page.getByRole("searchbox").fill("Monte");
+  await expect(page.getByRole("button", { name: "Le Rocher" })).toBeHidden();
+  await captureAtText(page, /^Monte.Carlo/, "drive-destination-results");
+
+  await page.getByRole("searchbox").clear();
   await page.getByRole("button", { name: "Choose on the map" }).click();
   await page.getByTestId("map").click({ position: { x: 240, y: 120 } });
   await page.waitForFunction(() => Array.from(document.images).every((image) => image.complete));
@@ -49,6 +57,10 @@ test("drive from start to summary", async ({ page }) => {
   await expectStoryPlaying(page, EZE_TITLE);
   await captureScreen(page, "drive-playing");
 
+  await page.getByRole("button", { name: `Pause ${EZE_TITLE}` }).click();
+  await captureAtText(page, /^Paused · /, "drive-paused");
+
+  await page.getByRole("button", { name: EZE_TITLE }).click();
   await finishStory(page, EZE_TITLE);
   await updateSimulation(page, { position: { ...CORNICHES_ANCHOR, lng: CORNICHES_ANCHOR.lng - 0.005 } });
   await captureAtText(page, "Next · 400 m ahead", "drive-cooldown");
@@ -135,6 +147,29 @@ test("drive with only locked stories ahead", async ({ page }) => {
   await captureAtText(page, "No free stories ahead", "drive-no-free-stories");
 });
 
+test("drive toward its first story", async ({ page }) => {
+  const position = { ...EZE_ANCHOR, lng: EZE_ANCHOR.lng - 0.06 };
+  await openApp(page, "/drive", { ...LOCATION_GRANTED, ...DRIVING_PAST_EZE, position });
+  await startDrive(page);
+
+  await captureAtText(page, "Enjoy the road", "drive-approaching");
+});
+
+test("drive during a trip, far from any story", async ({ page }) => {
+  await openApp(page, "/drive", { ...LOCATION_GRANTED, ...DRIVING_PAST_EZE, position: DUBLIN });
+  await createTrip(page, [await fetchAreaStop("le-rocher")], { startDate: dayjs().format("YYYY-MM-DD") });
+  await captureAtText(page, "No stories here yet", "drive-setup-no-stories");
+
+  await startDrive(page);
+  await captureAtText(page, "No stories ahead", "drive-no-stories");
+});
+
+test("drive library offline", async ({ page }) => {
+  await openApp(page, "/drive/library/geography", { network: "offline" });
+
+  await captureAtText(page, "Needs connection", "drive-library-offline");
+});
+
 test("drive library", async ({ page }) => {
   await openApp(page, "/drive/library/story", LOCATION_GRANTED);
   await page.getByRole("button", { name: `Play ${EZE_TITLE}` }).click();
@@ -144,7 +179,7 @@ test("drive library", async ({ page }) => {
 });
 
 test("drive library far from any story", async ({ page }) => {
-  await openApp(page, "/drive/library/food", { ...LOCATION_GRANTED, position: { lat: 53.35, lng: -6.26 } });
+  await openApp(page, "/drive/library/food", { ...LOCATION_GRANTED, position: DUBLIN });
 
   await expect(page.getByRole("button", { name: "Browse all regions" })).toBeVisible();
   await captureScreen(page, "drive-library-empty");

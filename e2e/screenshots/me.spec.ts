@@ -1,9 +1,11 @@
 import { expect, test } from "@playwright/test";
 import { buyPlan, createEmailAddress, expireSession, signIn } from "../support/account";
-import { fetchFromApi, openApp } from "../support/app";
+import { fetchFromApi, openApp, updateSimulation } from "../support/app";
 import { captureScreen } from "../support/capture-screen";
 import { downloadArea } from "../support/downloads";
 import { API_URL } from "../support/environment";
+import { scrollToElement } from "../support/scroll";
+import { createTrip } from "../support/trips";
 
 const HOUR_MS = 3_600_000;
 
@@ -44,7 +46,7 @@ test("expired session", async ({ page }) => {
 test("settings", async ({ page }) => {
   await openApp(page, "/me");
   await signIn(page);
-  await page.getByRole("button", { name: "Delete account" }).scrollIntoViewIfNeeded();
+  await scrollToElement(page.getByRole("button", { name: "Narration language" }));
 
   await captureScreen(page, "me-settings");
 });
@@ -64,6 +66,28 @@ for (const [rowTitle, captureName] of [
     await captureScreen(page, captureName);
   });
 }
+
+test("sign-out with unsynced changes", async ({ page }) => {
+  await openApp(page, "/me");
+  await signIn(page);
+  await updateSimulation(page, { network: "offline" });
+  await createTrip(page, []);
+  await page.getByRole("button", { name: "Sign out" }).click();
+
+  await expect(page.getByRole("button", { name: "Sign out anyway" })).toBeVisible();
+  await captureScreen(page, "me-sign-out-unsynced");
+});
+
+test("account deletion offline", async ({ page }) => {
+  await openApp(page, "/me");
+  await signIn(page);
+  await updateSimulation(page, { network: "offline" });
+  await page.getByRole("button", { name: "Delete account" }).click();
+  await page.getByRole("button", { name: "Delete for good" }).click();
+
+  await expect(page.getByRole("alert")).toBeVisible();
+  await captureScreen(page, "me-delete-account-offline");
+});
 
 test("history", async ({ page }) => {
   const area = await fetchFromApi("/areas/le-rocher");

@@ -17,6 +17,14 @@ test("from a locked area", async ({ page }) => {
   await captureScreen(page, "membership-area");
 });
 
+test("nothing to restore", async ({ page }) => {
+  await openApp(page, "/membership");
+  await page.getByRole("button", { name: "Restore purchases" }).click();
+
+  await expect(page.getByText("No purchases on this phone")).toBeVisible();
+  await captureScreen(page, "membership-restore-empty");
+});
+
 test("long area name", async ({ page }) => {
   await overrideResponse(page, "/areas/le-rocher", {
     name: "The Rock of Monaco, Its Ramparts and the Saint-Martin Gardens",

@@ -21,6 +21,11 @@ test("nearby food and hotels", async ({ page }) => {
   await updateSimulation(page, { network: "online" });
   await expect(page.getByText("stars").first()).toBeVisible();
   await captureScreen(page, "nearby-hotels");
+
+  await page.getByRole("button", { name: "Add to day" }).first().click();
+  await page.getByRole("button", { name: "Hotels nearby" }).click();
+  await expect(page.getByRole("button", { name: "Add again" })).toBeVisible();
+  await captureScreen(page, "nearby-added");
 });
 
 test("nearby with long text from OpenStreetMap", async ({ page }) => {
@@ -30,7 +35,7 @@ test("nearby with long text from OpenStreetMap", async ({ page }) => {
     name: "Brasserie du Vieux Port et de la Promenade des Pêcheurs",
     source: "osm",
     isRecommended: false,
-    cuisine: "seafood;steak_house;fish_and_chips",
+    cuisine: "seafood;steak_house;mediterranean",
     openingHours: "Mo-Fr 12:00-14:30,19:00-22:30; Sa 19:00-23:00; Su,PH off",
     note: null,
     credit: "© OpenStreetMap contributors",

@@ -10,6 +10,15 @@ test("email step", async ({ page }) => {
   await captureScreen(page, "sign-in");
 });
 
+test("invalid address", async ({ page }) => {
+  await openApp(page, "/sign-in");
+  await page.getByLabel("Email address").fill("ana@");
+  await page.getByRole("button", { name: "Send code" }).click();
+
+  await expect(page.getByRole("alert")).toContainText("Enter an address like");
+  await captureScreen(page, "sign-in-invalid");
+});
+
 test("offline", async ({ page }) => {
   await openApp(page, "/sign-in", { network: "offline" });
   await page.getByLabel("Email address").fill("ana@example.com");

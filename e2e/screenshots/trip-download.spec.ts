@@ -1,5 +1,5 @@
 import { expect, test, type Page } from "@playwright/test";
-import { stallRequests } from "../support/api-overrides";
+import { failRequests, stallRequests } from "../support/api-overrides";
 import { updateSimulation } from "../support/app";
 import { captureScreen } from "../support/capture-screen";
 import { CAP_MARTIN, EZE, fetchAreaStop, openNewTrip, pressSheetButton } from "../support/trips";
@@ -32,4 +32,14 @@ test("trip download in progress", async ({ page }) => {
     "60",
   );
   await captureScreen(page, "trip-download-progress");
+});
+
+test("trip download error", async ({ page }) => {
+  await failRequests(page, "/drive-stories");
+  await failRequests(page, "/areas/monte-carlo/package/manifest");
+  await openDownloadSheet(page);
+  await pressSheetButton(page, "Download everything");
+
+  await expect(page.getByText("Couldn’t finish")).toBeVisible();
+  await captureScreen(page, "trip-download-error");
 });

@@ -2,6 +2,7 @@ import { expect, test, type Page } from "@playwright/test";
 import { failRequests, stallRequests } from "../support/api-overrides";
 import { openApp, updateSimulation } from "../support/app";
 import { captureScreen } from "../support/capture-screen";
+import { scrollToElement } from "../support/scroll";
 import {
   CAP_MARTIN,
   createTrip,
@@ -26,7 +27,7 @@ test("trip editor", async ({ page }) => {
   await openRivieraTrip(page);
   await captureScreen(page, "trip-editor");
 
-  await page.getByRole("button", { name: "Download for this trip" }).scrollIntoViewIfNeeded();
+  await scrollToElement(page.getByTestId("leg").last());
   await captureScreen(page, "trip-editor-warning");
 
   await page.getByRole("radio", { name: "Day 2" }).click();
@@ -53,6 +54,15 @@ test("a day that starts from the previous day's last stop, on a 12-hour clock", 
   await captureScreen(page, "trip-map-second-day");
 });
 
+test("trip editor with scenery playing", async ({ page }) => {
+  await openRivieraTrip(page);
+  await page.getByRole("button", { name: "Play Welcome to Monte Carlo" }).click();
+  await expect(page.getByText(/\d:\d\d\sleft/)).toBeVisible();
+  await scrollToElement(page.getByTestId("leg").first());
+
+  await captureScreen(page, "trip-editor-playing");
+});
+
 test("stop editor after its trip is deleted", async ({ page }) => {
   const tripId = await openNewTrip(page, [EZE]);
   await getStopNames(page).first().click();
@@ -76,6 +86,11 @@ test("add a stop", async ({ page }) => {
   await page.getByRole("button", { name: "Add stop" }).click();
   await captureScreen(page, "stop-search");
 
+  await page.getByRole("searchbox").fill("Aunt May’s house");
+  await expect(page.getByRole("heading", { name: /^(No|Nothing) / })).toBeVisible();
+  await captureScreen(page, "stop-search-empty");
+
+  await page.getByRole("searchbox").clear();
   await page.getByRole("button", { name: "Choose on the map" }).click();
   await page.getByTestId("map").click({ position: { x: 120, y: 110 } });
   await captureScreen(page, "stop-on-map");
@@ -120,6 +135,9 @@ test("trip editor offline", async ({ page }) => {
   await runStopAction(page, "Lunch at Cap Martin", "Delete stop");
 
   await captureScreen(page, "trip-editor-offline");
+
+  await page.getByRole("button", { name: "Add stop" }).click();
+  await captureScreen(page, "stop-search-offline");
 });
 
 test("trip editor with long text and a leg outside coverage", async ({ page }) => {

@@ -5,6 +5,7 @@ import { failRequests, stallRequests } from "../support/api-overrides";
 import { openApp, updateSimulation } from "../support/app";
 import { captureScreen } from "../support/capture-screen";
 import { API_URL } from "../support/environment";
+import { scrollToElement } from "../support/scroll";
 import {
   createAccountClient,
   createTrip,
@@ -50,7 +51,8 @@ test("trip list", async ({ page }) => {
   await captureScreen(page, "trips");
 
   await signIn(page);
-  await page.getByRole("button", { name: /New York.*Saved to your account/ }).scrollIntoViewIfNeeded();
+  await expect(page.getByRole("button", { name: /New York.*Saved to your account/ })).toBeVisible();
+  await scrollToElement(page.getByRole("heading", { name: "Past trips" }));
   await captureScreen(page, "trips-past");
 });
 
