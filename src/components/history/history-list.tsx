@@ -5,6 +5,7 @@ import { useAppNavigation } from "@/hooks/app/useAppNavigation";
 import { useServices } from "@/hooks/app/useServices";
 import { useHistory } from "@/hooks/history/useHistory";
 import { GroupedSectionList } from "../layout/grouped-section-list";
+import { getPagingProps } from "../layout/paging-props";
 import { RowListSkeleton } from "../skeletons/row-list-skeleton";
 import { EmptyState } from "../status/empty-state";
 import { QueryContent } from "../status/query-content";
@@ -35,6 +36,7 @@ export function HistoryList(): ReactNode {
     <GroupedSectionList
       sections={days.map(({ daysAgo, date, entries }) => ({ title: getDayTitle(daysAgo, date), data: entries }))}
       renderRow={(entry) => <HistoryRow entry={entry} />}
+      {...getPagingProps(t, historyQuery)}
       emptyState={
         <QueryContent query={historyQuery} skeleton={<RowListSkeleton hasTitle />}>
           {() => emptyState}

@@ -3,9 +3,10 @@ import { SectionList, StyleSheet, View } from "react-native";
 import { SCREEN_PADDING, SPACING } from "@/constants/layout";
 import type { Action } from "../form/text-button";
 import { GroupedRow } from "./grouped-row";
+import type { PagingProps } from "./paging-props";
 import { SectionHeader } from "./section-header";
 
-interface Props<Item> {
+interface Props<Item> extends PagingProps {
   header?: ReactNode;
   sections: { title: string; action?: Action; data: Item[] }[];
   emptyState?: ReactElement;
@@ -19,6 +20,7 @@ export function GroupedSectionList<Item extends { id: string }>({
   sections,
   emptyState,
   renderRow,
+  ...pagingProps
 }: Props<Item>): ReactNode {
   return (
     <SectionList
@@ -36,6 +38,8 @@ export function GroupedSectionList<Item extends { id: string }>({
         </GroupedRow>
       )}
       ListEmptyComponent={emptyState}
+      {...pagingProps}
+      ListFooterComponentStyle={styles.footer}
       stickySectionHeadersEnabled={false}
       contentContainerStyle={styles.content}
     />
@@ -46,4 +50,5 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.xl },
   header: { gap: SPACING.md },
   sectionHeader: { paddingTop: SPACING.sm },
+  footer: { paddingTop: SPACING.md },
 });

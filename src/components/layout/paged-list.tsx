@@ -3,9 +3,8 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
 import { SCREEN_PADDING, SPACING } from "@/constants/layout";
-import { Banner } from "../status/banner";
-import { LoadingIndicator } from "../status/loading-indicator";
 import { QueryContent } from "../status/query-content";
+import { getPagingProps } from "./paging-props";
 
 interface Props<Item> {
   query: UseInfiniteQueryResult<Item[]>;
@@ -26,35 +25,22 @@ export function PagedList<Item extends { id: string }>({
   columnCount = 1,
 }: Props<Item>): ReactNode {
   const { t } = useTranslation();
-  const { data, hasNextPage, isFetching, isFetchNextPageError, fetchNextPage } = query;
-  const hasPageFailed = isFetchNextPageError && !isFetching;
-
-  function loadNextPage(): void {
-    void fetchNextPage({ cancelRefetch: false });
-  }
-
-  const footer = hasPageFailed ? (
-    <Banner message={t("common.loadMoreFailed")} action={{ label: t("common.retry"), onPress: loadNextPage }} />
-  ) : (
-    <LoadingIndicator />
-  );
 
   return (
     <FlatList
       testID="paged-list"
-      data={data}
+      data={query.data}
       numColumns={columnCount}
       columnWrapperStyle={columnCount > 1 ? styles.gridRow : undefined}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => renderItem(item)}
-      onEndReached={hasNextPage && !isFetching && !hasPageFailed ? loadNextPage : undefined}
       ListHeaderComponent={header}
       ListEmptyComponent={
         <QueryContent query={query} skeleton={skeleton}>
           {() => emptyState}
         </QueryContent>
       }
-      ListFooterComponent={hasNextPage ? footer : undefined}
+      {...getPagingProps(t, query)}
       contentContainerStyle={styles.content}
     />
   );

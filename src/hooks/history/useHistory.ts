@@ -1,13 +1,14 @@
-import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import type { UseInfiniteQueryResult } from "@tanstack/react-query";
 import { useAtomValue } from "jotai";
 import { useEffect } from "react";
 import type { HistoryEntry } from "@/api/types";
 import { ownerIdAtom } from "@/atoms/session-atom";
 import { QUERY_KEYS } from "@/constants/query-keys";
+import { usePagedQuery } from "../app/usePagedQuery";
 import { useServices } from "../app/useServices";
 
 /** Returns the local entries at once, and again when a sync has added to them. */
-export function useHistory(): UseQueryResult<HistoryEntry[]> {
+export function useHistory(): UseInfiniteQueryResult<HistoryEntry[]> {
   const { history, reportError } = useServices();
   const ownerId = useAtomValue(ownerIdAtom);
 
@@ -15,5 +16,9 @@ export function useHistory(): UseQueryResult<HistoryEntry[]> {
     history.syncHistory().catch(reportError);
   }, [history, reportError]);
 
-  return useQuery({ queryKey: QUERY_KEYS.history(ownerId), queryFn: () => history.listEntries(ownerId) });
+  return usePagedQuery({
+    queryKey: QUERY_KEYS.history(ownerId),
+    fetchPage: (cursor) => history.listEntries(ownerId, cursor),
+    getItems: (page) => page.entries,
+  });
 }

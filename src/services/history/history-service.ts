@@ -10,9 +10,16 @@ import type { SessionService, UserClient } from "../account/session-service";
 import type { HistoryRecorder } from "../playback/history-recorder";
 import type { ServiceContext } from "../service-context";
 
+const PAGE_SIZE = 50;
+
+interface HistoryPage {
+  entries: HistoryEntry[];
+  nextCursor: string | null;
+}
+
 export interface HistoryService {
   /** The last play of each track, newest first. */
-  listEntries: (ownerId: string) => Promise<HistoryEntry[]>;
+  listEntries: (ownerId: string, cursor?: string) => Promise<HistoryPage>;
   /** Does nothing unless an account is signed in. */
   syncHistory: () => Promise<void>;
 }
@@ -28,6 +35,13 @@ export function createHistoryService(
   { auth, historyRecorder, session }: Dependencies,
 ): HistoryService {
   const enqueueTask = createSerialQueue();
+
+  /** The cursor is an offset. It cannot go stale, because every write reloads the listed pages. */
+  async function listEntries(ownerId: string, cursor = "0"): Promise<HistoryPage> {
+    const offset = Number(cursor);
+    const entries = await createHistoryRepository(database).listLatestEntries(ownerId, { limit: PAGE_SIZE, offset });
+    return { entries, nextCursor: entries.length === PAGE_SIZE ? String(offset + PAGE_SIZE) : null };
+  }
 
   function invalidateHistoryQuery(): void {
     void queryClient.invalidateQueries({ queryKey: QUERY_KEYS.history(store.get(ownerIdAtom)) });
@@ -94,5 +108,5 @@ export function createHistoryService(
   store.sub(ownerIdAtom, () => queryClient.removeQueries({ queryKey: QUERY_KEYS.allHistories }));
   startSync();
 
-  return { listEntries: createHistoryRepository(database).listLatestEntries, syncHistory };
+  return { listEntries, syncHistory };
 }

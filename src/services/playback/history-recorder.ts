@@ -31,8 +31,8 @@ export async function createHistoryRecorder(
   let entry: HistoryEntry | null = null;
 
   async function loadResumePositions(): Promise<void> {
-    const entries = await repository.listLatestEntries(store.get(ownerIdAtom));
-    const positions = entries.filter(isResumable).map(({ trackId, positionSec }) => [trackId, positionSec] as const);
+    const tracks = await repository.listUnfinishedTracks(store.get(ownerIdAtom));
+    const positions = tracks.filter(isResumable).map(({ trackId, positionSec }) => [trackId, positionSec] as const);
     store.set(resumePositionsAtom, Object.fromEntries(positions));
   }
 

@@ -33,7 +33,7 @@ it("counts a spot played manually", async () => {
 it("counts a spot replayed from history", async () => {
   const walk = await createVisitWithPlayedSpot();
   walk.visits.clearVisit("le-rocher");
-  const [entry] = await createHistoryRepository(walk.database).listLatestEntries("guest");
+  const [entry] = await createHistoryRepository(walk.database).listLatestEntries("guest", { limit: 10, offset: 0 });
 
   walk.playback.playTrack(toHistoryTrack(entry));
   await walk.advanceSeconds(1);

@@ -37,12 +37,25 @@ it("uploads more than one batch, each entry once", async () => {
 });
 
 it("downloads every page of an account's history", async () => {
-  const { getServerEntries, history, signIn } = await createHistoryFixture();
+  const { getServerEntries, repository, signIn } = await createHistoryFixture();
   getServerEntries("user-ana").push(...buildEntries(201));
 
   await signIn();
 
-  expect(await history.listEntries("user-ana")).toHaveLength(201);
+  expect(await repository.listLatestEntries("user-ana", { limit: 500, offset: 0 })).toHaveLength(201);
+});
+
+it.each([
+  { cursor: undefined, expectedCount: 50, expectedCursor: "50" },
+  { cursor: "50", expectedCount: 1, expectedCursor: null },
+])("lists $expectedCount of 51 entries at the cursor $cursor", async ({ cursor, expectedCount, expectedCursor }) => {
+  const { history, repository } = await createHistoryFixture();
+  for (const entry of buildEntries(51)) await repository.insertEntry("guest", entry);
+
+  const page = await history.listEntries("guest", cursor);
+
+  expect(page.entries).toHaveLength(expectedCount);
+  expect(page.nextCursor).toBe(expectedCursor);
 });
 
 it("offers the resume position that another phone saved", async () => {
@@ -105,7 +118,7 @@ describe("when one user signs out with unsynced history and another signs in", (
   it("does not show it to the second user", async () => {
     const { history } = await switchUsers();
 
-    expect(await history.listEntries("user-ben")).toEqual([]);
+    expect(await history.listEntries("user-ben")).toEqual({ entries: [], nextCursor: null });
   });
 
   it("does not upload it for the second user", async () => {
@@ -122,7 +135,7 @@ it("deletes the local history with the account", async () => {
 
   await auth.deleteAccount();
 
-  expect(await history.listEntries("user-ana")).toEqual([]);
+  expect(await history.listEntries("user-ana")).toEqual({ entries: [], nextCursor: null });
 });
 
 it("stores no page that arrives after the account is deleted", async () => {
@@ -135,5 +148,5 @@ it("stores no page that arrives after the account is deleted", async () => {
 
   await history.syncHistory();
 
-  expect(await history.listEntries("user-ana")).toEqual([]);
+  expect(await history.listEntries("user-ana")).toEqual({ entries: [], nextCursor: null });
 });

@@ -5,7 +5,7 @@ import { createGuideHarness } from "@/test/guide/guide-harness";
 import { createWalkHarness } from "@/test/guide/walk-harness";
 
 function listGuestHistory({ database }) {
-  return createHistoryRepository(database).listLatestEntries("guest");
+  return createHistoryRepository(database).listLatestEntries("guest", { limit: 10, offset: 0 });
 }
 
 it("records a finished spot with its visit", async () => {
