@@ -16,7 +16,6 @@ interface Props {
   cancelLabel?: string;
   onConfirm: () => void;
   onCancel: () => void;
-  isPending?: boolean;
 }
 
 /** Asks before a destructive action. */
@@ -28,7 +27,6 @@ export function ConfirmDialog({
   cancelLabel,
   onConfirm,
   onCancel,
-  isPending,
 }: Props): ReactNode {
   const { t } = useTranslation();
   return (
@@ -38,7 +36,7 @@ export function ConfirmDialog({
       </AppText>
       <ButtonRow>
         <Button variant="outlined" label={cancelLabel ?? t("common.cancel")} onPress={onCancel} />
-        <Button variant="destructive" label={confirmLabel} onPress={onConfirm} isLoading={isPending} />
+        <Button variant="destructive" label={confirmLabel} onPress={onConfirm} />
       </ButtonRow>
     </ModalSheet>
   );

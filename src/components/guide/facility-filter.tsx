@@ -1,10 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
 import type { Facility } from "@/api/types";
 import { FACILITY_ICONS, FACILITY_KINDS, type FacilityKind } from "@/constants/facilities";
-import { SCREEN_PADDING, SPACING } from "@/constants/layout";
 import { Chip } from "../form/chip";
+import { ChipRow } from "../form/chip-row";
 
 interface Props {
   facilities: Facility[];
@@ -19,12 +18,7 @@ export function FacilityFilter({ facilities, filter, onFilterChange }: Props): R
   if (kinds.length === 0) return null;
 
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipRow>
       <Chip label={t("guide.filters.all")} isSelected={filter === null} onPress={() => onFilterChange(null)} />
       {kinds.map((kind) => (
         <Chip
@@ -35,10 +29,6 @@ export function FacilityFilter({ facilities, filter, onFilterChange }: Props): R
           onPress={() => onFilterChange(kind)}
         />
       ))}
-    </ScrollView>
+    </ChipRow>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { gap: SPACING.sm, paddingHorizontal: SCREEN_PADDING },
-});

@@ -10,8 +10,6 @@ import { OfflineBanner } from "../status/offline-banner";
 import type { SearchResult } from "./search-result";
 import { SearchResults } from "./search-results";
 
-export type { SearchResult };
-
 interface Props {
   onSelect: (result: SearchResult) => void;
   /** The user wants to place `name`, the trimmed query, on the map. */
