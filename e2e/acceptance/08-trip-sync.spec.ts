@@ -1,16 +1,7 @@
 import { expect, test, type Browser, type Page } from "@playwright/test";
 import { createEmailAddress, signIn } from "../support/account";
-import { openApp, updateSimulation } from "../support/app";
-import {
-  EZE,
-  getStopNames,
-  getVisibleText,
-  openNewTrip,
-  pressSheetButton,
-  renameTrip,
-  runStopAction,
-  startDrag,
-} from "../support/trips";
+import { getVisibleText, openApp, pressSheetButton, updateSimulation } from "../support/app";
+import { EZE, getStopNames, openNewTrip, renameTrip, runStopAction, startDrag } from "../support/trips";
 
 test.use({ timezoneId: "America/Bogota" });
 

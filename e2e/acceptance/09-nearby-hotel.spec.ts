@@ -1,14 +1,7 @@
 import { expect, test } from "@playwright/test";
-import { signIn } from "../support/account";
-import { fetchFromApi } from "../support/app";
-import {
-  CAP_MARTIN,
-  createAccountClient,
-  fetchAreaStop,
-  getStopNames,
-  getVisibleText,
-  openNewTrip,
-} from "../support/trips";
+import { createAccountClient, signIn } from "../support/account";
+import { fetchFromApi, getVisibleText } from "../support/app";
+import { CAP_MARTIN, fetchAreaStop, getStopNames, openNewTrip } from "../support/trips";
 
 test("the nearest hotel is inserted after its stop, with a name and coordinates", async ({ page }) => {
   const areaStop = await fetchAreaStop("le-rocher");

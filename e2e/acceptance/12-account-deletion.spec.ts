@@ -1,7 +1,7 @@
 import { expect, test } from "@playwright/test";
-import { createEmailAddress, deleteAccount, signIn } from "../support/account";
+import { createAccountClient, createEmailAddress, deleteAccount, signIn } from "../support/account";
 import { openApp } from "../support/app";
-import { createAccountClient, createTrip, EZE } from "../support/trips";
+import { createTrip, EZE } from "../support/trips";
 
 test("deleting the account signs out and removes its trips", async ({ page }) => {
   const email = createEmailAddress();

@@ -1,9 +1,9 @@
 import { expect, test } from "@playwright/test";
 import { buyPlan } from "../support/account";
-import { fetchFromApi, LOCATION_GRANTED, updateSimulation } from "../support/app";
+import { fetchFromApi, LOCATION_GRANTED, pressSheetButton, updateSimulation } from "../support/app";
 import { enableAirplaneMode } from "../support/downloads";
 import { DRIVING_PAST_EZE, finishStory } from "../support/drive";
-import { CAP_MARTIN, EZE, openNewTrip, pressSheetButton } from "../support/trips";
+import { CAP_MARTIN, EZE, openNewTrip } from "../support/trips";
 
 const ANCHOR_INTERVAL_MS = 150_000;
 

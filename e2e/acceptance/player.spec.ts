@@ -11,8 +11,9 @@ test.beforeEach(async ({ page }) => {
 test("dragging the seek bar moves the audio, and the transcript follows", async ({ page }) => {
   const seekBar = page.getByRole("slider", { name: "Position" });
   await page.getByRole("button", { name: /^Pause/ }).click();
+  await page.evaluate(async () => (await window.waytale.servicesPromise).playback.seekTo(0));
 
-  await seekBar.dragTo(seekBar, { sourcePosition: { x: 10, y: 24 }, targetPosition: { x: 250, y: 24 } });
+  await seekBar.dragTo(seekBar, { sourcePosition: { x: 10, y: 24 }, targetPosition: { x: 265, y: 24 } });
 
   await expect(seekBar).toHaveAttribute("aria-valuetext", /^0:3[6-9] of/);
   await expect(page.getByText(/^In recent years, restorers/)).toBeInViewport();

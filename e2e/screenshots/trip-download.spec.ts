@@ -1,8 +1,8 @@
 import { expect, test, type Page } from "@playwright/test";
 import { failRequests, stallRequests } from "../support/api-overrides";
-import { updateSimulation } from "../support/app";
+import { pressSheetButton, updateSimulation } from "../support/app";
 import { captureScreen } from "../support/capture-screen";
-import { CAP_MARTIN, EZE, fetchAreaStop, openNewTrip, pressSheetButton } from "../support/trips";
+import { CAP_MARTIN, EZE, fetchAreaStop, openNewTrip } from "../support/trips";
 
 async function openDownloadSheet(page: Page) {
   await openNewTrip(page, [EZE, await fetchAreaStop("le-rocher"), await fetchAreaStop("monte-carlo"), CAP_MARTIN]);

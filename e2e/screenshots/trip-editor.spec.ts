@@ -1,18 +1,9 @@
 import { expect, test, type Page } from "@playwright/test";
 import { failRequests, stallRequests } from "../support/api-overrides";
-import { openApp, updateSimulation } from "../support/app";
+import { openApp, pressSheetButton, updateSimulation } from "../support/app";
 import { captureScreen } from "../support/capture-screen";
 import { scrollToElement } from "../support/scroll";
-import {
-  CAP_MARTIN,
-  createTrip,
-  EZE,
-  fetchAreaStop,
-  getStopNames,
-  openNewTrip,
-  pressSheetButton,
-  runStopAction,
-} from "../support/trips";
+import { CAP_MARTIN, createTrip, EZE, fetchAreaStop, getStopNames, openNewTrip, runStopAction } from "../support/trips";
 
 async function openRivieraTrip(page: Page) {
   await openNewTrip(page, [

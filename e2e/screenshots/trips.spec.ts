@@ -1,20 +1,12 @@
 import { expect, test, type Page } from "@playwright/test";
 import dayjs from "dayjs";
-import { signIn } from "../support/account";
+import { createAccountClient, signIn } from "../support/account";
 import { failRequests, stallRequests } from "../support/api-overrides";
-import { openApp, updateSimulation } from "../support/app";
+import { openApp, pressSheetButton, updateSimulation } from "../support/app";
 import { captureScreen } from "../support/capture-screen";
 import { API_URL } from "../support/environment";
 import { scrollToElement } from "../support/scroll";
-import {
-  createAccountClient,
-  createTrip,
-  EZE,
-  fetchAreaStop,
-  openNewTrip,
-  pressSheetButton,
-  renameTrip,
-} from "../support/trips";
+import { createTrip, EZE, fetchAreaStop, openNewTrip, renameTrip } from "../support/trips";
 
 function getDateFromToday(dayOffset: number) {
   return dayjs().add(dayOffset, "day").format("YYYY-MM-DD");

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { expect, type Page } from "@playwright/test";
-import { INBOX_URL } from "./environment";
+import { API_URL, INBOX_URL } from "./environment";
 
 export function createEmailAddress() {
   return `ana-${randomUUID().slice(0, 8)}@example.com`;
@@ -59,4 +59,11 @@ export async function deleteAccount(page: Page) {
 export async function expireSession(page: Page) {
   await page.evaluate(() => localStorage.setItem("token", `${localStorage.getItem("token")}invalid`));
   await page.reload();
+}
+
+/** Returns a function that calls the API as another phone of the signed-in account would. */
+export async function createAccountClient(page: Page) {
+  const token = await page.evaluate(async () => (await window.waytale.servicesPromise).api.getToken());
+  const headers = { Authorization: `Bearer ${token}` };
+  return (method: string, path: string, data?: object) => page.request.fetch(API_URL + path, { method, headers, data });
 }

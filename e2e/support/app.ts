@@ -26,3 +26,12 @@ export async function fetchFromApi(path: string) {
   const response = await fetch(API_URL + path);
   return response.json();
 }
+
+/** Screens under the current one stay in the document. */
+export function getVisibleText(page: Page, text: string | RegExp) {
+  return page.getByText(text).filter({ visible: true });
+}
+
+export async function pressSheetButton(page: Page, name: string) {
+  await page.getByRole("dialog").getByRole("button", { name, exact: true }).click();
+}

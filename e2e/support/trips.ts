@@ -1,7 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { expect, type Page } from "@playwright/test";
-import { fetchFromApi, openApp } from "./app";
-import { API_URL } from "./environment";
+import { fetchFromApi, openApp, pressSheetButton } from "./app";
 
 export const EZE = { kind: "custom", name: "Èze village", lat: 43.7298, lng: 7.3616 };
 export const CAP_MARTIN = { kind: "custom", name: "Cap Martin", lat: 43.7514, lng: 7.4873 };
@@ -44,24 +43,8 @@ export async function renameTrip(page: Page, tripId: string, name: string) {
   );
 }
 
-/** Returns a function that calls the API as another phone of the signed-in account would. */
-export async function createAccountClient(page: Page) {
-  const token = await page.evaluate(async () => (await window.waytale.servicesPromise).api.getToken());
-  const headers = { Authorization: `Bearer ${token}` };
-  return (method: string, path: string, data?: object) => page.request.fetch(API_URL + path, { method, headers, data });
-}
-
-/** Screens under the current one stay in the document. */
-export function getVisibleText(page: Page, text: string | RegExp) {
-  return page.getByText(text).filter({ visible: true });
-}
-
 export function getStopNames(page: Page) {
   return page.getByTestId("stop-name");
-}
-
-export async function pressSheetButton(page: Page, name: string) {
-  await page.getByRole("dialog").getByRole("button", { name, exact: true }).click();
 }
 
 export async function runStopAction(page: Page, stopName: string, actionName: string) {

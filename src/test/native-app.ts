@@ -14,7 +14,7 @@ import { renderApp } from "./render-app";
 // Importing this module mocks every native module and installs fake timers.
 jest.mock("@notifee/react-native", () => jest.requireActual("./native-modules/notifee"));
 jest.mock("@react-native-community/datetimepicker", () => jest.requireActual("./native-modules/datetimepicker"));
-jest.mock("@sentry/react-native", () => ({ init: jest.fn(), captureException: console.error }));
+jest.mock("@sentry/react-native", () => ({ init: jest.fn(), captureException: (error) => console.error(error) }));
 jest.mock("expo-apple-authentication", () => jest.requireActual("./native-modules/expo-apple-authentication"));
 jest.mock("expo-audio", () => jest.requireActual("./native-modules/expo-audio"));
 jest.mock("expo-haptics", () => jest.requireActual("./native-modules/expo-haptics"));

@@ -53,6 +53,8 @@ it("plays a queued spot when the first one finishes", async () => {
 
 it("lists a spot as missed when the system refuses its audio", async () => {
   const app = await startWalkAndLockPhone();
+  // iOS rejects the activation, and the Sentry mock prints each reported error.
+  jest.spyOn(console, "error").mockImplementation();
   mockAudioSystem.isFocusRefused = true;
   await app.sendFix(firstSpot);
   await app.advanceSeconds(15);
