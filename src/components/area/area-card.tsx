@@ -54,7 +54,7 @@ export function AreaCard({ area, userPosition }: Props): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", minHeight: AREA_CARD_HEIGHT },
   sideImage: { width: "27%" },
-  topImage: { height: AREA_CARD_HEIGHT },
+  topImage: { height: 140 },
   sideText: { flex: 1 },
   text: { justifyContent: "center", gap: 2, padding: SPACING.md },
   badges: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.xs, marginTop: SPACING.xs },

@@ -36,6 +36,7 @@ export function MapOffCard({ area }: Props): ReactNode {
           icon="crosshairs-gps"
           label={t(`location.issues.${issue}.action`)}
           onPress={() => runAction(location.resolveLocationIssue())}
+          style={styles.button}
         />
       </View>
     </Card>
@@ -43,6 +44,7 @@ export function MapOffCard({ area }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  cover: { height: 132 },
-  content: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.md },
+  cover: { height: 152 },
+  button: { marginTop: SPACING.sm },
+  content: { gap: SPACING.xs, padding: SPACING.lg, paddingTop: SPACING.md },
 });

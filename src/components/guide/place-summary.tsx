@@ -26,14 +26,18 @@ export function PlaceSummary({ leading, label, name, caption, onClose }: Props):
       {!isNarrow && leading}
       <View style={styles.text}>
         {label ? (
-          <AppText variant="label" color="tertiary" numberOfLines={1}>
+          <AppText variant="label" color="tertiary" numberOfLines={1} maxFontSizeMultiplier={1.4}>
             {label}
           </AppText>
         ) : null}
         <AppText variant="section" role="heading" numberOfLines={3} maxFontSizeMultiplier={1.7}>
           {name}
         </AppText>
-        {caption ? <AppText variant="caption">{caption}</AppText> : null}
+        {caption ? (
+          <AppText variant="caption" maxFontSizeMultiplier={1.7}>
+            {caption}
+          </AppText>
+        ) : null}
       </View>
       <View style={styles.close}>
         <IconButton icon="close" size={20} color="onSurfaceVariant" label={t("common.close")} onPress={onClose} />

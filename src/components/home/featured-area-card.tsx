@@ -23,7 +23,9 @@ import { MediaImage } from "../layout/media-image";
 import { TextScrim } from "../layout/text-scrim";
 
 export const FEATURED_CARD_HEIGHT = 240;
+// At the default text size.
 const MIN_TEXT_WIDTH = 130;
+const MIN_UNSHADED_HEIGHT = 64;
 
 interface Props {
   area: AreaSummary;
@@ -54,7 +56,7 @@ export function FeaturedAreaCard({ area, userPosition, isUserInArea }: Props): R
       >
         <MediaImage url={area.coverUrl} style={StyleSheet.absoluteFill} />
       </Touchable>
-      <View aria-hidden style={styles.badges}>
+      <View aria-hidden style={[styles.badges, { minHeight: MIN_UNSHADED_HEIGHT * fontScale }]}>
         <Badge tone="surface" icon={isUserInArea ? "crosshairs-gps" : "map-marker"} label={location} />
         <AccessBadge area={area} />
       </View>
@@ -91,6 +93,7 @@ const styles = StyleSheet.create({
   badges: {
     flexDirection: "row",
     flexWrap: "wrap",
+    alignItems: "flex-start",
     justifyContent: "space-between",
     gap: SPACING.xs,
     padding: SPACING.md,

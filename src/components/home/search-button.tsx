@@ -16,7 +16,7 @@ export function SearchButton(): ReactNode {
     <Touchable role="button" onPress={() => navigation.navigate("Search")}>
       <Card style={styles.field}>
         <Icon name="magnify" color="onSurfaceVariant" />
-        <AppText color="onSurfaceVariant" numberOfLines={1} style={styles.label}>
+        <AppText color="onSurfaceVariant" numberOfLines={1} maxFontSizeMultiplier={1.5} style={styles.label}>
           {t("search.placeholder")}
         </AppText>
       </Card>

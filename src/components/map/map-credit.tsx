@@ -11,7 +11,7 @@ interface Props {
 export function MapCredit({ credit }: Props): ReactNode {
   const colors = useColors();
   return (
-    <AppText maxFontSizeMultiplier={1.2} style={[styles.credit, { backgroundColor: colors.surface }]}>
+    <AppText maxFontSizeMultiplier={1.1} style={[styles.credit, { backgroundColor: colors.surface }]}>
       {credit}
     </AppText>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import type { Area, Spot } from "@/api/types";
 import { MIN_TOUCH_SIZE } from "@/constants/layout";
+import { useIsNarrowLayout } from "@/hooks/app/useIsNarrowLayout";
 import { useServices } from "@/hooks/app/useServices";
 import { useIsSpotPlayed } from "@/hooks/visit/useIsSpotPlayed";
 import { toSpotTrack } from "@/services/playback/playable-tracks";
@@ -10,6 +11,10 @@ import { Touchable } from "../form/touchable";
 import { Icon } from "../layout/icon";
 import { TrackRow } from "../player/track-row";
 import { SpotVideoLink } from "../video/spot-video-link";
+
+/** In a narrower window, a long word does not fit between a full-size thumbnail and the two controls. */
+const MIN_WIDTH_FOR_FULL_THUMBNAIL = 340;
+const SMALL_THUMBNAIL_SIZE = 40;
 
 interface Props {
   area: Area;
@@ -20,6 +25,7 @@ export function ExhibitRow({ area, exhibit }: Props): ReactNode {
   const { t } = useTranslation();
   const { visits } = useServices();
   const isPlayed = useIsSpotPlayed(exhibit);
+  const thumbnailSize = useIsNarrowLayout(MIN_WIDTH_FOR_FULL_THUMBNAIL) ? SMALL_THUMBNAIL_SIZE : undefined;
   const caption = exhibit.exhibitNumber && t("museum.exhibitNumber", { number: exhibit.exhibitNumber });
 
   const playedCheckbox = (
@@ -36,7 +42,12 @@ export function ExhibitRow({ area, exhibit }: Props): ReactNode {
 
   return (
     <>
-      <TrackRow playable={toSpotTrack(area, exhibit)} caption={caption} actions={playedCheckbox} />
+      <TrackRow
+        playable={toSpotTrack(area, exhibit)}
+        caption={caption}
+        actions={playedCheckbox}
+        thumbnailSize={thumbnailSize}
+      />
       <SpotVideoLink area={area} spot={exhibit} />
     </>
   );

@@ -29,7 +29,7 @@ export function PlayerHeader({ playable }: Props): ReactNode {
   return (
     <View style={styles.header}>
       <IconButton icon="chevron-down" size={30} label={t("player.minimize")} onPress={() => navigation.goBack()} />
-      <AppText variant="label" numberOfLines={2} style={styles.context}>
+      <AppText variant="label" numberOfLines={2} maxFontSizeMultiplier={1.4} style={styles.context}>
         {joinCaption(playable?.subtitle, spotText)}
       </AppText>
       <View style={styles.action}>

@@ -15,11 +15,12 @@ interface Props {
   caption?: string | null;
   /** Controls before the play button. */
   actions?: ReactNode;
+  thumbnailSize?: number;
   /** By default a press on the row plays the track, or opens the Player if it is the current one. */
   onPress?: () => void;
 }
 
-export function TrackRow({ playable, caption, actions, onPress }: Props): ReactNode {
+export function TrackRow({ playable, caption, actions, thumbnailSize, onPress }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { status, resumePositionSec, performAction } = usePlayTrack(playable);
@@ -41,7 +42,7 @@ export function TrackRow({ playable, caption, actions, onPress }: Props): ReactN
     <ListRow
       title={playable.title}
       caption={joinCaption(caption, statusText ?? getProgressText())}
-      leading={<TrackThumbnail url={playable.thumbnailUrl} />}
+      leading={<TrackThumbnail url={playable.thumbnailUrl} size={thumbnailSize} />}
       actions={
         <>
           {actions}
