@@ -2,7 +2,7 @@ import { expect, test } from "@playwright/test";
 import { buyPlan } from "../support/account";
 import { failRequests, overrideResponse, stallRequests } from "../support/api-overrides";
 import { openApp, updateSimulation } from "../support/app";
-import { captureScreen } from "../support/capture-screen";
+import { captureScreen, preloadChineseContent } from "../support/capture-screen";
 
 const SENIOR_ROUTE_PATH = "/areas/le-rocher/routes/le-rocher.rock-level-way";
 
@@ -12,7 +12,7 @@ test("area detail", async ({ page }) => {
   await captureScreen(page, "area-detail");
 
   await page.getByRole("button", { name: "Play The Prince’s Palace" }).click();
-  await expect(page.getByRole("button", { name: /^Open the player/ })).toBeVisible();
+  await expect(page.getByText("Spot 2 · Playing")).toBeVisible();
   await captureScreen(page, "area-detail-spots");
 });
 
@@ -27,6 +27,7 @@ test("unlocked museum offline", async ({ page }) => {
   await openApp(page, "/areas/oceanographic-museum");
   await buyPlan(page, "area-unlock", "oceanographic-museum");
   await expect(page.getByRole("button", { name: "See exhibits" })).toBeVisible();
+  await preloadChineseContent(page);
   await updateSimulation(page, { network: "offline" });
 
   await captureScreen(page, "area-detail-museum-offline");
@@ -80,4 +81,13 @@ test("route loading", async ({ page }) => {
 
   await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
   await captureScreen(page, "route-loading");
+});
+
+test("route offline", async ({ page }) => {
+  await openApp(page, SENIOR_ROUTE_PATH);
+  await expect(page.getByText("No mapped steps")).toBeVisible();
+  await preloadChineseContent(page);
+  await updateSimulation(page, { network: "offline" });
+
+  await captureScreen(page, "route-offline");
 });

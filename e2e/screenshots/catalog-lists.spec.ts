@@ -1,6 +1,6 @@
 import { expect, test } from "@playwright/test";
 import { failRequests, overrideResponse, stallRequests } from "../support/api-overrides";
-import { LOCATION_GRANTED, openApp } from "../support/app";
+import { fetchFromApi, LOCATION_GRANTED, openApp } from "../support/app";
 import { captureScreen } from "../support/capture-screen";
 
 test("search", async ({ page }) => {
@@ -59,6 +59,14 @@ for (const { name, path, itemName, emptyPage } of LISTS) {
     await captureScreen(page, `${name}-empty`);
   });
 
+  test(`${name} error`, async ({ page }) => {
+    await failRequests(page, path);
+    await openApp(page, path);
+
+    await expect(page.getByRole("heading", { name: "Something went wrong" })).toBeVisible();
+    await captureScreen(page, `${name}-error`);
+  });
+
   test(`${name} offline`, async ({ page }) => {
     await openApp(page, path, { network: "offline" });
 
@@ -66,3 +74,22 @@ for (const { name, path, itemName, emptyPage } of LISTS) {
     await captureScreen(page, `${name}-offline`);
   });
 }
+
+test("area list with a filter that matches nothing", async ({ page }) => {
+  await overrideResponse(page, "/areas", { areas: [] });
+  await openApp(page, "/areas");
+  await page.getByRole("radio", { name: "Museums" }).click();
+
+  await expect(page.getByRole("button", { name: "Show all places" })).toBeVisible();
+  await captureScreen(page, "area-list-filter-empty");
+});
+
+test("city list with a long name", async ({ page }) => {
+  const { cities } = await fetchFromApi("/cities");
+  cities[1].name = "San Cristóbal de las Casas and the Highlands of Chiapas";
+  await overrideResponse(page, "/cities", { cities });
+  await openApp(page, "/cities");
+
+  await expect(page.getByRole("button", { name: /^San Cristóbal/ })).toBeVisible();
+  await captureScreen(page, "city-list-long-text");
+});

@@ -1,7 +1,7 @@
 import { expect, test } from "@playwright/test";
-import { overrideResponse } from "../support/api-overrides";
-import { openApp } from "../support/app";
-import { captureScreen } from "../support/capture-screen";
+import { failRequests, overrideResponse, stallRequests } from "../support/api-overrides";
+import { openApp, updateSimulation } from "../support/app";
+import { captureScreen, preloadChineseContent } from "../support/capture-screen";
 
 const FREE_VIDEO_PATH = "/videos/city.new-york.new-york-film";
 const LOCKED_VIDEO_PATH = "/videos/city.beijing.beijing-film";
@@ -12,6 +12,34 @@ test("city", async ({ page }) => {
 
   await expect(page.getByRole("heading", { name: "Listen" })).toBeVisible();
   await captureScreen(page, "city");
+
+  await page.getByRole("button", { name: /^Temple of Heaven/ }).scrollIntoViewIfNeeded();
+  await captureScreen(page, "city-areas");
+});
+
+test("city offline", async ({ page }) => {
+  await openApp(page, "/cities/monaco");
+  await expect(page.getByRole("heading", { name: "Listen" })).toBeVisible();
+  await preloadChineseContent(page);
+  await updateSimulation(page, { network: "offline" });
+
+  await captureScreen(page, "city-offline");
+});
+
+test("city loading", async ({ page }) => {
+  await stallRequests(page, "/cities/beijing");
+  await openApp(page, "/cities/beijing");
+
+  await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
+  await captureScreen(page, "city-loading");
+});
+
+test("city error", async ({ page }) => {
+  await failRequests(page, "/cities/beijing");
+  await openApp(page, "/cities/beijing");
+
+  await expect(page.getByRole("heading", { name: "Something went wrong" })).toBeVisible();
+  await captureScreen(page, "city-error");
 });
 
 test("city without content", async ({ page }) => {
@@ -25,7 +53,7 @@ test("city without content", async ({ page }) => {
 test("video", async ({ page }) => {
   await openApp(page, FREE_VIDEO_PATH);
 
-  await expect(page.locator("video")).toHaveJSProperty("paused", false);
+  await page.waitForFunction(() => (document.querySelector("video")?.currentTime ?? 0) > 1);
   await captureScreen(page, "video");
 });
 

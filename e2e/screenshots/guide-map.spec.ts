@@ -24,6 +24,13 @@ test("walking a route", async ({ page }) => {
   await captureScreen(page, "guide-map-restart");
 });
 
+test("route choice", async ({ page }) => {
+  await openGuideMap(page, {}, ROUTE_PATH);
+  await page.getByRole("button", { name: "Show the list" }).click();
+  await page.getByRole("radio", { name: /^Lanes and lookouts/ }).scrollIntoViewIfNeeded();
+  await captureScreen(page, "guide-map-routes");
+});
+
 test("missed spot", async ({ page }) => {
   await openGuideMap(page, {}, "/areas/le-rocher/map?spotId=le-rocher.cannon-terrace");
   await getGuidePanel(page).getByRole("button", { name: "Play" }).click();
@@ -69,6 +76,12 @@ test("whole area with auto-play off", async ({ page }) => {
   await page.getByRole("button", { name: "Show the whole map" }).click();
   await expect(getGuidePanel(page)).toContainText("Auto-play is off");
   await captureScreen(page, "guide-map-clusters");
+});
+
+test("museum map", async ({ page }) => {
+  await openGuideMap(page, {}, "/areas/oceanographic-museum/map");
+  await expect(getGuidePanel(page)).toContainText("Stories start when you arrive");
+  await captureScreen(page, "guide-map-museum");
 });
 
 test("all heard", async ({ page }) => {

@@ -1,8 +1,12 @@
 import { expect, test } from "@playwright/test";
+import dayjs from "dayjs";
 import { failRequests, overrideResponse, stallRequests } from "../support/api-overrides";
 import { fetchFromApi, LOCATION_GRANTED, openApp, updateSimulation } from "../support/app";
 import { captureScreen } from "../support/capture-screen";
 import { downloadArea } from "../support/downloads";
+import { startDrive } from "../support/drive";
+import { waitForStory } from "../support/guide-map";
+import { createTrip, fetchAreaStop } from "../support/trips";
 
 const AT_THE_PALACE = { ...LOCATION_GRANTED, position: { lat: 43.731169, lng: 7.420622 } };
 
@@ -11,6 +15,9 @@ test("home inside an area", async ({ page }) => {
 
   await expect(page.getByRole("button", { name: "Start Le Rocher" })).toBeVisible();
   await captureScreen(page, "home");
+
+  await page.getByRole("button", { name: /^Beijing/ }).evaluate((card) => card.scrollIntoView());
+  await captureScreen(page, "home-cities");
 });
 
 test("home without location", async ({ page }) => {
@@ -23,11 +30,30 @@ test("home without location", async ({ page }) => {
 test("home with a visit in progress", async ({ page }) => {
   await openApp(page, "/", AT_THE_PALACE);
   await page.getByRole("button", { name: "Start Le Rocher" }).click();
-  await expect(page.getByRole("button", { name: /^Open the player/ })).toBeVisible();
+  await waitForStory(page, "The Prince’s Palace");
   await page.getByRole("button", { name: "Back", exact: true }).click();
 
   await expect(page.getByText("Visit in progress")).toBeVisible();
   await captureScreen(page, "home-visit");
+});
+
+test("home during a trip and a drive", async ({ page }) => {
+  await openApp(page, "/drive", LOCATION_GRANTED);
+  await createTrip(page, [await fetchAreaStop("monte-carlo")], { startDate: dayjs().format("YYYY-MM-DD") });
+  await startDrive(page);
+  await page.getByRole("tab", { name: "Home" }).click();
+
+  await expect(page.getByText("Drive in progress")).toBeVisible();
+  await captureScreen(page, "home-drive");
+});
+
+test("home with an empty catalog", async ({ page }) => {
+  await overrideResponse(page, "/areas", { areas: [] });
+  await overrideResponse(page, "/cities", { cities: [] });
+  await openApp(page, "/", LOCATION_GRANTED);
+
+  await expect(page.getByRole("heading", { name: "No places here yet" })).toBeVisible();
+  await captureScreen(page, "home-empty");
 });
 
 test("home loading", async ({ page }) => {

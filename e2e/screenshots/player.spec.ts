@@ -1,16 +1,19 @@
 import { expect, test, type Page } from "@playwright/test";
-import type { Area, Spot } from "../../src/api/types";
+import type { Area } from "../../src/api/types";
 import { toSpotTrack } from "../../src/services/playback/playable-tracks";
 import { fetchFromApi, openApp } from "../support/app";
 import { captureScreen } from "../support/capture-screen";
+import { LE_ROCHER, openGuideMap } from "../support/guide-map";
 
 const PLAYBACK_URL = "**/tracks/*/playback*";
+const PALACE_INDEX = 1;
+const LOCKED_SPOT_INDEX = 3;
 const FIRST_CUE = /^Look along the front of the palace/;
 
-/** Triggers spots of Le Rocher as a walk does, from the palace on. */
-async function triggerSpots(page: Page, spotCount = 1, overrides: Partial<Spot> = {}) {
+/** Triggers spots of Le Rocher as a walk does. */
+async function triggerSpots(page: Page, spotCount = 1, firstIndex = PALACE_INDEX) {
   const area: Area = await fetchFromApi("/areas/le-rocher");
-  const playables = area.spots.slice(1, 1 + spotCount).map((spot) => toSpotTrack(area, { ...spot, ...overrides }));
+  const playables = area.spots.slice(firstIndex, firstIndex + spotCount).map((spot) => toSpotTrack(area, spot));
   await page.evaluate(async (items) => {
     const { playback } = await window.waytale.servicesPromise;
     for (const item of items) playback.enqueueItem({ ...item, trigger: "proximity" });
@@ -80,16 +83,25 @@ test("player failed", async ({ page }) => {
   await captureScreen(page, "player-mini-failed");
 });
 
+test("player locked", async ({ page }) => {
+  await openApp(page, "/player");
+  await triggerSpots(page, 1, LOCKED_SPOT_INDEX);
+
+  await expect(page.getByText(/^This story is locked/)).toBeVisible();
+  await captureScreen(page, "player-locked");
+});
+
 test("player long text", async ({ page }) => {
   await page.route(PLAYBACK_URL, async (route) => {
     const playback = await (await route.fetch()).json();
+    const title = "The State Apartments and the Gallery of Hercules in the Prince’s Palace";
     const credit = "Written with the Department of Cultural Heritage and the Friends of the Old Town of Monaco";
-    await route.fulfill({ json: { ...playback, cues: [], track: { ...playback.track, credit } } });
+    await route.fulfill({ json: { ...playback, cues: [], track: { ...playback.track, title, credit } } });
   });
   await openApp(page, "/player");
-  await triggerSpots(page, 1, { name: "The State Apartments and the Gallery of Hercules in the Prince’s Palace" });
+  await triggerSpots(page);
 
-  await expect(page.getByText(FIRST_CUE)).toBeVisible();
+  await expect(page.getByRole("button", { name: /^Pause The State/ })).toHaveAttribute("aria-busy", "false");
   await captureScreen(page, "player-long-text");
 });
 
@@ -100,4 +112,13 @@ test("player idle", async ({ page }) => {
 
   await expect(page.getByRole("heading", { name: "Nothing is playing" })).toBeVisible();
   await captureScreen(page, "player-idle");
+});
+
+test("player between stories", async ({ page }) => {
+  await openGuideMap(page, { position: LE_ROCHER.palace });
+  await page.getByRole("button", { name: /^Open the player/ }).click();
+  await page.getByRole("button", { name: "Skip" }).click();
+
+  await expect(page.getByRole("heading", { name: "Between stories" })).toBeVisible();
+  await captureScreen(page, "player-waiting");
 });

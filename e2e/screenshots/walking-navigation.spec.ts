@@ -38,6 +38,7 @@ test("nearest exit", async ({ page }) => {
   await openGuideMap(page);
   await page.getByRole("button", { name: "Nearest exit" }).click();
   await page.getByRole("switch", { name: "Avoid steps" }).click();
+  await expect(page.getByRole("switch", { name: "Avoid steps" })).toBeChecked();
   await expect(getGuidePanel(page)).toContainText("to Monaco-Ville bus stop");
   await captureScreen(page, "navigation-nearest-exit");
 });

@@ -19,6 +19,14 @@ async function setLanguage(page: Page, language: string) {
   await page.waitForTimeout(RENDER_DELAY_MS);
 }
 
+/** Caches the current screen's Chinese content. Call it before a scene goes offline. */
+export async function preloadChineseContent(page: Page) {
+  const responsePromise = page.waitForResponse(/[?&]language=zh/);
+  await setLanguage(page, "zh");
+  await (await responsePromise).finished();
+  await setLanguage(page, "en");
+}
+
 /** A browser has no system font scale. This also ignores `maxFontSizeMultiplier`, so it is stricter than a phone. */
 async function doubleTextSize(page: Page) {
   const content = await page.evaluate(() =>
@@ -35,6 +43,9 @@ async function doubleTextSize(page: Page) {
 
 async function saveScreenshot(page: Page, fileName: string) {
   await page.waitForTimeout(RENDER_DELAY_MS);
+  await page.waitForFunction(() =>
+    Array.from(document.querySelectorAll<HTMLImageElement>("[data-testid=map] img")).every((image) => image.complete),
+  );
   await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${fileName}.png` });
 }
 
