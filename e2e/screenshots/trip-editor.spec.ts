@@ -48,7 +48,7 @@ test("a day that starts from the previous day's last stop, on a 12-hour clock", 
 test("trip editor with scenery playing", async ({ page }) => {
   await openRivieraTrip(page);
   await page.getByRole("button", { name: "Play Welcome to Monte Carlo" }).click();
-  await expect(page.getByText(/\d:\d\d\sleft/)).toBeVisible();
+  await expect(page.getByText(/\d:\d\d\sleft/).filter({ visible: true })).toBeVisible();
   await scrollToElement(page.getByTestId("leg").first());
 
   await captureScreen(page, "trip-editor-playing");

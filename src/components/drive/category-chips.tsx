@@ -6,6 +6,8 @@ import { STORY_CATEGORIES, type StoryCategory } from "@/constants/story-categori
 import { Chip } from "../form/chip";
 import { ChipRow } from "../form/chip-row";
 
+const OPTIONS = [undefined, ...STORY_CATEGORIES];
+
 interface Props {
   /** Undefined selects every category. */
   selectedCategory: StoryCategory | undefined;
@@ -15,12 +17,11 @@ interface Props {
 export function CategoryChips({ selectedCategory, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   return (
-    <ChipRow style={styles.chips}>
-      <Chip label={t("drive.allCategories")} isSelected={!selectedCategory} onPress={() => onChange(undefined)} />
-      {STORY_CATEGORIES.map((category) => (
+    <ChipRow selectedIndex={OPTIONS.indexOf(selectedCategory)} style={styles.chips}>
+      {OPTIONS.map((category) => (
         <Chip
-          key={category}
-          label={t(`drive.categories.${category}`)}
+          key={category ?? "all"}
+          label={t(category ? `drive.categories.${category}` : "drive.allCategories")}
           isSelected={category === selectedCategory}
           onPress={() => onChange(category)}
         />

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { SCREEN_PADDING, SPACING } from "@/constants/layout";
 import type { DriveDestination } from "@/domain/drive/drive-session";
+import { useIsNarrowLayout } from "@/hooks/app/useIsNarrowLayout";
 import { useServices } from "@/hooks/app/useServices";
 import { Button } from "../form/button";
 import { Touchable } from "../form/touchable";
@@ -20,6 +21,7 @@ interface Props {
 export function DriveHeader({ destination }: Props): ReactNode {
   const { t } = useTranslation();
   const { drive } = useServices();
+  const isNarrow = useIsNarrowLayout();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   return (
@@ -42,7 +44,7 @@ export function DriveHeader({ destination }: Props): ReactNode {
       </Touchable>
       <Button
         variant="outlined"
-        icon="stop"
+        icon={isNarrow ? undefined : "stop"}
         label={t("drive.stop")}
         onPress={() => drive.stopDrive()}
         style={styles.stop}

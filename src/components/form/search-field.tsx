@@ -47,5 +47,5 @@ export function SearchField({ query, onQueryChange, placeholder }: Props): React
 
 const styles = StyleSheet.create({
   field: { flexDirection: "row", alignItems: "center", gap: SPACING.sm, paddingLeft: SPACING.md },
-  input: { flex: 1, minWidth: 0, fontSize: 15 },
+  input: { flex: 1, minWidth: 0, marginRight: SPACING.sm, fontSize: 15 },
 });

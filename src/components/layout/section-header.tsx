@@ -19,7 +19,7 @@ export function SectionHeader({ title, value, action }: Props): ReactNode {
         {title}
       </AppText>
       {value !== undefined && (
-        <AppText variant="row" color="primary">
+        <AppText variant="row" color="primary" style={styles.value}>
           {value}
         </AppText>
       )}
@@ -38,4 +38,5 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
   },
   title: { flexGrow: 1, maxWidth: "100%", paddingVertical: SPACING.sm },
+  value: { paddingVertical: SPACING.sm },
 });

@@ -32,7 +32,7 @@ export function CatalogSearch({ onSelect, onPinRequest, idleContent }: Props): R
         <Card>
           <ListRow
             title={t("map.pinUnlisted")}
-            leading={<IconCircle icon="map-marker-plus-outline" />}
+            leading={<IconCircle icon="map-marker-plus-outline" size={52} />}
             hasChevron
             onPress={() => onPinRequest(name)}
           />

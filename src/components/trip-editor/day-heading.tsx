@@ -5,6 +5,7 @@ import { SPACING } from "@/constants/layout";
 import { getDriveTotals } from "@/domain/trip/legs";
 import type { Trip } from "@/domain/trip/trip";
 import { useAppNavigation } from "@/hooks/app/useAppNavigation";
+import { useIsNarrowLayout } from "@/hooks/app/useIsNarrowLayout";
 import { useFormatters } from "@/hooks/app/useFormatters";
 import type { DayPlan } from "@/hooks/trip/useDayPlan";
 import { formatDayDate } from "@/services/trip/trip-text";
@@ -21,6 +22,7 @@ export function DayHeading({ trip, plan: { dayIndex, stops, route } }: Props): R
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatDistance, formatDuration } = useFormatters();
+  const isNarrow = useIsNarrowLayout();
   const totals = getDriveTotals(route.legs);
   const caption = joinCaption(
     t("trips.stopCount", { count: stops.length }),
@@ -30,7 +32,7 @@ export function DayHeading({ trip, plan: { dayIndex, stops, route } }: Props): R
 
   return (
     <View style={styles.heading}>
-      <View style={styles.text}>
+      <View style={[styles.text, isNarrow && styles.fullWidth]}>
         <AppText variant="section" role="heading" maxFontSizeMultiplier={1.4}>
           {formatDayDate(t, trip.startDate, dayIndex)}
         </AppText>
@@ -48,7 +50,8 @@ export function DayHeading({ trip, plan: { dayIndex, stops, route } }: Props): R
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  heading: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.sm },
   text: { flex: 1, gap: 2 },
+  fullWidth: { minWidth: "100%" },
   mapButton: { paddingHorizontal: SPACING.md },
 });

@@ -26,7 +26,12 @@ export function StopActionButton({ icon, label, isDestructive = false, isDisable
       ) : (
         <IconCircle icon={icon} />
       )}
-      <AppText variant="captionStrong" color={isDestructive ? "error" : "onSurface"} style={styles.label}>
+      <AppText
+        variant="captionStrong"
+        color={isDestructive ? "error" : "onSurface"}
+        maxFontSizeMultiplier={1.7}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>
@@ -34,6 +39,6 @@ export function StopActionButton({ icon, label, isDestructive = false, isDisable
 }
 
 const styles = StyleSheet.create({
-  button: { alignItems: "center", gap: 6, paddingVertical: SPACING.sm, paddingHorizontal: 2 },
-  label: { fontSize: 12, lineHeight: 16, textAlign: "center" },
+  button: { alignItems: "center", gap: 6, paddingVertical: SPACING.sm, paddingHorizontal: 3 },
+  label: { alignSelf: "stretch", fontSize: 12, lineHeight: 16, textAlign: "center" },
 });

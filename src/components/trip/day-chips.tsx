@@ -1,6 +1,5 @@
-import { useRef, type ComponentRef, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View, type LayoutChangeEvent, type ScrollView } from "react-native";
 import { getUtcDate } from "@/domain/trip/calendar";
 import { listDayIndexes, type Trip } from "@/domain/trip/trip";
 import { formatDayName } from "@/services/trip/trip-text";
@@ -18,26 +17,17 @@ interface Props {
 
 export function DayChips({ trip, selectedDayIndex, onSelect, children }: Props): ReactNode {
   const { t } = useTranslation();
-  const windowWidth = useWindowDimensions().width;
-  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
-
-  function centerChip({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    scrollRef.current?.scrollTo({ x: Math.max(0, layout.x + (layout.width - windowWidth) / 2), animated: false });
-  }
-
   return (
-    <ChipRow ref={scrollRef}>
+    <ChipRow selectedIndex={selectedDayIndex}>
       {listDayIndexes(trip).map((dayIndex) => {
-        const isSelected = dayIndex === selectedDayIndex;
         const date = t("trips.dates.chip", { date: getUtcDate(trip.startDate, dayIndex) });
         return (
-          <View key={dayIndex} onLayout={isSelected ? centerChip : undefined}>
-            <Chip
-              label={joinCaption(formatDayName(t, dayIndex), date)}
-              isSelected={isSelected}
-              onPress={() => onSelect(dayIndex)}
-            />
-          </View>
+          <Chip
+            key={dayIndex}
+            label={joinCaption(formatDayName(t, dayIndex), date)}
+            isSelected={dayIndex === selectedDayIndex}
+            onPress={() => onSelect(dayIndex)}
+          />
         );
       })}
       {children}

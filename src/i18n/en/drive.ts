@@ -32,7 +32,7 @@ export const drive = {
   },
   library: "Library",
   allRegions: "All regions",
-  nearbyTitle: "Near you",
+  nearbyTitle: "Near me",
   browseNearby: "Near me",
   allCategories: "All",
   categories: { story: "Stories", food: "Food", geography: "Land & history" },
