@@ -1,12 +1,9 @@
-import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { Area } from "@/api/types";
-import { locationIssueAtom } from "@/atoms/location-atoms";
 import { SPACING } from "@/constants/layout";
-import { useRunAction } from "@/hooks/app/useRunAction";
-import { useServices } from "@/hooks/app/useServices";
+import { useLocationIssue } from "@/hooks/location/useLocationIssue";
 import { Button } from "../form/button";
 import { AppText } from "../layout/app-text";
 import { Card } from "../layout/card";
@@ -18,9 +15,7 @@ interface Props {
 
 export function MapOffCard({ area }: Props): ReactNode {
   const { t } = useTranslation();
-  const { location } = useServices();
-  const runAction = useRunAction();
-  const issue = useAtomValue(locationIssueAtom);
+  const issue = useLocationIssue();
   if (!issue) return null;
 
   return (
@@ -28,16 +23,11 @@ export function MapOffCard({ area }: Props): ReactNode {
       <MediaImage url={area.coverUrl} style={styles.cover} />
       <View style={styles.content}>
         <AppText variant="section" role="heading">
-          {t(`location.issues.${issue}.title`)}
+          {issue.title}
         </AppText>
 
         <AppText color="onSurfaceVariant">{t("guide.mapOff")}</AppText>
-        <Button
-          icon="crosshairs-gps"
-          label={t(`location.issues.${issue}.action`)}
-          onPress={() => runAction(location.resolveLocationIssue())}
-          style={styles.button}
-        />
+        <Button icon="crosshairs-gps" {...issue.action} style={styles.button} />
       </View>
     </Card>
   );
