@@ -14,9 +14,6 @@ test("a trip day's drive at a planned area", async ({ page }) => {
   await page.getByRole("button", { name: "Drive this day" }).click();
   await expect(page.getByRole("button", { name: "Start visit" })).toBeVisible();
   await captureScreen(page, "drive-arrival");
-
-  await page.getByRole("tab", { name: "Home" }).click();
-  await captureScreen(page, "home-trip-day");
 });
 
 test("a guide map after a restart, with a partial download", async ({ page }) => {

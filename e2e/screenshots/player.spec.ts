@@ -57,7 +57,8 @@ test("player loading", async ({ page }) => {
   await page.route(PLAYBACK_URL, () => undefined);
   await openApp(page, "/player");
   await expect(page.getByRole("heading", { name: "Nothing is playing" })).toBeVisible();
-  await page.clock.pauseAt(Date.now() + 1000);
+  // `pauseAt` throws for a time that has passed by the time the page receives it.
+  await page.clock.pauseAt(Date.now() + 60_000);
   await triggerSpots(page);
 
   await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
