@@ -6,6 +6,7 @@ import { captureScreen } from "../support/capture-screen";
 import { downloadArea } from "../support/downloads";
 import { startDrive } from "../support/drive";
 import { waitForStory } from "../support/guide-map";
+import { scrollToElement } from "../support/scroll";
 import { createTrip, fetchAreaStop } from "../support/trips";
 
 const AT_THE_PALACE = { ...LOCATION_GRANTED, position: { lat: 43.731169, lng: 7.420622 } };
@@ -16,7 +17,7 @@ test("home inside an area", async ({ page }) => {
   await expect(page.getByRole("button", { name: "Start Le Rocher" })).toBeVisible();
   await captureScreen(page, "home");
 
-  await page.getByRole("button", { name: /^Beijing/ }).evaluate((card) => card.scrollIntoView());
+  await scrollToElement(page.getByRole("heading", { name: "City guides" }));
   await captureScreen(page, "home-cities");
 });
 
