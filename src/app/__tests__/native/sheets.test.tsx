@@ -67,6 +67,6 @@ it("announces a changed value, but not the initial one", async () => {
   await user.press(screen.getByRole("button", { name: "One day more" }));
 
   expect(jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions).mock.calls).toEqual([
-    ["4 days", { queue: true }],
+    ["4\u00a0days", { queue: true }],
   ]);
 });
