@@ -1,6 +1,6 @@
 import fastifyStatic from "@fastify/static";
 import Fastify from "fastify";
-import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from "fastify-type-provider-zod";
+import type { ZodTypeProvider } from "fastify-type-provider-zod";
 import type { App, AppDependencies } from "./app-types.ts";
 import { scheduleAccountMaintenance } from "./modules/account/maintenance.ts";
 import { registerAccountRoutes } from "./modules/account/routes.ts";
@@ -27,6 +27,7 @@ import { registerErrorHandlers, sendErrorResponse } from "./plugins/errors.ts";
 import { createLoggingOptions } from "./plugins/logging.ts";
 import { registerOpenApi } from "./plugins/openapi.ts";
 import { registerRequestLimits, REQUEST_LIMIT_OPTIONS } from "./plugins/request-limits.ts";
+import { registerSchemaCompilers } from "./plugins/schema-compilers.ts";
 import { registerSecurityHeaders } from "./plugins/security-headers.ts";
 
 export async function buildApp(dependencies: AppDependencies): Promise<App> {
@@ -38,9 +39,8 @@ export async function buildApp(dependencies: AppDependencies): Promise<App> {
     frameworkErrors: sendErrorResponse,
     return503OnClosing: false,
   }).withTypeProvider<ZodTypeProvider>();
-  app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
 
+  registerSchemaCompilers(app);
   registerErrorHandlers(app);
   await registerSecurityHeaders(app, config);
   await registerRequestLimits(app, config);

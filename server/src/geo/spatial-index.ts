@@ -5,6 +5,9 @@ import { getCircleBoxes } from "./bounds.ts";
 import { getDistanceM } from "./distance.ts";
 import { interpolatePosition, listSegments, projectOntoSegment } from "./segments.ts";
 
+/** A nearest search measures and queues every item of each leaf that it visits. The default is 64. */
+const LEAF_SIZE = 8;
+
 interface Circle {
   center: Position;
   radiusM: number;
@@ -28,7 +31,7 @@ export class SpatialIndex<Item> {
 
   constructor(items: Item[], getCircle: (item: Item) => Circle) {
     this.#entries = items.map((item) => ({ item, ...getCircle(item) }));
-    this.#tree = new KDBush(items.length);
+    this.#tree = new KDBush(items.length, LEAF_SIZE);
     for (const { center, radiusM } of this.#entries) {
       this.#tree.add(center.lng, center.lat);
       this.#maxRadiusM = Math.max(this.#maxRadiusM, radiusM);

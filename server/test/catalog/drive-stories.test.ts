@@ -1,15 +1,16 @@
 import polylineCodec from "@googlemaps/polyline-codec";
 import { afterAll, describe, expect, it } from "vitest";
 import { buildPosition, ORIGIN } from "../support/metric-grid.ts";
-import { buildDriveStory, publishRecords } from "../support/record-builders.ts";
+import { buildDriveStory, buildTrack, publishRecords } from "../support/record-builders.ts";
 import { createTestApp } from "../support/test-app.ts";
 
 const testApp = await createTestApp();
 const { app, getJson } = testApp;
 afterAll(testApp.destroyApp);
 
+const capeTrack = buildTrack("cape", { title: { en: "The cape", zh: "海角" } });
 const records = [
-  buildDriveStory({ id: "cape", anchor: buildPosition(9000, 0), regionCode: "FR-06" }),
+  buildDriveStory({ id: "cape", anchor: buildPosition(9000, 0), regionCode: "FR-06", track: capeTrack }),
   buildDriveStory({ id: "lemons", anchor: buildPosition(5000, 1500), category: "food" }),
   buildDriveStory({ id: "rock", anchor: buildPosition(1000, 0) }),
   buildDriveStory({ id: "tower", anchor: buildPosition(3000, 1500), radiusM: 600 }),
@@ -37,6 +38,16 @@ describe("GET /drive-stories", () => {
     expect(response.json().stories).toMatchObject([
       { audioId: "story.cape", track: { id: "story.cape", isFree: false } },
     ]);
+  });
+
+  it.each([
+    ["en", "The cape"],
+    ["zh", "海角"],
+    ["de", "The cape"],
+  ])("titles a story for language %s as %s", async (language, expectedTitle) => {
+    const { stories } = await getJson(`/drive-stories?region=FR-06&language=${language}`);
+
+    expect(stories).toMatchObject([{ title: expectedTitle }]);
   });
 
   it("holds no transcript and no recording URL", async () => {

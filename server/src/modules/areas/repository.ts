@@ -1,4 +1,8 @@
+import { CompiledQuery } from "kysely";
 import type { Database } from "../../database/connection.ts";
+
+/** The query builder would compile this statement again for each request. */
+const DOCUMENT_SQL = "SELECT body FROM area_documents WHERE area_id = ? AND language = ?";
 
 /** Returns an Area as JSON, validated and serialized when it was published. */
 export async function findAreaDocument(
@@ -6,13 +10,8 @@ export async function findAreaDocument(
   areaId: string,
   language: string,
 ): Promise<Buffer | undefined> {
-  const row = await database
-    .selectFrom("areaDocuments")
-    .select("body")
-    .where("areaId", "=", areaId)
-    .where("language", "=", language)
-    .executeTakeFirst();
-  return row?.body;
+  const { rows } = await database.executeQuery<{ body: Buffer }>(CompiledQuery.raw(DOCUMENT_SQL, [areaId, language]));
+  return rows[0]?.body;
 }
 
 export async function isAreaPublished(database: Database, areaId: string): Promise<boolean> {

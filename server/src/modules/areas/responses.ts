@@ -1,8 +1,9 @@
 import { localizeText } from "../../localized-text.ts";
 import type { AreaListing } from "../catalog/listings.ts";
+import { createListSerializer } from "../catalog/list-serializer.ts";
 import { getMediaUrl } from "../media/media-store.ts";
 import { toAudioTrack } from "../tracks/responses.ts";
-import type { AreaSummary } from "./schemas.ts";
+import { areaSummarySchema, type AreaSummary } from "./schemas.ts";
 
 export function resolveAreaLanguage(area: AreaListing, requestedLanguage: string): string {
   return area.languages.includes(requestedLanguage) ? requestedLanguage : area.defaultLanguage;
@@ -29,3 +30,9 @@ export function toAreaSummary(area: AreaListing, requestedLanguage: string): Are
     updatedAt: area.updatedAt,
   };
 }
+
+export const serializeAreaList = createListSerializer<AreaListing>({
+  itemsKey: "areas",
+  resolveLanguage: resolveAreaLanguage,
+  buildItem: (area, language) => areaSummarySchema.parse(toAreaSummary(area, language)),
+});

@@ -1,14 +1,9 @@
-import type { FastifyReply } from "fastify";
 import type { App, AppDependencies } from "../../app-types.ts";
+import { sendSerializedJson } from "../../plugins/schema-compilers.ts";
 import { idParamsSchema, languageQuerySchema } from "../../schemas/query-parameters.ts";
 import type { CatalogCache } from "../catalog/catalog-cache.ts";
 import { areaPageSchema, areaQuerySchema, areaSchema } from "./schemas.ts";
 import { getAreaDocument, listAreas } from "./service.ts";
-
-/** A route's typed `reply` accepts only the object of its response schema. */
-function sendSerializedJson(reply: FastifyReply, json: Buffer): FastifyReply {
-  return reply.type("application/json; charset=utf-8").send(json);
-}
 
 export function registerAreaRoutes(app: App, { database }: AppDependencies, catalog: CatalogCache): void {
   app.get(

@@ -6,9 +6,8 @@ import { getQueryPosition } from "../../schemas/query-parameters.ts";
 import type { CatalogSnapshot } from "../catalog/catalog-snapshot.ts";
 import type { AreaListing } from "../catalog/listings.ts";
 import { getPage } from "../catalog/pagination.ts";
-import { serializeAreaPage } from "./page-serializer.ts";
 import { findAreaDocument } from "./repository.ts";
-import { resolveAreaLanguage, toAreaSummary } from "./responses.ts";
+import { resolveAreaLanguage, serializeAreaList, toAreaSummary } from "./responses.ts";
 import type { AreaQuery, AreaSummary } from "./schemas.ts";
 
 /** An area this close to a road counts as scenery along it. */
@@ -28,13 +27,13 @@ function findAreas(snapshot: CatalogSnapshot, query: AreaQuery, maxCount: number
     return areas.sort((first, second) => getDistanceM(position, first.center) - getDistanceM(position, second.center));
   }
   if (position) return snapshot.areaPositionIndex.findNearest(position, { maxCount, isMatch });
-  return snapshot.areas.values().filter(isMatch).take(maxCount).toArray();
+  return query.type === undefined ? snapshot.areas : (snapshot.areasByType.get(query.type) ?? []);
 }
 
 /** Returns an AreaPage as JSON. */
 export function listAreas(snapshot: CatalogSnapshot, query: AreaQuery): Buffer {
   const { items, nextCursor } = getPage(query, (maxCount) => findAreas(snapshot, query, maxCount));
-  return serializeAreaPage(items, nextCursor, query.language);
+  return serializeAreaList(items, query.language, { nextCursor });
 }
 
 /** In the order in which `path` passes them. */

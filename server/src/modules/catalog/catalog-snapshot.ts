@@ -15,6 +15,7 @@ export interface CatalogSnapshot {
   areas: AreaListing[];
   areasById: Map<string, AreaListing>;
   areasByCityId: Map<string, AreaListing[]>;
+  areasByType: Map<AreaListing["type"], AreaListing[]>;
   areaPositionIndex: SpatialIndex<AreaListing>;
   areaNameIndex: NameIndex<AreaListing>;
   cities: CityListing[];
@@ -56,6 +57,7 @@ export async function buildCatalogSnapshot(listings: CatalogListings): Promise<C
     areas,
     areasById: new Map(areas.map((area) => [area.id, area])),
     areasByCityId: Map.groupBy(areas, (area) => area.cityId),
+    areasByType: Map.groupBy(areas, (area) => area.type),
     areaPositionIndex: new SpatialIndex(areas, (area) => ({ center: area.center, radiusM: getAreaRadiusM(area) })),
     areaNameIndex: await buildNameIndex(areas),
     cities,

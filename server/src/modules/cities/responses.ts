@@ -1,11 +1,14 @@
+import { z } from "zod";
 import { FALLBACK_LANGUAGE, INTERFACE_LANGUAGES, localizeText, selectTranslation } from "../../localized-text.ts";
-import { toAreaSummary } from "../areas/responses.ts";
+import { serializeAreaList } from "../areas/responses.ts";
 import { DEFAULT_AREA_LIMIT } from "../areas/schemas.ts";
 import type { AreaListing, CityListing } from "../catalog/listings.ts";
 import { getImageUrls } from "../media/responses.ts";
 import { toAudioTrack } from "../tracks/responses.ts";
 import { toVideo } from "../videos/responses.ts";
-import type { City, CitySummary } from "./schemas.ts";
+import { citySchema, type City, type CitySummary } from "./schemas.ts";
+
+const cityFieldsSchema = z.compile(citySchema.omit({ areas: true }));
 
 const COUNTRY_NAMES_BY_LANGUAGE = Object.fromEntries(
   INTERFACE_LANGUAGES.map((language) => [language, new Intl.DisplayNames(language, { type: "region" })]),
@@ -27,14 +30,19 @@ export function toCitySummary(city: CityListing, language: string): CitySummary 
   };
 }
 
-export function toCity(city: CityListing, areas: AreaListing[], language: string): City {
+function toCityFields(city: CityListing, areaCount: number, language: string): Omit<City, "areas"> {
   return {
     ...toCitySummary(city, language),
     guideAudioIds: city.guides.map((guide) => guide.track.id),
     videoIds: city.videos.map((video) => video.id),
     guides: city.guides.map(({ track, image }) => ({ track: toAudioTrack(track, language), ...getImageUrls(image) })),
     videos: city.videos.map((video) => toVideo(video, language)),
-    areas: areas.slice(0, DEFAULT_AREA_LIMIT).map((area) => toAreaSummary(area, language)),
-    areaCount: areas.length,
+    areaCount,
   };
+}
+
+/** Returns a City as JSON. */
+export function serializeCity(city: CityListing, areas: AreaListing[], language: string): Buffer {
+  const cityFields = cityFieldsSchema.parse(toCityFields(city, areas.length, language));
+  return serializeAreaList(areas.slice(0, DEFAULT_AREA_LIMIT), language, cityFields);
 }

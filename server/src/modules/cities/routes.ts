@@ -1,9 +1,10 @@
 import { ApiError } from "../../api-error.ts";
 import type { App } from "../../app-types.ts";
+import { sendSerializedJson } from "../../plugins/schema-compilers.ts";
 import { idParamsSchema, languageQuerySchema } from "../../schemas/query-parameters.ts";
 import type { CatalogCache } from "../catalog/catalog-cache.ts";
 import { getPage } from "../catalog/pagination.ts";
-import { toCity, toCitySummary } from "./responses.ts";
+import { serializeCity, toCitySummary } from "./responses.ts";
 import { cityPageSchema, cityQuerySchema, citySchema } from "./schemas.ts";
 
 export function registerCityRoutes(app: App, catalog: CatalogCache): void {
@@ -35,11 +36,11 @@ export function registerCityRoutes(app: App, catalog: CatalogCache): void {
         response: { 200: citySchema },
       },
     },
-    async ({ params, query }) => {
+    async ({ params, query }, reply) => {
       const { citiesById, areasByCityId } = await catalog.getSnapshot();
       const city = citiesById.get(params.id);
       if (!city) throw new ApiError("not_found", `No city has id "${params.id}"`);
-      return toCity(city, areasByCityId.get(city.id) ?? [], query.language);
+      return sendSerializedJson(reply, serializeCity(city, areasByCityId.get(city.id) ?? [], query.language));
     },
   );
 }

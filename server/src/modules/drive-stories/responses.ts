@@ -1,9 +1,15 @@
 import type { DriveStoryListing } from "../catalog/listings.ts";
+import { createListSerializer } from "../catalog/list-serializer.ts";
 import { getImageUrls } from "../media/responses.ts";
 import { toAudioTrack } from "../tracks/responses.ts";
-import type { DriveStory } from "./schemas.ts";
+import { driveStorySchema, type DriveStory } from "./schemas.ts";
 
-export function toDriveStory(story: DriveStoryListing, language: string): DriveStory {
+function resolveStoryLanguage({ track }: DriveStoryListing, requestedLanguage: string): string {
+  const isTranslated = requestedLanguage in track.title || requestedLanguage in track.narrations;
+  return isTranslated ? requestedLanguage : track.defaultLanguage;
+}
+
+function toDriveStory(story: DriveStoryListing, language: string): DriveStory {
   const track = toAudioTrack(story.track, language);
   return {
     id: story.id,
@@ -17,3 +23,9 @@ export function toDriveStory(story: DriveStoryListing, language: string): DriveS
     ...getImageUrls(story.image),
   };
 }
+
+export const serializeDriveStoryList = createListSerializer<DriveStoryListing>({
+  itemsKey: "stories",
+  resolveLanguage: resolveStoryLanguage,
+  buildItem: (story, language) => driveStorySchema.parse(toDriveStory(story, language)),
+});

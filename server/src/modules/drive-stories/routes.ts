@@ -1,4 +1,5 @@
 import type { App } from "../../app-types.ts";
+import { sendSerializedJson } from "../../plugins/schema-compilers.ts";
 import type { CatalogCache } from "../catalog/catalog-cache.ts";
 import { driveStoryPageSchema, driveStoryQuerySchema } from "./schemas.ts";
 import { listDriveStories } from "./service.ts";
@@ -14,6 +15,6 @@ export function registerDriveStoryRoutes(app: App, catalog: CatalogCache): void 
         response: { 200: driveStoryPageSchema },
       },
     },
-    async ({ query }) => listDriveStories(await catalog.getSnapshot(), query),
+    async ({ query }, reply) => sendSerializedJson(reply, listDriveStories(await catalog.getSnapshot(), query)),
   );
 }

@@ -20,7 +20,7 @@ const ENCODED_POLYLINE_PATTERN = /^(([_-~]{0,5}[?-^]){2}){2,}$/;
 
 export const storyCategorySchema = z.enum(["story", "food", "geography"]);
 
-const driveStorySchema = z
+export const driveStorySchema = z
   .object({
     id: z.string(),
     category: storyCategorySchema,
@@ -64,5 +64,4 @@ export const driveStoryQuerySchema = z
   .refine(({ lat, route }) => lat === undefined || route === undefined, "route cannot be combined with lat and lng");
 
 export type DriveStory = z.infer<typeof driveStorySchema>;
-export type DriveStoryPage = z.infer<typeof driveStoryPageSchema>;
 export type DriveStoryQuery = z.infer<typeof driveStoryQuerySchema>;

@@ -2,8 +2,8 @@ import { getQueryPosition } from "../../schemas/query-parameters.ts";
 import type { CatalogSnapshot } from "../catalog/catalog-snapshot.ts";
 import type { DriveStoryListing } from "../catalog/listings.ts";
 import { getPage } from "../catalog/pagination.ts";
-import { toDriveStory } from "./responses.ts";
-import type { DriveStoryPage, DriveStoryQuery } from "./schemas.ts";
+import { serializeDriveStoryList } from "./responses.ts";
+import type { DriveStoryQuery } from "./schemas.ts";
 
 /** A client simplifies a long route to fit it in a URL, which moves the line by up to this distance. */
 const ROUTE_SIMPLIFICATION_MARGIN_M = 500;
@@ -23,7 +23,8 @@ function findDriveStories(snapshot: CatalogSnapshot, query: DriveStoryQuery, max
   return candidates.values().filter(isMatch).take(maxCount).toArray();
 }
 
-export function listDriveStories(snapshot: CatalogSnapshot, query: DriveStoryQuery): DriveStoryPage {
+/** Returns a DriveStoryPage as JSON. */
+export function listDriveStories(snapshot: CatalogSnapshot, query: DriveStoryQuery): Buffer {
   const { items, nextCursor } = getPage(query, (maxCount) => findDriveStories(snapshot, query, maxCount));
-  return { stories: items.map((story) => toDriveStory(story, query.language)), nextCursor };
+  return serializeDriveStoryList(items, query.language, { nextCursor });
 }
