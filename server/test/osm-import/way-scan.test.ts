@@ -29,6 +29,18 @@ describe("scanWayLines", () => {
     expect([...gateIds]).toEqual([]);
   });
 
+  it.each(["12345678901", "-7"])("finds the gate with id %s on its way", async (id) => {
+    const { gateIds } = await scanWayLines([`n${id} Tbarrier=gate x7 y45`, `w9 Thighway=footway Nn2x8y45,n${id}x7y45`]);
+
+    expect([...gateIds]).toEqual([`node/${id}`]);
+  });
+
+  it("distinguishes node ids whose low 32 bits are equal", async () => {
+    const { gateIds } = await scanWayLines(["n1 Tbarrier=gate x7 y45", "w9 Thighway=footway Nn4294967297x7y45"]);
+
+    expect([...gateIds]).toEqual([]);
+  });
+
   it("counts the ways that refer to missing nodes, and those nodes", async () => {
     const scan = await scanWayLines(["w1 T Nn1xy,n2xy,n3x7y45", "w2 Tname=Galaxy Nn3x7y45,n4x8y45"]);
 

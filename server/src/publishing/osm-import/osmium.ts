@@ -35,7 +35,7 @@ export async function* streamOsmiumLines(command: string, filePath: string, opti
   const completion = Promise.all([text(child.stderr), once(child, "close")]);
   try {
     // node:readline would also split at U+2028, which occurs in tag values.
-    yield* child.stdout.pipe(splitLines());
+    yield* child.stdout.pipe(splitLines("\n"));
     const [errorOutput] = await completion;
     if (TRUNCATION_PATTERN.test(errorOutput)) {
       throw new OperatorError(`${filePath} is truncated (${errorOutput.trim()}). Download it again.`);

@@ -12,6 +12,9 @@ export const OUTLINE_TAG_FILTERS = [
   "shop=ticket",
 ];
 
+/** Matches the `key=value` text of every node that `getGateKind` accepts. */
+export const GATE_KEY_PATTERN = /entrance=|barrier=/;
+
 type GateKind = "entrance" | "exit";
 
 export function getPlaceKind(tags: OsmTags): PlaceKind | null {
