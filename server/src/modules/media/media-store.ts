@@ -27,14 +27,24 @@ export function getMediaUrl(fileName: string, visibility: MediaVisibility = "pub
   return `/media/${visibility}/${fileName}`;
 }
 
+/** Holds an empty file of the same name for each media file that is stored but not yet published. */
+export function getPendingMarkerDirectory(dataDirectory: string): string {
+  return path.join(dataDirectory, "pending-media");
+}
+
 /** Returns the content-addressed file name that catalog records refer to. */
-export function storeMediaFile(
+export async function storeMediaFile(
   dataDirectory: string,
   content: FileContent,
   extension: keyof typeof VISIBILITY_BY_EXTENSION,
 ): Promise<string> {
   const directory = getMediaDirectory(dataDirectory, VISIBILITY_BY_EXTENSION[extension]);
-  return writeContentAddressedFile(directory, content, extension);
+  const fileName = await writeContentAddressedFile(directory, content, extension);
+
+  const markerDirectory = getPendingMarkerDirectory(dataDirectory);
+  await fs.mkdir(markerDirectory, { recursive: true });
+  await fs.writeFile(path.join(markerDirectory, fileName), "");
+  return fileName;
 }
 
 function listMediaPaths(dataDirectory: string, fileName: string): string[] {

@@ -5,6 +5,7 @@ import { removePackagesExcept } from "../../modules/packages/package-store.ts";
 import { listPackageFileNames } from "../../modules/packages/repository.ts";
 import { OperatorError } from "../../operator-error.ts";
 import { removeExpiredMedia } from "./media-references.ts";
+import { prunePendingMedia } from "./pending-media.ts";
 
 const LOCK_TIMEOUT_SEC = 3600;
 /** Lock names are server-wide and have at most 64 characters. */
@@ -46,6 +47,7 @@ async function removeUnreferencedFiles(publication: Publication): Promise<void> 
       .executeTakeFirst();
     if (!reference) await removePublicRecording(dataDirectory, fileName);
   }
+  await prunePendingMedia(publication);
   await removeExpiredMedia(publication);
 }
 
