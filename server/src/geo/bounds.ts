@@ -36,3 +36,9 @@ export function getCircleBoxes(center: Position, radiusM: number): Bounds[] {
   if (eastLng > 180) return [createBox(westLng, 180), createBox(-180, eastLng - 360)];
   return [createBox(westLng, eastLng)];
 }
+
+export function hasOverlap(first: Bounds, second: Bounds): boolean {
+  const hasLatOverlap = first.swLat <= second.neLat && second.swLat <= first.neLat;
+  const hasLngOverlap = first.swLng <= second.neLng && second.swLng <= first.neLng;
+  return hasLatOverlap && hasLngOverlap;
+}

@@ -1,9 +1,12 @@
 import { randomUUID } from "node:crypto";
 import { afterAll, beforeEach, describe, expect, it } from "vitest";
+import { getBounds } from "../../src/geo/bounds.ts";
 import { republishAreas } from "../../src/publishing/catalog-store/publish-catalog.ts";
 import { buildPosition } from "../support/metric-grid.ts";
 import { buildArea, buildFacility, publishRecords } from "../support/record-builders.ts";
 import { createTestApp } from "../support/test-app.ts";
+
+const WORLD_BOUNDS = { swLat: -90, swLng: -180, neLat: 90, neLng: 180 };
 
 const testApp = await createTestApp();
 const { app, database, getJson } = testApp;
@@ -34,7 +37,7 @@ describe("merging OSM facilities", () => {
       isCustomersOnly: 1,
     });
 
-    await republishAreas(testApp);
+    await republishAreas(testApp, [WORLD_BOUNDS]);
 
     expect(await listOsmFacilities()).toMatchObject([{ id: "park.node/1", name: "Café WC", isCustomersOnly: true }]);
   });
@@ -47,7 +50,7 @@ describe("merging OSM facilities", () => {
   ])("adds %s", async (_, kind, eastM) => {
     await insertOsmFacility(kind, buildPosition(eastM, 0));
 
-    await republishAreas(testApp);
+    await republishAreas(testApp, [WORLD_BOUNDS]);
 
     expect(await listOsmFacilities()).toHaveLength(1);
   });
@@ -60,7 +63,7 @@ describe("merging OSM facilities", () => {
   ])("omits %s", async (_, kind, eastM) => {
     await insertOsmFacility(kind, buildPosition(eastM, 0));
 
-    await republishAreas(testApp);
+    await republishAreas(testApp, [WORLD_BOUNDS]);
 
     expect(await listOsmFacilities()).toEqual([]);
   });
@@ -69,7 +72,7 @@ describe("merging OSM facilities", () => {
     await insertOsmFacility("entrance", buildPosition(200, 0));
     await insertOsmFacility("entrance", buildPosition(200, 6));
 
-    await republishAreas(testApp);
+    await republishAreas(testApp, [WORLD_BOUNDS]);
 
     expect(await listOsmFacilities()).toHaveLength(1);
   });
@@ -85,15 +88,26 @@ describe("merging OSM facilities", () => {
   it("puts the facility in the offline package", async () => {
     await insertOsmFacility("toilet", buildPosition(100, 0), { id: "node/2" });
 
-    await republishAreas(testApp);
+    await republishAreas(testApp, [WORLD_BOUNDS]);
 
     expect((await app.inject("/areas/park/package")).body).toContain("park.node/2");
   });
 
+  it.each([
+    ["republishes an area 1 m", 201, 1],
+    ["skips an area 100 m", 300, 0],
+  ])("%s from the given box", async (_, eastM, expectedAreaCount) => {
+    await insertOsmFacility("exit", buildPosition(201, 0));
+
+    const areaCount = await republishAreas(testApp, [getBounds([buildPosition(eastM, 0)])]);
+
+    expect(areaCount).toBe(expectedAreaCount);
+  });
+
   it("changes no area when the facilities are unchanged", async () => {
     await insertOsmFacility("toilet", buildPosition(100, 0));
-    await republishAreas(testApp);
+    await republishAreas(testApp, [WORLD_BOUNDS]);
 
-    expect(await republishAreas(testApp)).toBe(0);
+    expect(await republishAreas(testApp, [WORLD_BOUNDS])).toBe(0);
   });
 });

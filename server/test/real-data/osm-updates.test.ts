@@ -90,6 +90,34 @@ describe("import-osm", () => {
     expect((await testApp.getJson("/areas/park")).facilities).toMatchObject([{ kind: "toilet", source: "osm" }]);
   });
 
+  it("removes from an area a facility that a newer extract of the region lacks", async () => {
+    await publishRecords(testApp, { areas: [PARK] });
+    await importLines(buildRegion(0));
+
+    await importLines(buildRegion(0).map((line) => line.replace("amenity=toilets", "amenity=bench")));
+
+    expect((await testApp.getJson("/areas/park")).facilities).toEqual([]);
+  });
+
+  it("removes from an area a facility that has moved to another region", async () => {
+    await publishRecords(testApp, { areas: [PARK] });
+    await importLines(buildRegion(0));
+
+    await importLines([formatNode(3, 20_100, 100, "amenity=toilets"), ...buildRegion(1)]);
+
+    expect((await testApp.getJson("/areas/park")).facilities).toEqual([]);
+  });
+
+  it("does not republish an area of another region", async () => {
+    await publishRecords(testApp, { areas: [PARK] });
+    await importLines(buildRegion(0));
+    await testApp.database.updateTable("areas").set({ recordHash: "outdated" }).execute();
+
+    const result = await importLines(buildRegion(1));
+
+    expect(result.changedAreaCount).toBe(0);
+  });
+
   it("supplies facilities to an area that is published later", async () => {
     await importLines(buildRegion(0));
 

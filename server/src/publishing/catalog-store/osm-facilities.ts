@@ -1,9 +1,10 @@
 import { createBoundsFilter } from "../../database/bounds-filter.ts";
 import type { Database } from "../../database/connection.ts";
 import { getDistanceToBoundaryM, isInsideBoundary } from "../../geo/boundary.ts";
-import { getBounds } from "../../geo/bounds.ts";
+import { getBounds, hasOverlap, type Bounds } from "../../geo/bounds.ts";
 import { getDistanceM } from "../../geo/distance.ts";
 import { parseLocalizedText } from "../../localized-text.ts";
+import type { AreaListing } from "../../modules/catalog/listings.ts";
 import type { Position } from "../../schemas/position.ts";
 import { isGate, type AreaRecord, type FacilityRecord } from "../catalog-records.ts";
 
@@ -24,14 +25,27 @@ function hasDuplicate(facility: FacilityRecord, others: FacilityRecord[]): boole
   return others.some((other) => other.kind === facility.kind && getDistanceM(other, facility) <= DUPLICATE_DISTANCE_M);
 }
 
-async function findOsmFacilitiesAround(database: Database, boundary: Position[]): Promise<FacilityRecord[]> {
-  const { swLat, swLng, neLat, neLng } = getBounds(boundary);
-  const box = {
+function addQueryMargin({ swLat, swLng, neLat, neLng }: Bounds): Bounds {
+  return {
     swLat: swLat - QUERY_MARGIN_DEGREES,
     swLng: swLng - QUERY_MARGIN_DEGREES,
     neLat: neLat + QUERY_MARGIN_DEGREES,
     neLng: neLng + QUERY_MARGIN_DEGREES,
   };
+}
+
+/** Returns the ids of the areas to which a facility in one of `boxes` can belong. */
+export async function findAreaIdsInBoxes(database: Database, boxes: Bounds[]): Promise<string[]> {
+  const areaIds: string[] = [];
+  for (const { listingJson } of await database.selectFrom("areas").select("listingJson").execute()) {
+    const { id, bounds } = JSON.parse(listingJson) as AreaListing;
+    if (boxes.some((box) => hasOverlap(box, addQueryMargin(bounds)))) areaIds.push(id);
+  }
+  return areaIds;
+}
+
+async function findOsmFacilitiesAround(database: Database, boundary: Position[]): Promise<FacilityRecord[]> {
+  const box = addQueryMargin(getBounds(boundary));
   const rows = await database
     .selectFrom("osmFacilities")
     .select(["id", "kind", "nameJson", "lat", "lng", "isCustomersOnly"])

@@ -1,6 +1,8 @@
 import type { Database } from "../../database/connection.ts";
+import type { Bounds } from "../../geo/bounds.ts";
 import { updateCatalogVersion } from "../../modules/catalog/repository.ts";
 import type { CatalogRecords } from "../catalog-records.ts";
+import { findAreaIdsInBoxes } from "./osm-facilities.ts";
 import { runPublication, type CatalogStorage, type Publication } from "./publication.ts";
 import { publishArea, republishArea } from "./publish-area.ts";
 import { publishCity } from "./publish-city.ts";
@@ -56,14 +58,12 @@ export function publishCatalog(storage: CatalogStorage, records: CatalogRecords)
   return runPublication(storage, (publication) => publishRecords(publication, records));
 }
 
-/** Merges the current OSM facilities into every area. Returns the number of changed areas. */
-export function republishAreas(storage: CatalogStorage): Promise<number> {
+/** Merges the current OSM facilities into the areas that overlap `boxes`. Returns the number of changed areas. */
+export function republishAreas(storage: CatalogStorage, boxes: Bounds[]): Promise<number> {
   return runPublication(storage, async (publication) => {
-    const rows = await publication.database.selectFrom("areas").select("id").execute();
-
     let areaCount = 0;
-    for (const { id } of rows) {
-      if (await republishArea(publication, id)) areaCount += 1;
+    for (const areaId of await findAreaIdsInBoxes(publication.database, boxes)) {
+      if (await republishArea(publication, areaId)) areaCount += 1;
     }
     if (areaCount > 0) await updateCatalogVersion(publication.database);
     return areaCount;

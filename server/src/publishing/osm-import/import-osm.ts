@@ -15,13 +15,14 @@ import {
   storeExtract,
   type StoredExtract,
 } from "./extract-store.ts";
+import { listFacilityCoverage, selectAffectedBoxes } from "./facility-coverage.ts";
 import { importFeatures, type FeatureImport } from "./feature-import.ts";
 
 type ProgressReporter = (message: string) => void;
 
 interface OsmImport {
   /** One entry for each of the files. */
-  files: (FeatureImport & { filePath: string })[];
+  files: (FeatureImport & { filePath: string; extractId: string })[];
   tileStatus: TileStatus;
 }
 
@@ -69,7 +70,7 @@ async function publishExtracts(
     extracts.push(extract);
 
     const result = await importFeatures(database, { id: extract.id, filePath: input.filePath }, workDirectory.path);
-    files.push({ ...result, filePath });
+    files.push({ ...result, filePath, extractId: extract.id });
   }
 
   reportProgress("Building routing tiles");
@@ -83,8 +84,12 @@ export function importOsm(
   reportProgress: ProgressReporter = () => undefined,
 ): Promise<OsmImport & { changedAreaCount: number }> {
   return runPublication(storage, async (publication) => {
+    const previousCoverage = await listFacilityCoverage(publication.database);
     const result = await publishExtracts(publication, filePaths, reportProgress);
+
     reportProgress("Adding facilities to areas");
-    return { ...result, changedAreaCount: await republishAreas(publication) };
+    const extractIds = result.files.map((file) => file.extractId);
+    const boxes = selectAffectedBoxes(previousCoverage, await listFacilityCoverage(publication.database), extractIds);
+    return { ...result, changedAreaCount: await republishAreas(publication, boxes) };
   });
 }
