@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { ColorRole } from "@/constants/colors";
 import { useColors } from "@/hooks/app/useColors";
-import { clamp } from "@/utils/clamp";
+import { clampNumber } from "@/utils/clamp-number";
 
 interface Props {
   /** From 0 to 1. */
@@ -21,7 +21,7 @@ export function ProgressBar({
   trackColor = "outlineVariant",
 }: Props): ReactNode {
   const colors = useColors();
-  const percent = clamp(fraction, 0, 1) * 100;
+  const percent = clampNumber(fraction, 0, 1) * 100;
   return (
     <View
       accessible

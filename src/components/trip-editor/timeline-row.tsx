@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { MIN_TOUCH_SIZE, SPACING } from "@/constants/layout";
 import { useColors } from "@/hooks/app/useColors";
 import { useIsNarrowLayout } from "@/hooks/app/useIsNarrowLayout";
-import { clamp } from "@/utils/clamp";
+import { clampNumber } from "@/utils/clamp-number";
 
 export const MAX_MARKER_FONT_SCALE = 1.4;
 
@@ -19,7 +19,7 @@ export function TimelineRow({ marker, hasLine, children }: Props): ReactNode {
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
   const isNarrow = useIsNarrowLayout();
-  const gutterWidth = MIN_TOUCH_SIZE * clamp(fontScale, 1, MAX_MARKER_FONT_SCALE);
+  const gutterWidth = MIN_TOUCH_SIZE * clampNumber(fontScale, 1, MAX_MARKER_FONT_SCALE);
   if (isNarrow) {
     return (
       <View>

@@ -1,5 +1,5 @@
 import { isPointInPolygon } from "geolib";
-import { clamp } from "@/utils/clamp";
+import { clampNumber } from "@/utils/clamp-number";
 import { getDistanceM } from "../geo/distance";
 import { projectOntoPath } from "../geo/polyline";
 import type { Position } from "../geo/position";
@@ -14,8 +14,8 @@ const PARKING_MARGIN_M = 400;
 /** Selects the candidates for `findCurrentArea` from summaries, which have no boundary. */
 export function isNearBounds(position: Position, { swLat, swLng, neLat, neLng }: MapBounds): boolean {
   const nearestPosition = {
-    lat: clamp(position.lat, swLat, neLat),
-    lng: clamp(position.lng, swLng, neLng),
+    lat: clampNumber(position.lat, swLat, neLat),
+    lng: clampNumber(position.lng, swLng, neLng),
   };
   return getDistanceM(position, nearestPosition) <= BOUNDARY_MARGIN_M;
 }

@@ -1,5 +1,5 @@
 import { RADIANS_PER_DEGREE } from "@/constants/units";
-import { clamp } from "@/utils/clamp";
+import { clampNumber } from "@/utils/clamp-number";
 import type { Position } from "../geo/position";
 
 /** The width of the world at zoom 0, in points. */
@@ -99,7 +99,7 @@ export function fitPositions(focus: FitFocus, viewport: ViewportSize): MapCamera
 }
 
 function clampToRange(value: number, middle: number, range: number): number {
-  return clamp(value, middle - range / 2, middle + range / 2);
+  return clampNumber(value, middle - range / 2, middle + range / 2);
 }
 
 function coverBounds(bounds: MapBounds, position: Position, viewport: ViewportSize): MapCamera {

@@ -1,4 +1,4 @@
-import { clamp } from "@/utils/clamp";
+import { clampNumber } from "@/utils/clamp-number";
 import type { Position } from "../geo/position";
 import { getCorners, MAX_ZOOM, measureExtent, type MapBounds, type MapFocus } from "./camera";
 
@@ -32,7 +32,7 @@ export function resumeCameraMode(mode: CameraMode): CameraMode {
 export function getWalkingZoom(area: MappedArea): number {
   const { width, height } = measureExtent(getCorners(area.mapOverlay ?? area.bounds));
   const zoom = Math.log2(WALKING_MAP_SIZE / Math.max(width, height));
-  return clamp(zoom, MIN_WALKING_ZOOM, MAX_ZOOM);
+  return clampNumber(zoom, MIN_WALKING_ZOOM, MAX_ZOOM);
 }
 
 export function isOnAreaMap(area: MappedArea, { lat, lng }: Position): boolean {

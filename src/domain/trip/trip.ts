@@ -1,5 +1,5 @@
 import type { NearbyKind } from "@/constants/stop-kinds";
-import { clamp } from "@/utils/clamp";
+import { clampNumber } from "@/utils/clamp-number";
 import type { Position } from "../geo/position";
 
 type StopKind = "area" | "city" | "custom" | NearbyKind;
@@ -73,7 +73,7 @@ export function listDayIndexes(trip: TripDetails): number[] {
 
 /** `dayIndex` can come from a link, or refer to a day that has since been removed. */
 export function clampDayIndex(trip: TripDetails, dayIndex = 0): number {
-  return Number.isInteger(dayIndex) ? clamp(dayIndex, 0, trip.days - 1) : 0;
+  return Number.isInteger(dayIndex) ? clampNumber(dayIndex, 0, trip.days - 1) : 0;
 }
 
 /** Each area once, in visiting order. */

@@ -2,7 +2,7 @@ import type { AudioEvent } from "@/adapters/audio/audio-adapter";
 import { currentTrackAtom, playbackStatusAtom, positionSecAtom, transcriptAtom } from "@/atoms/playback-atoms";
 import { languageAtom } from "@/atoms/settings-atom";
 import type { PlaybackFailure, QueueItem } from "@/domain/playback/playable-track";
-import { clamp } from "@/utils/clamp";
+import { clampNumber } from "@/utils/clamp-number";
 import type { ServiceContext } from "../service-context";
 import { createStallDetector } from "./stall-detector";
 import type { TrackLoader, TrackMedia } from "./track-loader";
@@ -164,7 +164,7 @@ export function createTrackPlayer(
     },
     seekTo(requestedPositionSec) {
       if (!currentAttempt) return;
-      const positionSec = clamp(requestedPositionSec, 0, currentAttempt.item.track.durationSec);
+      const positionSec = clampNumber(requestedPositionSec, 0, currentAttempt.item.track.durationSec);
       store.set(positionSecAtom, positionSec);
       audio.seekTo(positionSec);
     },
