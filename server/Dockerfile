@@ -17,5 +17,5 @@ EXPOSE 3000
 
 HEALTHCHECK CMD ["node", "--eval", "fetch(`http://127.0.0.1:${process.env.PORT || 3000}/health`).then((response) => process.exit(response.ok ? 0 : 1))"]
 
-# Node runs without npm, so that it receives SIGTERM. The heap limits make V8 collect garbage earlier.
-CMD ["node", "--max-semi-space-size=16", "--max-old-space-size=1024", "src/main.ts"]
+# Node runs without npm, so that it receives SIGTERM. The heap options make V8 collect garbage earlier.
+CMD ["node", "--max-semi-space-size=16", "--max-old-space-size=1024", "--heap-growing-percent=25", "src/main.ts"]
