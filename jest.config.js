@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os");
+
 const UNCOMPILED_PACKAGES = [
   "@?react-native",
   "@?expo",
@@ -48,6 +50,8 @@ function createPlatformProject(platform, testMatch) {
 }
 
 module.exports = {
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: Math.min(availableParallelism(), 8),
   randomize: true,
   testTimeout: 120_000,
   projects: [

@@ -1,5 +1,6 @@
 import { spawnSync } from "node:child_process";
 import { BYTES_PER_MEGABYTE } from "@/constants/units";
+import { availableParallelism } from "node:os";
 import { inspectExport, PLATFORMS } from "./bundle-check/inspect-export";
 import { CommandError, runCommand } from "./command-error";
 
@@ -7,7 +8,8 @@ const OUTPUT_DIRECTORY = "dist";
 
 function exportBundles(): void {
   const platformArgs = PLATFORMS.flatMap((platform) => ["--platform", platform]);
-  const args = ["export", ...platformArgs, "--source-maps", "--output-dir", OUTPUT_DIRECTORY];
+  const workerArgs = ["--max-workers", String(availableParallelism())];
+  const args = ["export", ...platformArgs, ...workerArgs, "--source-maps", "--output-dir", OUTPUT_DIRECTORY];
   // Standard output lists every asset, so it is shown only after a failure.
   const { status, stdout } = spawnSync(process.execPath, [require.resolve("expo/bin/cli"), ...args], {
     stdio: ["ignore", "pipe", "inherit"],

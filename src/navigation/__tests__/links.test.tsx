@@ -32,7 +32,7 @@ describe("a cold start", () => {
     ["areas/le-rocher/map?routeId=unknown&spotId=unknown", "Le Rocher", "Back"],
     ["areas/le-rocher/exhibits", "Exhibits", "Back"],
     ["player", "Nothing is playing", "Hide the player"],
-    ["drive/library/food", "Drive Companion", "Back"],
+    ["drive/library/food", "Library", "Back"],
     ["cities", "City guides", "Back"],
     ["cities/monaco", "Monaco", "Back"],
     ["videos/video-1", "Monaco at dawn", "Back"],
