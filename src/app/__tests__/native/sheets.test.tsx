@@ -10,10 +10,10 @@ async function openTripForm() {
 }
 
 /** Android's back button, or VoiceOver's escape gesture. */
-function performSystemBack() {
+function performSystemBack(sheetTitle: string) {
   return Platform.OS === "android"
     ? act(() => DeviceEventEmitter.emit("hardwareBackPress"))
-    : fireEvent(screen.getByRole("heading"), "accessibilityEscape");
+    : fireEvent(screen.getByLabelText(sheetTitle), "accessibilityEscape");
 }
 
 it("hides the screen and the tabs behind a sheet from screen readers", async () => {
@@ -46,7 +46,7 @@ it("moves the screen reader's focus to the title of a sheet", async () => {
 it("closes a sheet, and stays on its screen, at the system's back action", async () => {
   await openTripForm();
 
-  await performSystemBack();
+  await performSystemBack("New trip");
 
   expect(screen.getByText("Where to next?")).toBeOnTheScreen();
 });
@@ -56,7 +56,7 @@ it("closes only the upper of two sheets at the system's back action", async () =
   await user.paste(screen.getByLabelText("Trip name"), "Spring drive");
   await user.press(screen.getByRole("button", { name: "Close" }));
 
-  await performSystemBack();
+  await performSystemBack("Discard your changes?");
 
   expect(screen.getByLabelText("Trip name")).toHaveDisplayValue("Spring drive");
 });
