@@ -1,30 +1,18 @@
 import { once } from "node:events";
 import http from "node:http";
 import * as fc from "fast-check";
-import { afterAll, describe, expect, it, onTestFinished } from "vitest";
-import { startSmtpInbox } from "../../dev/smtp-inbox.ts";
+import { describe, expect, it, onTestFinished } from "vitest";
 import { OPERATIONS } from "../support/api-operations.ts";
 import { createHttpClient, signInByEmail } from "../support/http-client.ts";
-import { publishPlanCatalog } from "../support/plan-catalog.ts";
+import { startProductionFixture } from "../support/production-fixture.ts";
 import { createRequestArbitrary } from "../support/request-arbitraries.ts";
-import { spawnSharedServer } from "../support/server-process.ts";
-import { createTestStorage } from "../support/test-storage.ts";
 import { buildBearerHeaders, generateEmail } from "../support/test-users.ts";
 
 /** With the sign-ins of the tests, this stays below the 180 requests that a sign-in route allows. */
 const REQUESTS_PER_ROUTE = 100;
 const TRIP_ID = "0b0e7c52-3c5d-4f0a-8d55-6f1f1b2c9e01";
 
-const storage = await createTestStorage();
-await publishPlanCatalog(storage);
-const inbox = await startSmtpInbox();
-const server = spawnSharedServer(storage, { SMTP_URL: inbox.smtpUrl });
-afterAll(async () => {
-  await server.killServer();
-  await inbox.close();
-  await storage.destroyStorage();
-});
-const serverUrl = await server.waitForUrl();
+const { inbox, serverUrl } = await startProductionFixture();
 
 async function createAccountHeaders() {
   const token = await signInByEmail(createHttpClient(serverUrl), inbox.httpUrl, generateEmail());

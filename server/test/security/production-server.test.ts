@@ -1,20 +1,8 @@
-import { afterAll, expect, it } from "vitest";
-import { startSmtpInbox } from "../../dev/smtp-inbox.ts";
+import { expect, it } from "vitest";
 import { createHttpClient, requestSignInCode } from "../support/http-client.ts";
-import { publishPlanCatalog } from "../support/plan-catalog.ts";
-import { spawnSharedServer } from "../support/server-process.ts";
-import { createTestStorage } from "../support/test-storage.ts";
+import { startProductionFixture } from "../support/production-fixture.ts";
 
-const storage = await createTestStorage();
-await publishPlanCatalog(storage);
-const inbox = await startSmtpInbox();
-const server = spawnSharedServer(storage, { SMTP_URL: inbox.smtpUrl });
-afterAll(async () => {
-  await server.killServer();
-  await inbox.close();
-  await storage.destroyStorage();
-});
-const serverUrl = await server.waitForUrl();
+const { inbox, serverUrl } = await startProductionFixture();
 const client = createHttpClient(serverUrl);
 
 it("lists the plans as not purchasable", async () => {
